@@ -1,0 +1,38 @@
+module.exports = {
+  root: true,
+  env: { es2022: true, node: true },
+  parser: '@typescript-eslint/parser',
+  extends: [
+    'eslint:recommended',
+    'plugin:@typescript-eslint/strict',
+    'plugin:react-hooks/recommended',
+    'plugin:react-native-a11y/android',
+  ],
+  ignorePatterns: ['!.*.js', '.cache/', 'android/'],
+  rules: {
+    eqeqeq: 'error',
+    '@typescript-eslint/consistent-type-imports': 'error',
+    '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    'react-hooks/exhaustive-deps': 'error',
+    // A hint is for a control whose name does not say what it does, not for every control.
+    'react-native-a11y/has-accessibility-hint': 'off',
+  },
+  overrides: [
+    {
+      files: ['src/**'],
+      parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname },
+      rules: {
+        '@typescript-eslint/no-floating-promises': 'error',
+        '@typescript-eslint/no-unsafe-argument': 'error',
+        '@typescript-eslint/no-unsafe-assignment': 'error',
+        '@typescript-eslint/no-unsafe-member-access': 'error',
+        '@typescript-eslint/no-unsafe-return': 'error',
+      },
+    },
+    {
+      files: ['*.js', 'test/**'],
+      env: { jest: true },
+      rules: { '@typescript-eslint/no-require-imports': 'off' },
+    },
+  ],
+};

@@ -1,0 +1,29 @@
+import type { Instant, Region } from '@/domain/model';
+
+import type { Blocker } from './blocker/blocker';
+
+export interface Clock {
+  now(): Instant;
+  /** Read afresh each time: the trader can travel or change a setting while the app runs. */
+  region(): Region;
+}
+
+/** Small preferences that no lock depends on. */
+export interface FlagStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Haptics {
+  light(): void;
+  firm(): void;
+}
+
+/** Everything that the app asks of the phone, apart from its database. */
+export interface Device {
+  clock: Clock;
+  blocker: Blocker;
+  flags: FlagStorage;
+  haptics: Haptics;
+}
