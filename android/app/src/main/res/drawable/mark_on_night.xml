@@ -1,0 +1,21 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- assets/mark.svg, for a night background. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="32dp"
+    android:height="32dp"
+    android:viewportWidth="64"
+    android:viewportHeight="64">
+    <path
+        android:pathData="M20,33 v-3 a12,12 0 0 1 24,0 v3"
+        android:strokeColor="@color/action"
+        android:strokeLineCap="round"
+        android:strokeWidth="5.5" />
+    <path
+        android:pathData="M32,5 v5 M14.3,12.3 l3.5,3.5 M49.7,12.3 l-3.5,3.5 M7.5,25 l4.5,0.9 M56.5,25 l-4.5,0.9"
+        android:strokeColor="@color/action"
+        android:strokeLineCap="round"
+        android:strokeWidth="3.5" />
+    <path
+        android:fillColor="@color/brand_on_night"
+        android:pathData="M20,32 h24 a9,9 0 0 1 9,9 v10 a9,9 0 0 1 -9,9 h-24 a9,9 0 0 1 -9,-9 v-10 a9,9 0 0 1 9,-9 Z M29.5,42.5 v7 a2.5,2.5 0 0 0 5,0 v-7 a2.5,2.5 0 0 0 -5,0 Z" />
+</vector>
