@@ -29,7 +29,7 @@ module.exports = {
     forbid(
       'domain-is-pure',
       { path: '^src/domain/' },
-      { path: '^node_modules/', pathNot: '^node_modules/(@types/)?(moment|zod|big\\.js)' },
+      { path: '^node_modules/', pathNot: '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one)' },
     ),
     forbid(
       'only-services-reach-the-database',

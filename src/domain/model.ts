@@ -39,6 +39,18 @@ export interface Region {
   groupMark: string;
 }
 
+/** When and where a command runs. */
+export interface Occasion {
+  now: Instant;
+  region: Region;
+}
+
+/** From `startsAt` until just before `endsAt`. */
+export interface Span {
+  startsAt: Instant;
+  endsAt: Instant;
+}
+
 export interface Limits {
   maxTradesPerDay: number;
   firstLossEndsDay: boolean;
@@ -101,28 +113,22 @@ export interface Tally {
   lost: Amount | null;
 }
 
-export interface DaySession {
+export interface DaySession extends Span {
   date: DayDate;
-  startsAt: Instant;
-  endsAt: Instant;
   state: SessionState;
   checklistCompletedAt: Instant | null;
   /** Taken at the first checklist. From then on the day's date and end are fixed. */
   limitsSnapshot: Limits | null;
   closedAt: Instant | null;
   closeReason: CloseReason | null;
-  blockedAttempts: number;
-  /** The trader switched the service off while the day was closed. */
-  switchedOff: boolean;
-  /** The service was off for some other reason while the day was closed. */
-  unguarded: boolean;
+  /** What the blocker saw, in order. The attempts and the verdict are read from these. */
+  events: DayEvent[];
   tally: Tally;
   /** Trades as they stood before an edit or a deletion in strict mode. */
   firstLogged: TradeOutcome[];
 }
 
 export interface DayEvent {
-  sessionDate: DayDate;
   at: Instant;
   kind: (typeof DAY_EVENT_KINDS)[number];
   /** The app's name, for an attempt. */
@@ -133,6 +139,11 @@ export interface ChecklistItem {
   label: string;
   ruleId: string | null;
   checked: boolean;
+}
+
+export interface Checklist {
+  sessionDate: DayDate;
+  items: ChecklistItem[];
 }
 
 export interface Screenshot {

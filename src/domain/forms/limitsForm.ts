@@ -1,0 +1,46 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+import { type Limit, LIMIT_TABLE } from '../lock/limitTable';
+import type { Limits } from '../model';
+import { type NumberMarks, toAmount, typedAmount } from '../money/amount';
+import { parseAmount } from '../money/parseAmount';
+
+export const COUNT_RANGE = { min: 1, max: 50 };
+
+const COUNT_MESSAGE = `Enter a whole number from ${COUNT_RANGE.min} to ${COUNT_RANGE.max}.`;
+
+/** Shaped like the limits, but a money limit holds its text as typed. Null is off. */
+export type LimitsFormValues = Limits;
+
+const count = z
+  .int(COUNT_MESSAGE)
+  .min(COUNT_RANGE.min, COUNT_MESSAGE)
+  .max(COUNT_RANGE.max, COUNT_MESSAGE);
+
+const money = ({ negative }: Limit, marks: NumberMarks) =>
+  z.string().transform((typed, context) => {
+    const parsed = parseAmount(typed, marks);
+    const signed = Big('amount' in parsed ? (parsed.amount ?? 0) : 0);
+    const size = negative ? signed.abs() : signed;
+    if (size.gt(0)) return toAmount(size);
+    context.addIssue('error' in parsed ? parsed.error : 'Enter an amount above zero.');
+    return z.NEVER;
+  });
+
+function fieldOf(limit: Limit, marks: NumberMarks): z.ZodType {
+  if (limit.unit === 'switch') return z.boolean();
+  const field = limit.unit === 'count' ? count : money(limit, marks);
+  return limit.required ? field : field.nullable();
+}
+
+export const limitsSchema = (marks: NumberMarks): z.ZodType<Limits> =>
+  z
+    .object(Object.fromEntries(LIMIT_TABLE.map((limit) => [limit.key, fieldOf(limit, marks)])))
+    .transform((limits: object) => limits as Limits);
+
+export const limitsFormValues = (limits: Limits, marks: NumberMarks): LimitsFormValues =>
+  LIMIT_TABLE.reduce((values, { key }) => {
+    const value = limits[key];
+    return typeof value === 'string' ? { ...values, [key]: typedAmount(value, marks) } : values;
+  }, limits);

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { type Calendar, savedLimits } from '../lock/ledger';
+import { DEFAULT_LIMITS } from '../lock/limits';
+import type { Settings } from '../lock/settings';
+import { isStrictChosen } from '../lock/strictMode';
+import { TRADER_TYPES } from '../model';
+import type { NumberMarks } from '../money/amount';
+import { isKnownZone } from '../time/zones';
+import { type LimitsFormValues, limitsFormValues, limitsSchema } from './limitsForm';
+
+export const MAX_RULE_LENGTH = 120;
+
+export interface SettingsFormValues extends Omit<Settings, 'limits'> {
+  limits: LimitsFormValues;
+}
+
+export const timeOfDaySchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:MM, from 00:00 to 23:59.');
+
+export const ruleTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .min(1, 'Write the rule first.')
+  .max(MAX_RULE_LENGTH, `Use at most ${MAX_RULE_LENGTH} characters.`);
+
+export const resetSchema = z.object({
+  resetTime: timeOfDaySchema,
+  resetZone: z.string().refine(isKnownZone, 'That time zone is not known.').nullable(),
+});
+
+/** For onboarding and Rules alike. */
+export const settingsSchema = (marks: NumberMarks) =>
+  z.object({
+    traderType: z.enum(TRADER_TYPES, 'Choose a trader type.'),
+    limits: limitsSchema(marks),
+    rules: z.array(z.object({ id: z.string(), text: ruleTextSchema, enabled: z.boolean() })),
+    strict: z.boolean(),
+    reset: resetSchema,
+  });
+
+export const DEFAULT_SETTINGS: SettingsFormValues = {
+  traderType: 'prop',
+  limits: DEFAULT_LIMITS,
+  rules: [],
+  strict: false,
+  reset: { resetTime: '00:00', resetZone: null },
+};
+
+/** The values last saved, including those that are still waiting. */
+export function settingsFormValues(calendar: Calendar, marks: NumberMarks): SettingsFormValues {
+  const { traderType, resetTime, resetZone } = calendar.profile;
+  return {
+    traderType,
+    limits: limitsFormValues(savedLimits(calendar), marks),
+    rules: calendar.rules.map(({ id, text, enabled }) => ({ id, text, enabled })),
+    strict: isStrictChosen(calendar),
+    reset: { resetTime, resetZone },
+  };
+}

@@ -1,0 +1,106 @@
+import type { BigSource } from 'big.js';
+
+import type { CloseReason, Limits } from '../model';
+import type { Standing } from './standing';
+
+export interface CloseWords {
+  /** Followed by the time, on Home and the overlay. */
+  ended: string;
+  /** In History. */
+  summary: string;
+}
+
+/** A limit closes the day once `measure` reaches its value. A switch that is on has the value 1. */
+export interface Limit extends CloseWords {
+  key: keyof Limits;
+  reason: CloseReason;
+  unit: 'switch' | 'count' | 'money';
+  /** Cannot be turned off, and leads the checklist. */
+  required?: true;
+  /** May be typed with a minus, as a loss is. */
+  negative?: true;
+  title: string;
+  hint: string;
+  measure(standing: Standing): BigSource;
+  /** Its checklist item. */
+  pledge(value: string): string;
+  /** Above the button of a save that would lock. */
+  warning: string;
+}
+
+/** When several are met at once, the first one here gives the reason. */
+export const LIMIT_TABLE: readonly Limit[] = [
+  {
+    key: 'firstLossEndsDay',
+    reason: 'loss',
+    unit: 'switch',
+    title: 'First loss ends the day',
+    hint: 'One logged loss locks your apps',
+    measure: ({ losses }) => losses,
+    pledge: () => 'I accept the first loss ends the day',
+    warning: 'This loss ends your day.',
+    ended: 'Your first loss ended the day',
+    summary: 'Closed by first loss',
+  },
+  {
+    key: 'lossLimit',
+    reason: 'loss_limit',
+    unit: 'money',
+    negative: true,
+    title: 'Daily loss limit',
+    hint: 'Locks when the day is down this much',
+    measure: ({ lowestNet }) => lowestNet.neg(),
+    pledge: (amount) => `I know my daily loss limit: ${amount}`,
+    warning: 'This reaches your daily loss limit.',
+    ended: 'You reached your daily loss limit',
+    summary: 'Closed at loss limit',
+  },
+  {
+    key: 'maxLosses',
+    reason: 'max_losses',
+    unit: 'count',
+    title: 'Max losses per day',
+    hint: 'Locks after this many losing trades',
+    measure: ({ losses }) => losses,
+    pledge: (count) => `I know my max losses: ${count}`,
+    warning: 'This is your last allowed loss.',
+    ended: 'You reached your max losses',
+    summary: 'Closed at max losses',
+  },
+  {
+    key: 'profitTarget',
+    reason: 'profit_target',
+    unit: 'money',
+    title: 'Profit target',
+    hint: 'Locks when the day is up this much',
+    measure: ({ highestNet }) => highestNet,
+    pledge: (amount) => `I stop at my profit target: ${amount}`,
+    warning: 'This reaches your profit target.',
+    ended: 'You reached your profit target',
+    summary: 'Closed at profit target',
+  },
+  {
+    key: 'maxTradesPerDay',
+    reason: 'max_trades',
+    unit: 'count',
+    required: true,
+    title: 'Max trades per day',
+    hint: 'Locks after this many trades',
+    measure: ({ trades }) => trades,
+    pledge: (count) => `I know my max trades: ${count}`,
+    warning: 'This is your last trade today.',
+    ended: 'You reached your max trades',
+    summary: 'Closed at max trades',
+  },
+];
+
+/** As the checklist and the screens list them. */
+export const LISTED_LIMITS: readonly Limit[] = [
+  ...LIMIT_TABLE.filter((limit) => limit.required),
+  ...LIMIT_TABLE.filter((limit) => !limit.required),
+];
+
+const BY_HAND: CloseWords = { ended: 'You ended your day', summary: 'Ended by you' };
+
+export const closeWords = (reason: CloseReason): CloseWords =>
+  LIMIT_TABLE.find((limit) => limit.reason === reason) ?? BY_HAND;

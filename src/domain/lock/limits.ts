@@ -1,0 +1,74 @@
+import Big from 'big.js';
+
+import type { Limits } from '../model';
+import { formatSize, type NumberMarks, toAmount } from '../money/amount';
+import { type Limit, LIMIT_TABLE, LISTED_LIMITS } from './limitTable';
+import type { Standing } from './standing';
+
+export const DEFAULT_LIMITS: Limits = {
+  maxTradesPerDay: 3,
+  firstLossEndsDay: true,
+  lossLimit: null,
+  maxLosses: null,
+  profitTarget: null,
+};
+
+/** Null when the limit is off. */
+function thresholdOf({ key }: Limit, limits: Limits): Big | null {
+  const value = limits[key];
+  if (value === null || value === false) return null;
+  return Big(value === true ? 1 : value);
+}
+
+const inUnits = ({ unit }: Limit, value: Big, marks: NumberMarks) =>
+  unit === 'money' ? formatSize(toAmount(value), marks) : value.toFixed();
+
+export const limitsOn = (limits: Limits): Limit[] =>
+  LISTED_LIMITS.filter((limit) => thresholdOf(limit, limits));
+
+/** "3", "500.00", "on" or "off". */
+export function formatLimit(limit: Limit, limits: Limits, marks: NumberMarks): string {
+  const threshold = thresholdOf(limit, limits);
+  if (!threshold) return 'off';
+  return limit.unit === 'switch' ? 'on' : inUnits(limit, threshold, marks);
+}
+
+export const needsAmounts = (limits: Limits): boolean =>
+  limitsOn(limits).some((limit) => limit.unit === 'money');
+
+export const firstLimitMet = (limits: Limits, standing: Standing): Limit | null =>
+  LIMIT_TABLE.find((limit) => thresholdOf(limit, limits)?.lte(limit.measure(standing))) ?? null;
+
+/** Judges each limit alone, and takes the new value only where it is tighter. */
+export const tighterOf = (current: Limits, next: Limits): Limits =>
+  LIMIT_TABLE.reduce((limits, limit) => {
+    const [before, after] = [thresholdOf(limit, current), thresholdOf(limit, next)];
+    const isTighter = after && (!before || after.lt(before));
+    return isTighter ? { ...limits, [limit.key]: next[limit.key] } : limits;
+  }, current);
+
+export const sameLimits = (a: Limits, b: Limits): boolean =>
+  LIMIT_TABLE.every(({ key }) => a[key] === b[key]);
+
+export interface Headroom {
+  limit: Limit;
+  value: string;
+  left: string;
+  /** From 0 to 1. */
+  used: number;
+}
+
+/** What is left of each limit that is on. */
+export const headroomOf = (limits: Limits, standing: Standing, marks: NumberMarks): Headroom[] =>
+  LISTED_LIMITS.flatMap((limit) => {
+    const threshold = thresholdOf(limit, limits);
+    if (!threshold) return [];
+    const measured = Big(limit.measure(standing));
+    const reached = measured.gt(threshold) ? threshold : measured;
+    return {
+      limit,
+      value: inUnits(limit, threshold, marks),
+      left: inUnits(limit, threshold.minus(reached), marks),
+      used: Math.max(0, reached.div(threshold).toNumber()),
+    };
+  });

@@ -1,0 +1,26 @@
+import type { Instant, Sighting, SteadyTime } from '../model';
+import type { Watch } from './ledger';
+
+/**
+ * Moves steady time on to a new reading. While the phone stays on, elapsed time counts. Across a
+ * restart only the wall clock can say how long it was off, measured from the last reading so that
+ * a jump seen before it is left out.
+ */
+export function advance({ sighting: last, steady }: Watch, { wall, elapsed, boot }: Sighting) {
+  const sighting = { wall, elapsed, boot };
+  if (!last) return { sighting, steady };
+  const stayedOn = boot === last.boot && elapsed >= last.elapsed;
+  const passed = stayedOn ? elapsed - last.elapsed : Math.max(wall - last.wall, elapsed);
+  return { sighting, steady: steady + passed };
+}
+
+export const isAlreadyPast = ({ sighting: last }: Watch, seen: Sighting): boolean =>
+  last !== null && seen.boot === last.boot && seen.elapsed < last.elapsed;
+
+/** When the clocks could not be read, time since the last reading only pushes a deadline later. */
+export const deadlineAfter = (watch: Watch, now: Instant, duration: number): SteadyTime =>
+  watch.steady + Math.max(0, now - (watch.sighting?.wall ?? now)) + duration;
+
+/** What the phone's clock will show at a deadline, if nobody moves it. */
+export const wallTimeOf = (watch: Watch, deadline: SteadyTime): Instant =>
+  (watch.sighting?.wall ?? watch.seenAt) + deadline - watch.steady;

@@ -1,0 +1,30 @@
+import type { Instant, ProtectedApp, SteadyTime } from '../model';
+import type { Calendar } from './ledger';
+import { deadlineAfter } from './steadyTime';
+
+const COOLING_OFF_MS = 24 * 60 * 60 * 1000;
+
+/** When something loosened now in strict mode takes effect. */
+export const afterCoolingOff = (calendar: Calendar, now: Instant): SteadyTime =>
+  deadlineAfter(calendar.watch, now, COOLING_OFF_MS);
+
+const isDue = ({ watch }: Calendar, deadline: SteadyTime | null) =>
+  deadline !== null && deadline <= watch.steady;
+
+export const hasLeft = (calendar: Calendar, app: ProtectedApp): boolean =>
+  isDue(calendar, app.leavesAt);
+
+/** Where the switch stands; strict mode itself stays on for a day after it is switched off. */
+export const isStrictChosen = ({ profile }: Calendar): boolean =>
+  profile.strict && profile.strictEndsAt === null;
+
+export function chooseStrict<T extends Calendar>(calendar: T, on: boolean, now: Instant): T {
+  if (on === isStrictChosen(calendar)) return calendar;
+  const strictEndsAt = on ? null : afterCoolingOff(calendar, now);
+  return { ...calendar, profile: { ...calendar.profile, strict: true, strictEndsAt } };
+}
+
+export const endStrictIfDue = <T extends Calendar>(calendar: T): T =>
+  isDue(calendar, calendar.profile.strictEndsAt)
+    ? { ...calendar, profile: { ...calendar.profile, strict: false, strictEndsAt: null } }
+    : calendar;

@@ -1,0 +1,47 @@
+import type { ChecklistItem, DaySession, Instant, Limits, Region, Trade, Verdict } from '../model';
+import { type Mark, type Streak, streakOf, weekMarks } from '../review/streak';
+import { blockedAttempts, verdictOf } from '../review/verdict';
+import { checklistOf } from './checklist';
+import { dayInForce, type Ledger, limitsInForce, spanInForce, tradesOn } from './ledger';
+import { type Headroom, headroomOf } from './limits';
+import { ringStart } from './snapshot';
+import { standingOf } from './standing';
+
+/** The day in force, as the screens show it. */
+export interface Today {
+  day: DaySession;
+  /** The countdown's target. Use this, not the day's stored end, which a hold overrides. */
+  endsAt: Instant;
+  ringFrom: Instant;
+  limits: Limits;
+  /** The n of "n / max". */
+  used: number;
+  headroom: Headroom[];
+  /** Newest first, with those logged after the close. */
+  trades: Trade[];
+  checklist: ChecklistItem[];
+  blockedAttempts: number;
+  verdict: Verdict;
+  streak: Streak;
+  week: Mark[];
+}
+
+export function todayOf(ledger: Ledger, marks: readonly Mark[], region: Region): Today {
+  const day = dayInForce(ledger);
+  const limits = limitsInForce(ledger);
+  const standing = standingOf(ledger);
+  return {
+    day,
+    endsAt: spanInForce(ledger).endsAt,
+    ringFrom: ringStart(ledger),
+    limits,
+    used: standing.trades,
+    headroom: headroomOf(limits, standing, region),
+    trades: tradesOn(ledger, day.date).reverse(),
+    checklist: checklistOf(ledger, region),
+    blockedAttempts: blockedAttempts(day),
+    verdict: verdictOf(day),
+    streak: streakOf(marks, day.date),
+    week: weekMarks(marks, day.date),
+  };
+}
