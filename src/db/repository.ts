@@ -1,0 +1,44 @@
+import type { Calendar, Ledger } from '@/domain/lock/ledger';
+import type { ChecklistItem, DayDate, DaySession, Instant, Reminder, Trade } from '@/domain/model';
+import type { DateRange, JournalFilter, TradeKey } from '@/domain/review/journalFilter';
+import type { Mark } from '@/domain/review/streak';
+
+/** The ledger is null before onboarding. The log's cursor outlives it. */
+export interface Stored {
+  ledger: Ledger | null;
+  logCursor: number;
+}
+
+export interface LedgerStore {
+  readLogCursor(): Promise<number>;
+  /** With the stored days from just before `from` to just after `to`. */
+  readCalendar(from: Instant, to: Instant): Promise<Calendar | null>;
+  readChecklist(date: DayDate): Promise<ChecklistItem[]>;
+  /** Writes the difference, all or nothing. Saving no ledger deletes every record. */
+  save(before: Stored, after: Stored): Promise<void>;
+}
+
+export interface JournalReader {
+  readTrade(id: string): Promise<Trade | null>;
+  /** In the order saved. */
+  readTradesOn(date: DayDate): Promise<Trade[]>;
+  /** Newest first, going on from `after`. */
+  readJournal(filter: JournalFilter, after: TradeKey | null, limit: number): Promise<Trade[]>;
+}
+
+export interface HistoryReader {
+  /** In date order. */
+  readDays(range: DateRange): Promise<DaySession[]>;
+  /** The days that History lists, newest first. */
+  readListedDays(before: DayDate | null, limit: number): Promise<DaySession[]>;
+  /** Every day that is not neutral. */
+  readMarks(): Promise<Mark[]>;
+}
+
+export interface ReminderStore {
+  readReminders(): Promise<Reminder[]>;
+  saveReminder(reminder: Reminder): Promise<void>;
+  deleteReminder(id: string): Promise<void>;
+}
+
+export type Repository = LedgerStore & JournalReader & HistoryReader & ReminderStore;

@@ -1,0 +1,33 @@
+import type { Verdict } from '@/domain/model';
+import { byDate } from '@/domain/time/dates';
+
+import type { HistoryReader } from '../repository';
+import type { Connection } from './connection';
+import { type DayRow, toDay } from './tables/days';
+
+const AFTER_EVERY_DATE = 'Z';
+
+export const historyReader = ({ query }: Connection): HistoryReader => ({
+  async readDays({ from, to }) {
+    const sql = 'SELECT * FROM day_sessions WHERE date BETWEEN ? AND ? ORDER BY date';
+    return (await query<DayRow>(sql, [from, to])).map(toDay);
+  },
+
+  async readListedDays(before, limit) {
+    // A trade needs a checklist, so a neutral day has no checklist, trade or attempt.
+    const sql = `SELECT * FROM day_sessions WHERE date < ? AND verdict <> 'neutral'
+      ORDER BY date DESC LIMIT ?`;
+    return (await query<DayRow>(sql, [before ?? AFTER_EVERY_DATE, limit])).map(toDay);
+  },
+
+  async readMarks() {
+    // One row a verdict: ten years of single rows would be slow to cross the bridge.
+    const groups = await query<{ verdict: Verdict; dates: string }>(
+      `SELECT verdict, group_concat(date) AS dates FROM day_sessions
+       WHERE verdict <> 'neutral' GROUP BY verdict`,
+    );
+    return groups
+      .flatMap(({ verdict, dates }) => dates.split(',').map((date) => ({ date, verdict })))
+      .sort(byDate);
+  },
+});

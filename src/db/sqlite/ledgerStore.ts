@@ -1,0 +1,99 @@
+import type { Ledger } from '@/domain/lock/ledger';
+import type { ChecklistItem, ProtectedApp, Rule } from '@/domain/model';
+
+import type { LedgerStore } from '../repository';
+import type { Connection, Statement } from './connection';
+import { changesTo, type RowOf, type Table } from './table';
+import { checklistTable, type DayRow, dayTable, toChecklistItem, toDay } from './tables/days';
+import { withLimits } from './tables/limitColumns';
+import {
+  appTable,
+  type PendingRow,
+  pendingTable,
+  type ProfileRow,
+  profileTable,
+  reminderTable,
+  ruleTable,
+  toProfile,
+  toRule,
+  toWatch,
+  type WatchRow,
+  watchTable,
+} from './tables/settings';
+import { screenshotTable, tradeTable } from './tables/trades';
+
+function part<T>(table: Table<T>, recordsOf: (ledger: Ledger) => T[]) {
+  const changes = (before: Ledger | null, after: Ledger) =>
+    changesTo(table, before ? recordsOf(before) : [], recordsOf(after));
+  return { name: table.name, changes };
+}
+
+const LEDGER_PARTS = [
+  part(profileTable, ({ profile }) => [profile]),
+  part(pendingTable, ({ pending }) => (pending ? [pending] : [])),
+  part(ruleTable, ({ rules }) => rules),
+  part(appTable, ({ apps }) => apps),
+  part(dayTable, ({ days }) => days),
+  part(watchTable, ({ watch }) => [watch]),
+  part(checklistTable, ({ submitted }) => [submitted]),
+  part(tradeTable, ({ trades }) => trades),
+  part(screenshotTable, ({ trades }) => trades),
+];
+
+export const DELETE_EVERY_RECORD = [...LEDGER_PARTS, reminderTable].map(({ name }): Statement => [
+  `DELETE FROM ${name}`,
+  [],
+]);
+
+// From the second day that starts by the first instant, to the first that starts after the last.
+const DAYS_AROUND = `
+  SELECT * FROM day_sessions WHERE date BETWEEN
+    coalesce((SELECT date FROM day_sessions WHERE startsAt <= ?
+      ORDER BY startsAt DESC, date DESC LIMIT 1 OFFSET 1), '0') AND
+    coalesce((SELECT date FROM day_sessions WHERE startsAt > ?
+      ORDER BY startsAt, date LIMIT 1), 'Z')
+  UNION SELECT * FROM day_sessions WHERE date = (SELECT date FROM watch)
+  ORDER BY date`;
+
+export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
+  async readLogCursor() {
+    const [row] = await query<{ cursor: number }>('SELECT cursor FROM blocker_log');
+    return row?.cursor ?? 0;
+  },
+
+  async readCalendar(from, to) {
+    const [[profile], [watch], [pending], rules, apps, days] = await Promise.all([
+      query<ProfileRow>('SELECT * FROM profile'),
+      query<WatchRow>('SELECT * FROM watch'),
+      query<PendingRow>('SELECT * FROM pending_settings'),
+      query<RowOf<Rule>>('SELECT * FROM rules ORDER BY sortOrder'),
+      query<ProtectedApp>('SELECT * FROM protected_apps ORDER BY label COLLATE NOCASE, packageId'),
+      query<DayRow>(DAYS_AROUND, [from, to]),
+    ]);
+    if (!profile && !watch) return null;
+    if (!profile || !watch) throw new Error('The stored profile is incomplete.');
+    return {
+      profile: toProfile(profile),
+      watch: toWatch(watch),
+      pending: pending ? withLimits(pending) : null,
+      rules: rules.map(toRule),
+      apps,
+      days: days.map(toDay),
+    };
+  },
+
+  async readChecklist(date) {
+    const sql = 'SELECT * FROM checklist_items WHERE sessionDate = ? ORDER BY position';
+    return (await query<RowOf<ChecklistItem>>(sql, [date])).map(toChecklistItem);
+  },
+
+  async save(before, { ledger, logCursor }) {
+    const statements: Statement[] = [];
+    if (ledger) statements.push(...LEDGER_PARTS.flatMap((p) => p.changes(before.ledger, ledger)));
+    else if (before.ledger) statements.push(...DELETE_EVERY_RECORD);
+    if (logCursor !== before.logCursor) {
+      statements.push(['UPDATE blocker_log SET cursor = ?', [logCursor]]);
+    }
+    if (statements.length) await batch(statements);
+  },
+});

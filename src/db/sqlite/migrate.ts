@@ -1,0 +1,18 @@
+import type { Connection } from './connection';
+import { firstRelease } from './migrations/001-first-release';
+
+/** Append only: a migration's place in this list is the format version that it makes. */
+const MIGRATIONS = [firstRelease];
+
+export async function migrate(connection: Connection): Promise<void> {
+  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');
+  const stored = row?.user_version ?? 0;
+  if (stored > MIGRATIONS.length) {
+    throw new Error('This data was written by a newer version of Dawnlatch. Update the app.');
+  }
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index < stored) continue;
+    const marked = [...statements, `PRAGMA user_version = ${index + 1}`];
+    await connection.batch(marked.map((sql) => [sql, []]));
+  }
+}

@@ -1,0 +1,18 @@
+import type { Repository } from '../repository';
+import { connect } from './connection';
+import { historyReader } from './historyReader';
+import { journalReader } from './journalReader';
+import { ledgerStore } from './ledgerStore';
+import { migrate } from './migrate';
+import { reminderStore } from './reminderStore';
+
+export async function openRepository(name: string): Promise<Repository> {
+  const connection = await connect(name);
+  await migrate(connection);
+  return {
+    ...ledgerStore(connection),
+    ...journalReader(connection),
+    ...historyReader(connection),
+    ...reminderStore(connection),
+  };
+}
