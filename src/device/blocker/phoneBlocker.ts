@@ -1,0 +1,8 @@
+import { DocumentDirectoryPath, unlink } from 'react-native-fs';
+
+import { createBlocker } from './blocker';
+import NativeBlocker from './NativeBlocker';
+
+export const phoneBlocker = createBlocker(NativeBlocker, () =>
+  unlink(`${DocumentDirectoryPath}/blocker/snapshot`),
+);

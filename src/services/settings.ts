@@ -1,0 +1,23 @@
+import { type AppChoice, chooseApps } from '@/domain/lock/protectedApps';
+import { applySettings, type Settings } from '@/domain/lock/settings';
+import { type SetUp, startLedger } from '@/domain/lock/setUp';
+import { Refusal } from '@/domain/refusal';
+
+import { onceSetUp } from './command';
+import { newId } from './newId';
+import type { Runner } from './runner';
+
+export const completeOnboarding = (runner: Runner, setUp: SetUp) =>
+  runner.run({
+    decide(ledger, occasion) {
+      if (ledger) throw new Refusal('Dawnlatch is already set up.');
+      return startLedger(newId(), setUp, occasion);
+    },
+  });
+
+export const changeSettings = (runner: Runner, change: Partial<Settings>) =>
+  runner.run(onceSetUp((ledger, occasion) => applySettings(ledger, change, occasion)));
+
+/** `apps` is the whole new list. */
+export const protectApps = (runner: Runner, apps: AppChoice[]) =>
+  runner.run(onceSetUp((ledger, { now }) => chooseApps(ledger, apps, now)));

@@ -1,0 +1,58 @@
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { createStore } from 'zustand';
+
+import { createRunner, type Host } from '@/services/runner';
+import { refresh } from '@/services/session';
+import type { View } from '@/services/view';
+
+import { createPreferences, DEFAULT_PREFERENCES } from './preferences';
+
+interface Shown {
+  /** Null until the database has been read. */
+  view: View | null;
+  /** Why the database could not be opened or brought up to date. */
+  fault: string | null;
+}
+
+/** All the state of one run of the app. */
+export function createAppStore(host: Host) {
+  const shown = createStore<Shown>(() => ({ view: null, fault: null }));
+  const preferences = createPreferences(host.device.flags);
+  const reads = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+    },
+  });
+
+  const runner = createRunner(host, (view) => {
+    const before = shown.getState().view;
+    // Unchanged parts keep their identity, so only the components that show a change render.
+    shown.setState({ view: replaceEqualDeep(before, view), fault: null });
+    if (before?.session && !view.session) preferences.setState(DEFAULT_PREFERENCES);
+    void reads.invalidateQueries();
+  });
+
+  async function catchUp(): Promise<void> {
+    try {
+      if (!preferences.persist.hasHydrated()) await preferences.persist.rehydrate();
+      await refresh(runner);
+    } catch (error) {
+      shown.setState({ fault: error instanceof Error ? error.message : String(error) });
+    }
+  }
+
+  return { runner, shown, preferences, reads, catchUp };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+export const AppStoreContext = createContext<AppStore | null>(null);
+
+export function useAppStore(): AppStore {
+  const store = use(AppStoreContext);
+  if (!store) throw new Error('This component is outside the app.');
+  return store;
+}
+
+export const useDevice = () => useAppStore().runner.device;

@@ -1,0 +1,32 @@
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { FlagStorage } from '@/device/device';
+import type { Instant } from '@/domain/model';
+
+export interface Preferences {
+  appearance: 'system' | 'light' | 'dark';
+  /** The trader agreed to the accessibility disclosure. */
+  disclosureAgreed: boolean;
+  exactAlarmsOffered: boolean;
+  /** Show the ongoing notification while the session is open. */
+  sessionNotice: boolean;
+  lastBackupAt: Instant | null;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  disclosureAgreed: false,
+  exactAlarmsOffered: false,
+  sessionNotice: false,
+  lastBackupAt: null,
+};
+
+export const createPreferences = (flags: FlagStorage) =>
+  createStore<Preferences>()(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'preferences',
+      storage: createJSONStorage(() => flags),
+      skipHydration: true,
+    }),
+  );

@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import type { Occasion } from '@/domain/model';
+import type { Session, View } from '@/services/view';
+
+import { useAppStore, useDevice } from './appStore';
+import type { Preferences } from './preferences';
+
+/** Select a part of the view, not a new object: the component renders when that part changes. */
+export function useView<T>(select: (view: View) => T): T {
+  return useStore(useAppStore().shown, ({ view }) => {
+    if (!view) throw new Error('No screen is shown before the first view.');
+    return select(view);
+  });
+}
+
+/** For the screens after onboarding. */
+export function useSession<T>(select: (session: Session) => T): T {
+  return useView(({ session }) => {
+    if (!session) throw new Error('This screen needs a profile.');
+    return select(session);
+  });
+}
+
+export const useRegion = () => useView((view) => view.region);
+
+/** The time as of this render. */
+export const useOccasion = (): Occasion => ({ now: useDevice().clock.now(), region: useRegion() });
+
+export function usePreference<K extends keyof Preferences>(key: K) {
+  const { preferences } = useAppStore();
+  const value = useStore(preferences, (stored) => stored[key]);
+  const set = (next: Preferences[K]) => void preferences.setState({ [key]: next });
+  return [value, set] as const;
+}
