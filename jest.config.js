@@ -1,0 +1,56 @@
+// These publish only ES modules, JSX or Flow, so Babel must compile them.
+const uncompiled = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@notifee',
+  '@material',
+  'standard-navigation',
+  '@?expo[^/]*',
+  'color[^/]*',
+  'd3-[^/]*',
+  'internmap',
+  'nanoid',
+  'p-timeout',
+];
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  transformIgnorePatterns: [`/node_modules/(?!(${uncompiled.join('|')})/)`, '<rootDir>/\\.cache/'],
+};
+const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      moduleNameMapper: {
+        ...sourceAlias,
+        '^react-native$': '<rootDir>/test/support/node/reactNative.ts',
+      },
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      resolver: '<rootDir>/test/support/screens/resolver.js',
+      moduleNameMapper: sourceAlias,
+      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+      },
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/support/screens/nativeLibraries.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/screens/failOnConsoleError.ts'],
+    },
+  ],
+};

@@ -1,0 +1,18 @@
+import type { FlagStorage } from '@/device/device';
+
+import type { AppProcess } from './process';
+import type { Keep } from './storage';
+
+export function createFlags(keep: Keep) {
+  const { values } = keep('flags', { values: new Map<string, string>() });
+
+  return {
+    values,
+    connect: (process: AppProcess): FlagStorage =>
+      process.module('flags', {
+        getItem: (key: string) => values.get(key) ?? null,
+        setItem: (key: string, value: string) => void values.set(key, value),
+        clear: () => values.clear(),
+      }),
+  };
+}
