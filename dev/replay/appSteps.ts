@@ -1,0 +1,100 @@
+import { DEFAULT_SETTINGS, settingsFormValues, settingsSchema } from '@/domain/forms/settingsForm';
+import { tradeFormValues, tradeSchema, withResult } from '@/domain/forms/tradeForm';
+import { itemKey } from '@/domain/lock/checklist';
+import { Refusal } from '@/domain/refusal';
+import { deleteAllData } from '@/services/deleteAllData';
+import { newId } from '@/services/newId';
+import { endDay, submitChecklist, tickItem } from '@/services/session';
+import { changeSettings, completeOnboarding, protectApps } from '@/services/settings';
+import { deleteTrade, editTrade, logTrade } from '@/services/trades';
+
+const given = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+const typed = (amount) => (typeof amount === 'number' ? String(amount) : amount);
+const newRule = (text) => ({ id: newId(), text, enabled: true });
+
+function validated(schema, values) {
+  const { data, error } = schema.safeParse(values);
+  if (error) throw new Refusal(error.issues[0].message);
+  return data;
+}
+
+function sessionOf({ session }) {
+  if (!session) throw new Refusal('Set up Dawnlatch first.');
+  return session;
+}
+
+function enterSettings(form, step, region) {
+  const { maxTrades, firstLoss, lossLimit, maxLosses, profitTarget } = step;
+  const limits = given({
+    maxTradesPerDay: maxTrades,
+    firstLossEndsDay: firstLoss,
+    lossLimit: typed(lossLimit),
+    maxLosses,
+    profitTarget: typed(profitTarget),
+  });
+  return validated(settingsSchema(region), {
+    ...form,
+    ...given({ strict: step.strict }),
+    limits: { ...form.limits, ...limits },
+    reset: { ...form.reset, ...given({ resetTime: step.resetTime, resetZone: step.resetZone }) },
+    rules: [...form.rules, ...(step.rules ?? []).map(newRule)],
+  });
+}
+
+function enterTrade(form, { instrument, direction, result, pnl, note }, region) {
+  const chosen = result === undefined ? form : withResult(form, result, region);
+  const fields = given({ instrument, direction, note, pnl: pnl === null ? '' : typed(pnl) });
+  // The rules beneath the form refuse a missing amount as well.
+  return validated(tradeSchema(region, false), { ...chosen, ...fields });
+}
+
+const choices = (phone, packageIds) =>
+  packageIds.map((packageId) => ({
+    packageId,
+    label: phone.apps().find((app) => app.packageId === packageId)?.label ?? packageId,
+  }));
+
+async function nthTrade({ runner, tradeIds }, n) {
+  const trade = await (await runner.repository()).readTrade(tradeIds[n - 1] ?? '');
+  if (!trade) throw new Refusal(`Trade ${n} is not in the journal.`);
+  return trade;
+}
+
+function settings({ runner, view }, step) {
+  const form = settingsFormValues(sessionOf(view).ledger, view.region);
+  return changeSettings(runner, enterSettings(form, step, view.region));
+}
+
+/** What the trader does in the app. Each throws a Refusal where the app would show one. */
+export const appSteps = {
+  onboard: ({ runner, view, phone }, step) =>
+    completeOnboarding(runner, {
+      ...enterSettings(DEFAULT_SETTINGS, step, view.region),
+      apps: choices(phone, step.apps),
+    }),
+
+  async checklist({ runner, view }) {
+    for (const item of sessionOf(view).today.checklist) await tickItem(runner, itemKey(item), true);
+    await submitChecklist(runner);
+  },
+
+  async trade({ runner, view, tradeIds }, step) {
+    const id = newId();
+    const form = { id, instrument: 'NQ', direction: 'long', result: null, pnl: '', note: '' };
+    await logTrade(runner, enterTrade(form, step, view.region));
+    tradeIds.push(id);
+  },
+
+  async editTrade(app, step) {
+    const form = tradeFormValues(await nthTrade(app, step.n), app.view.region);
+    await editTrade(app.runner, enterTrade(form, step, app.view.region));
+  },
+
+  deleteTrade: async (app, { n }) => deleteTrade(app.runner, (await nthTrade(app, n)).id),
+  settings,
+  addRule: (app, { text }) => settings(app, { rules: [text] }),
+  protect: ({ runner, phone }, { apps }) => protectApps(runner, choices(phone, apps)),
+  endDay: ({ runner }) => endDay(runner),
+  deleteAll: ({ runner }) => deleteAllData(runner),
+};

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { isKnownZone } from '@/domain/time/zones';
+
+const instant = z.iso
+  .datetime({ offset: true })
+  .or(z.iso.datetime({ offset: true, precision: -1 }));
+const zone = z.string().refine(isKnownZone, 'Unknown time zone');
+const apps = z.array(z.string());
+// What the trader enters is judged by the app's own forms, so that a bad value is a refusal.
+const entered = z.unknown().optional();
+
+const settings = {
+  maxTrades: entered,
+  firstLoss: entered,
+  lossLimit: entered,
+  maxLosses: entered,
+  profitTarget: entered,
+  resetTime: entered,
+  resetZone: entered,
+  strict: entered,
+};
+const trade = {
+  instrument: entered,
+  direction: entered,
+  result: entered,
+  pnl: entered,
+  note: entered,
+};
+const n = z.int().min(1);
+
+const step = <Name extends string, Fields extends z.ZodRawShape>(name: Name, fields: Fields) =>
+  z.strictObject({
+    do: z.literal(name),
+    expect: z.record(z.string(), z.unknown()).optional(),
+    ...fields,
+  });
+
+const stepSchema = z.discriminatedUnion('do', [
+  step('onboard', { apps, rules: z.array(z.string()).optional(), ...settings }),
+  step('checklist', {}),
+  step('trade', trade),
+  step('editTrade', { n, ...trade }),
+  step('deleteTrade', { n }),
+  step('settings', settings),
+  step('addRule', { text: z.string() }),
+  step('protect', { apps }),
+  step('endDay', {}),
+  step('deleteAll', {}),
+  step('home', {}),
+  step('history', { by: z.enum(['day', 'week']) }),
+  step('launch', { app: z.string() }),
+  step('wait', { until: instant }),
+  step('setClock', { to: instant }),
+  step('setZone', { zone }),
+  step('service', { on: z.boolean() }),
+  step('kill', {}),
+  step('reboot', { offUntil: instant.optional() }),
+]);
+
+const caseSchema = z.object({
+  name: z.string(),
+  zone,
+  start: instant,
+  locale: z.string().optional(),
+  steps: z.array(stepSchema),
+});
+
+export type Step = z.infer<typeof stepSchema>;
+export type ReplayCase = z.infer<typeof caseSchema>;
+
+export function readCases(text: string): ReplayCase[] {
+  const parsed = z.array(caseSchema).safeParse(JSON.parse(text));
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+  return parsed.data;
+}

@@ -1,0 +1,52 @@
+import { plainAmount } from '@/domain/money/amount';
+import { verdictOf } from '@/domain/review/verdict';
+import { formatCountdown } from '@/domain/time/words';
+import { readDayPage, readWeekPage } from '@/services/history';
+
+function figures({ date, tally: { trades, wins, losses, breakevens, net } }) {
+  return { date, trades, wins, losses, breakevens, net: net && plainAmount(net) };
+}
+
+async function everyRow(runner, readPage) {
+  let page = await readPage(runner, null);
+  const rows = [...page.rows];
+  while (page.next) {
+    page = await readPage(runner, page.next);
+    rows.push(...page.rows);
+  }
+  return rows;
+}
+
+/** What the trader sees in the app. */
+export const lookSteps = {
+  home({ phone, view: { session, health } }) {
+    if (!session) return { state: 'onboarding' };
+    const { today, ledger } = session;
+    return {
+      date: today.day.date,
+      state: today.day.state,
+      reason: today.day.closeReason,
+      used: today.used,
+      max: today.limits.maxTradesPerDay,
+      countdown: formatCountdown(today.endsAt - phone.now()),
+      checklist: today.checklist.map((item) => item.label),
+      attempts: today.blockedAttempts,
+      streak: today.streak.current,
+      best: today.streak.best,
+      apps: ledger.apps.map((app) => app.packageId).sort(),
+      blockerWarning: health !== 'running',
+    };
+  },
+
+  async history({ runner }, { by }) {
+    if (by === 'week') return { rows: (await everyRow(runner, readWeekPage)).map(figures) };
+    const days = await everyRow(runner, readDayPage);
+    return {
+      rows: days.map((day) => ({
+        ...figures(day),
+        reason: day.closeReason,
+        verdict: verdictOf(day),
+      })),
+    };
+  },
+};

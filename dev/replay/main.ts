@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { readCases } from './caseFile';
+import { unmetExpectations } from './expectations';
+import { playCase } from './player';
+
+async function replay(file: string | undefined) {
+  if (!file) throw new Error('Usage: npm run -s replay -- FILE');
+  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
+  const everyResult: unknown[][] = [];
+  for (const replayCase of readCases(new TextDecoder().decode(bytes))) {
+    const results = await playCase(replayCase).catch((error) => {
+      throw new Error(`"${replayCase.name}": ${error.message}`);
+    });
+    everyResult.push(results);
+    for (const unmet of unmetExpectations(replayCase, results)) {
+      console.error(unmet);
+      process.exitCode = 1;
+    }
+  }
+  console.log(JSON.stringify(everyResult));
+}
+
+replay(process.argv[2]).catch((error) => {
+  console.error(error.message);
+  process.exitCode = 2;
+});
