@@ -6,10 +6,10 @@
     android:viewportWidth="108"
     android:viewportHeight="108">
     <group
-        android:scaleX="0.84"
-        android:scaleY="0.84"
-        android:translateX="27.12"
-        android:translateY="26.28">
+        android:scaleX="0.78"
+        android:scaleY="0.78"
+        android:translateX="29.04"
+        android:translateY="28.26">
         <path
             android:pathData="M20,33 v-3 a12,12 0 0 1 24,0 v3"
             android:strokeColor="@color/action"
