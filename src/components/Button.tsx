@@ -1,0 +1,85 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ColorName, TextColor } from '@/theme/themes';
+import { radius, size, space } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Variant = 'action' | 'outline' | 'quiet' | 'danger' | 'quietDanger';
+
+interface Look {
+  text: TextColor;
+  fill?: ColorName;
+  outlined?: boolean;
+}
+
+const looks: Record<Variant, Look> = {
+  action: { text: 'onAction', fill: 'action' },
+  outline: { text: 'brand', outlined: true },
+  quiet: { text: 'brand' },
+  danger: { text: 'onSolid', fill: 'loss' },
+  quietDanger: { text: 'loss' },
+};
+
+const greyed = (look: Look): Look => ({
+  ...look,
+  text: 'inkSoft',
+  ...(look.fill && { fill: 'line' }),
+});
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  variant?: Variant;
+  icon?: IconName | undefined;
+  /** Shows a spinner and takes no second press. */
+  busy?: boolean | undefined;
+  disabled?: boolean | undefined;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+// Paper's own Button cuts its label to one line, which loses words at large text sizes.
+export function Button({ label, variant = 'action', icon, busy, disabled, style, ...rest }: Props) {
+  const { colors } = useTheme();
+  const { text, fill, outlined } = disabled ? greyed(looks[variant]) : looks[variant];
+
+  return (
+    <Touchable
+      {...rest}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        outlined && { borderWidth: 1, borderColor: colors[text] },
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[text]} />
+      ) : (
+        icon && <Icon name={icon} color={text} />
+      )}
+      <Text variant="bodyStrong" color={text} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.xl,
+  },
+});

@@ -1,0 +1,109 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Dialog as PaperDialog } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { themedStyles } from '@/theme/themedStyles';
+import { radius, space } from '@/theme/tokens';
+
+import { Button } from './Button';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  /** Beside the title. */
+  trailing?: ReactNode;
+  children: ReactNode;
+  /** Also called by Back, and by a tap outside. */
+  onDismiss: () => void;
+  dismissLabel?: string | undefined;
+  action?: Omit<ComponentProps<typeof Button>, 'style'>;
+  /** Gives the content the dialog's whole width. */
+  flush?: boolean;
+}
+
+// A native modal, unlike Paper's portal, holds TalkBack's focus and keeps the form's context.
+export function Dialog({
+  visible,
+  title,
+  trailing,
+  children,
+  onDismiss,
+  dismissLabel = 'Cancel',
+  action,
+  flush,
+}: Props) {
+  const styles = useStyles();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={animation}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Stack fill>
+          <PaperDialog
+            visible
+            onDismiss={onDismiss}
+            theme={withoutBackdrop}
+            style={styles.dialog}
+            testID="dialog"
+          >
+            <Stack row gap="sm" justify="space-between" style={styles.inset}>
+              <Text header variant="heading">
+                {title}
+              </Text>
+              {trailing}
+            </Stack>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, !flush && styles.inset]}
+            >
+              {children}
+            </ScrollView>
+            <Stack row gap="sm" style={[styles.inset, styles.buttons]}>
+              <Button
+                variant="quiet"
+                label={dismissLabel}
+                onPress={onDismiss}
+                style={styles.button}
+              />
+              {action && <Button {...action} style={styles.button} />}
+            </Stack>
+          </PaperDialog>
+        </Stack>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+// Paper's backdrop would stop at the keyboard's edge.
+const withoutBackdrop = { colors: { backdrop: 'transparent' } };
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 600,
+    maxHeight: '94%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  inset: { paddingHorizontal: space.xl },
+  content: { gap: space.md, paddingVertical: space.md },
+  buttons: { flexWrap: 'wrap-reverse', paddingTop: space.sm, paddingBottom: space.xl },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/theme/themes';
+import { space } from '@/theme/tokens';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; icon?: IconName; onPress: () => void } | undefined;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: Props) {
+  return (
+    <Stack gap="lg" align="center" justify="center" style={styles.state}>
+      <IconBadge icon={icon} tone={tone} size={64} />
+      <Stack gap="sm" style={styles.words}>
+        <Text header variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="inkSoft" align="center">
+          {message}
+        </Text>
+      </Stack>
+      {action && <Button {...action} variant="outline" style={styles.action} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, paddingVertical: space.xxl },
+  words: { maxWidth: 272 },
+  action: { maxWidth: 272, paddingHorizontal: space.xl },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TextColor, Tone } from '@/theme/themes';
+import { size, space } from '@/theme/tokens';
+
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export interface RowContentProps {
+  title: string;
+  titleColor?: TextColor | undefined;
+  subtitle?: string | undefined;
+  value?: string | undefined;
+  icon?: IconName | undefined;
+  iconTone?: Tone | undefined;
+  /** In place of the round icon. */
+  leading?: ReactNode;
+}
+
+export function RowContent({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  icon,
+  iconTone,
+  leading,
+}: RowContentProps) {
+  return (
+    <>
+      {icon ? <IconBadge icon={icon} tone={iconTone} /> : leading}
+      <Stack fill>
+        <View style={rowStyles.titleLine}>
+          <Text variant="bodyMedium" color={titleColor}>
+            {title}
+          </Text>
+          {!!value && <Text color="inkSoft">{value}</Text>}
+        </View>
+        {!!subtitle && (
+          <Text variant="caption" color="inkSoft">
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+    </>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

@@ -1,0 +1,108 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '@/theme/themedStyles';
+import { size, space } from '@/theme/tokens';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { hideTooltip } from './Tooltip';
+
+interface Props extends ScreenHeaderProps {
+  /** Stays beneath the title while the content scrolls. */
+  pinned?: ReactNode;
+  /** The main action: in the thumb zone, above the tab bar and the keyboard. */
+  footer?: ReactNode;
+  /** Off when the content is a `ScreenList`, which scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The room that content leaves at its end, to scroll clear of the bars that float over it. */
+export const EndClearance = createContext(0);
+
+function noticeTouch() {
+  hideTooltip();
+  return false;
+}
+
+export function Screen({ pinned, footer, scroll = true, children, ...header }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomBars = useContext(BottomTabBarHeightContext) ?? insets.bottom + space.xs;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const clearance = space.lg + (footer ? 0 : bottomBars);
+
+  const footerBar = !!footer && (
+    <View style={[styles.ground, { paddingBottom: bottomBars }]}>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={styles.footer}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+
+  return (
+    <View
+      onStartShouldSetResponderCapture={noticeTouch}
+      style={[
+        styles.fill,
+        styles.ground,
+        { paddingTop: insets.top + space.md, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {!!(header.title || header.onBack || header.leading) && (
+        <View style={styles.header}>
+          <ScreenHeader {...header} />
+        </View>
+      )}
+      {!!pinned && <View style={styles.pinned}>{pinned}</View>}
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
+            // Keeps the focused field, and the message beneath it, above the footer.
+            bottomOffset={(footer ? footerHeight : 0) + size.control}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          {footerBar && (
+            <KeyboardStickyView offset={{ opened: bottomBars }}>{footerBar}</KeyboardStickyView>
+          )}
+        </>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomBars}
+          style={styles.fill}
+        >
+          <View style={styles.fill}>
+            <EndClearance value={clearance}>{children}</EndClearance>
+          </View>
+          {footerBar}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const gutters = { paddingHorizontal: space.gutter };
+
+const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  ground: { backgroundColor: colors.canvas },
+  header: { ...gutters, minHeight: size.touch, marginBottom: space.sm, justifyContent: 'center' },
+  pinned: { ...gutters, gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  content: { ...gutters, flexGrow: 1, gap: space.lg, paddingTop: space.xs },
+  footer: { ...gutters, gap: space.md, paddingTop: space.sm, paddingBottom: space.md },
+}));

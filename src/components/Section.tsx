@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from 'react';
+
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  trailing?: string | undefined;
+}
+
+export function SectionLabel({ label, trailing }: Props) {
+  return (
+    <Stack row wrap gap="xs" justify="space-between">
+      <Text header variant="eyebrow" color="inkSoft">
+        {label}
+      </Text>
+      {!!trailing && (
+        <Text tabular variant="caption" color="inkSoft">
+          {trailing}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function Section({ children, ...label }: PropsWithChildren<Props>) {
+  return (
+    <Stack gap="sm">
+      <SectionLabel {...label} />
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,31 @@
+import { View, type FlexStyle, type ViewProps } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+  /** Side by side, and centred across the row. */
+  row?: boolean;
+  wrap?: boolean;
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+}
+
+export function Stack({ gap, row, wrap, fill, align, justify, style, ...rest }: Props) {
+  return (
+    <View
+      style={[
+        row && { flexDirection: 'row', alignItems: 'center' },
+        gap && { gap: space[gap] },
+        wrap && { flexWrap: 'wrap' },
+        fill && { flex: 1 },
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+
+import { themedStyles } from '@/theme/themedStyles';
+import { radius, size, space } from '@/theme/tokens';
+import { largestScale, typography } from '@/theme/typography';
+
+import { FieldError } from './Field';
+import { IconButton } from './IconButton';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  subtitle?: string | undefined;
+  value: number;
+  /** A typed number arrives as it is, or as NaN: the form refuses it, and no other is saved. */
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  /** A row for a group, in place of the large figure for a card. */
+  compact?: boolean;
+}
+
+const wholeNumber = (text: string) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
+
+export function Stepper({ label, subtitle, value, onChange, min, max, compact = false }: Props) {
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const valid = value >= min && value <= max;
+  const step = (by: number) => onChange(Math.min(max, Math.max(min, value + by || min)));
+  const button = { variant: 'tinted', large: !compact } as const;
+
+  return (
+    <Stack gap="xs" style={compact && styles.row}>
+      <Stack row={compact} wrap={compact} gap={compact ? 'xs' : 'md'}>
+        <Stack style={compact && styles.rowLabel}>
+          <Text variant={compact ? 'bodyMedium' : 'bodyStrong'}>{label}</Text>
+          {!!subtitle && (
+            <Text variant="caption" color="inkSoft">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        <Stack row justify="space-between" aria-live="polite">
+          <IconButton
+            {...button}
+            icon="minus"
+            label={`Decrease ${label}`}
+            disabled={value <= min}
+            onPress={() => step(-1)}
+          />
+          <TextInput
+            accessibilityLabel={label}
+            aria-invalid={!valid}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={compact ? undefined : largestScale.figure}
+            value={Object.is(wholeNumber(typed), value) ? typed : String(value)}
+            onChangeText={(text) => {
+              setTyped(text);
+              onChange(wholeNumber(text));
+            }}
+            style={[styles.number, compact ? styles.small : styles.large, !valid && styles.invalid]}
+          />
+          <IconButton
+            {...button}
+            icon="plus"
+            label={`Increase ${label}`}
+            disabled={value >= max}
+            onPress={() => step(1)}
+          />
+        </Stack>
+      </Stack>
+      {!valid && <FieldError message={`Enter a whole number from ${min} to ${max}.`} />}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { paddingStart: space.lg, paddingEnd: space.md, paddingVertical: space.sm },
+  rowLabel: { flexGrow: 1, flexBasis: 120 },
+  number: {
+    minHeight: size.touch,
+    padding: 0,
+    borderRadius: radius.sm,
+    textAlign: 'center',
+    color: colors.ink,
+  },
+  large: { ...typography.figure, width: 104 },
+  small: { ...typography.heading, width: size.touch },
+  invalid: { color: colors.loss },
+}));

@@ -1,0 +1,43 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import { useMemo, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider, type ProviderProps } from 'react-native-paper';
+
+import { paperTheme } from './paperTheme';
+import { darkTheme, lightTheme, type Theme } from './themes';
+import { ThemeContext } from './useTheme';
+
+interface Props {
+  appearance: 'system' | Theme['scheme'];
+  children: ReactNode;
+}
+
+const paperSettings: NonNullable<ProviderProps['settings']> = {
+  icon: ({ name, color, size }) => (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name as MaterialDesignIconsIconName}
+      color={color}
+      size={size}
+    />
+  ),
+};
+
+export function ThemeProvider({ appearance, children }: Props) {
+  const phoneScheme = useColorScheme();
+  const dark = (appearance === 'system' ? phoneScheme : appearance) === 'dark';
+  const theme = dark ? darkTheme : lightTheme;
+  const paper = useMemo(() => paperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <PaperProvider theme={paper} settings={paperSettings}>
+        {children}
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,8 @@
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 24 } as const;
+
+export const radius = { sm: 10, md: 16, lg: 22, xl: 30, pill: 999 } as const;
+
+export const size = { touch: 48, control: 52, row: 56 } as const;
+
+/** Milliseconds. */
+export const motion = { quick: 120, steady: 220, slow: 320 } as const;
