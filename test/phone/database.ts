@@ -16,6 +16,7 @@ export async function createDatabase(bytes?: Uint8Array) {
   // sql.js may write into the array that it is given.
   const openCopy = (file?: Uint8Array) => new Database(file && new Uint8Array(file));
   const prepared = new Map<string, Statement>();
+  let loaded = bytes;
   let sqlite = openCopy(bytes);
 
   function query(sql: string, params: (SqlValue | bigint)[] = []): Row[] {
@@ -39,11 +40,13 @@ export async function createDatabase(bytes?: Uint8Array) {
     }
   }
 
-  /** Rolls back an open transaction and forgets the connection's PRAGMAs. Returns the file. */
+  /** What closing the connection would undo: its transaction, foreign keys and temporary tables. */
   function reconnect() {
-    prepared.clear();
+    if (database.inTransaction) query('ROLLBACK');
     database.inTransaction = false;
-    return sqlite.export();
+    sqlite.run(
+      'PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY; PRAGMA temp_store = DEFAULT',
+    );
   }
 
   const database = {
@@ -55,13 +58,19 @@ export async function createDatabase(bytes?: Uint8Array) {
     rowsChanged: () => sqlite.getRowsModified(),
     export(): Uint8Array {
       if (database.inTransaction) throw new Error('The app is in the middle of a transaction.');
-      const [settings] = query('PRAGMA foreign_keys');
-      const file = reconnect();
-      query(`PRAGMA foreign_keys = ${settings?.foreign_keys}`);
-      return file;
+      try {
+        return sqlite.export();
+      } catch (error) {
+        // sql.js copies a file through SQLite, which can neither read nor write a corrupt one.
+        if (loaded) return loaded;
+        throw error;
+      }
     },
-    load(file: Uint8Array) {
+    /** Replaces the file, or with no argument deletes it. */
+    load(file?: Uint8Array) {
       database.close();
+      database.counts.writes++;
+      loaded = file;
       sqlite = openCopy(file);
     },
     close() {

@@ -19,12 +19,18 @@ export interface Fault {
   times?: number;
 }
 
+export interface Injected {
+  fault: Fault;
+  seen: number;
+  struck(call: Call): void;
+}
+
 const counts = ({ kind, name }: Fault, call: Call) =>
   (kind === undefined || kind === call.kind) &&
   (name === undefined || (typeof name === 'string' ? name === call.name : name.test(call.name)));
 
 export function createFaults() {
-  let waiting: { fault: Fault; seen: number; struck(call: Call): void }[] = [];
+  let waiting: Injected[] = [];
   let recorded: Call[] | undefined;
   const hung: (() => void)[] = [];
 
@@ -41,15 +47,14 @@ export function createFaults() {
     release: () => hung.splice(0).forEach((resume) => resume()),
 
     hang: () => new Promise<void>((resume) => hung.push(resume)),
-    meet(call: Call): Fault | undefined {
+    /** The fault that this call is to suffer, if any. */
+    meet(call: Call) {
       recorded?.push(call);
       const counted = waiting.filter(({ fault }) => counts(fault, call));
       for (const entry of counted) entry.seen++;
-      const due = counted.find(
+      return counted.find(
         ({ fault: { nth = 1, times = 1 }, seen }) => seen >= nth && seen < nth + times,
       );
-      due?.struck(call);
-      return due?.fault;
     },
   };
 }

@@ -204,7 +204,6 @@ export async function createPhone(options: PhoneOptions) {
       load(bytes: Uint8Array) {
         kill();
         database.load(bytes);
-        database.counts.writes++;
       },
       statementCount: () => database.counts.statements,
       writeCount: () => database.counts.writes,

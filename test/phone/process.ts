@@ -1,4 +1,4 @@
-import type { Fault, Faults } from './faults';
+import type { Call, Faults, Injected } from './faults';
 
 interface System {
   faults: Faults;
@@ -19,20 +19,21 @@ export function createProcess({ faults, kill, changed }: System) {
   const whileAlive = <T>(run: () => Promise<T>): Promise<T> =>
     alive ? run().finally(() => (alive ? undefined : never())) : never();
 
-  async function suffer({ effect }: Fault, name: string) {
-    if (effect === 'fail') throw new Error(`Simulated failure of ${name}`);
-    if (effect === 'kill') kill();
+  async function suffer({ fault, struck }: Injected, call: Call) {
+    struck(call);
+    if (fault.effect === 'fail') throw new Error(`Simulated failure of ${call.name}`);
+    if (fault.effect === 'kill') kill();
     await whileAlive(faults.hang);
   }
 
   /** Every request to the system goes through here, so that a test can record or break it. */
   const call = <T>(kind: string, name: string, work: () => T | Promise<T>): Promise<T> =>
     whileAlive(async () => {
-      const fault = faults.meet({ kind, name });
-      if (fault && fault.when !== 'after') await suffer(fault, name);
+      const due = faults.meet({ kind, name });
+      if (due && due.fault.when !== 'after') await suffer(due, { kind, name });
       const result = await work();
       changed();
-      if (alive && fault?.when === 'after') await suffer(fault, name);
+      if (alive && due?.fault.when === 'after') await suffer(due, { kind, name });
       return result;
     });
 

@@ -24,6 +24,7 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
     const { sql, params } = request;
     const verb = verbOf(request);
     if (verb === 'begin' || verb === 'commit' || verb === 'rollback') {
+      if (verb === 'rollback') database.inTransaction = false;
       database.query(verb);
       database.inTransaction = verb === 'begin';
       return { rowsAffected: 0 };
@@ -84,6 +85,7 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
       process.call('read', 'open', () =>
         database.query('CREATE TABLE IF NOT EXISTS android_metadata (locale TEXT)'),
       ),
-    close: () => process.call('read', 'close', () => void database.reconnect()),
+    close: () => process.call('read', 'close', database.reconnect),
+    delete: () => process.call('write', 'delete', () => database.load()),
   };
 }

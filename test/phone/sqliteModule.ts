@@ -28,6 +28,9 @@ export const sqliteModule = {
   close({ path }: { path: string }, success: Callback, error: Callback) {
     connections.get(path)?.close().then(success, error);
   },
+  delete({ path }: { path: string }, success: Callback, error: Callback) {
+    connections.get(path)?.delete().then(success, error);
+  },
   backgroundExecuteSqlBatch(
     { dbargs, executes }: { dbargs: { dbname: string }; executes: Request[] },
     success: Callback,
