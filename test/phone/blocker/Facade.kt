@@ -5,13 +5,11 @@ package app.dawnlatch.blocker.simulated
 import app.dawnlatch.blocker.core.Bounds
 import app.dawnlatch.blocker.core.Cover
 import app.dawnlatch.blocker.core.CoverForm
-import app.dawnlatch.blocker.core.DayState
 import app.dawnlatch.blocker.core.Files
 import app.dawnlatch.blocker.core.Guard
 import app.dawnlatch.blocker.core.ListedWindow
 import app.dawnlatch.blocker.core.Mailbox
 import app.dawnlatch.blocker.core.Phone
-import app.dawnlatch.blocker.core.Snapshot
 import kotlin.js.Json
 import kotlin.js.json
 
@@ -97,30 +95,12 @@ class CoreGuard(system: dynamic, files: dynamic, output: dynamic) {
 class CoreMailbox(files: dynamic) {
     private val mailbox = Mailbox(RecordFiles(files))
 
-    fun publish(snapshot: dynamic) = mailbox.publish(
-        Snapshot(
-            packages = snapshot.packages.unsafeCast<Array<String>>().toSet(),
-            state = requireNotNull(DayState.of(snapshot.state as String)) { "Unknown state." },
-            reason = snapshot.reason as String,
-            validFrom = long(snapshot.validFrom),
-            validUntil = long(snapshot.validUntil),
-            ringFrom = long(snapshot.ringFrom),
-            resets = snapshot.resets.unsafeCast<Array<Double>>().map(::long),
-            logCursor = long(snapshot.logCursor),
-        ),
-    )
+    fun publish(snapshot: Json) {
+        val names = js("Object").keys(snapshot).unsafeCast<Array<String>>()
+        mailbox.publish(names.associateWith { (snapshot[it] as? Array<*>)?.asList() ?: snapshot[it] })
+    }
 
-    fun readLog(): Array<Json> = mailbox.readLog().map {
-        json(
-            "number" to it.number.toDouble(),
-            "kind" to it.kind.id,
-            "packageId" to it.packageId,
-            "wall" to it.wall.toDouble(),
-            "elapsed" to it.elapsed.toDouble(),
-            "boot" to it.boot,
-            "zone" to it.zone,
-        )
-    }.toTypedArray()
+    fun readLog(): Array<Json> = mailbox.readLog().map { json(*it.toList().toTypedArray()) }.toTypedArray()
 
     fun eraseLog() = mailbox.eraseLog()
 }
