@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { buildOnce, CACHE, kotlinc, LANGUAGE, library } from './compiler';
+import { buildOnce, CACHE, filesIn, kotlinc, LANGUAGE, library } from './compiler';
 
 const NAME = 'blocker-core.js';
 
-const built = buildOnce(NAME, ['test/phone/blocker'], (sources, output) => {
+const built = buildOnce(NAME, filesIn('test/phone/blocker'), (sources, output) => {
   const klib = path.join(path.dirname(output), 'klib');
   const linked = path.join(path.dirname(output), 'linked');
   const compile = (folder: string, args: string[]) =>

@@ -5,8 +5,8 @@ import path from 'node:path';
 
 export const ROOT = path.resolve(__dirname, '../..');
 export const CACHE = path.join(ROOT, '.cache/kotlin');
+export const BLOCKER = 'android/app/src/main/java/app/dawnlatch/blocker';
 
-const CORE = 'android/app/src/main/java/app/dawnlatch/blocker/core';
 const KOTLIN_HOME = path.join(ROOT, 'node_modules/kotlin-compiler');
 const JAVA = process.env.JAVA_HOME ? path.join(process.env.JAVA_HOME, 'bin/java') : 'java';
 
@@ -30,7 +30,7 @@ export function kotlinc(target: 'js.K2JSCompiler' | 'jvm.K2JVMCompiler', args: s
   java([...shortRun, ...compiler, ...args], ['ignore', process.stderr, process.stderr]);
 }
 
-const filesIn = (folder: string, extension: string) =>
+export const filesIn = (folder: string, extension = '.kt') =>
   fs
     .readdirSync(path.join(ROOT, folder))
     .filter((name) => name.endsWith(extension))
@@ -38,15 +38,15 @@ const filesIn = (folder: string, extension: string) =>
     .map((name) => path.join(folder, name));
 
 /**
- * Builds one file from the core and the given folders, unless the same inputs were built before.
+ * Builds one file from the core and the given sources, unless the same inputs were built before.
  * Each build has a folder of its own and ends with a rename, so two can run at once.
  */
 export function buildOnce(
   name: string,
-  folders: string[],
+  extraSources: string[],
   build: (sources: string[], output: string) => void,
 ) {
-  const sources = [CORE, ...folders].flatMap((folder) => filesIn(folder, '.kt'));
+  const sources = [...filesIn(`${BLOCKER}/core`), ...extraSources];
   const hash = createHash('sha256').update(fs.readFileSync(path.join(KOTLIN_HOME, 'build.txt')));
   for (const file of [...sources, ...filesIn('dev/kotlin', '.ts')]) {
     hash.update(file).update(fs.readFileSync(path.join(ROOT, file)));

@@ -1,0 +1,87 @@
+package app.dawnlatch.blocker.core
+
+import kotlin.test.assertEquals
+
+class LogTest {
+    private val phone = TestPhone()
+
+    private fun TestPhone.attempt() = listOf(BROKER, LAUNCHER).forEach(::launch)
+
+    private fun TestPhone.numbers() = files.logEntries().map { it.number.toInt() }
+
+    private fun TestPhone.kinds() = mailbox.readLog().map { it["kind"] }
+
+    fun `an entry crosses the bridge with its clocks`() = with(phone) {
+        attempt()
+        val expected = mapOf(
+            "number" to 2.0,
+            "kind" to "attempt",
+            "packageId" to BROKER,
+            "wall" to 1_799_748_000_000.0,
+            "elapsed" to 3_600_000.0,
+            "boot" to 7.0,
+            "zone" to "Europe/London",
+        )
+        assertEquals(expected, mailbox.readLog().last())
+    }
+
+    fun `switching off is logged, and a shutdown is not`() = with(phone) {
+        guard.disconnect(stillEnabled = true)
+        restartService()
+        guard.disconnect(stillEnabled = false)
+        assertEquals(listOf("started", "started", "switched_off"), kinds())
+    }
+
+    fun `a change of the clock is logged with the new time`() = with(phone) {
+        setClock(RESET + HOUR)
+        assertEquals(listOf("started", "clock_changed"), kinds())
+        assertEquals(RESET + HOUR, files.logEntries().last().wall)
+    }
+
+    fun `trimming keeps what the app has not imported`() = with(phone) {
+        repeat(3) { attempt() }
+        publish(day("closed", cursor = 2))
+        assertEquals(listOf(3, 4), numbers())
+    }
+
+    fun `numbers go on after the log is trimmed to nothing and the snapshot is lost`() = with(phone) {
+        attempt()
+        publish(day("closed", cursor = 2))
+        assertEquals(emptyList(), numbers())
+        files.delete(SNAPSHOT_FILE)
+        restartService()
+        assertEquals(listOf(3), numbers())
+    }
+
+    fun `numbers go on after the log is erased`() = with(phone) {
+        attempt()
+        mailbox.eraseLog()
+        restartService()
+        attempt()
+        assertEquals(listOf(3, 4), numbers())
+    }
+
+    fun `without the counter, numbers go on from the log or the cursor`() = with(phone) {
+        attempt()
+        files.replace(COUNTER_FILE, "damaged")
+        restartService()
+        assertEquals(listOf(1, 2, 3), numbers())
+        mailbox.publish(day("closed", cursor = 40))
+        files.delete(COUNTER_FILE)
+        restartService()
+        assertEquals(listOf(41), numbers())
+    }
+
+    fun `a line torn at any point loses only itself, and its number is not used again`() {
+        phone.attempt()
+        val log = phone.files.read(LOG_FILE)!!
+        for (length in log.lastIndexOf('\n') until log.length) {
+            with(TestPhone()) {
+                attempt()
+                files.replace(LOG_FILE, log.take(length))
+                restartService()
+                assertEquals(listOf(1, 3), numbers(), "Torn at $length")
+            }
+        }
+    }
+}

@@ -1,0 +1,108 @@
+package app.dawnlatch.blocker.core
+
+import kotlin.test.assertEquals
+import kotlin.test.assertFails
+import kotlin.test.assertNull
+
+/** The work that stands between an event and its cover. */
+class PromptnessTest {
+    private val memory = MemoryFiles()
+    private val phone = TestPhone(files = memory)
+
+    fun `no file is touched before the first cover`() = with(phone) {
+        for (event in listOf(guard::windowsChanged, guard::contentChanged)) {
+            launch(LAUNCHER)
+            val usesAtCover = mutableListOf<Int>()
+            memory.uses = 0
+            onShow = { usesAtCover += memory.uses }
+            windows = listOf(window(BROKER))
+            event(BROKER, windows[0].id)
+            assertEquals(listOf(0), usesAtCover)
+        }
+        expect(BROKER, attempts = 2)
+    }
+
+    fun `the log is written in the background`() = with(phone) {
+        val waiting = mutableListOf<() -> Unit>()
+        background = { waiting += it }
+        val launchedAt = wall
+        launch(BROKER)
+        expect(BROKER, attempts = 0)
+        pass(500)
+        waiting.forEach { it() }
+        assertEquals(launchedAt, logged(LogKind.ATTEMPT).single().wall)
+    }
+
+    fun `content events from ordinary, covered and allowed apps cost no look`() = with(phone) {
+        for ((state, app) in listOf("closed" to NOTES, "closed" to BROKER, "open" to BROKER)) {
+            publish(day(state))
+            val shown = launch(app)
+            memory.uses = 0
+            repeat(100) { guard.contentChanged(app, shown.id) }
+            assertEquals(0, memory.uses, "$app while $state")
+        }
+    }
+
+    fun `a locked app that chatters off screen costs one look and a trailing one`() = with(phone) {
+        memory.uses = 0
+        repeat(100) { guard.contentChanged(BROKER, 99) }
+        pass(HOUR)
+        assertEquals(2, memory.uses)
+        assertNull(timer)
+    }
+
+    fun `reopened five times in a second inside the throttle, the trailing look covers it`() = with(phone) {
+        val broker = window(BROKER)
+        for (count in 1..5) {
+            guard.contentChanged(BROKER, broker.id)
+            guard.look()
+            windows = listOf(broker)
+            guard.contentChanged(BROKER, broker.id)
+            pass(THROTTLE_MS)
+            expect(BROKER, attempts = count)
+            launch(LAUNCHER)
+            pass(200 - THROTTLE_MS)
+        }
+    }
+
+    fun `chatter from one window never delays the cover of another`() = with(phone) {
+        guard.contentChanged(BROKER, 99)
+        windows = listOf(window(BROKER))
+        guard.contentChanged(BROKER, windows[0].id)
+        expect(BROKER, attempts = 1)
+    }
+
+    fun `a timer that overslept is made up for by the app's next event`() = with(phone) {
+        publish(day("open"))
+        val broker = launch(BROKER)
+        wall = RESET
+        guard.contentChanged(BROKER, broker.id)
+        expect(BROKER, attempts = 0)
+    }
+
+    fun `a window's owner is asked for once`() = with(phone) {
+        ownerReads = 0
+        val broker = launch(BROKER)
+        repeat(10) { guard.windowsChanged(BROKER, broker.id) }
+        assertEquals(1, ownerReads)
+    }
+
+    fun `a cover that could not be drawn is tried again at the next event`() = with(phone) {
+        onShow = { error("The window manager refused.") }
+        assertFails { launch(BROKER) }
+        onShow = {}
+        guard.contentChanged(BROKER, windows[0].id)
+        expect(BROKER, attempts = 1)
+    }
+
+    fun `covers that were only partly drawn are still taken down`() = with(phone) {
+        onShow = {
+            covers = it.take(1)
+            error("The window manager refused the second.")
+        }
+        assertFails { display(window(BROKER, TOP), window(CHARTS, BOTTOM)) }
+        onShow = {}
+        launch(LAUNCHER)
+        expect(attempts = 0)
+    }
+}
