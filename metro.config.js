@@ -1,6 +1,5 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
-const { getDefaultConfig: getExpoConfig } = require('expo/metro-config');
 
 const ICONS = '@react-native-vector-icons/material-design-icons';
 
@@ -11,13 +10,10 @@ function alias(name) {
   return name === ICONS ? `${ICONS}/static` : name;
 }
 
-module.exports = mergeConfig(getExpoConfig(__dirname), {
+// Not expo/metro-config: only the Expo CLI can read the source maps that it makes in development.
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(context, alias(name), platform),
-  },
-  transformer: {
-    // React Native's options run a module when it is first used; Expo's run them all at launch.
-    getTransformOptions: getDefaultConfig(__dirname).transformer.getTransformOptions,
   },
 });
