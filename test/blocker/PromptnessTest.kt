@@ -1,7 +1,6 @@
 package app.dawnlatch.blocker.core
 
 import kotlin.test.assertEquals
-import kotlin.test.assertFails
 import kotlin.test.assertNull
 
 /** The work that stands between an event and its cover. */
@@ -85,24 +84,5 @@ class PromptnessTest {
         val broker = launch(BROKER)
         repeat(10) { guard.windowsChanged(BROKER, broker.id) }
         assertEquals(1, ownerReads)
-    }
-
-    fun `a cover that could not be drawn is tried again at the next event`() = with(phone) {
-        onShow = { error("The window manager refused.") }
-        assertFails { launch(BROKER) }
-        onShow = {}
-        guard.contentChanged(BROKER, windows[0].id)
-        expect(BROKER, attempts = 1)
-    }
-
-    fun `covers that were only partly drawn are still taken down`() = with(phone) {
-        onShow = {
-            covers = it.take(1)
-            error("The window manager refused the second.")
-        }
-        assertFails { display(window(BROKER, TOP), window(CHARTS, BOTTOM)) }
-        onShow = {}
-        launch(LAUNCHER)
-        expect(attempts = 0)
     }
 }

@@ -64,6 +64,8 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
     var boot = 7
     var unlocked = true
     var ownerReads = 0
+    var appStarts = 0
+    var coverLimit = Int.MAX_VALUE
     var onShow: (List<Cover>) -> Unit = {}
     var background: (() -> Unit) -> Unit = { it() }
     var covers = emptyList<Cover>()
@@ -93,9 +95,14 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
 
     override fun listWindows() = windows
 
-    override fun show(covers: List<Cover>) {
+    override fun show(covers: List<Cover>): Boolean {
         onShow(covers)
-        this.covers = covers
+        this.covers = covers.take(coverLimit)
+        return covers.size <= coverLimit
+    }
+
+    override fun backToApp() {
+        appStarts++
     }
 
     override fun lookAgainAt(elapsed: Long?) {

@@ -51,9 +51,12 @@ private class SimulatedPhone(private val system: dynamic, private val output: dy
         ListedWindow(window.id, true, bounds, window.pictureInPicture == true) { window.packageId as String? }
     }
 
-    override fun show(covers: List<Cover>) {
+    override fun show(covers: List<Cover>): Boolean {
         output.covers = covers.map(::plainCover).toTypedArray()
+        return true
     }
+
+    override fun backToApp() = error("The simulated phone never refuses a cover.")
 
     override fun lookAgainAt(elapsed: Long?) {
         output.nextLookAt = elapsed?.toDouble()
