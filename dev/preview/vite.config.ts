@@ -4,10 +4,10 @@ import { parseArgs } from 'node:util';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
-import { dependencies } from '../../package.json';
-import { phoneNavigation, worklets } from './vitePlugins';
+import manifest from '../../package.json' with { type: 'json' };
+import { phoneNavigation, worklets } from './vitePlugins.ts';
 
-const repository = path.resolve(__dirname, '../..');
+const repository = path.resolve(import.meta.dirname, '../..');
 const { port } = parseArgs({
   strict: false,
   options: { port: { type: 'string', default: '5173' } },
@@ -26,7 +26,7 @@ const androidOnly = [
 ];
 
 export default defineConfig({
-  root: __dirname,
+  root: import.meta.dirname,
   // Previews that run side by side would overwrite a shared cache.
   cacheDir: path.join(repository, 'node_modules/.vite', String(port)),
   plugins: [phoneNavigation(), worklets(), rnw()],
@@ -34,7 +34,7 @@ export default defineConfig({
   optimizeDeps: {
     // A library that Vite first meets while the page is open would reload it.
     include: [
-      ...Object.keys(dependencies).filter((name) => !androidOnly.includes(name)),
+      ...Object.keys(manifest.dependencies).filter((name) => !androidOnly.includes(name)),
       'idb-keyval',
       'mitt',
       'nanoid/non-secure',

@@ -8,10 +8,10 @@ export const phoneNavigation = (): Plugin => ({
   name: 'phone-navigation',
   enforce: 'pre',
   resolveId: {
-    filter: { id: /^\.\/use(BackButton|Linking|DocumentTitle)\.js$/ },
+    filter: { id: /^\.\/use(BackButton|Linking|DocumentTitle)$/ },
     handler: (source, importer) =>
       importer?.includes('@react-navigation')
-        ? path.resolve(importer, '..', source.replace(/js$/, 'native.js'))
+        ? path.resolve(importer, '..', `${source}.native.js`)
         : null,
   },
 });
