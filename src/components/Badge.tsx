@@ -34,7 +34,7 @@ export function Badge({ label, tone = 'brand', icon, small, onPress }: Props) {
   );
 
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.target}>
+    <Touchable role="button" onPress={onPress} style={styles.target}>
       {pill}
     </Touchable>
   ) : (

@@ -51,7 +51,7 @@ export function Notice({ kind = 'caution', icon, lead, message, action }: Props)
           {message}
         </Text>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
+          <Touchable role="button" onPress={action.onPress} style={styles.action}>
             <Text variant="controlStrong" color={text}>
               {action.label}
             </Text>

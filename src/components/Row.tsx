@@ -40,7 +40,13 @@ export function Row({
     </>
   );
   const row = onPress ? (
-    <Touchable aria-label={name} disabled={locked || disabled} onPress={onPress} style={style}>
+    <Touchable
+      role="button"
+      aria-label={name}
+      disabled={locked || disabled}
+      onPress={onPress}
+      style={style}
+    >
       {parts}
     </Touchable>
   ) : (
