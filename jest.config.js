@@ -16,6 +16,10 @@ const uncompiled = [
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${uncompiled.join('|')})/)`, '<rootDir>/\\.cache/'],
 };
 const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
@@ -41,7 +45,6 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       resolver: '<rootDir>/test/support/screens/resolver.js',
       moduleNameMapper: sourceAlias,
-      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
       fakeTimers: {
         enableGlobally: true,
         doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],

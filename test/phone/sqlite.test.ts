@@ -90,6 +90,13 @@ test('foreign keys stay on across an export, but not into the next process', asy
   expect(await (await open(phone)).select('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 0 }]);
 });
 
+test('a temporary table ends with its process', async () => {
+  const { phone, db } = await phoneWithTable();
+  await db.batch('CREATE TEMP TABLE scratch (v)');
+  phone.kill();
+  expect(() => phone.database.query('SELECT v FROM scratch')).toThrow('no such table');
+});
+
 test('a corrupt file fails to open and is kept', async () => {
   const phone = await testPhone();
   const noise = Uint8Array.from({ length: 8192 }, (_, index) => index * 31);

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
-import { AppState, Text, useColorScheme } from 'react-native';
+import { AppState, Modal, Text, useColorScheme } from 'react-native';
 
 import { DAWNLATCH } from '../phone/apps';
 import { renderOnPhone } from './renderOnPhone';
@@ -31,6 +31,13 @@ test('Back pops a screen, then leaves the app', async () => {
   await app.back();
   expect(app.phone.showing(DAWNLATCH)).toBe(false);
   expect(screen.queryByText('first')).toBeNull();
+});
+
+test('Back goes to an open Modal first', async () => {
+  const close = jest.fn();
+  const app = await renderOnPhone(() => <Modal onRequestClose={close} />);
+  await app.back();
+  expect([close.mock.calls.length, app.phone.showing(DAWNLATCH)]).toEqual([1, true]);
 });
 
 test('a link reaches a running app and a cold one, and a restart forgets it', async () => {

@@ -1,6 +1,6 @@
-import { act, render, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Modal, View } from 'react-native';
 
 import { DAWNLATCH } from '../phone/apps';
 import type { Phone } from '../phone/phone';
@@ -62,7 +62,15 @@ export async function renderOnPhone(draw: Draw, { prepare, ...options }: RenderO
     onPhone,
     settle,
     open,
-    back: () => onPhone(pressBack),
+    back() {
+      // Android gives Back to an open Modal, and not to BackHandler.
+      const modal = screen
+        .UNSAFE_queryAllByType(Modal)
+        .findLast(({ props }) => props.visible !== false);
+      return onPhone(() =>
+        modal && phone.showing(DAWNLATCH) ? modal.props.onRequestClose?.() : pressBack(),
+      );
+    },
     wait: (milliseconds: number) =>
       onPhone(() => {
         phone.wait(milliseconds);
