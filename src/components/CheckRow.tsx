@@ -3,10 +3,12 @@ import Animated from 'react-native-reanimated';
 
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 import { useEasing } from '@/theme/useEasing';
 
 import { Icon } from './Icon';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
+import { Stack } from './Stack';
 import { Tooltip } from './Tooltip';
 import { Touchable } from './Touchable';
 
@@ -33,6 +35,7 @@ export function CheckRow({
   ...props
 }: Props & { lockedReason?: string | undefined }) {
   const styles = useStyles();
+  const cramped = useCramped();
   const locked = !!lockedReason;
   const row = (
     <Touchable
@@ -42,10 +45,12 @@ export function CheckRow({
       style={rowStyles.row}
     >
       <RowContent {...props} />
-      {locked && <Icon name="lock-outline" />}
-      <View style={locked && styles.locked}>
-        <CheckMark checked={props.checked} />
-      </View>
+      <Stack row={!cramped} gap={cramped ? 'xxs' : 'md'} align="center">
+        {locked && <Icon name="lock-outline" />}
+        <View style={locked && styles.locked}>
+          <CheckMark checked={props.checked} />
+        </View>
+      </Stack>
     </Touchable>
   );
 

@@ -55,7 +55,7 @@ export function Dialog({
             visible
             onDismiss={onDismiss}
             theme={withoutBackdrop}
-            style={styles.dialog}
+            style={[styles.dialog, flush && styles.flush]}
             testID="dialog"
           >
             <Stack row gap="sm" justify="space-between" style={styles.inset}>
@@ -102,6 +102,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
+  flush: { minWidth: 304 },
   inset: { paddingHorizontal: space.xl },
   content: { gap: space.md, paddingVertical: space.md },
   buttons: { flexWrap: 'wrap-reverse', paddingTop: space.sm, paddingBottom: space.xl },

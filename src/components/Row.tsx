@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 
 import { Icon } from './Icon';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
@@ -31,11 +32,12 @@ export function Row({
   disabled,
   ...content
 }: Props) {
+  const cramped = useCramped();
   const style = [rowStyles.row, !!control && styles.besideControl];
   const parts = (
     <>
-      <RowContent {...content} />
-      {trailing}
+      <RowContent {...content}>{cramped && trailing}</RowContent>
+      {!cramped && trailing}
       {(locked || chevron) && <Icon name={locked ? 'lock-outline' : 'chevron-right'} />}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TextColor, Tone } from '@/theme/themes';
@@ -28,7 +28,8 @@ export function RowContent({
   icon,
   iconTone,
   leading,
-}: RowContentProps) {
+  children,
+}: PropsWithChildren<RowContentProps>) {
   return (
     <>
       {icon ? <IconBadge icon={icon} tone={iconTone} /> : leading}
@@ -44,6 +45,7 @@ export function RowContent({
             {subtitle}
           </Text>
         )}
+        {!!children && <View style={rowStyles.beneath}>{children}</View>}
       </Stack>
     </>
   );
@@ -58,6 +60,7 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  beneath: { alignItems: 'flex-start', paddingTop: space.xs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
+import { largestScale } from '@/theme/typography';
+import { useCramped } from '@/theme/useCramped';
 
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
@@ -18,6 +20,8 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {
+  const cramped = useCramped();
+
   return (
     <Stack row gap="md">
       {onBack ? (
@@ -27,10 +31,14 @@ export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: Scr
       ) : (
         leading
       )}
-      <Stack row wrap fill justify="space-between" style={styles.line}>
+      <Stack row fill wrap={cramped} gap="xs" justify="space-between">
         <View style={styles.titles}>
           {!!title && (
-            <Text header variant={onBack || leading ? 'heading' : 'title'}>
+            <Text
+              header
+              maxFontSizeMultiplier={largestScale.title}
+              variant={onBack || leading ? 'heading' : 'title'}
+            >
               {title}
             </Text>
           )}
@@ -49,6 +57,5 @@ export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: Scr
 const styles = StyleSheet.create({
   // Lines up the button's face, not its larger touch target, with the gutter.
   back: { marginHorizontal: -space.xs },
-  line: { columnGap: space.sm },
   titles: { flexShrink: 1 },
 });

@@ -75,5 +75,11 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.loss },
   target: { flexGrow: 1, paddingVertical: space.xs, borderRadius: radius.pill },
-  pill: { minWidth: 68, minHeight: 42, paddingHorizontal: space.xs, borderRadius: radius.pill },
+  pill: {
+    overflow: 'hidden',
+    minWidth: 68,
+    minHeight: 42,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+  },
 }));

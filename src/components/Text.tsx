@@ -43,6 +43,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typography,
-  wrapsInRows: { flexShrink: 1 },
+  wrapsInRows: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -78,6 +78,8 @@ function OpenPicker({ title, value, uses24Hour, onConfirm, onDismiss }: Props) {
       ) : (
         <Stack align="center">
           <Dial
+            // It reads AM or PM from the hours only as it mounts.
+            key={uses24Hour ? 'day' : time.format('A')}
             inputType="picker"
             inputFontSize={typography.display.fontSize}
             use24HourClock={uses24Hour}

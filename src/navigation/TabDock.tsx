@@ -59,7 +59,7 @@ export function TabDock({ state, navigation, insets }: BottomTabBarProps) {
                 variant={active ? 'microStrong' : 'micro'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
               >
                 {name}
               </Text>
