@@ -64,6 +64,15 @@ class PromptnessTest {
         }
     }
 
+    fun `an event that comes before its window keeps its trailing look through other looks`() = with(phone) {
+        val broker = window(BROKER)
+        guard.windowsChanged(BROKER, broker.id)
+        guard.look()
+        windows = listOf(broker)
+        pass(THROTTLE_MS)
+        expect(BROKER, attempts = 1)
+    }
+
     fun `chatter from one window never delays the cover of another`() = with(phone) {
         guard.contentChanged(BROKER, 99)
         windows = listOf(window(BROKER))
