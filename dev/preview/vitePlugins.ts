@@ -29,7 +29,7 @@ export const worklets = (): Plugin => ({
       code: /react-native-reanimated|["']worklet["']/,
     },
     async handler(source, filename) {
-      const { code, map } = await transformAsync(source, {
+      const result = await transformAsync(source, {
         filename,
         configFile: false,
         babelrc: false,
@@ -37,7 +37,7 @@ export const worklets = (): Plugin => ({
         parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       });
-      return { code, map };
+      return { code: result?.code ?? source, map: result?.map ?? null };
     },
   },
 });

@@ -12,6 +12,7 @@ export function createFlags(keep: Keep) {
       process.module('flags', {
         getItem: (key: string) => values.get(key) ?? null,
         setItem: (key: string, value: string) => void values.set(key, value),
+        removeItem: (key: string) => void values.delete(key),
         clear: () => values.clear(),
       }),
   };

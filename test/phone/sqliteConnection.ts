@@ -78,13 +78,17 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
       );
   }
 
+  function open() {
+    // Only for speed: the file is in memory, and has no other connection.
+    database.query('PRAGMA locking_mode = EXCLUSIVE');
+    database.query('PRAGMA journal_mode = MEMORY');
+    // Android keeps this table in every database, so a corrupt file fails as it is opened.
+    database.query('CREATE TABLE IF NOT EXISTS android_metadata (locale TEXT)');
+  }
+
   return {
     execute,
-    // Android keeps this table in every database, so a corrupt file fails as it is opened.
-    open: () =>
-      process.call('read', 'open', () =>
-        database.query('CREATE TABLE IF NOT EXISTS android_metadata (locale TEXT)'),
-      ),
+    open: () => process.call('read', 'open', open),
     close: () => process.call('read', 'close', database.reconnect),
     delete: () => process.call('write', 'delete', () => database.load()),
   };
