@@ -1,6 +1,8 @@
 import type { Instant, Region } from '@/domain/model';
 
 import type { Blocker } from './blocker/blocker';
+import type { NotificationDevice } from './notifications/notificationDevice';
+import type { PictureDevice } from './pictures/pictureDevice';
 
 export interface Clock {
   now(): Instant;
@@ -22,7 +24,7 @@ export interface Haptics {
 }
 
 /** Everything that the app asks of the phone, apart from its database. */
-export interface Device {
+export interface Device extends PictureDevice, NotificationDevice {
   clock: Clock;
   blocker: Blocker;
   flags: FlagStorage;

@@ -3,9 +3,13 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import { phoneBlocker } from './blocker/phoneBlocker';
 import type { Device } from './device';
+import { phoneNotifications } from './notifications/phoneNotifications';
 import { phoneClock } from './phoneClock';
+import { phonePictures } from './pictures/phonePictures';
 
 export const phoneDevice: Device = {
+  ...phonePictures,
+  ...phoneNotifications,
   clock: phoneClock,
   blocker: phoneBlocker,
   flags: AsyncStorage,

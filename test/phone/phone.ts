@@ -9,6 +9,8 @@ import { createDatabase } from './database';
 import { createFaults } from './faults';
 import { createFlags } from './flags';
 import { createHaptics } from './haptics';
+import { createNotifications } from './notifications';
+import { createPictures } from './pictures';
 import { type AppProcess, createProcess } from './process';
 import { connectDatabase } from './sqliteModule';
 import { keepIn, type Stored } from './storage';
@@ -50,6 +52,8 @@ export async function createPhone(options: PhoneOptions) {
   const parts = {
     flags: createFlags(keep),
     haptics: createHaptics(),
+    pictures: createPictures(keep, changed),
+    notifications: createNotifications(keep, { clock, changed, openApp, openSettings }),
   };
 
   const deviceFor = (process: AppProcess): Device => ({
@@ -62,6 +66,8 @@ export async function createPhone(options: PhoneOptions) {
     }),
     flags: parts.flags.connect(process),
     haptics: parts.haptics.connect(process),
+    ...parts.pictures.connect(process),
+    ...parts.notifications.connect(process),
   });
 
   let app: RunningApp | undefined;

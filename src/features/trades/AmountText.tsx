@@ -1,0 +1,21 @@
+import { Text } from '@/components/Text';
+import type { Amount } from '@/domain/model';
+import { formatAmount, signOf } from '@/domain/money/amount';
+import { useRegion } from '@/store/useView';
+import type { TextVariant } from '@/theme/typography';
+
+const COLORS = { '-1': 'loss', 0: 'inkSoft', 1: 'brand' } as const;
+
+interface Props {
+  amount: Amount | null;
+  variant?: TextVariant;
+}
+
+/** A signed amount in the colour of its sign, or a dash for none. */
+export function AmountText({ amount, variant = 'bodyStrong' }: Props) {
+  return (
+    <Text tabular variant={variant} color={COLORS[signOf(amount ?? '0')]}>
+      {formatAmount(amount, useRegion())}
+    </Text>
+  );
+}

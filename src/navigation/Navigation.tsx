@@ -1,0 +1,48 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+
+import { NotificationUpkeep } from '@/features/reminders/NotificationUpkeep';
+import type { StackRoutes } from '@/screens/routes';
+import { useAppStore } from '@/store/appStore';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
+
+import { RootStack } from './RootStack';
+
+/** Sent by the Block Overlay's "Back to the app". */
+const HOME_LINK = 'dawnlatch://home';
+
+export function Navigation() {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const { shown } = useAppStore();
+  const [isReady, setReady] = useState(false);
+
+  const openHome = useCallback(() => {
+    if (shown.getState().view?.session) {
+      navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+    }
+  }, [navigation, shown]);
+
+  const openLogTrade = useCallback(() => {
+    if (shown.getState().view?.session) navigation.navigate('LogTrade', undefined, { pop: true });
+  }, [navigation, shown]);
+
+  useEffect(() => {
+    const links = Linking.addEventListener('url', ({ url }) => {
+      if (url === HOME_LINK) openHome();
+    });
+    return () => links.remove();
+  }, [openHome]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <RootStack />
+      {isReady && <NotificationUpkeep onOpenHome={openHome} onLogTrade={openLogTrade} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,61 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { StreakScreen } from '@/screens/history/StreakScreen';
+import { EditTradeScreen } from '@/screens/journal/EditTradeScreen';
+import { LogTradeScreen } from '@/screens/journal/LogTradeScreen';
+import { ScreenshotsScreen } from '@/screens/journal/ScreenshotsScreen';
+import { TradeDetailScreen } from '@/screens/journal/TradeDetailScreen';
+import { SetUpScreen } from '@/screens/onboarding/SetUpScreen';
+import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { EditReminderScreen } from '@/screens/reminders/EditReminderScreen';
+import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
+import type { StackRoutes } from '@/screens/routes';
+import { ChecklistScreen } from '@/screens/session/ChecklistScreen';
+import { OpenPositionScreen } from '@/screens/session/OpenPositionScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
+import { BlockerScreen } from '@/screens/settings/BlockerScreen';
+import { LicencesScreen } from '@/screens/settings/LicencesScreen';
+import { ProtectedAppsScreen } from '@/screens/settings/ProtectedAppsScreen';
+import { ResetTimeScreen } from '@/screens/settings/ResetTimeScreen';
+import { RulesScreen } from '@/screens/settings/RulesScreen';
+import { useView } from '@/store/useView';
+
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+
+export function RootStack() {
+  const isSetUp = useView((view) => view.session !== null);
+
+  return (
+    <Navigator screenOptions={{ headerShown: false }}>
+      {isSetUp ? (
+        <>
+          <Screen name="Tabs" component={Tabs} />
+          <Screen name="Checklist" component={ChecklistScreen} />
+          <Screen name="OpenPosition" component={OpenPositionScreen} />
+          <Screen name="LogTrade" component={LogTradeScreen} />
+          <Screen name="TradeDetail" component={TradeDetailScreen} />
+          <Screen name="EditTrade" component={EditTradeScreen} />
+          <Screen name="Screenshots" component={ScreenshotsScreen} />
+          <Screen name="Streak" component={StreakScreen} />
+          <Screen name="Reminders" component={RemindersScreen} />
+          <Screen name="EditReminder" component={EditReminderScreen} />
+          <Screen name="Rules" component={RulesScreen} />
+          <Screen name="ProtectedApps" component={ProtectedAppsScreen} />
+          <Screen name="ResetTime" component={ResetTimeScreen} />
+          <Screen name="Blocker" component={BlockerScreen} />
+          <Screen name="Appearance" component={AppearanceScreen} />
+          <Screen name="About" component={AboutScreen} />
+          <Screen name="Licences" component={LicencesScreen} />
+        </>
+      ) : (
+        <>
+          <Screen name="Welcome" component={WelcomeScreen} />
+          <Screen name="SetUp" component={SetUpScreen} />
+        </>
+      )}
+    </Navigator>
+  );
+}

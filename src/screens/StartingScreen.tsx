@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { Mark } from '@/components/Mark';
+import { themedStyles } from '@/theme/themedStyles';
+
+/** Carries on from the system's splash until the database has been read. */
+export function StartingScreen() {
+  return (
+    <View role="progressbar" aria-label="Starting Dawnlatch" style={useStyles().ground}>
+      <Mark size={128} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  ground: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.canvas,
+  },
+}));

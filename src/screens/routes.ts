@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DateRange } from '@/domain/review/journalFilter';
+
+export type TabRoutes = {
+  Home: undefined;
+  Journal: { range: DateRange | null } | undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SetUp: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Checklist: undefined;
+  LogTrade: undefined;
+  OpenPosition: undefined;
+  TradeDetail: { tradeId: string };
+  EditTrade: { tradeId: string };
+  Screenshots: { tradeId: string; index: number };
+  Streak: undefined;
+  Rules: undefined;
+  ProtectedApps: undefined;
+  ResetTime: undefined;
+  Reminders: undefined;
+  EditReminder: { reminderId: string } | undefined;
+  Blocker: undefined;
+  Appearance: undefined;
+  About: undefined;
+  Licences: undefined;
+};
+
+export type StackProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+export type TabProps<Route extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Route>,
+  StackProps<'Tabs'>
+>;
