@@ -1,5 +1,14 @@
 import type { Calendar, Ledger } from '@/domain/lock/ledger';
-import type { ChecklistItem, DayDate, DaySession, Instant, Reminder, Trade } from '@/domain/model';
+import type {
+  Amount,
+  ChecklistItem,
+  DayDate,
+  DaySession,
+  Instant,
+  Reminder,
+  Trade,
+  Verdict,
+} from '@/domain/model';
 import type { DateRange, JournalFilter, TradeKey } from '@/domain/review/journalFilter';
 import type { Mark } from '@/domain/review/streak';
 
@@ -33,6 +42,8 @@ export interface HistoryReader {
   readListedDays(before: DayDate | null, limit: number): Promise<DaySession[]>;
   /** Every day that is not neutral. */
   readMarks(): Promise<Mark[]>;
+  /** The net of each day with this verdict that has one. */
+  readNets(verdict: Verdict, upTo: DayDate): Promise<Amount[]>;
 }
 
 export interface ReminderStore {
