@@ -16,7 +16,8 @@ export const resetOf = (setting: ResetSetting, phoneZone: string): Reset => ({
 /** A morning reset names the day for the date it starts on; any other, for the date it ends on. */
 export function endOfDate(date: DayDate, { time, zone }: Reset): Instant {
   const endsOn = time < '12:00' ? addDays(date, 1) : date;
-  return moment.tz(`${endsOn} ${time}`, `${DATE_FORMAT} HH:mm`, zone).valueOf();
+  const onTheWall = moment.utc(Date.parse(`${endsOn}T${time}:00Z`));
+  return moment.tz(onTheWall.toArray(), zone).valueOf();
 }
 
 export const startOfDate = (date: DayDate, reset: Reset): Instant =>
