@@ -45,13 +45,14 @@ export const DELETE_EVERY_RECORD = [...LEDGER_PARTS, reminderTable].map(({ name 
   [],
 ]);
 
-// From the second day that starts by the first instant, to the first that starts after the last.
+// The days that the instants fall in, and two more on each side: moving a day's start can put an
+// instant in its neighbour, which must then fit beside its own.
 const DAYS_AROUND = `
   SELECT * FROM day_sessions WHERE date BETWEEN
     coalesce((SELECT date FROM day_sessions WHERE startsAt <= ?
-      ORDER BY startsAt DESC, date DESC LIMIT 1 OFFSET 1), '0') AND
+      ORDER BY startsAt DESC, date DESC LIMIT 1 OFFSET 2), '0') AND
     coalesce((SELECT date FROM day_sessions WHERE startsAt > ?
-      ORDER BY startsAt, date LIMIT 1), 'Z')
+      ORDER BY startsAt, date LIMIT 1 OFFSET 1), 'Z')
   UNION SELECT * FROM day_sessions WHERE date = (SELECT date FROM watch)
   ORDER BY date`;
 

@@ -2,10 +2,11 @@ import type { BlockerHealth, LogEntry } from '../blocker';
 import type { Occasion, Sighting } from '../model';
 import { dropStaleTicks } from './checklist';
 import { importLog, noteEvent } from './importLog';
-import { type Calendar, dayInForce, type Ledger, withWatch } from './ledger';
+import { hasLapsed } from './lapse';
+import { type Calendar, dayInForce, type Ledger, withDay, withWatch } from './ledger';
 import { rollDay } from './rollDay';
 import { advance } from './steadyTime';
-import { endStrictIfDue } from './strictMode';
+import { capDeadlines, endStrictIfDue } from './strictMode';
 
 /** What the blocker has to tell: its new log entries, and the clocks as read after them. */
 export interface BlockerNews {
@@ -27,7 +28,12 @@ export function catchUp(stored: Calendar, news: BlockerNews | null, occasion: Oc
     ...advance(imported.watch, news.sighting),
     missedLog: false,
   });
-  return rollDay(endStrictIfDue(timed), occasion);
+  const calendar = rollDay(endStrictIfDue(capDeadlines(timed)), occasion);
+
+  // A day that was left open needs its checklist again, even if the app never saw it end.
+  const { date, state } = dayInForce(calendar);
+  const wasLeftOpen = state === 'open' && hasLapsed(stored, [...news.entries, news.sighting]);
+  return wasLeftOpen ? withDay(calendar, date, { state: 'pre_checklist' }) : calendar;
 }
 
 /** Runs after every command, which may have closed the day, moved the reset or changed a rule. */

@@ -1,4 +1,4 @@
-import type { DayDate, DaySession, Instant, Span } from '../model';
+import type { DayDate, DaySession, Instant, Span, SteadyTime } from '../model';
 import { addDays, isWithin } from '../time/dates';
 import { resetOf } from '../time/reset';
 import { type Calendar, dayInForce, spanInForce, withDay, withWatch } from './ledger';
@@ -13,22 +13,17 @@ export interface Whereabouts<T> {
   hold: Span | null;
 }
 
-/** Where real time ends the closed day in strict mode, if the clock now says otherwise. */
-function strictEnd({ profile, watch }: Calendar, day: DaySession, at: Instant): Instant | null {
-  if (!profile.strict || watch.lockEndsAt === null) return null;
-  const endsAt = at + watch.lockEndsAt - watch.steady;
-  return Math.abs(endsAt - day.endsAt) < CLOCK_SLACK_MS ? null : endsAt;
-}
+const held = <T extends Calendar>(calendar: T, hold: Span | null): Whereabouts<T> => ({
+  calendar,
+  date: calendar.watch.date,
+  hold,
+});
 
-/** A clock set back to before the closed day leaves it closed for the time it had left. */
-function holdAfterSetBack(calendar: Calendar, day: DaySession, at: Instant): Span | null {
-  const { hold, seenAt } = calendar.watch;
-  if (calendar.days.some((other) => other.state === 'closed' && isWithin(other, at))) return null;
-  const wasSetBack = at < day.startsAt && at < seenAt;
-  const left = spanInForce(calendar).endsAt - seenAt;
-  const span = wasSetBack ? { startsAt: at, endsAt: at + left } : hold;
-  return span && isWithin(span, at) ? span : null;
-}
+/** From `at`, for the time that the day had left when the app last saw it. */
+const resumedAt = (calendar: Calendar, at: Instant): Span => ({
+  startsAt: at,
+  endsAt: at + spanInForce(calendar).endsAt - calendar.watch.seenAt,
+});
 
 /** The closed date must not reopen, so the next one starts early. */
 function endEarly<T extends Calendar>(calendar: T, day: DaySession, at: Instant): T {
@@ -43,15 +38,39 @@ function byTheClock<T extends Calendar>(calendar: T, at: Instant, zone: string):
   return { calendar: wasRenamed ? withWatch(placed, { date }) : placed, date, hold: null };
 }
 
-/** Which day governs an instant: the closed day in force while it holds, or else the clock's. */
-export function dayAt<T extends Calendar>(calendar: T, at: Instant, zone: string): Whereabouts<T> {
-  const day = dayInForce(calendar);
-  if (day.state !== 'closed') return byTheClock(calendar, at, zone);
+/** A clock set back to before the closed day leaves it closed for the time it had left. */
+function unlessSetBack<T extends Calendar>(calendar: T, at: Instant, zone: string) {
+  const { hold, seenAt } = calendar.watch;
+  const span = at < seenAt ? resumedAt(calendar, at) : hold;
+  const isBefore = at < dayInForce(calendar).startsAt;
+  const isInClosedDay = calendar.days.some((day) => day.state === 'closed' && isWithin(day, at));
+  const holds = isBefore && !isInClosedDay && span !== null && isWithin(span, at);
+  return holds ? held(calendar, span) : byTheClock(calendar, at, zone);
+}
 
-  const endsAt = strictEnd(calendar, day, at);
-  if (endsAt !== null && endsAt <= at) {
+/** In strict mode real time ends the closed day, whatever the clock says. */
+function byRealTime<T extends Calendar>(calendar: T, end: SteadyTime, at: Instant, zone: string) {
+  const { hold, seenAt, sighting, steady } = calendar.watch;
+  if (at !== sighting?.wall) {
+    // With no reading of real time the clock may run the countdown, but not end it.
+    const isRunning = at >= seenAt && isWithin(spanInForce(calendar), at);
+    return held(calendar, isRunning ? hold : resumedAt(calendar, at));
+  }
+
+  const day = dayInForce(calendar);
+  if (end <= steady) {
     return byTheClock(isWithin(day, at) ? endEarly(calendar, day, at) : calendar, at, zone);
   }
-  const hold = endsAt === null ? holdAfterSetBack(calendar, day, at) : { startsAt: at, endsAt };
-  return hold ? { calendar, date: day.date, hold } : byTheClock(calendar, at, zone);
+  const endsAt = at + end - steady;
+  const clockAgrees = at >= day.startsAt && Math.abs(endsAt - day.endsAt) < CLOCK_SLACK_MS;
+  return clockAgrees ? byTheClock(calendar, at, zone) : held(calendar, { startsAt: at, endsAt });
+}
+
+/** Which day governs an instant: the closed day in force while it holds, or else the clock's. */
+export function dayAt<T extends Calendar>(calendar: T, at: Instant, zone: string): Whereabouts<T> {
+  if (dayInForce(calendar).state !== 'closed') return byTheClock(calendar, at, zone);
+  const { profile, watch } = calendar;
+  return profile.strict && watch.lockEndsAt !== null
+    ? byRealTime(calendar, watch.lockEndsAt, at, zone)
+    : unlessSetBack(calendar, at, zone);
 }

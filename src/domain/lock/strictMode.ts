@@ -1,5 +1,5 @@
 import type { Instant, ProtectedApp, SteadyTime } from '../model';
-import type { Calendar } from './ledger';
+import { type Calendar, dayInForce } from './ledger';
 import { deadlineAfter } from './steadyTime';
 
 const COOLING_OFF_MS = 24 * 60 * 60 * 1000;
@@ -28,3 +28,17 @@ export const endStrictIfDue = <T extends Calendar>(calendar: T): T =>
   isDue(calendar, calendar.profile.strictEndsAt)
     ? { ...calendar, profile: { ...calendar.profile, strict: false, strictEndsAt: null } }
     : calendar;
+
+/** A deadline set while the clocks could not be read is late by any jump, which can be years. */
+export function capDeadlines(calendar: Calendar): Calendar {
+  const { profile, apps, watch } = calendar;
+  const { startsAt, endsAt } = dayInForce(calendar);
+  const cap = (deadline: SteadyTime | null, longest: number) =>
+    deadline === null ? null : Math.min(deadline, watch.steady + longest);
+  return {
+    ...calendar,
+    profile: { ...profile, strictEndsAt: cap(profile.strictEndsAt, COOLING_OFF_MS) },
+    apps: apps.map((app) => ({ ...app, leavesAt: cap(app.leavesAt, COOLING_OFF_MS) })),
+    watch: { ...watch, lockEndsAt: cap(watch.lockEndsAt, endsAt - startsAt) },
+  };
+}
