@@ -9,6 +9,8 @@ const CEILING = 1e10;
 const CURRENCY = '[$€£¥₹₩₽₺₫₦₱฿₿]';
 const LEADING_CURRENCY = new RegExp(`^([-+( ]*)${CURRENCY}`);
 const TRAILING_CURRENCY = new RegExp(`${CURRENCY}([ )]*)$`);
+// Marks of text direction, which come along unseen with a pasted figure.
+const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const SIGNED = /^(?:\((.*)\)|-(.*)|\+?(.*))$/;
 
 const IN_THOUSANDS = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
@@ -34,7 +36,12 @@ function splitDigits(text: string, decimalMark: string): [whole: string, places:
 
 /** Reads an amount as people type and paste it. An empty field is no amount. */
 export function parseAmount(typed: string, { decimalMark }: NumberMarks): ParsedAmount {
-  const text = typed.replace(/[−–]/g, '-').replace(/’/g, "'").replace(/\s+/g, ' ').trim();
+  const text = typed
+    .replace(INVISIBLE, '')
+    .replace(/[−–]/g, '-')
+    .replace(/’/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
   if (text === '') return { amount: null };
 
   const [, bracketed, afterMinus, positive] = SIGNED.exec(withoutCurrency(text).trim()) ?? [];
