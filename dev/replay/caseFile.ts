@@ -24,7 +24,7 @@ const trade = {
   instrument: entered,
   direction: entered,
   result: entered,
-  pnl: entered,
+  pnl: z.string().or(z.number()).nullish(),
   note: entered,
 };
 const n = z.int().min(1);
@@ -73,4 +73,16 @@ export function readCases(text: string): ReplayCase[] {
   const parsed = z.array(caseSchema).safeParse(JSON.parse(text));
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
   return parsed.data;
+}
+
+const onOneLine = (value: unknown) =>
+  JSON.stringify(value, null, 1).replace(/,\n */g, ', ').replace(/\n */g, '');
+
+/** A step a line, as the files in test/replay/cases are laid out. */
+export function writeCases(cases: ReplayCase[]): string {
+  const written = cases.map(({ steps, ...heading }) => {
+    const lines = steps.map((one) => `    ${onOneLine(one)}`).join(',\n');
+    return `  ${onOneLine(heading).slice(0, -1)}, "steps": [\n${lines}\n  ]}`;
+  });
+  return `[\n${written.join(',\n')}\n]`;
 }

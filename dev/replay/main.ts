@@ -10,9 +10,7 @@ async function replay(file: string | undefined) {
   const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
   const everyResult: unknown[][] = [];
   for (const replayCase of readCases(new TextDecoder().decode(bytes))) {
-    const results = await playCase(replayCase).catch((error) => {
-      throw new Error(`"${replayCase.name}": ${error.message}`);
-    });
+    const results = await playCase(replayCase);
     everyResult.push(results);
     for (const unmet of unmetExpectations(replayCase, results)) {
       console.error(unmet);

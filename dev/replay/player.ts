@@ -5,6 +5,7 @@ import { refresh } from '@/services/session';
 import { createPhone } from '../../test/phone/phone';
 import { appSteps } from './appSteps';
 import type { ReplayCase, Step } from './caseFile';
+import { nameStep } from './expectations';
 import { lookSteps } from './lookSteps';
 import { phoneSteps } from './phoneSteps';
 
@@ -12,20 +13,18 @@ import { phoneSteps } from './phoneSteps';
 export function createPlayer(phone) {
   const runners = new WeakMap();
   const tradeIds: string[] = [];
+  let view;
 
   function openApp() {
     const host = phone.openApp();
-    if (!runners.has(host)) runners.set(host, createRunner(host));
+    const show = (next) => (view = next);
+    if (!runners.has(host)) runners.set(host, createRunner(host, show));
     return runners.get(host);
   }
 
-  async function play(step: Step) {
-    if (step.do in phoneSteps) {
-      phone.goHome();
-      return phoneSteps[step.do](phone, step) ?? {};
-    }
-    const runner = openApp();
-    const app = { phone, runner, tradeIds, view: await refresh(runner) };
+  /** A step in the app as it stands on screen, with no catching up first. */
+  async function act(step: Step) {
+    const app = { phone, runner: openApp(), tradeIds, view };
     if (step.do in lookSteps) return lookSteps[step.do](app, step);
     try {
       await appSteps[step.do](app, step);
@@ -36,16 +35,28 @@ export function createPlayer(phone) {
     }
   }
 
-  return { play, openApp, tradeIds };
+  async function play(step: Step) {
+    if (step.do in phoneSteps) {
+      phone.goHome();
+      return phoneSteps[step.do](phone, step) ?? {};
+    }
+    await refresh(openApp());
+    return act(step);
+  }
+
+  return { play, act, openApp, tradeIds };
 }
 
-export async function playCase({ zone, start, locale = 'en-US', steps }: ReplayCase) {
+export async function playCase(replayCase: ReplayCase) {
+  const { zone, start, locale = 'en-US', steps } = replayCase;
   const phone = await createPhone({ zone, start: Date.parse(start), locale });
   const { play } = createPlayer(phone);
   const results: unknown[] = [];
   try {
     for (const step of steps) results.push(await play(step));
     return results;
+  } catch (error) {
+    throw new Error(`${nameStep(replayCase, results.length)}: ${error.message}`, { cause: error });
   } finally {
     phone.dispose();
   }
