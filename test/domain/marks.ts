@@ -1,0 +1,2 @@
+export const POINT = { decimalMark: '.', groupMark: ',' };
+export const COMMA = { decimalMark: ',', groupMark: '.' };

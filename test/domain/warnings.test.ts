@@ -1,0 +1,57 @@
+import { spanInForce } from '@/domain/lock/ledger';
+import { applySettings, limitMetByChanging } from '@/domain/lock/settings';
+import { limitMetByDeleting, limitMetBySaving } from '@/domain/lock/trades';
+import { refresh } from '@/services/session';
+
+import { checklist, entry, loss, MIDNIGHT, onboard, traderAfter } from '../lock/trader';
+import { HOUR } from '../support/testPhone';
+
+const limits = { firstLoss: false, maxTrades: 4, lossLimit: 70, maxLosses: 2, profitTarget: 100 };
+
+async function viewAfter(steps) {
+  const { session, region } = await refresh((await traderAfter(steps)).openApp());
+  return { ...session, region };
+}
+
+const thirtyDown = () =>
+  viewAfter([onboard(limits), checklist, { do: 'trade', result: 'win', pnl: '50' }, loss]);
+
+it('Home shows what is left of each limit', async () => {
+  const { today } = await thirtyDown();
+  expect(Object.fromEntries(today.headroom.map(({ limit, left }) => [limit.reason, left]))).toEqual(
+    {
+      max_trades: '2',
+      loss_limit: '40.00',
+      max_losses: '1',
+      profit_target: '130.00',
+    },
+  );
+});
+
+it.each([
+  ['win', '129.99', undefined],
+  ['win', '130', 'profit_target'],
+  ['loss', '-39.99', 'max_losses'],
+  ['loss', '-40', 'loss_limit'],
+])('a form holding a %s of %s warns of %s', async (result, pnl, reason) => {
+  const { ledger } = await thirtyDown();
+  expect(limitMetBySaving(ledger, entry('new', result, pnl))?.reason).toBe(reason);
+});
+
+it('a deletion or a tighter limit that would lock is known beforehand', async () => {
+  const { ledger, today } = await thirtyDown();
+  const byMax = (maxTradesPerDay) =>
+    limitMetByChanging(ledger, { ...today.limits, maxTradesPerDay });
+  expect(ledger.trades.map((trade) => limitMetByDeleting(ledger, trade)?.reason)).toEqual([
+    'loss_limit',
+    undefined,
+  ]);
+  expect([byMax(2)?.reason, byMax(3)]).toEqual(['max_trades', null]);
+});
+
+it("a form that stays open on a strict closed day shows the day's true end", async () => {
+  const { ledger, region } = await viewAfter([onboard({ strict: true }), checklist, loss]);
+  const reset = { resetTime: '17:00', resetZone: null };
+  const asSaved = applySettings(ledger, { reset }, { now: ledger.watch.seenAt + HOUR, region });
+  expect(spanInForce(asSaved).endsAt).toBe(Date.parse(MIDNIGHT));
+});

@@ -1,0 +1,86 @@
+import { refresh } from '@/services/session';
+
+import { METATRADER, TRADINGVIEW } from '../phone/apps';
+import { SECOND, testPhone } from '../support/testPhone';
+import { COMMANDS } from './commands';
+import { fakeTimeouts, outcomeOf, traderAfter } from './trader';
+
+fakeTimeouts();
+
+const FAULTS = ['fail', 'hang', 'kill'].flatMap((effect) =>
+  ['before', 'after'].map((when) => ({ effect, when })),
+);
+
+const copyOf = (phone, database?) => ({
+  saved: { stored: structuredClone(phone.stored), database },
+});
+
+/** Tried on a copy, since trying is an attempt. */
+async function coveredApps(phone) {
+  const copy = await testPhone(copyOf(phone));
+  copy.splitScreen(METATRADER, TRADINGVIEW);
+  return copy.covers().map((cover) => cover.packageId);
+}
+
+async function afterRestart({ phone, openApp }) {
+  phone.kill();
+  await refresh(openApp());
+  const { query } = phone.database;
+  const names = query("SELECT name FROM sqlite_master WHERE type = 'table'").map((t) => t.name);
+  const { blocker_log, ...tables } = Object.fromEntries(
+    names.map((name) => [name, query(`SELECT * FROM ${name} ORDER BY 1`)]),
+  );
+  // The profile's id is random, and real time has no fixed zero.
+  const profile = tables.profile.map(({ id, ...chosen }) => chosen);
+  const watch = tables.watch.map(({ date, details }) => ({
+    ...JSON.parse(details),
+    date,
+    steady: 0,
+  }));
+  return { ...tables, profile, watch, covered: await coveredApps(phone) };
+}
+
+it.each(COMMANDS)('%s is all or nothing, and fails locked', async (_name, before, command) => {
+  const original = await traderAfter([]);
+  for (const step of before) await step(original.openApp(), original.phone);
+  const file = original.phone.database.export();
+  async function startAgain() {
+    const trader = await traderAfter([], copyOf(original.phone, file));
+    trader.phone.wait(SECOND);
+    return trader;
+  }
+
+  const oldState = await afterRestart(await startAgain());
+  const faultless = await startAgain();
+  const recorded = faultless.phone.faults.record();
+  await command(faultless.openApp());
+  const calls = [...recorded];
+  const newState = await afterRestart(faultless);
+  expect(calls.map(({ name }) => name)).toEqual(expect.arrayContaining(['publish', 'COMMIT']));
+
+  for (const [index, call] of calls.entries()) {
+    for (const fault of FAULTS) {
+      const trader = await startAgain();
+      const struck = trader.phone.faults.inject({ ...fault, nth: index + 1 });
+      const outcome = await outcomeOf(command(trader.openApp()));
+      const coveredMeanwhile = await coveredApps(trader.phone);
+      const carriesOn =
+        outcome === 'unfinished' || (await outcomeOf(refresh(trader.openApp()))) === 'done';
+      const state = await afterRestart(trader);
+
+      const isOld = outcome !== 'done' && JSON.stringify(state) === JSON.stringify(oldState);
+      const isOnlyTheBridge = call.kind === 'bridge' && fault.effect !== 'kill';
+      // An app that was only just ticked cannot be covered until a publish gets through.
+      const stillLocked = state.covered.filter((app) =>
+        oldState.protected_apps.some(({ packageId }) => packageId === app),
+      );
+      expect({ call: await struck, fault, state, coveredMeanwhile, carriesOn }).toEqual({
+        call,
+        fault,
+        state: isOld && !isOnlyTheBridge ? oldState : newState,
+        coveredMeanwhile: expect.arrayContaining(stillLocked),
+        carriesOn: true,
+      });
+    }
+  }
+});
