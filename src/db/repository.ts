@@ -33,6 +33,12 @@ export interface JournalReader {
   readTradesOn(date: DayDate): Promise<Trade[]>;
   /** Newest first, going on from `after`. */
   readJournal(filter: JournalFilter, after: TradeKey | null, limit: number): Promise<Trade[]>;
+  /** Newest first. */
+  readLatestTrades(limit: number): Promise<Pick<Trade, 'instrument' | 'direction'>[]>;
+  /** From each day's stored tally. */
+  readDayNets(dates: DayDate[]): Promise<Record<DayDate, Amount | null>>;
+  countScreenshots(): Promise<number>;
+  readScreenshotNames(): Promise<string[]>;
 }
 
 export interface HistoryReader {

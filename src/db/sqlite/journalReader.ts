@@ -1,4 +1,4 @@
-import type { Trade } from '@/domain/model';
+import type { Amount, DayDate, Trade } from '@/domain/model';
 import { foldForSearch } from '@/domain/searchText';
 
 import type { JournalReader } from '../repository';
@@ -54,5 +54,32 @@ export const journalReader = (connection: Connection): JournalReader => ({
       conditions.push(['sessionDate <= ?', range.to]);
     }
     return selectTrades(connection, conditions, limit);
+  },
+
+  readLatestTrades: (limit) =>
+    connection.query(
+      'SELECT instrument, direction FROM trades ORDER BY sessionDate DESC, position DESC LIMIT ?',
+      [limit],
+    ),
+
+  async readDayNets(dates) {
+    const days = await connection.query<{ date: DayDate; net: Amount | null }>(
+      `SELECT date, net FROM day_sessions WHERE date IN (${dates.map(() => '?')})`,
+      dates,
+    );
+    return Object.fromEntries(days.map(({ date, net }) => [date, net]));
+  },
+
+  async countScreenshots() {
+    const [row] = await connection.query<{ n: number }>('SELECT count(*) AS n FROM screenshots');
+    return row?.n ?? 0;
+  },
+
+  async readScreenshotNames() {
+    // One row crosses the bridge, not one for each file. No file's name can hold a slash.
+    const [row] = await connection.query<{ names: string | null }>(
+      "SELECT group_concat(fileUri, '/') AS names FROM screenshots",
+    );
+    return row?.names ? row.names.split('/') : [];
   },
 });

@@ -1,0 +1,52 @@
+import { EmptyState } from '@/components/EmptyState';
+import type { JournalFilter } from '@/domain/review/journalFilter';
+import { useSession } from '@/store/useView';
+
+export interface EmptyActions {
+  onClearFilter: () => void;
+  onStart: (route: 'Checklist' | 'LogTrade') => void;
+}
+
+interface Props extends EmptyActions {
+  filter: JournalFilter;
+}
+
+export function JournalEmpty({ filter: { search, result, range }, onClearFilter, onStart }: Props) {
+  const needsChecklist = useSession(({ today }) => today.day.state === 'pre_checklist');
+  const showAll = { label: 'Show all trades', onPress: onClearFilter };
+
+  if (search.trim() || result) {
+    return (
+      <EmptyState
+        icon="magnify"
+        tone="neutral"
+        title="No trades match."
+        message="Try other words, or fewer filters."
+        action={showAll}
+      />
+    );
+  }
+  if (range) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        tone="neutral"
+        title={range.from === range.to ? 'No trades on this day.' : 'No trades on these days.'}
+        message="Sitting out is part of trading too."
+        action={showAll}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="notebook-outline"
+      title="No trades logged yet."
+      message="Each trade you log is kept here, with its note and screenshots."
+      action={
+        needsChecklist
+          ? { label: 'Start with the checklist', onPress: () => onStart('Checklist') }
+          : { label: 'Log your first trade', icon: 'plus', onPress: () => onStart('LogTrade') }
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { SearchField } from '@/components/SearchField';
+import { Stack } from '@/components/Stack';
+import type { JournalFilter } from '@/domain/review/journalFilter';
+import { rangeLabel } from '@/domain/review/journalWords';
+import { useSession } from '@/store/useView';
+import { space } from '@/theme/tokens';
+
+const RESULT_FILTERS = [
+  { result: null, label: 'All' },
+  { result: 'win', label: 'Wins' },
+  { result: 'loss', label: 'Losses' },
+  { result: 'breakeven', label: 'Breakeven' },
+] as const;
+
+interface Props {
+  filter: JournalFilter;
+  onChange: (change: Partial<JournalFilter>) => void;
+}
+
+export function JournalFilters({ filter, onChange }: Props) {
+  const today = useSession((session) => session.today.day.date);
+  const dates = filter.range && rangeLabel(filter.range, today);
+
+  return (
+    <>
+      <SearchField
+        label="Search instrument or note"
+        value={filter.search}
+        onChangeText={(search) => onChange({ search })}
+      />
+      <ScrollView
+        // New dates start the row afresh, so that their chip is in sight.
+        key={dates}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.edgeToEdge}
+        contentContainerStyle={styles.chips}
+      >
+        {dates !== null && (
+          <Chip
+            selected
+            label={dates}
+            aria-label={`Remove date filter: ${dates}`}
+            trailingIcon="close"
+            onPress={() => onChange({ range: null })}
+          />
+        )}
+        <Stack row gap="sm" role="radiogroup" aria-label="Show">
+          {RESULT_FILTERS.map(({ result, label }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              selected={result === filter.result}
+              onPress={() => onChange({ result })}
+            />
+          ))}
+        </Stack>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.gutter },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,92 @@
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/ErrorState';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenList } from '@/components/ScreenList';
+import type { JournalFilter, TradeKey } from '@/domain/review/journalFilter';
+import { type JournalRow, journalRows } from '@/domain/review/journalRows';
+import { DayStory } from '@/features/history/DayStory';
+import { TradeCard } from '@/features/trades/TradeCard';
+import { readJournalPage } from '@/services/journal';
+import { usePagedRead } from '@/store/useRead';
+import { space } from '@/theme/tokens';
+
+import { DayHeading } from './DayHeading';
+import { type EmptyActions, JournalEmpty } from './JournalEmpty';
+
+interface Props extends EmptyActions {
+  filter: JournalFilter;
+  onOpen: (tradeId: string) => void;
+}
+
+const keyOf = (row: JournalRow) => row.key;
+const kindOf = (row: JournalRow) => row.kind;
+
+export const JournalList = memo(function JournalList({ filter, onOpen, ...actions }: Props) {
+  const list = useRef<FlashListRef<JournalRow>>(null);
+  const read = usePagedRead(['journal', filter], (runner, after: TradeKey | null) =>
+    readJournalPage(runner, filter, after),
+  );
+  // Rows that could not be brought up to date may show a trade that has since changed.
+  const pages = read.isRefetchError ? undefined : read.data?.pages;
+  const rows = useMemo(() => journalRows(pages ?? []), [pages]);
+  const { range } = filter;
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  const drawRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<JournalRow>) => (
+      <View style={styles.row}>
+        {item.kind === 'day' ? (
+          <DayHeading date={item.date} net={item.net} first={index === 0} />
+        ) : (
+          <TradeCard trade={item.trade} onOpen={onOpen} />
+        )}
+      </View>
+    ),
+    [onOpen],
+  );
+
+  async function readMore() {
+    // Asking for a page would cancel a refresh, and leave the pages above it out of date.
+    if (read.isRefetching) await read.refetch({ cancelRefetch: false });
+    if (read.hasNextPage) await read.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function drawEnd() {
+    if (read.isError) {
+      const retry = read.isFetchNextPageError ? read.fetchNextPage : read.refetch;
+      return <ErrorState message="Your journal could not be read." onRetry={() => void retry()} />;
+    }
+    if (rows.length > 0) return read.hasNextPage ? <LoadingState /> : null;
+    if (read.isPending || read.isPlaceholderData) return <LoadingState />;
+    return <JournalEmpty filter={filter} {...actions} />;
+  }
+
+  return (
+    <ScreenList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={drawRow}
+      onEndReached={() => void readMore()}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        range && range.from === range.to ? (
+          <View style={styles.story}>
+            <DayStory date={range.from} />
+          </View>
+        ) : null
+      }
+      ListFooterComponent={drawEnd()}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.sm },
+  story: { paddingBottom: space.lg },
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { showToast } from '@/components/Toast';
+import { limitMetByDeleting } from '@/domain/lock/trades';
+import type { Trade } from '@/domain/model';
+import { deleteTrade } from '@/services/trades';
+import { useCommand } from '@/store/useCommand';
+import { useOccasion, useSession } from '@/store/useView';
+
+import { changeCaveat, lockConsequence } from './lockWords';
+
+interface Props {
+  trade: Trade;
+  onDeleted: () => void;
+  onDismiss: () => void;
+}
+
+function whatGoes({ screenshots: { length } }: Trade) {
+  if (length === 0) return 'It leaves your journal for good.';
+  return `It leaves your journal for good, with its ${length === 1 ? 'screenshot' : `${length} screenshots`}.`;
+}
+
+export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
+  const { ledger, today } = useSession((session) => session);
+  const occasion = useOccasion();
+  const command = useCommand(deleteTrade);
+  const limit = limitMetByDeleting(ledger, trade);
+  const effect = limit
+    ? `${limit.warning} ${lockConsequence(today, occasion)}`
+    : changeCaveat(trade, today, ledger.profile.strict);
+  const words = {
+    message: [whatGoes(trade), effect].filter(Boolean).join('\n\n'),
+    confirmLabel: limit ? 'Delete and lock' : 'Delete',
+  };
+  // The deletion changes the session a moment before the dialog closes.
+  const [agreedTo, setAgreedTo] = useState(words);
+
+  async function confirm() {
+    setAgreedTo(words);
+    if (!(await command.run(trade.id))) return;
+    if (!limit) showToast({ title: 'Trade deleted' });
+    onDeleted();
+  }
+
+  return (
+    <ConfirmDialog
+      {...(command.busy ? agreedTo : words)}
+      visible
+      danger
+      title="Delete this trade?"
+      busy={command.busy}
+      error={command.error ?? undefined}
+      onConfirm={() => void confirm()}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { Trade } from '@/domain/model';
+import { formatAmount } from '@/domain/money/amount';
+import { dayHeading } from '@/domain/review/journalWords';
+import { formatTime } from '@/domain/time/words';
+import { useRegion, useSession } from '@/store/useView';
+import { themedStyles } from '@/theme/themedStyles';
+import { space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
+
+import { AmountText } from './AmountText';
+import { DIRECTION_LOOKS, RESULT_LOOKS } from './tradeLooks';
+
+/** The most characters that fit on a line as a large figure. */
+const LONGEST_FIGURE = { usual: 10, cramped: 7 };
+
+export function TradeSummary({ trade }: { trade: Trade }) {
+  const styles = useStyles();
+  const region = useRegion();
+  const today = useSession((session) => session.today.day.date);
+  const longest = LONGEST_FIGURE[useCramped() ? 'cramped' : 'usual'];
+  const direction = DIRECTION_LOOKS[trade.direction];
+  const result = RESULT_LOOKS[trade.result];
+
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Text header variant="heading">
+          {trade.instrument}
+        </Text>
+        {trade.pnl === null ? (
+          <Text color="inkSoft">No amount logged</Text>
+        ) : (
+          <AmountText
+            amount={trade.pnl}
+            variant={formatAmount(trade.pnl, region).length > longest ? 'heading' : 'display'}
+          />
+        )}
+      </Stack>
+      <Stack row wrap gap="sm">
+        <Badge label={result.label} tone={result.tone} />
+        <Badge label={direction.label} icon={direction.icon} tone="neutral" />
+        {trade.afterClose && <Badge label="After close" icon="weather-night" tone="caution" />}
+      </Stack>
+      <Stack row gap="sm" style={styles.when}>
+        <Icon name="clock-outline" size={18} />
+        <Text variant="caption" color="inkSoft">
+          {`${dayHeading(trade.sessionDate, today)} · ${formatTime(trade.loggedAt, region)}`}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  when: { marginTop: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+}));

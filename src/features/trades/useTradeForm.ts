@@ -1,0 +1,115 @@
+import { useFormik } from 'formik';
+import { useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { showToast } from '@/components/Toast';
+import { useLeaveGuard } from '@/components/useLeaveGuard';
+import { fieldErrors } from '@/domain/forms/fieldErrors';
+import { readPnl, type TradeFormValues, tradeSchema } from '@/domain/forms/tradeForm';
+import type { Ledger } from '@/domain/lock/ledger';
+import { needsAmounts } from '@/domain/lock/limits';
+import { limitMetBySaving } from '@/domain/lock/trades';
+import type { Region, Trade } from '@/domain/model';
+import { editTrade, logTrade } from '@/services/trades';
+import type { Session } from '@/services/view';
+import { useCommand } from '@/store/useCommand';
+import { useRegion, useSession } from '@/store/useView';
+
+import { useScreenshotDraft } from './useScreenshotDraft';
+
+const TYPED_FIELDS = ['instrument', 'pnl', 'note'] as const;
+type TypedField = (typeof TYPED_FIELDS)[number];
+
+interface Options {
+  initialValues: TradeFormValues;
+  /** The trade that is being edited. */
+  stored?: Trade;
+  onSaved: () => void;
+}
+
+/** Warns as soon as the result is chosen, whatever else is still to be typed. */
+function limitAhead(ledger: Ledger, { result, ...values }: TradeFormValues, region: Region) {
+  if (!result) return null;
+  const read = readPnl(values.pnl, result, region);
+  return limitMetBySaving(ledger, {
+    ...values,
+    result,
+    pnl: 'amount' in read ? read.amount : null,
+  });
+}
+
+export function useTradeForm({ initialValues, stored, onSaved }: Options) {
+  const region = useRegion();
+  const live = useSession((session) => session);
+  // A save changes the session, and the form must not redraw itself for that as it slides away.
+  const [beforeSave, setBeforeSave] = useState<Session | null>(null);
+  const { ledger, today } = beforeSave ?? live;
+  const [hasFailed, setFailed] = useState(false);
+  const isSaving = useRef(false);
+  const inputs = useRef<Partial<Record<TypedField, TextInput | null>>>({});
+
+  const isTodays = !stored || stored.sessionDate === today.day.date;
+  const amountNeeded = isTodays && needsAmounts(today.limits);
+  const schema = useMemo(() => tradeSchema(region, amountNeeded), [region, amountNeeded]);
+  const command = useCommand(stored ? editTrade : logTrade);
+  const screenshots = useScreenshotDraft(stored?.screenshots ?? []);
+  const [firstValues] = useState(initialValues);
+  const formik = useFormik({
+    initialValues: firstValues,
+    validate: (values) => fieldErrors(schema, values),
+    validateOnChange: false,
+    validateOnBlur: false,
+    onSubmit: save,
+  });
+  const guard = useLeaveGuard(formik.dirty || screenshots.changed);
+
+  async function save(values: TradeFormValues): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    setBeforeSave(live);
+    const view = await command.run(schema.parse(values), screenshots.dropped);
+    if (!view) {
+      isSaving.current = false;
+      setBeforeSave(null);
+      setFailed(true);
+      return;
+    }
+    void screenshots.attachTo(values.id);
+    const closedTheDay = today.day.state === 'open' && view.session?.today.day.state === 'closed';
+    if (!closedTheDay) showToast({ title: stored ? 'Trade updated' : 'Trade logged' });
+    guard.leave(onSaved);
+  }
+
+  const errors = fieldErrors(schema, formik.values);
+  const errorOf = (name: keyof TradeFormValues) =>
+    formik.submitCount > 0 || formik.touched[name] ? errors[name] : undefined;
+
+  return {
+    today,
+    amountNeeded,
+    screenshots,
+    values: formik.values,
+    change: (next: (values: TradeFormValues) => TradeFormValues) => void formik.setValues(next),
+    errorOf,
+    field: (name: TypedField) => ({
+      value: formik.values[name],
+      error: errorOf(name),
+      onChangeText: (text: string) => void formik.setFieldValue(name, text),
+      onBlur: () => void formik.setFieldTouched(name),
+      ref: (input: TextInput | null) => void (inputs.current[name] = input),
+    }),
+    limitAhead: limitAhead(ledger, formik.values, region),
+    busy: beforeSave !== null,
+    failure: hasFailed ? command.error : null,
+    forgetFailure: () => setFailed(false),
+    submit() {
+      // Focus scrolls to a message that is out of sight.
+      const wrong = TYPED_FIELDS.find((name) => errors[name]);
+      if (wrong) inputs.current[wrong]?.focus();
+      void formik.submitForm();
+    },
+    leaveDialog: guard.dialog,
+  };
+}
+
+export type TradeForm = ReturnType<typeof useTradeForm>;
