@@ -1,0 +1,31 @@
+import type { Instant, Limits, Occasion } from '../model';
+import { type Ledger, limitsInForce } from './ledger';
+import type { Limit } from './limitTable';
+import { applySettings, limitMetByChanging, type Settings } from './settings';
+import { wallTimeOf } from './steadyTime';
+
+export interface RulesOutlook {
+  today: Limits;
+  tomorrow: Limits;
+  /** The limit that would close the session at once. */
+  limitMet: Limit | null;
+  /** When strict mode ends, if it is switched off but still holds. */
+  strictEndsAt: Instant | null;
+}
+
+/** What saving these limits and this choice of strict mode would do. */
+export function rulesOutlook(
+  ledger: Ledger,
+  change: Pick<Settings, 'limits' | 'strict'>,
+  occasion: Occasion,
+): RulesOutlook {
+  const saved = applySettings(ledger, change, occasion);
+  const deadline = saved.profile.strictEndsAt;
+  const strictEndsAt = deadline === null ? null : wallTimeOf(saved.watch, deadline);
+  return {
+    today: limitsInForce(saved),
+    tomorrow: change.limits,
+    limitMet: limitMetByChanging(ledger, change.limits),
+    strictEndsAt: strictEndsAt !== null && strictEndsAt > occasion.now ? strictEndsAt : null,
+  };
+}

@@ -1,0 +1,40 @@
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Disclosure } from '@/features/blocker/Disclosure';
+import { useTurnOnBlocker } from '@/features/blocker/useTurnOnBlocker';
+import { useView } from '@/store/useView';
+
+import type { StepProps } from './step';
+import { StepScreen } from './StepScreen';
+
+export function BlockerStep({ onNext, onBack }: StepProps) {
+  const health = useView((view) => view.health);
+  const turnOn = useTurnOnBlocker();
+
+  const footer =
+    // Android lists a service as running only a few seconds after it is switched on.
+    health === 'running' || health === 'stalled' ? (
+      <>
+        <Notice kind="info" icon="shield-check-outline" message="The blocker is switched on." />
+        <Button label="Continue" onPress={onNext} />
+      </>
+    ) : (
+      <Stack gap="xs">
+        <Button label="Agree and turn on" onPress={turnOn} />
+        <Button variant="quiet" label="Not now" onPress={onNext} />
+      </Stack>
+    );
+
+  return (
+    <StepScreen
+      step="blocker"
+      title="Turn on the blocker"
+      intro="Nothing is locked without it. On Android’s page, choose Dawnlatch, switch it on and come back."
+      onBack={onBack}
+      footer={footer}
+    >
+      <Disclosure />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useFormik } from 'formik';
+import { useMemo } from 'react';
+
+import { SET_UP_STEPS, type SetUpDraft, setUpDraftSchema } from '@/domain/forms/setUpDraft';
+import { finishSetUp, keepDraft } from '@/services/setUpDraft';
+import { useAppStore } from '@/store/appStore';
+import { useCommand } from '@/store/useCommand';
+import { useRegion } from '@/store/useView';
+
+import { AppsStep } from './AppsStep';
+import { BlockerStep } from './BlockerStep';
+import { LimitsStep } from './LimitsStep';
+import { RulesStep } from './RulesStep';
+import type { StepProps } from './step';
+
+interface Props {
+  startFrom: SetUpDraft;
+  /** Back from the first step. */
+  onLeave: () => void;
+}
+
+export function SetUpSteps({ startFrom, onLeave }: Props) {
+  const { runner } = useAppStore();
+  const region = useRegion();
+  const schema = useMemo(() => setUpDraftSchema(region), [region]);
+  const { run, ...saving } = useCommand(finishSetUp);
+  const form = useFormik({
+    initialValues: startFrom,
+    validateOnChange: false,
+    onSubmit: (values) => run(schema.parse(values)),
+  });
+  const draft = form.values;
+
+  function change(part: Partial<SetUpDraft>) {
+    const changed = { ...draft, ...part };
+    void form.setValues(changed);
+    if (schema.safeParse(changed).success) void keepDraft(runner, changed);
+  }
+
+  const index = SET_UP_STEPS.indexOf(draft.step);
+  const [previous, next = draft.step] = [SET_UP_STEPS[index - 1], SET_UP_STEPS[index + 1]];
+  const step: StepProps = {
+    draft,
+    onChange: change,
+    onNext: (last) => change({ ...last, step: next }),
+    onBack: () => (previous ? change({ step: previous }) : onLeave()),
+  };
+
+  switch (draft.step) {
+    case 'limits':
+      return <LimitsStep {...step} isValid={schema.safeParse(draft).success} />;
+    case 'rules':
+      return <RulesStep {...step} />;
+    case 'blocker':
+      return <BlockerStep {...step} />;
+    case 'apps':
+      return <AppsStep {...step} {...saving} onSave={form.submitForm} />;
+  }
+}

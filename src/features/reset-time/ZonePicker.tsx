@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { RadioRow } from '@/components/RadioRow';
+import { RowGroupSlice } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
+import { SearchField } from '@/components/SearchField';
+import { formatTime } from '@/domain/time/words';
+import { zoneCity } from '@/domain/time/zoneNames';
+import { formatOffset, searchZones } from '@/domain/time/zoneSearch';
+import { useOccasion } from '@/store/useView';
+
+interface Props {
+  /** Null follows the phone. */
+  value: string | null;
+  onChoose: (zone: string | null) => void;
+  onBack: () => void;
+}
+
+function listZones(search: string, chosen: string | null) {
+  const matches = searchZones(search);
+  if (search.trim()) return matches;
+  const first = [...new Set([null, chosen])].map((zone) => ({ zone, foundAs: null }));
+  return [...first, ...matches.filter(({ zone }) => zone !== chosen)];
+}
+
+export function ZonePicker({ value, onChoose, onBack }: Props) {
+  const { now, region } = useOccasion();
+  const [search, setSearch] = useState('');
+  const choices = useMemo(() => listZones(search, value), [search, value]);
+
+  function words({ zone, foundAs }: (typeof choices)[number]) {
+    if (zone === null) {
+      return {
+        title: 'Local time',
+        subtitle: `Follows this phone, now in ${zoneCity(region.zone)}`,
+      };
+    }
+    return {
+      title: foundAs ? `${zoneCity(zone)} (${foundAs})` : zoneCity(zone),
+      subtitle: `${formatTime(now, { ...region, zone })} now · ${formatOffset(zone, now)}`,
+    };
+  }
+
+  return (
+    <Screen
+      title="Time zone"
+      scroll={false}
+      onBack={onBack}
+      pinned={<SearchField label="Search by city" value={search} onChangeText={setSearch} />}
+    >
+      {choices.length === 0 ? (
+        <EmptyState
+          icon="earth"
+          title="No zone by that name"
+          message="Try the capital, or the nearest large city that keeps the same time."
+        />
+      ) : (
+        <ScreenList
+          // The best match is first, so each search starts at the top.
+          key={search}
+          data={choices}
+          keyExtractor={({ zone }) => zone ?? 'local'}
+          renderItem={({ item, index }) => (
+            <RowGroupSlice first={index === 0} last={index === choices.length - 1}>
+              <RadioRow
+                {...words(item)}
+                selected={item.zone === value}
+                onSelect={() => onChoose(item.zone)}
+              />
+            </RowGroupSlice>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ResetOutlook } from '@/domain/lock/resetOutlook';
+import type { Instant, Occasion } from '@/domain/model';
+import { formatTimeAndDay } from '@/domain/time/words';
+
+export const dayEndSentence = (endsAt: Instant, occasion: Occasion): string =>
+  `This trading day ends at ${formatTimeAndDay(endsAt, occasion)}.`;
+
+/** `summary` says when today will end; `lead` and `message`, when the change takes effect. */
+export function outlookWords(outlook: ResetOutlook, occasion: Occasion) {
+  const summary = dayEndSentence(outlook.endsAt, occasion);
+
+  switch (outlook.effect) {
+    case 'at_once':
+      return { summary, lead: 'Takes effect at once.', message: 'Your session has not started.' };
+    case 'ends_today':
+      return {
+        summary: 'That time has already passed today.',
+        lead: 'Saving ends today at once.',
+        message: `A new day starts now, and runs until ${formatTimeAndDay(outlook.endsAt, occasion)}.`,
+      };
+    case 'next_day':
+      return {
+        summary,
+        lead: 'Takes effect from the next day,',
+        message: `which will run until ${formatTimeAndDay(outlook.nextEndsAt, occasion)}.`,
+      };
+  }
+}

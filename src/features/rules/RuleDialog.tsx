@@ -1,0 +1,102 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Dialog } from '@/components/Dialog';
+import { IconButton } from '@/components/IconButton';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { newRuleSchema } from '@/domain/forms/rulesForm';
+import type { RuleEntry } from '@/domain/lock/settings';
+
+import { RuleField } from './RuleField';
+
+interface Props {
+  text: string;
+  index: number;
+  others: RuleEntry[];
+  onDone: (text: string, index: number) => void;
+  /** Given for a rule that is already on the list. */
+  onDelete?: (() => void) | undefined;
+  onDismiss: () => void;
+}
+
+export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }: Props) {
+  const [isAsking, setAsking] = useState(false);
+  const schema = newRuleSchema(others);
+  const { values, dirty, submitCount, setFieldValue, submitForm } = useFormik({
+    initialValues: { text, index },
+    validateOnChange: false,
+    async onSubmit(entered) {
+      const { success, data } = schema.safeParse(entered.text);
+      if (success) onDone(data, entered.index);
+    },
+  });
+  const problem = schema.safeParse(values.text).error?.issues[0]?.message;
+  const moveBy = (places: number) => void setFieldValue('index', values.index + places);
+
+  if (isAsking) {
+    return (
+      <ConfirmDialog
+        visible
+        danger
+        title={onDelete ? 'Discard this change?' : 'Discard this rule?'}
+        message={onDelete ? 'The rule will stay as it was.' : 'It has not been added to your list.'}
+        confirmLabel="Discard"
+        dismissLabel="Keep editing"
+        onConfirm={onDismiss}
+        onDismiss={() => setAsking(false)}
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      visible
+      title={onDelete ? 'Edit rule' : 'New rule'}
+      trailing={
+        onDelete && (
+          <IconButton
+            icon="trash-can-outline"
+            color="loss"
+            label="Delete rule"
+            onPress={onDelete}
+          />
+        )
+      }
+      action={{ label: onDelete ? 'Done' : 'Add', onPress: submitForm }}
+      onDismiss={() => (dirty ? setAsking(true) : onDismiss())}
+    >
+      <RuleField
+        multiline
+        autoFocus={!onDelete}
+        label="Rule"
+        value={values.text}
+        error={submitCount > 0 ? problem : undefined}
+        onChangeText={(typed) => void setFieldValue('text', typed)}
+        onSubmitEditing={submitForm}
+      />
+      {onDelete && others.length > 0 && (
+        <Stack row>
+          <Stack fill aria-live="polite">
+            <Text color="inkSoft">{`Position ${values.index + 1} of ${others.length + 1}`}</Text>
+          </Stack>
+          <IconButton
+            variant="tinted"
+            icon="arrow-up"
+            label="Move up"
+            disabled={values.index === 0}
+            onPress={() => moveBy(-1)}
+          />
+          <IconButton
+            variant="tinted"
+            icon="arrow-down"
+            label="Move down"
+            disabled={values.index === others.length}
+            onPress={() => moveBy(1)}
+          />
+        </Stack>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,39 @@
+import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChoiceChips';
+import { Section } from '@/components/Section';
+import { hasRule } from '@/domain/forms/rulesForm';
+import type { RuleEntry } from '@/domain/lock/settings';
+import type { TraderType } from '@/domain/model';
+import { TRADER_TYPE_WORDS } from '@/domain/traderTypes';
+
+import { newRule } from './newRule';
+
+const SHOWN_AT_ONCE = 3;
+
+interface Props {
+  traderType: TraderType;
+  rules: RuleEntry[];
+  onChange: (rules: RuleEntry[]) => void;
+}
+
+export function RuleIdeas({ traderType, rules, onChange }: Props) {
+  const { ideas, ideasTitle } = TRADER_TYPE_WORDS[traderType];
+  const unused = ideas.filter((idea) => !hasRule(rules, idea)).slice(0, SHOWN_AT_ONCE);
+  if (unused.length === 0) return null;
+
+  return (
+    <Section label={ideasTitle}>
+      <ChipGroup>
+        {unused.map((idea) => (
+          <Chip
+            key={idea}
+            icon="plus"
+            label={idea}
+            aria-label={`Add: ${idea}`}
+            onPress={() => onChange([...rules, newRule(idea)])}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}

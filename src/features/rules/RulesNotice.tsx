@@ -1,0 +1,24 @@
+import { Notice } from '@/components/Notice';
+import { useSession } from '@/store/useView';
+
+const ONCE_FIXED =
+  'Tighter limits apply at once. Looser limits wait until tomorrow, and rule changes until your next checklist.';
+
+/** Says when changes take effect, as the day stands. */
+export function RulesNotice() {
+  const { state, limitsSnapshot } = useSession((session) => session.today.day);
+
+  if (state === 'closed') {
+    return (
+      <Notice
+        icon="calendar-arrow-right"
+        message="Your session is closed. Changes are saved now and take effect tomorrow."
+      />
+    );
+  }
+  if (state === 'open')
+    return <Notice kind="info" message={`Your session is open. ${ONCE_FIXED}`} />;
+  // A day that the clock came back to needs its checklist again, but keeps its limits.
+  if (limitsSnapshot) return <Notice kind="info" message={ONCE_FIXED} />;
+  return <Notice kind="info" message="Your session has not started, so changes apply today." />;
+}

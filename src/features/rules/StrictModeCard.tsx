@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { RowGroup } from '@/components/RowGroup';
+import { Stack } from '@/components/Stack';
+import { SwitchRow } from '@/components/Switch';
+import { Text } from '@/components/Text';
+import type { Instant } from '@/domain/model';
+import { formatTimeAndDay } from '@/domain/time/words';
+import { useOccasion } from '@/store/useView';
+import { space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
+
+const EFFECTS: { icon: IconName; text: string }[] = [
+  { icon: 'clock-outline', text: 'Changing the clock does not end a lock.' },
+  { icon: 'cellphone-lock', text: 'An app you untick stays protected for 24 hours.' },
+  { icon: 'pencil-outline', text: 'A trade you edit or delete still counts today.' },
+  { icon: 'trash-can-outline', text: 'You cannot delete all data.' },
+];
+
+interface Props {
+  value: boolean;
+  onChange: (on: boolean) => void;
+  /** Set while it is switched off but still holds. */
+  endsAt?: Instant | null;
+}
+
+export function StrictModeCard({ value, onChange, endsAt = null }: Props) {
+  const occasion = useOccasion();
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={useCramped() ? undefined : 'shield-lock-outline'}
+        iconTone={endsAt === null ? 'brand' : 'caution'}
+        title="Strict mode"
+        subtitle={
+          endsAt === null
+            ? 'Starts at once, and takes 24 hours to turn off'
+            : `Stays on until ${formatTimeAndDay(endsAt, occasion)}`
+        }
+        value={value}
+        onChange={onChange}
+      />
+      <Stack gap="sm" style={styles.effects}>
+        {EFFECTS.map(({ icon, text }) => (
+          <Stack key={icon} row gap="sm" align="flex-start">
+            <Icon name={icon} size={18} color={value || endsAt !== null ? 'brand' : 'inkSoft'} />
+            <Text variant="caption" color="inkSoft">
+              {text}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ effects: { padding: space.lg, paddingTop: space.md } });

@@ -1,0 +1,102 @@
+import { useCallback } from 'react';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
+import { useLeaveGuard } from '@/components/useLeaveGuard';
+import { LISTED_LIMITS } from '@/domain/lock/limitTable';
+import type { RuleEntry, Settings } from '@/domain/lock/settings';
+import { formatTimeAndDay } from '@/domain/time/words';
+import { LimitControl } from '@/features/rules/LimitControl';
+import { RuleIdeas } from '@/features/rules/RuleIdeas';
+import { RuleList } from '@/features/rules/RuleList';
+import { RulesNotice } from '@/features/rules/RulesNotice';
+import { StrictModeCard } from '@/features/rules/StrictModeCard';
+import { TraderTypeRow } from '@/features/rules/TraderTypeRow';
+import { useRulesForm } from '@/features/rules/useRulesForm';
+import type { StackProps } from '@/screens/routes';
+import { changeSettings } from '@/services/settings';
+import { useCommand } from '@/store/useCommand';
+import { useOccasion, useSession } from '@/store/useView';
+
+export function RulesScreen({ navigation }: StackProps<'Rules'>) {
+  const endsAt = useSession((session) => session.today.endsAt);
+  const until = formatTimeAndDay(endsAt, useOccasion());
+  const { run, busy, error } = useCommand(changeSettings);
+  const { form, limitErrors, outlook } = useRulesForm(save);
+  const { values, touched, submitCount, setFieldValue, setFieldTouched } = form;
+  const { dialog, leave } = useLeaveGuard(form.dirty);
+  const setRules = useCallback(
+    (rules: RuleEntry[]) => void setFieldValue('rules', rules),
+    [setFieldValue],
+  );
+
+  async function save(change: Partial<Settings>): Promise<void> {
+    const state = (await run(change))?.session?.today.day.state;
+    if (!state) return;
+    if (outlook.limitMet && state === 'closed') {
+      const message = `Your apps are locked until ${until}.`;
+      showToast({ kind: 'locked', title: 'Session closed', message });
+      leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
+    } else {
+      showToast({ title: 'Rules saved' });
+      leave();
+    }
+  }
+
+  // The field at fault may have scrolled out of sight.
+  const atFault = submitCount > 0 && LISTED_LIMITS.find(({ key }) => limitErrors[key]);
+  const problem = atFault ? `Not saved yet. Check “${atFault.title}”.` : error;
+
+  const footer = (
+    <>
+      {!!problem && <Notice kind="error" message={problem} />}
+      {outlook.limitMet && !atFault && (
+        <Notice
+          icon="lock-clock"
+          lead={`Today’s trades already meet “${outlook.limitMet.title}”.`}
+          message={`Your apps lock until ${until}. Close open positions or set their stops first.`}
+        />
+      )}
+      <Button
+        label={outlook.limitMet ? 'Save and lock' : 'Save'}
+        busy={busy}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Rules" onBack={navigation.goBack} footer={footer}>
+      <RulesNotice />
+      <RowGroup>
+        {LISTED_LIMITS.map((limit) => (
+          <LimitControl
+            key={limit.key}
+            limit={limit}
+            value={values.limits[limit.key]}
+            outlook={outlook}
+            error={limitErrors[limit.key]}
+            showError={submitCount > 0 || !!touched.limits?.[limit.key]}
+            onChange={(value) => void setFieldValue(`limits.${limit.key}`, value)}
+            onBlur={() => void setFieldTouched(`limits.${limit.key}`)}
+          />
+        ))}
+        <TraderTypeRow
+          value={values.traderType}
+          onChange={(type) => void setFieldValue('traderType', type)}
+        />
+      </RowGroup>
+      <RuleList rules={values.rules} onChange={setRules} />
+      <RuleIdeas traderType={values.traderType} rules={values.rules} onChange={setRules} />
+      <StrictModeCard
+        value={values.strict}
+        endsAt={outlook.strictEndsAt}
+        onChange={(on) => void setFieldValue('strict', on)}
+      />
+      {dialog}
+    </Screen>
+  );
+}
