@@ -1,0 +1,49 @@
+import type { Reminder } from '@/domain/model';
+import type { SessionNotice } from '@/domain/reminders/sessionNotice';
+import type { Trigger } from '@/domain/reminders/triggers';
+
+export type PermissionStatus = 'granted' | 'denied';
+
+/** The screen that a notification opens. */
+export type Destination = 'home' | 'logTrade';
+
+export interface ReminderScheduler {
+  /** Sets one weekly trigger for each weekday, in place of any with its id. Gives their ids. */
+  schedule(reminder: Reminder): Promise<string[]>;
+  cancel(ids: string[]): Promise<void>;
+  permissionStatus(): Promise<PermissionStatus>;
+}
+
+export interface NotificationAccess {
+  read(): Promise<{ notifications: boolean; exactAlarms: boolean }>;
+  /** Settles when the trader has answered, or at once if Android has nothing to ask. */
+  ask(): Promise<void>;
+  openNotificationSettings(): Promise<void>;
+  openAlarmSettings(): Promise<void>;
+}
+
+export interface ShadeListener {
+  onTap(destination: Destination): void;
+  onReminderShown(): void;
+}
+
+export interface NotificationShade {
+  waitingTriggers(): Promise<Trigger[]>;
+  /** The tap that started the app, if one did. */
+  openingTap(): Promise<Destination | null>;
+  /** Gives the function that stops listening. */
+  listen(listener: ShadeListener): () => void;
+}
+
+export interface SessionNotifier {
+  /** Android shows its warning, and takes both away at `endsAt`, without the app. */
+  show(notice: SessionNotice): Promise<void>;
+  hide(): Promise<void>;
+}
+
+export interface NotificationDevice {
+  reminders: ReminderScheduler;
+  notificationAccess: NotificationAccess;
+  shade: NotificationShade;
+  sessionNotifier: SessionNotifier;
+}

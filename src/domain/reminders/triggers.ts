@@ -1,0 +1,61 @@
+import moment from 'moment-timezone';
+
+import type { Instant, Occasion, Reminder, TimeOfDay } from '../model';
+import { addDays, DATE_FORMAT } from '../time/dates';
+
+/** An alarm for one weekday of a reminder, and when it next goes off. */
+export interface Trigger {
+  id: string;
+  at: Instant;
+}
+
+export type Timing = Pick<Reminder, 'time' | 'weekdays'>;
+
+/** How long Android may hold back an alarm that is not exact. */
+const LONGEST_DELAY_MS = 60 * 60 * 1000;
+const ID_PREFIX = 'reminder:';
+
+export const triggerId = (reminderId: string, weekday: number) =>
+  `${ID_PREFIX}${reminderId}:${weekday}`;
+
+export const isReminderTrigger = (id: string): boolean => id.startsWith(ID_PREFIX);
+
+function nextOn(weekday: number, time: TimeOfDay, { now, region }: Occasion): Instant {
+  const today = moment.tz(now, region.zone);
+  const inDays = (days: number) =>
+    moment.tz(`${addDays(today.format(DATE_FORMAT), days)}T${time}`, region.zone).valueOf();
+  const daysAway = (weekday - today.isoWeekday() + 7) % 7;
+  const soonest = inDays(daysAway);
+  return soonest > now ? soonest : inDays(daysAway + 7);
+}
+
+export const triggersOf = ({ id, time, weekdays }: Reminder, occasion: Occasion): Trigger[] =>
+  weekdays.map((weekday) => ({ id: triggerId(id, weekday), at: nextOn(weekday, time, occasion) }));
+
+export const nextFiring = ({ time, weekdays }: Timing, occasion: Occasion): Instant =>
+  Math.min(...weekdays.map((weekday) => nextOn(weekday, time, occasion)));
+
+/**
+ * What to cancel and schedule so that the phone's triggers are those of `reminders`. A trigger
+ * that looks right is set again too: a force stop drops its alarm and leaves it on the list.
+ */
+export function planTriggers(reminders: Reminder[], waiting: Trigger[], occasion: Occasion) {
+  const enabled = reminders.filter((reminder) => reminder.enabled);
+  const wanted = new Set(enabled.flatMap((reminder) => reminder.notificationIds));
+  const overdue = waiting.filter(({ id, at }) => wanted.has(id) && at <= occasion.now);
+  const earlier = { ...occasion, now: occasion.now - LONGEST_DELAY_MS };
+
+  // Setting this one again would move it to next week before it has been shown.
+  const isRunningLate = ({ id, time }: Reminder, weekday: number) =>
+    overdue.some(
+      (late) => late.id === triggerId(id, weekday) && late.at === nextOn(weekday, time, earlier),
+    );
+
+  return {
+    strayIds: waiting.map(({ id }) => id).filter((id) => isReminderTrigger(id) && !wanted.has(id)),
+    toSchedule: enabled.map((reminder) => ({
+      ...reminder,
+      weekdays: reminder.weekdays.filter((weekday) => !isRunningLate(reminder, weekday)),
+    })),
+  };
+}

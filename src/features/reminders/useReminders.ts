@@ -1,0 +1,13 @@
+import { readDelivery, readReminders } from '@/services/reminders';
+import type { Runner } from '@/services/runner';
+import { useCommand } from '@/store/useCommand';
+import { useRead } from '@/store/useRead';
+
+export const useReminders = () => useRead(['reminders'], readReminders);
+
+export const useDelivery = () => useRead(['delivery'], readDelivery);
+
+const askPermission = ({ device }: Runner) => device.notificationAccess.ask();
+
+/** Settles whatever the answer, which `useDelivery` then gives. */
+export const useAskPermission = () => useCommand(askPermission).run;

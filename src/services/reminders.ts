@@ -1,0 +1,78 @@
+import { reminderSchema } from '@/domain/forms/reminderForm';
+import type { Reminder } from '@/domain/model';
+import { Refusal } from '@/domain/refusal';
+import { planTriggers, triggerId } from '@/domain/reminders/triggers';
+
+import { inNotificationQueue } from './notificationQueue';
+import type { Runner } from './runner';
+
+/** What stands between the trader and their notifications. */
+export interface Delivery {
+  notifications: boolean;
+  /** Android lets the reminders be switched off by themselves. */
+  reminders: boolean;
+  exactAlarms: boolean;
+  /** The ids of reminders that lack a trigger. */
+  unscheduled: string[];
+}
+
+export const readReminders = async (runner: Runner) => (await runner.repository()).readReminders();
+
+/**
+ * Makes the phone's triggers those of the stored reminders, at today's offset from UTC. They are
+ * set without permission too, so that they work from the moment that it is given. Never rejects:
+ * `readDelivery` tells what is missing, and the next run mends it.
+ */
+export function syncReminders(runner: Runner): Promise<void> {
+  const { clock, reminders: scheduler, shade } = runner.device;
+  return inNotificationQueue(runner.device, async () => {
+    const [reminders, waiting] = await Promise.all([
+      readReminders(runner),
+      shade.waitingTriggers(),
+    ]);
+    const occasion = { now: clock.now(), region: clock.region() };
+    const { strayIds, toSchedule } = planTriggers(reminders, waiting, occasion);
+    try {
+      if (strayIds.length > 0) await scheduler.cancel(strayIds);
+    } finally {
+      await Promise.allSettled(toSchedule.map((reminder) => scheduler.schedule(reminder)));
+    }
+  }).catch(() => undefined);
+}
+
+/** As it stands once the scheduling under way is done. */
+export function readDelivery(runner: Runner): Promise<Delivery> {
+  const { notificationAccess, reminders: scheduler, shade } = runner.device;
+  return inNotificationQueue(runner.device, async () => {
+    const [reminders, waiting, access, permission] = await Promise.all([
+      readReminders(runner),
+      shade.waitingTriggers(),
+      notificationAccess.read(),
+      scheduler.permissionStatus(),
+    ]);
+    const isWaiting = (id: string) => waiting.some((trigger) => trigger.id === id);
+    const unscheduled = reminders
+      .filter(({ notificationIds }) => !notificationIds.every(isWaiting))
+      .map(({ id }) => id);
+    return { ...access, reminders: permission === 'granted', unscheduled };
+  });
+}
+
+/** Adds the reminder, or replaces the one with its id. Its triggers follow. */
+export async function saveReminder(
+  runner: Runner,
+  { id, enabled, ...entered }: Omit<Reminder, 'notificationIds'>,
+): Promise<Reminder> {
+  const { data, error } = reminderSchema.safeParse(entered);
+  if (error) throw new Refusal(error.issues[0]?.message);
+  const notificationIds = enabled ? data.weekdays.map((weekday) => triggerId(id, weekday)) : [];
+  const reminder = { ...data, id, enabled, notificationIds };
+  await runner.exclusively(async () => (await runner.repository()).saveReminder(reminder));
+  void syncReminders(runner);
+  return reminder;
+}
+
+export async function deleteReminder(runner: Runner, id: string): Promise<void> {
+  await runner.exclusively(async () => (await runner.repository()).deleteReminder(id));
+  void syncReminders(runner);
+}
