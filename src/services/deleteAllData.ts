@@ -1,7 +1,10 @@
 import { whyNotErase } from '@/domain/lock/erasing';
 import { Refusal } from '@/domain/refusal';
 
+import { syncReminders } from './reminders';
 import type { Runner } from './runner';
+import { sweepScreenshots } from './screenshots';
+import { syncSessionNotice } from './sessionNotice';
 import type { View } from './view';
 
 export async function deleteAllData(runner: Runner): Promise<View> {
@@ -12,7 +15,14 @@ export async function deleteAllData(runner: Runner): Promise<View> {
       return null;
     },
   });
-  const { blocker, flags } = runner.device;
-  await Promise.all([blocker.eraseRecords(), flags.clear()]);
+  const { device } = runner;
+  // The records are gone by now, so a failure here must not read as "nothing was deleted".
+  await Promise.allSettled([
+    device.blocker.eraseRecords(),
+    device.flags.clear(),
+    sweepScreenshots(runner),
+    syncReminders(runner),
+    syncSessionNotice(device, null),
+  ]);
   return view;
 }

@@ -1,0 +1,32 @@
+import { type Calendar, limitsInForce } from '@/domain/lock/ledger';
+import { limitsOn } from '@/domain/lock/limits';
+import type { Region, Reminder } from '@/domain/model';
+import { describeTiming } from '@/domain/reminders/words';
+
+const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "3 trades, first loss, 3 of your own" */
+export function summariseRules(calendar: Calendar): string {
+  const limits = limitsInForce(calendar);
+  const others = limitsOn(limits).filter(({ required, unit }) => !required && unit !== 'switch');
+  const own = calendar.rules.filter((rule) => rule.enabled);
+  const inForce = [
+    counted(limits.maxTradesPerDay, 'trade'),
+    limits.firstLossEndsDay && 'first loss',
+    others.length > 0 && counted(others.length, 'more limit'),
+    own.length > 0 && `${own.length} of your own`,
+    calendar.profile.strict && 'strict mode',
+  ];
+  const waiting = calendar.pending ? '\nChanges wait for tomorrow' : '';
+  return inForce.filter(Boolean).join(', ') + waiting;
+}
+
+export const summariseApps = ({ apps }: Calendar): string =>
+  apps.length > 0 ? counted(apps.length, 'app') : 'None yet';
+
+/** "Weekdays at 08:30, and 2 more" */
+export function summariseReminders(reminders: Reminder[], region: Region): string {
+  const [first, ...others] = reminders.filter((reminder) => reminder.enabled);
+  if (!first) return reminders.length > 0 ? 'All switched off' : 'None yet';
+  return describeTiming(first, region) + (others.length > 0 ? `, and ${others.length} more` : '');
+}
