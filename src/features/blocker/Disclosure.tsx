@@ -1,0 +1,33 @@
+import { Text } from '@/components/Text';
+
+import { type HelpPoint, HelpPoints } from './HelpPoints';
+
+// Google Play compares this with the declaration in docs/releasing.md: change the two together.
+const POINTS: HelpPoint[] = [
+  {
+    icon: 'shield-lock-outline',
+    title: 'What it does',
+    text: 'Dawnlatch uses Android’s accessibility service to notice when an app that you protect is on screen, and to cover it while your session is locked.',
+  },
+  {
+    icon: 'eye-outline',
+    title: 'What it sees',
+    text: 'It reads only which app owns each window and where the window is, and notes when you open a protected app.',
+  },
+  {
+    icon: 'cellphone-lock',
+    title: 'What stays private',
+    text: 'It reads no text, and nothing leaves this phone. You can switch it off at any time.',
+  },
+];
+
+/** What the trader agrees to before the first trip to accessibility settings. */
+export function Disclosure({ compact }: { compact?: boolean }) {
+  return compact ? (
+    <Text variant="caption" color="inkSoft">
+      {POINTS.map((point) => point.text).join(' ')}
+    </Text>
+  ) : (
+    <HelpPoints points={POINTS} />
+  );
+}

@@ -1,0 +1,60 @@
+import type { HelpPoint } from './HelpPoints';
+
+export const KEEPING_IT_ON: HelpPoint[] = [
+  {
+    icon: 'toggle-switch-off-outline',
+    title: 'If its switch is greyed out',
+    text: 'Android 13 and later restrict an app that was installed from a file. In App info, open the menu and choose “Allow restricted settings”. Advanced Protection can also refuse the blocker.',
+  },
+  {
+    icon: 'battery-alert-variant-outline',
+    title: 'If it keeps stopping',
+    text: 'Battery savers stop services. In App info, set Dawnlatch’s battery use to Unrestricted, and allow autostart if your phone offers it.',
+  },
+  {
+    icon: 'bank-outline',
+    title: 'If a bank app objects',
+    text: 'Some will not run beside any accessibility service. Switch the blocker off only while your session is open: doing so once it has closed ends your streak.',
+  },
+];
+
+export const LIMITS_OF_THE_LOCK: HelpPoint[] = [
+  {
+    icon: 'notebook-outline',
+    title: 'Trades that you do not log',
+    text: 'Dawnlatch has no link to your broker. Only the trades that you log count towards your limits.',
+  },
+  {
+    icon: 'monitor',
+    title: 'Trading somewhere else',
+    text: 'It locks only the apps that you chose, and only on this phone.',
+  },
+  {
+    icon: 'power',
+    title: 'Switching it off',
+    text: 'It is your phone. You can always switch the service off, clear Dawnlatch’s storage or uninstall it.',
+  },
+  {
+    icon: 'clock-outline',
+    title: 'Setting the clock forward',
+    text: 'Outside strict mode, that starts a new day. A date that you close that way is still closed when it really comes.',
+  },
+];
+
+export const WAYS_TO_A_POSITION: HelpPoint[] = [
+  {
+    icon: 'monitor',
+    title: 'Use the web or a computer',
+    text: 'Sign in to your broker’s website or desktop platform, and close the position or set its stop there.',
+  },
+  {
+    icon: 'key-outline',
+    title: 'If signing in needs the locked app',
+    text: 'Look for another way to confirm, such as a text message or a backup code.',
+  },
+  {
+    icon: 'phone-outline',
+    title: 'Call your broker',
+    text: 'A trade desk, or your prop firm’s support, can often close a position for you. Have your account number ready.',
+  },
+];

@@ -1,0 +1,110 @@
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { RowGroupSlice } from '@/components/RowGroup';
+import { ScreenList } from '@/components/ScreenList';
+import { SectionLabel } from '@/components/Section';
+import { type AppGroup, listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
+import type { InstalledApp } from '@/domain/blocker';
+import type { AppChoice } from '@/domain/lock/protectedApps';
+import { useView } from '@/store/useView';
+import { space } from '@/theme/tokens';
+
+import { AppRow } from './AppRow';
+import { PickerNotices } from './PickerNotices';
+import { useRemovalTerms } from './useRemovalTerms';
+
+const HEADINGS: Record<AppGroup, string> = {
+  trading: 'Trading apps on this phone',
+  uninstalled: 'No longer on this phone',
+  other: 'Other apps',
+};
+
+export interface AppChoiceProps {
+  chosen: AppChoice[];
+  onChange: (apps: AppChoice[]) => void;
+}
+
+interface Props extends AppChoiceProps {
+  installed: InstalledApp[];
+  query: string;
+}
+
+/** The same function on every render, so that a tick draws one row again and not all of them. */
+function useToggle(choice: AppChoiceProps) {
+  const latest = useRef(choice);
+  useLayoutEffect(() => {
+    latest.current = choice;
+  });
+
+  return useCallback(({ packageId, label }: AppChoice, checked: boolean) => {
+    const { chosen, onChange } = latest.current;
+    const others = chosen.filter((app) => app.packageId !== packageId);
+    onChange(checked ? [...others, { packageId, label }] : others);
+  }, []);
+}
+
+const packageOf = (app: AppChoice) => app.packageId;
+
+export const AppList = memo(function AppList({ installed, query, ...choice }: Props) {
+  const saved = useView((view) => view.session?.ledger.apps);
+  const listed = useMemo(() => listApps(installed, saved ?? []), [installed, saved]);
+  const found = useMemo(() => searchApps(listed, query), [listed, query]);
+  const chosenIds = new Set(choice.chosen.map(packageOf));
+  const termsOf = useRemovalTerms();
+  const toggle = useToggle(choice);
+
+  const list = useRef<FlashListRef<ListedApp>>(null);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
+
+  function drawApp({ item: app, index }: ListRenderItemInfo<ListedApp>) {
+    const first = found[index - 1]?.group !== app.group;
+    const checked = chosenIds.has(app.packageId);
+    return (
+      <>
+        {first && (
+          <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+            <SectionLabel label={HEADINGS[app.group]} />
+          </View>
+        )}
+        <RowGroupSlice first={first} last={found[index + 1]?.group !== app.group}>
+          <AppRow
+            app={app}
+            checked={checked}
+            onToggle={toggle}
+            {...termsOf(app.packageId, checked)}
+          />
+        </RowGroupSlice>
+      </>
+    );
+  }
+
+  return (
+    <ScreenList
+      ref={list}
+      data={found}
+      keyExtractor={packageOf}
+      renderItem={drawApp}
+      // Results need the room above the keyboard.
+      ListHeaderComponent={query ? null : PickerNotices}
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          title="No apps found"
+          message={
+            query
+              ? 'Check the spelling, or try part of the name.'
+              : 'Install your trading app, then come back here.'
+          }
+        />
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: space.sm },
+  laterHeading: { paddingTop: space.lg },
+});

@@ -1,0 +1,60 @@
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { ErrorState } from '@/components/ErrorState';
+import { LoadingState } from '@/components/LoadingState';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useOnScreen } from '@/components/useOnScreen';
+
+import { type AppChoiceProps, AppList } from './AppList';
+import { useInstalledApps } from './useInstalledApps';
+
+interface Props extends AppChoiceProps {
+  onBack: () => void;
+  /** Onboarding's steps. */
+  progress?: ReactNode;
+  footer: ReactNode;
+}
+
+/** A whole screen. It needs no session, since onboarding ends with it. */
+export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const { data: installed, isError, refetch } = useInstalledApps();
+
+  // The trader may have left to install their broker's app.
+  const isOnScreen = useOnScreen();
+  useEffect(() => {
+    if (isOnScreen) void refetch({ cancelRefetch: false });
+  }, [isOnScreen, refetch]);
+
+  const count = choice.chosen.length;
+  return (
+    <Screen
+      scroll={false}
+      title="Protected apps"
+      onBack={onBack}
+      trailing={<Badge tone={count ? 'brand' : 'neutral'} label={`${count} selected`} />}
+      pinned={
+        <>
+          {progress}
+          <SearchField label="Search apps" value={typed} onChangeText={setTyped} />
+        </>
+      }
+      footer={footer}
+    >
+      {installed ? (
+        <AppList {...choice} installed={installed} query={query} />
+      ) : isError ? (
+        <ErrorState
+          title="Your apps could not be listed"
+          message="Nothing has changed. If this keeps happening, restart your phone."
+          onRetry={() => void refetch()}
+        />
+      ) : (
+        <LoadingState label="Finding your apps" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Stack } from '@/components/Stack';
+import { counted } from '@/domain/counted';
+import { useSession } from '@/store/useView';
+import { space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
+
+import { ProtectedAppIcon } from './AppIcon';
+
+/** For while the blocker is running. */
+export function AppsCard({ onPress }: { onPress: () => void }) {
+  const apps = useSession(({ ledger }) => ledger.apps);
+  const isOpen = useSession(({ today }) => today.day.state === 'open');
+  const pictured = apps.slice(0, useCramped() ? 1 : 3);
+
+  return (
+    <RowGroup>
+      <Row
+        leading={
+          <Stack row gap="xs" style={styles.icons}>
+            {pictured.map(({ packageId }) => (
+              <ProtectedAppIcon key={packageId} packageId={packageId} />
+            ))}
+          </Stack>
+        }
+        title={`${counted(apps.length, 'app')} ${isOpen ? 'open' : 'locked'}`}
+        subtitle="Blocker is on"
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ icons: { paddingVertical: space.sm } });

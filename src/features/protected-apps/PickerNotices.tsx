@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { formatTimeAndDay } from '@/domain/time/words';
+import { BlockerWarning } from '@/features/blocker/BlockerWarning';
+import { useOccasion, useView } from '@/store/useView';
+import { space } from '@/theme/tokens';
+
+export function PickerNotices() {
+  const session = useView((view) => view.session);
+  const occasion = useOccasion();
+  const isClosed = session?.today.day.state === 'closed';
+
+  return (
+    <Stack gap="md" style={styles.notices}>
+      <BlockerWarning />
+      {isClosed && (
+        <Notice
+          icon="lock-outline"
+          message={`Your session is closed. You can add apps now, and remove them after ${formatTimeAndDay(session.today.endsAt, occasion)}.`}
+        />
+      )}
+      {!isClosed && session?.ledger.profile.strict && (
+        <Notice
+          kind="info"
+          icon="shield-lock-outline"
+          message="In strict mode, an app that you untick stays protected for 24 hours."
+        />
+      )}
+      <Text variant="caption" color="inkSoft">
+        Some broker apps also approve desktop logins, and cannot do that while they are locked.
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { paddingTop: space.xs, paddingBottom: space.md } });

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/Text';
+import type { Today } from '@/domain/lock/today';
+import { useSession, useView } from '@/store/useView';
+
+import { isGuarding } from './isGuarding';
+
+const NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
+
+function promptFor({ checklist: { length }, verdict }: Today, guarding: boolean): string {
+  const things = `${NUMBERS[length - 1] ?? length} ${length === 1 ? 'thing' : 'things'}`;
+  const task = `${things} to confirm, then your ${guarding ? 'apps open' : 'session opens'}.`;
+  if (verdict === 'broken') return `${task} Your streak starts afresh tomorrow.`;
+  return guarding ? `${task} Opening one first ends your streak.` : task;
+}
+
+export function CheckInPrompt() {
+  const guarding = useView(isGuarding);
+  const prompt = useSession(({ today }) => promptFor(today, guarding));
+
+  return (
+    <>
+      <Text header variant="title" style={styles.title}>
+        Check in before you trade
+      </Text>
+      <Text>{prompt}</Text>
+    </>
+  );
+}
+
+// Two even lines, in place of one word left alone on the second.
+const styles = StyleSheet.create({ title: { maxWidth: 230 } });

@@ -1,0 +1,62 @@
+import type { IconName } from '@/components/Icon';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { counted } from '@/domain/counted';
+import { closeSentence } from '@/domain/lock/closing';
+import type { Today } from '@/domain/lock/today';
+import { useRegion, useSession } from '@/store/useView';
+
+import { Countdown } from './Countdown';
+import { QuietLine } from './QuietLine';
+
+interface Remark {
+  icon: IconName;
+  text: string;
+}
+
+const PRAISE: Remark = {
+  icon: 'check-circle-outline',
+  text: 'Still a clean day. Your rules worked.',
+};
+
+function whyNotClean({ verdict, blockedAttempts }: Today): string {
+  if (verdict !== 'broken')
+    return 'The blocker was not on throughout, so today adds nothing to your streak.';
+  const cause = blockedAttempts > 0 ? 'A locked app was opened' : 'The blocker was switched off';
+  return `${cause}. Your streak starts afresh tomorrow.`;
+}
+
+function remarksOn(today: Today, missedLog: boolean): Remark[] {
+  const remarks: Remark[] = [];
+  const late = today.trades.filter((trade) => trade.afterClose).length;
+  if (today.verdict !== 'clean')
+    remarks.push({ icon: 'information-outline', text: whyNotClean(today) });
+  if (late > 0)
+    remarks.push({
+      icon: 'clock-outline',
+      text: `${counted(late, 'trade')} logged after the close.`,
+    });
+  // A log that could not be read may hold an attempt.
+  return remarks.length > 0 || missedLog ? remarks : [PRAISE];
+}
+
+export function ClosedSummary() {
+  const today = useSession((session) => session.today);
+  const missedLog = useSession(({ ledger }) => ledger.watch.missedLog);
+  const region = useRegion();
+
+  return (
+    <Stack gap="md">
+      <Stack gap="xxs">
+        <Text header variant="title" color="onNight">
+          Done for today
+        </Text>
+        <Text color="onNightSoft">{closeSentence(today.day, region)}</Text>
+      </Stack>
+      <Countdown />
+      {remarksOn(today, missedLog).map((remark) => (
+        <QuietLine key={remark.icon} {...remark} color="onNightSoft" />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { SectionLabel } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { Headroom } from '@/domain/lock/limits';
+import { useSession } from '@/store/useView';
+import { themedStyles } from '@/theme/themedStyles';
+import { radius } from '@/theme/tokens';
+
+/** The hero card counts the trades, and a switch has nothing to count. */
+export const hasGauge = ({ limit }: Headroom): boolean =>
+  !limit.required && limit.unit !== 'switch';
+
+function Gauge({ limit, value, left, used }: Headroom) {
+  const styles = useStyles();
+
+  return (
+    <Stack accessible gap="sm">
+      <Stack row wrap gap="xs" justify="space-between">
+        <Text variant="control">{limit.title}</Text>
+        <Text tabular variant="caption" color="inkSoft">
+          <Text tabular variant="controlStrong">
+            {left}
+          </Text>
+          {` left of ${value}`}
+        </Text>
+      </Stack>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${used * 100}%` }]} />
+      </View>
+    </Stack>
+  );
+}
+
+export function LimitsLeft() {
+  const gauges = useSession(({ today }) => today.headroom).filter(hasGauge);
+  if (gauges.length === 0) return null;
+
+  return (
+    <Card>
+      <SectionLabel label="Today’s limits" />
+      {gauges.map((headroom) => (
+        <Gauge key={headroom.limit.key} {...headroom} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  track: { borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.track },
+  fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.brand },
+}));

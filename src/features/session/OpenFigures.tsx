@@ -1,0 +1,34 @@
+import { SegmentBar } from '@/components/SegmentBar';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { AmountText } from '@/features/trades/AmountText';
+import { useSession } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
+
+export function OpenFigures() {
+  const { used, limits, day } = useSession(({ today }) => today);
+  const cramped = useCramped();
+  const end = cramped ? 'flex-start' : 'flex-end';
+
+  return (
+    <Stack gap="md">
+      <Stack row={!cramped} wrap={!cramped} gap="sm" align={end} justify="space-between">
+        <Stack accessible aria-label={`${used} of ${limits.maxTradesPerDay} trades used`}>
+          <Text variant="figure">{`${used} / ${limits.maxTradesPerDay}`}</Text>
+          <Text variant="caption" color="inkSoft">
+            trades used
+          </Text>
+        </Stack>
+        {day.tally.trades > 0 && (
+          <Stack accessible align={end}>
+            <AmountText amount={day.tally.net} variant="heading" />
+            <Text variant="caption" color="inkSoft">
+              net today
+            </Text>
+          </Stack>
+        )}
+      </Stack>
+      <SegmentBar label="Trades used" value={used} total={limits.maxTradesPerDay} />
+    </Stack>
+  );
+}

@@ -1,0 +1,21 @@
+import { Icon, type IconName } from '@/components/Icon';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { TextColor } from '@/theme/themes';
+
+interface Props {
+  icon: IconName;
+  color: TextColor;
+  text: string;
+}
+
+export function QuietLine({ icon, color, text }: Props) {
+  return (
+    <Stack row gap="sm" justify="center">
+      <Icon name={icon} color={color} size={18} />
+      <Text variant="caption" color={color}>
+        {text}
+      </Text>
+    </Stack>
+  );
+}

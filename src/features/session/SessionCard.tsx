@@ -1,0 +1,59 @@
+import { HeroCard } from '@/components/HeroCard';
+import { formatTime } from '@/domain/time/words';
+import { useRegion, useSession, useView } from '@/store/useView';
+
+import { CheckInPrompt } from './CheckInPrompt';
+import { ClosedSummary } from './ClosedSummary';
+import { EndMyDay } from './EndMyDay';
+import { HeroLink } from './HeroLink';
+import { OpenFigures } from './OpenFigures';
+import { isGuarding } from './isGuarding';
+
+/** Each state returns a HeroCard from here, so that one card stays mounted and eases its colour. */
+export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) {
+  const { day, endsAt, used, limits } = useSession(({ today }) => today);
+  const region = useRegion();
+  const guarding = useView(isGuarding);
+
+  switch (day.state) {
+    case 'pre_checklist':
+      return (
+        <HeroCard
+          tone="caution"
+          icon="weather-sunset-up"
+          eyebrow={guarding ? 'Apps locked' : 'Checklist first'}
+        >
+          <CheckInPrompt />
+        </HeroCard>
+      );
+    case 'open':
+      return (
+        <HeroCard
+          tone="brand"
+          icon="lock-open-variant-outline"
+          eyebrow="Session open"
+          trailing={`Locks at ${formatTime(endsAt, region)}`}
+        >
+          <OpenFigures />
+          <EndMyDay />
+        </HeroCard>
+      );
+    case 'closed':
+      return (
+        <HeroCard
+          tone="night"
+          icon="weather-night"
+          eyebrow="Session closed"
+          trailing={`${used} / ${limits.maxTradesPerDay} trades`}
+        >
+          <ClosedSummary />
+          <HeroLink
+            tone="night"
+            icon="lifebuoy"
+            label="Position still open?"
+            onPress={onPositionHelp}
+          />
+        </HeroCard>
+      );
+  }
+}

@@ -1,0 +1,27 @@
+import { Button } from '@/components/Button';
+import { Section } from '@/components/Section';
+import { TradeCard } from '@/features/trades/TradeCard';
+import { useSession } from '@/store/useView';
+
+const MOST_SHOWN = 5;
+
+interface Props {
+  onOpen: (tradeId: string) => void;
+  onSeeAll: () => void;
+}
+
+export function TodaysTrades({ onOpen, onSeeAll }: Props) {
+  const trades = useSession(({ today }) => today.trades);
+  if (trades.length === 0) return null;
+
+  return (
+    <Section label="Today’s trades">
+      {trades.slice(0, MOST_SHOWN).map((trade) => (
+        <TradeCard key={trade.id} trade={trade} onOpen={onOpen} />
+      ))}
+      {trades.length > MOST_SHOWN && (
+        <Button variant="quiet" label={`See all ${trades.length} trades`} onPress={onSeeAll} />
+      )}
+    </Section>
+  );
+}

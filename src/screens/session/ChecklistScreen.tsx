@@ -1,0 +1,78 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { CheckCard } from '@/components/CheckRow';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { SegmentBar } from '@/components/SegmentBar';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTicks } from '@/features/checklist/useTicks';
+import type { StackProps } from '@/screens/routes';
+import { submitChecklist } from '@/services/session';
+import { useDevice } from '@/store/appStore';
+import { useCommand } from '@/store/useCommand';
+import { useSession } from '@/store/useView';
+
+export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
+  const { haptics } = useDevice();
+  const { items, tick, error: tickError } = useTicks();
+  const submit = useCommand(submitChecklist);
+  const ticked = items.filter((item) => item.checked).length;
+  const left = items.length - ticked;
+  const error = tickError ?? submit.error;
+
+  // It stops being due once it is submitted, or if the clock moves into a closed day.
+  const isDue = useSession(({ today }) => today.day.state === 'pre_checklist');
+  useFocusEffect(
+    useCallback(() => {
+      if (!isDue) navigation.goBack();
+    }, [isDue, navigation]),
+  );
+
+  async function unlock() {
+    const view = await submit.run();
+    if (view?.session?.today.day.state === 'open') haptics.firm();
+  }
+
+  return (
+    <Screen
+      title="Morning checklist"
+      onBack={navigation.goBack}
+      trailing={<Badge label={`${ticked} of ${items.length}`} />}
+      pinned={<SegmentBar label="Items ticked" value={ticked} total={items.length} />}
+      footer={
+        <>
+          {error ? (
+            <Notice kind="error" message={error} />
+          ) : (
+            <Text variant="caption" color="inkSoft" align="center">
+              {left > 0 ? `${left} left to tick` : 'All ticked. Trade your plan.'}
+            </Text>
+          )}
+          <Button
+            icon="lock-open-variant-outline"
+            label="Submit and unlock"
+            disabled={left > 0}
+            busy={submit.busy}
+            onPress={() => void unlock()}
+          />
+        </>
+      }
+    >
+      <Text color="inkSoft">Read each one, and tick it if you mean it.</Text>
+      <Stack gap="sm">
+        {items.map(({ key, label, checked }) => (
+          <CheckCard
+            key={key}
+            title={label}
+            checked={checked}
+            onChange={(next) => void tick(key, next)}
+          />
+        ))}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useCallback } from 'react';
+
+import { Button } from '@/components/Button';
+import { Mark } from '@/components/Mark';
+import { Screen } from '@/components/Screen';
+import { formatLongDate } from '@/domain/time/words';
+import { BlockerWarning } from '@/features/blocker/BlockerWarning';
+import { WarningCard } from '@/features/blocker/WarningCard';
+import { StreakButton } from '@/features/history/StreakButton';
+import { WeekStrip } from '@/features/history/WeekStrip';
+import { AppsCard } from '@/features/protected-apps/AppsCard';
+import { isGuarding } from '@/features/session/isGuarding';
+import { LimitsLeft } from '@/features/session/LimitsLeft';
+import { LogNudge } from '@/features/session/LogNudge';
+import { SessionCard } from '@/features/session/SessionCard';
+import { StrictSign } from '@/features/session/StrictSign';
+import { TodaysRules } from '@/features/session/TodaysRules';
+import { TodaysTrades } from '@/features/session/TodaysTrades';
+import { useAnnounceClose } from '@/features/session/useAnnounceClose';
+import { useBackToLauncher } from '@/features/session/useBackToLauncher';
+import type { TabProps } from '@/screens/routes';
+import { useSession, useView } from '@/store/useView';
+
+const MAIN_ACTIONS = {
+  pre_checklist: {
+    route: 'Checklist',
+    icon: 'format-list-checks',
+    label: 'Complete checklist to unlock',
+  },
+  open: { route: 'LogTrade', icon: 'plus', label: 'Log trade' },
+  closed: { route: 'LogTrade', variant: 'outline', label: 'Log a late trade' },
+} as const;
+
+export function HomeScreen({ navigation }: TabProps<'Home'>) {
+  const state = useSession(({ today }) => today.day.state);
+  const date = useSession(({ today }) => today.day.date);
+  const hasApps = useSession(({ ledger }) => ledger.apps.length > 0);
+  const guarding = useView(isGuarding);
+  useAnnounceClose();
+  useBackToLauncher(state !== 'open');
+
+  const { route, ...mainAction } = MAIN_ACTIONS[state];
+  const openStreak = () => navigation.navigate('Streak');
+  const openApps = () => navigation.navigate('ProtectedApps');
+  const openTrade = useCallback(
+    (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      leading={<Mark />}
+      title="Today"
+      subtitle={formatLongDate(date)}
+      trailing={<StreakButton onPress={openStreak} />}
+      footer={<Button {...mainAction} onPress={() => navigation.navigate(route)} />}
+    >
+      <BlockerWarning />
+      {!hasApps && (
+        <WarningCard title="No apps are protected" message="Dawnlatch has nothing to lock yet.">
+          <Button variant="outline" label="Choose apps" onPress={openApps} />
+        </WarningCard>
+      )}
+      <SessionCard onPositionHelp={() => navigation.navigate('OpenPosition')} />
+      <StrictSign />
+      {state === 'open' && (
+        <>
+          <LogNudge onLog={() => navigation.navigate('LogTrade')} />
+          <LimitsLeft />
+          <TodaysRules />
+        </>
+      )}
+      {state === 'closed' && <WeekStrip onPress={openStreak} />}
+      <TodaysTrades
+        onOpen={openTrade}
+        onSeeAll={() => navigation.navigate('Journal', { range: { from: date, to: date } })}
+      />
+      {guarding && <AppsCard onPress={openApps} />}
+      {state !== 'closed' && <WeekStrip onPress={openStreak} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { formatTimeAndDay } from '@/domain/time/words';
+import { WAYS_TO_A_POSITION } from '@/features/blocker/help';
+import { HelpPoints } from '@/features/blocker/HelpPoints';
+import type { StackProps } from '@/screens/routes';
+import { useOccasion, useSession } from '@/store/useView';
+
+export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
+  const { day, endsAt } = useSession(({ today }) => today);
+  const end = formatTimeAndDay(endsAt, useOccasion());
+  const situation = {
+    pre_checklist: 'Your apps open as soon as your checklist is done.',
+    open: `Your session is open until ${end}, or until you reach a limit.`,
+    closed: `Your session is closed until ${end}.`,
+  }[day.state];
+
+  return (
+    <Screen
+      title="Position still open?"
+      onBack={navigation.goBack}
+      footer={
+        day.state === 'pre_checklist' && (
+          <Button
+            icon="format-list-checks"
+            label="Go to the checklist"
+            onPress={() => navigation.navigate('Checklist')}
+          />
+        )
+      }
+    >
+      <Text color="inkSoft">
+        {`${situation} A lock never touches your account: positions stay open, and orders held by your broker keep working.`}
+      </Text>
+      <Section label="Reach it another way">
+        <Card>
+          <HelpPoints points={WAYS_TO_A_POSITION} />
+        </Card>
+      </Section>
+      <Section label="If nothing else works">
+        <Notice
+          lead="Your money comes before your streak."
+          message="You can switch Dawnlatch off in your phone’s accessibility settings. While your session is closed, that ends your streak. Close the position, then switch it back on."
+        />
+      </Section>
+      <Section label="Afterwards">
+        <Text color="inkSoft">
+          Log the trade from Home. One logged after the close goes in your journal, and does not
+          spoil a clean day.
+        </Text>
+      </Section>
+    </Screen>
+  );
+}
