@@ -30,4 +30,12 @@ export const historyReader = ({ query }: Connection): HistoryReader => ({
       .flatMap(({ verdict, dates }) => dates.split(',').map((date) => ({ date, verdict })))
       .sort(byDate);
   },
+
+  async readNets(verdict, upTo) {
+    // Joined, not summed: SQLite would add the amounts as floating point.
+    const sql =
+      'SELECT group_concat(net) AS nets FROM day_sessions WHERE verdict = ? AND date <= ?';
+    const [row] = await query<{ nets: string | null }>(sql, [verdict, upTo]);
+    return row?.nets?.split(',') ?? [];
+  },
 });

@@ -1,0 +1,16 @@
+import moment from 'moment-timezone';
+
+import type { DayDate, Instant, Region } from '../model';
+import { calendarDate, DATE_FORMAT } from '../time/dates';
+import { formatTime } from '../time/words';
+
+export const weekdayName = (date: DayDate): string => calendarDate(date).format('dddd');
+
+export const monthName = (date: DayDate): string => calendarDate(date).format('MMMM YYYY');
+
+/** A trading day can span two dates, so a time on the other one names its weekday: "Sun 18:30". */
+export function formatTimeIn(date: DayDate, at: Instant, region: Region): string {
+  const local = moment.tz(at, region.zone);
+  const weekday = local.format(DATE_FORMAT) === date ? '' : local.format('ddd ');
+  return weekday + formatTime(at, region);
+}

@@ -1,0 +1,40 @@
+import { Card } from '@/components/Card';
+import { SectionLabel } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { weekdayName } from '@/domain/review/dateWords';
+import { useSession } from '@/store/useView';
+
+import { DayMark } from './DayMark';
+import { VERDICT_LOOKS } from './verdictLooks';
+
+export function WeekStrip({ onPress }: { onPress: () => void }) {
+  const week = useSession(({ today }) => today.week);
+  const todaysDate = useSession(({ today }) => today.day.date);
+  const best = `Best streak ${useSession(({ today }) => today.streak.best)}`;
+  const soFar = week
+    .filter(({ date }) => date <= todaysDate)
+    .map(({ date, verdict }) => `${weekdayName(date)}: ${VERDICT_LOOKS[verdict].name}`);
+
+  return (
+    <Card onPress={onPress} aria-label={['This week', ...soFar, best].join('. ')}>
+      <SectionLabel label="This week" trailing={best} />
+      <Stack row justify="space-between">
+        {week.map(({ date, verdict }) => {
+          const isToday = date === todaysDate;
+          return (
+            <Stack key={date} gap="xs" align="center">
+              <DayMark verdict={verdict} isToday={isToday} />
+              <Text
+                variant={isToday ? 'captionStrong' : 'caption'}
+                color={isToday ? 'ink' : 'inkSoft'}
+              >
+                {weekdayName(date).charAt(0)}
+              </Text>
+            </Stack>
+          );
+        })}
+      </Stack>
+    </Card>
+  );
+}
