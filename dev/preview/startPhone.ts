@@ -5,6 +5,7 @@ import { createPhone } from '../../test/phone/phone';
 import { connectSystem } from '../../test/support/connectSystem';
 import { playSteps } from '../../test/support/playSteps';
 import type { Step } from '../replay/caseFile';
+import { loadSample, type SampleOptions } from '../sample/loadSample';
 import { readAddress } from './address';
 import { keepSaving, loadSaved } from './persistence';
 import { applyTextScale } from './textScale';
@@ -57,6 +58,7 @@ export async function startPhone() {
     drawnApp: () => (drawsApp ? phone.app() : undefined),
     withoutScreens,
     play: (steps: Step[]) => withoutScreens(() => playSteps(phone, steps)),
+    loadSample: (options?: SampleOptions) => withoutScreens(() => loadSample(phone, options)),
     async startAfresh() {
       await erase?.();
       location.reload();

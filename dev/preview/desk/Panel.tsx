@@ -66,6 +66,9 @@ export function Panel({ phone }: { phone: PreviewPhone }) {
         </Control>
       </Group>
       <Group title="Data">
+        <Control icon="database-import-outline" onClick={() => phone.loadSample()}>
+          Load sample data
+        </Control>
         <Control icon="delete-restore" onClick={phone.startAfresh}>
           Start afresh
         </Control>

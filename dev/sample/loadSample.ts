@@ -1,0 +1,81 @@
+import type { Repository } from '@/db/repository';
+import type { Ledger } from '@/domain/lock/ledger';
+import { applySettings } from '@/domain/lock/settings';
+import { startLedger } from '@/domain/lock/setUp';
+import type { Occasion } from '@/domain/model';
+import { dateAt, resetOf, startOfDate } from '@/domain/time/reset';
+import { CATCH_UP, onceSetUp } from '@/services/command';
+import { createRunner } from '@/services/runner';
+
+import type { Phone } from '../../test/phone/phone';
+import { addSampleCharts } from './charts';
+import { createDice } from './dice';
+import { planDays } from './plan';
+import { playDay } from './playDay';
+import { createSession } from './session';
+import { REMINDERS, SET_UP } from './trader';
+
+export interface SampleOptions {
+  /** Calendar days, ending yesterday. */
+  days?: number;
+  /** The journal holds exactly this many. */
+  trades?: number;
+  seed?: number;
+}
+
+const USUAL_TRADES_A_WEEK = 8.5;
+
+/** Only what the next day needs, so that each save costs the same. */
+const lastDaysOf = (ledger: Ledger): Ledger => ({
+  ...ledger,
+  days: ledger.days.slice(-2),
+  trades: [],
+  submitted: { ...ledger.submitted, items: [] },
+});
+
+async function writeHistory(
+  save: (before: Ledger | null, after: Ledger) => Promise<void>,
+  { now, region }: Occasion,
+  { days = 154, trades = Math.round((days / 7) * USUAL_TRADES_A_WEEK), seed = 1 }: SampleOptions,
+) {
+  const dice = createDice(seed);
+  const reset = resetOf(SET_UP.reset, region.zone);
+  const startOf = ({ date }) => ({ now: startOfDate(date, reset), region });
+  const plans = planDays(dice, dateAt(now, reset), days, trades);
+
+  let ledger = startLedger('sample-profile', SET_UP, startOf(plans[0]));
+  let logged = 0;
+  await save(null, ledger);
+  for (const plan of plans) {
+    const session = createSession(ledger, startOf(plan));
+    playDay(session, dice, plan, logged);
+    await save(ledger, session.ledger());
+    logged += session.day().tally.trades;
+    ledger = lastDaysOf(session.ledger());
+  }
+}
+
+/** Leaves the blocker's log cursor as it is. */
+const saveTo = (repository: Repository) => (before: Ledger | null, after: Ledger | null) =>
+  repository.save({ ledger: before, logCursor: 0 }, { ledger: after, logCursor: 0 });
+
+/**
+ * Replaces the phone's data with a prop-firm trader's history up to yesterday. Today is before
+ * its checklist, with the default limits.
+ */
+export async function loadSample(phone: Phone, options: SampleOptions = {}) {
+  const runner = createRunner(phone.openApp());
+  const repository = await runner.repository();
+  const save = saveTo(repository);
+
+  await runner.exclusively(async (run) => {
+    const { session, region } = await run(CATCH_UP);
+    await save(session?.ledger ?? null, null);
+    await writeHistory(save, { now: phone.now(), region }, options);
+    for (const reminder of REMINDERS) await repository.saveReminder(reminder);
+    const { limits } = SET_UP;
+    await run(onceSetUp((ledger, occasion) => applySettings(ledger, { limits }, occasion)));
+  });
+  await addSampleCharts(phone, runner);
+  return runner;
+}

@@ -1,0 +1,50 @@
+import type { BlockerHealth, LogEntry } from '@/domain/blocker';
+import { catchUp, settle } from '@/domain/lock/catchUp';
+import { checklistOf, itemKey, markItem, openSession } from '@/domain/lock/checklist';
+import { dayInForce, type Ledger } from '@/domain/lock/ledger';
+import type { Occasion } from '@/domain/model';
+
+const MINUTE = 60_000;
+
+type Decide = (ledger: Ledger, occasion: Occasion) => Ledger;
+
+export const doChecklist: Decide = (ledger, occasion) =>
+  openSession(
+    checklistOf(ledger, occasion.region).reduce(
+      (ticked, item) => markItem(ticked, itemKey(item), true),
+      ledger,
+    ),
+    occasion,
+  );
+
+/** A day in the past, put through the same rules as the runner's commands, with no I/O. */
+export function createSession(stored: Ledger, { now, region }: Occasion) {
+  let ledger = stored;
+  // A boot before any of the simulated phone's own.
+  const sighting = () => ({ wall: now, elapsed: now - stored.profile.createdAt, boot: 0 });
+
+  function command(decide: Decide, entries: LogEntry[] = [], health: BlockerHealth = 'running') {
+    const [occasion, news] = [
+      { now, region },
+      { entries, sighting: sighting() },
+    ];
+    const current = { ...ledger, ...catchUp(ledger, news, occasion) };
+    ledger = settle(decide(current, occasion), { health, news }, occasion);
+  }
+
+  const look: Decide = (current) => current;
+  command(look);
+
+  return {
+    ledger: () => ledger,
+    day: () => dayInForce(ledger),
+    wait: (minutes: number) => void (now += Math.round(minutes * MINUTE)),
+    /** Within a day there is nothing to catch up on, and skipping it makes ten years quick. */
+    act: (decide: Decide) => void (ledger = decide(ledger, { now, region })),
+    blockerLogs: (kind: LogEntry['kind'], packageId = '') =>
+      command(look, [{ ...sighting(), number: 0, kind, packageId, zone: region.zone }]),
+    findBlocker: (health: BlockerHealth) => command(look, [], health),
+  };
+}
+
+export type SampleSession = ReturnType<typeof createSession>;
