@@ -29,7 +29,7 @@ export function AppsStep({ draft, busy, error, onChange, onBack, onSave }: Props
           ) : (
             <Text variant="caption" color="inkSoft" align="center">
               {draft.apps.length > 0
-                ? 'These lock when you save. Opening a locked app ends your streak.'
+                ? 'Opening a locked app ends your streak.'
                 : 'With no app ticked, nothing is locked.'}
             </Text>
           )}

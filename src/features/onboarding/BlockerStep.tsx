@@ -1,6 +1,8 @@
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { Disclosure } from '@/features/blocker/Disclosure';
 import { useTurnOnBlocker } from '@/features/blocker/useTurnOnBlocker';
 import { useView } from '@/store/useView';
@@ -20,21 +22,28 @@ export function BlockerStep({ onNext, onBack }: StepProps) {
         <Button label="Continue" onPress={onNext} />
       </>
     ) : (
-      <Stack gap="xs">
-        <Button label="Agree and turn on" onPress={turnOn} />
-        <Button variant="quiet" label="Not now" onPress={onNext} />
-      </Stack>
+      <>
+        <Text variant="caption" color="inkSoft" align="center">
+          On the next page, choose Dawnlatch, switch it on and come back.
+        </Text>
+        <Stack gap="xs">
+          <Button label="Agree and turn on" onPress={turnOn} />
+          <Button variant="quiet" label="Not now" onPress={onNext} />
+        </Stack>
+      </>
     );
 
   return (
     <StepScreen
       step="blocker"
       title="Turn on the blocker"
-      intro="Nothing is locked without it. On Android’s page, choose Dawnlatch, switch it on and come back."
+      intro="It needs your permission. Without it, nothing is locked."
       onBack={onBack}
       footer={footer}
     >
-      <Disclosure />
+      <Card>
+        <Disclosure />
+      </Card>
     </StepScreen>
   );
 }

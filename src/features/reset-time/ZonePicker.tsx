@@ -18,11 +18,21 @@ interface Props {
   onBack: () => void;
 }
 
+const MARKET_ZONES = [
+  'America/New_York',
+  'America/Chicago',
+  'Europe/London',
+  'Europe/Prague',
+  'Asia/Tokyo',
+  'Australia/Sydney',
+  'UTC',
+];
+
 function listZones(search: string, chosen: string | null) {
   const matches = searchZones(search);
   if (search.trim()) return matches;
-  const first = [...new Set([null, chosen])].map((zone) => ({ zone, foundAs: null }));
-  return [...first, ...matches.filter(({ zone }) => zone !== chosen)];
+  const zones = new Set([null, chosen, ...MARKET_ZONES, ...matches.map(({ zone }) => zone)]);
+  return [...zones].map((zone) => ({ zone, foundAs: null }));
 }
 
 export function ZonePicker({ value, onChoose, onBack }: Props) {

@@ -13,8 +13,8 @@ import { useCramped } from '@/theme/useCramped';
 
 const EFFECTS: { icon: IconName; text: string }[] = [
   { icon: 'clock-outline', text: 'Changing the clock does not end a lock.' },
-  { icon: 'cellphone-lock', text: 'An app you untick stays protected for 24 hours.' },
-  { icon: 'pencil-outline', text: 'A trade you edit or delete still counts today.' },
+  { icon: 'cellphone-lock', text: 'Removing an app takes 24 hours.' },
+  { icon: 'pencil-outline', text: 'Edited or deleted trades still count today.' },
   { icon: 'trash-can-outline', text: 'You cannot delete all data.' },
 ];
 

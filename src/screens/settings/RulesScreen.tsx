@@ -8,7 +8,6 @@ import { showToast } from '@/components/Toast';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { LISTED_LIMITS } from '@/domain/lock/limitTable';
 import type { RuleEntry, Settings } from '@/domain/lock/settings';
-import { formatTimeAndDay } from '@/domain/time/words';
 import { LimitControl } from '@/features/rules/LimitControl';
 import { RuleIdeas } from '@/features/rules/RuleIdeas';
 import { RuleList } from '@/features/rules/RuleList';
@@ -16,14 +15,15 @@ import { RulesNotice } from '@/features/rules/RulesNotice';
 import { StrictModeCard } from '@/features/rules/StrictModeCard';
 import { TraderTypeRow } from '@/features/rules/TraderTypeRow';
 import { useRulesForm } from '@/features/rules/useRulesForm';
+import { lockConsequence } from '@/features/trades/lockWords';
 import type { StackProps } from '@/screens/routes';
 import { changeSettings } from '@/services/settings';
 import { useCommand } from '@/store/useCommand';
 import { useOccasion, useSession } from '@/store/useView';
 
 export function RulesScreen({ navigation }: StackProps<'Rules'>) {
-  const endsAt = useSession((session) => session.today.endsAt);
-  const until = formatTimeAndDay(endsAt, useOccasion());
+  const today = useSession((session) => session.today);
+  const occasion = useOccasion();
   const { run, busy, error } = useCommand(changeSettings);
   const { form, limitErrors, outlook } = useRulesForm(save);
   const { values, touched, submitCount, setFieldValue, setFieldTouched } = form;
@@ -37,8 +37,6 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
     const state = (await run(change))?.session?.today.day.state;
     if (!state) return;
     if (outlook.limitMet && state === 'closed') {
-      const message = `Your apps are locked until ${until}.`;
-      showToast({ kind: 'locked', title: 'Session closed', message });
       leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
     } else {
       showToast({ title: 'Rules saved' });
@@ -57,7 +55,7 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
         <Notice
           icon="lock-clock"
           lead={`Today’s trades already meet “${outlook.limitMet.title}”.`}
-          message={`Your apps lock until ${until}. Close open positions or set their stops first.`}
+          message={lockConsequence(today, occasion)}
         />
       )}
       <Button
