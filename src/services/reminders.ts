@@ -1,7 +1,9 @@
+import type { Device } from '@/device/device';
 import { reminderSchema } from '@/domain/forms/reminderForm';
 import type { Reminder } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 import { planTriggers, triggerId } from '@/domain/reminders/triggers';
+import { describeNextDay } from '@/domain/reminders/words';
 
 import { inNotificationQueue } from './notificationQueue';
 import type { Runner } from './runner';
@@ -16,7 +18,23 @@ export interface Delivery {
   unscheduled: string[];
 }
 
-export const readReminders = async (runner: Runner) => (await runner.repository()).readReminders();
+export interface ListedReminder extends Reminder {
+  /** "today", "tomorrow" or a later day. Part of the read, so that it is kept fresh with it. */
+  nextDay: string;
+}
+
+const occasionOn = ({ clock }: Device) => ({ now: clock.now(), region: clock.region() });
+
+const readReminders = async (runner: Runner) => (await runner.repository()).readReminders();
+
+export async function listReminders(runner: Runner): Promise<ListedReminder[]> {
+  const reminders = await readReminders(runner);
+  const occasion = occasionOn(runner.device);
+  return reminders.map((reminder) => ({
+    ...reminder,
+    nextDay: describeNextDay(reminder, occasion),
+  }));
+}
 
 /**
  * Makes the phone's triggers those of the stored reminders, at today's offset from UTC. They are
@@ -24,14 +42,13 @@ export const readReminders = async (runner: Runner) => (await runner.repository(
  * `readDelivery` tells what is missing, and the next run mends it.
  */
 export function syncReminders(runner: Runner): Promise<void> {
-  const { clock, reminders: scheduler, shade } = runner.device;
+  const { reminders: scheduler, shade } = runner.device;
   return inNotificationQueue(runner.device, async () => {
     const [reminders, waiting] = await Promise.all([
       readReminders(runner),
       shade.waitingTriggers(),
     ]);
-    const occasion = { now: clock.now(), region: clock.region() };
-    const { strayIds, toSchedule } = planTriggers(reminders, waiting, occasion);
+    const { strayIds, toSchedule } = planTriggers(reminders, waiting, occasionOn(runner.device));
     try {
       if (strayIds.length > 0) await scheduler.cancel(strayIds);
     } finally {

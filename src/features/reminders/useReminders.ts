@@ -1,9 +1,9 @@
-import { readDelivery, readReminders } from '@/services/reminders';
+import { listReminders, readDelivery } from '@/services/reminders';
 import type { Runner } from '@/services/runner';
 import { useCommand } from '@/store/useCommand';
 import { useRead } from '@/store/useRead';
 
-export const useReminders = () => useRead(['reminders'], readReminders);
+export const useReminders = () => useRead(['reminders'], listReminders);
 
 export const useDelivery = () => useRead(['delivery'], readDelivery);
 

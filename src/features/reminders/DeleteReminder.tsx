@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { IconButton } from '@/components/IconButton';
+import type { Reminder } from '@/domain/model';
+import { describeTiming, reminderTitle } from '@/domain/reminders/words';
+import { deleteReminder } from '@/services/reminders';
+import { useCommand } from '@/store/useCommand';
+import { useRegion } from '@/store/useView';
+
+interface Props {
+  reminder: Reminder;
+  onDeleted: () => void;
+}
+
+export function DeleteReminder({ reminder, onDeleted }: Props) {
+  const region = useRegion();
+  const [isAsking, setAsking] = useState(false);
+  const { run, busy, error } = useCommand(deleteReminder);
+
+  async function confirm() {
+    if ((await run(reminder.id)) === null) return;
+    setAsking(false);
+    onDeleted();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete reminder"
+        variant="outlined"
+        color="loss"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        danger
+        visible={isAsking}
+        title="Delete this reminder?"
+        message={`${reminderTitle(reminder)}\n${describeTiming(reminder, region)}`}
+        confirmLabel="Delete"
+        busy={busy}
+        error={error ? 'It was not deleted. Try again.' : undefined}
+        onConfirm={() => void confirm()}
+        onDismiss={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Switch } from '@/components/Switch';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { describeTiming, reminderTitle } from '@/domain/reminders/words';
+import { formatTimeOfDay } from '@/domain/time/words';
+import { type ListedReminder, saveReminder } from '@/services/reminders';
+import { useCommand } from '@/store/useCommand';
+import { useRegion } from '@/store/useView';
+import { size, space } from '@/theme/tokens';
+
+import type { Hindrance } from './hindrance';
+import { WeekdayDots } from './WeekdayDots';
+
+interface Props {
+  reminder: ListedReminder;
+  hindrance: Hindrance | null | undefined;
+  onPress: () => void;
+}
+
+export function ReminderCard({ reminder, hindrance, onPress }: Props) {
+  const region = useRegion();
+  const save = useCommand(saveReminder);
+  const { time, weekdays, enabled, nextDay } = reminder;
+  const title = reminderTitle(reminder);
+  const name = `${title}, ${describeTiming(reminder, region)}`;
+  const status = enabled ? `Next: ${nextDay}` : 'Off';
+
+  return (
+    <Card padding="none">
+      <Touchable
+        role="button"
+        aria-label={[name, status, hindrance?.flag].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.body}
+      >
+        <Stack>
+          <Text variant="title" color={enabled ? 'ink' : 'inkSoft'} style={styles.time}>
+            {formatTimeOfDay(time, region)}
+          </Text>
+          <Text variant="caption" color="inkSoft">
+            {`${title} · ${status}`}
+          </Text>
+        </Stack>
+        <WeekdayDots weekdays={weekdays} enabled={enabled} />
+        {hindrance && (
+          <Stack align="flex-start">
+            <Badge tone="caution" icon={hindrance.icon} label={hindrance.flag} />
+          </Stack>
+        )}
+      </Touchable>
+      <View style={styles.switch}>
+        <Switch
+          label={name}
+          value={enabled}
+          onChange={(on) => void save.run({ ...reminder, enabled: on })}
+        />
+      </View>
+      {!!save.error && (
+        <View style={styles.error}>
+          <Notice kind="error" message={save.error} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: space.lg, gap: space.md },
+  time: { marginEnd: size.touch },
+  switch: { position: 'absolute', top: space.md, end: space.lg },
+  error: { padding: space.lg, paddingTop: 0 },
+});

@@ -1,0 +1,104 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChoiceChips';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { TextField } from '@/components/TextField';
+import { useLeaveGuard } from '@/components/useLeaveGuard';
+import { fieldErrors } from '@/domain/forms/fieldErrors';
+import {
+  MAX_LABEL_LENGTH,
+  NEW_REMINDER,
+  type ReminderFormValues,
+  reminderSchema,
+} from '@/domain/forms/reminderForm';
+import type { Reminder } from '@/domain/model';
+import { reminderTitle } from '@/domain/reminders/words';
+import { newId } from '@/services/newId';
+import { saveReminder } from '@/services/reminders';
+import { useCommand } from '@/store/useCommand';
+
+import { DeleteReminder } from './DeleteReminder';
+import { ReminderTime } from './ReminderTime';
+import { useAskPermission } from './useReminders';
+import { WeekdayChips } from './WeekdayChips';
+
+const LABEL_IDEAS = ['Morning checklist', 'Log your trades', 'Plan the week'];
+
+interface Props {
+  /** Left out for a new one. */
+  reminder?: Reminder | undefined;
+  onBack: () => void;
+}
+
+export function ReminderForm({ reminder, onBack }: Props) {
+  // As it was opened, so that the form stays the same while it slides away.
+  const [opened] = useState(reminder);
+  const [id] = useState(() => opened?.id ?? newId());
+  const save = useCommand(saveReminder);
+  const askPermission = useAskPermission();
+
+  const form = useFormik<ReminderFormValues>({
+    initialValues: opened ?? NEW_REMINDER,
+    validate: (values) => fieldErrors(reminderSchema, values),
+    async onSubmit(values, { resetForm }) {
+      // As with an alarm clock, one that is edited is wanted.
+      if (!(await save.run({ ...values, id, enabled: true }))) return;
+      resetForm({ values, isSubmitting: true });
+      await askPermission();
+      guard.leave();
+    },
+  });
+  const guard = useLeaveGuard(form.dirty);
+  const { values } = form;
+  const set = (change: Partial<ReminderFormValues>) =>
+    void form.setValues({ ...values, ...change });
+
+  return (
+    <Screen
+      title={opened ? 'Edit reminder' : 'New reminder'}
+      onBack={onBack}
+      trailing={opened && <DeleteReminder reminder={opened} onDeleted={() => guard.leave()} />}
+      footer={
+        <>
+          {!!save.error && <Notice kind="error" message={save.error} />}
+          <Button
+            label={opened?.enabled === false ? 'Save and switch on' : 'Save'}
+            busy={form.isSubmitting}
+            onPress={() => void form.submitForm()}
+          />
+        </>
+      }
+    >
+      <ReminderTime timing={values} onChange={(time) => set({ time })} />
+      <WeekdayChips
+        value={values.weekdays}
+        error={form.getFieldMeta('weekdays').error}
+        onChange={(weekdays) => set({ weekdays })}
+      />
+      <Stack gap="sm">
+        <TextField
+          label="Label"
+          placeholder={reminderTitle(NEW_REMINDER)}
+          value={values.label}
+          limit={MAX_LABEL_LENGTH}
+          error={form.errors.label}
+          returnKeyType="done"
+          onChangeText={(label) => set({ label })}
+        />
+        {values.label === '' && (
+          <ChipGroup>
+            {LABEL_IDEAS.map((label) => (
+              <Chip key={label} label={label} onPress={() => set({ label })} />
+            ))}
+          </ChipGroup>
+        )}
+      </Stack>
+      {guard.dialog}
+    </Screen>
+  );
+}

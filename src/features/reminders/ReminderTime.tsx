@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { Card } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { IconBadge } from '@/components/IconBadge';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { TimePicker } from '@/components/TimePicker';
+import type { TimeOfDay } from '@/domain/model';
+import type { Timing } from '@/domain/reminders/triggers';
+import { describeNextDay } from '@/domain/reminders/words';
+import { formatTimeOfDay } from '@/domain/time/words';
+import { useOccasion } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
+
+interface Props {
+  timing: Timing;
+  onChange: (time: TimeOfDay) => void;
+}
+
+export function ReminderTime({ timing, onChange }: Props) {
+  const occasion = useOccasion();
+  const cramped = useCramped();
+  const [isPicking, setPicking] = useState(false);
+  const time = formatTimeOfDay(timing.time, occasion.region);
+
+  return (
+    <Field label="Time">
+      <Card aria-label={`Time, ${time}`} onPress={() => setPicking(true)}>
+        <Stack row gap="md">
+          <Stack fill>
+            <Text variant={cramped ? 'title' : 'figure'}>{time}</Text>
+            <Text variant="caption" color="inkSoft">
+              {timing.weekdays.length > 0
+                ? `Next: ${describeNextDay(timing, occasion)}`
+                : 'No day chosen'}
+            </Text>
+          </Stack>
+          <IconBadge icon="clock-edit-outline" />
+        </Stack>
+      </Card>
+      <TimePicker
+        visible={isPicking}
+        title="Reminder time"
+        value={timing.time}
+        uses24Hour={occasion.region.uses24Hour}
+        onDismiss={() => setPicking(false)}
+        onConfirm={(picked) => {
+          setPicking(false);
+          onChange(picked);
+        }}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,55 @@
+import type { IconName } from '@/components/Icon';
+import type { Reminder } from '@/domain/model';
+import { type Delivery, syncReminders } from '@/services/reminders';
+import type { Runner } from '@/services/runner';
+
+/** Something that keeps notifications from arriving on time, and its remedy. */
+export interface Hindrance {
+  icon: IconName;
+  flag: string;
+  lead: string;
+  message: string;
+  remedyLabel: string;
+  remedy(runner: Runner): Promise<void>;
+}
+
+const MUTED: Hindrance = {
+  icon: 'bell-off-outline',
+  flag: 'notifications off',
+  lead: 'Dawnlatch cannot notify you.',
+  message: 'What you set here is saved, and starts once you allow notifications.',
+  remedyLabel: 'Open notification settings',
+  remedy: ({ device }) => device.notificationAccess.openNotificationSettings(),
+};
+
+const UNSCHEDULED: Hindrance = {
+  icon: 'alert-outline',
+  flag: 'not scheduled',
+  lead: 'Your phone did not schedule every reminder.',
+  message: 'They are all saved.',
+  remedyLabel: 'Try again',
+  remedy: syncReminders,
+};
+
+export const INEXACT: Hindrance = {
+  icon: 'clock-alert-outline',
+  flag: 'may be late',
+  lead: 'Android may deliver these late.',
+  message: 'Allow “Alarms & reminders” to get them on the minute.',
+  remedyLabel: 'Open alarm settings',
+  remedy: ({ device }) => device.notificationAccess.openAlarmSettings(),
+};
+
+/** The worst that affects any of these reminders. */
+export function hindranceTo(reminders: Reminder[], delivery: Delivery): Hindrance | null {
+  const enabled = reminders.filter((reminder) => reminder.enabled);
+  if (enabled.length === 0) return null;
+  if (!delivery.reminders) return MUTED;
+  if (enabled.some(({ id }) => delivery.unscheduled.includes(id))) return UNSCHEDULED;
+  return delivery.exactAlarms ? null : INEXACT;
+}
+
+export function hindranceToSessionNotice(delivery: Delivery): Hindrance | null {
+  if (!delivery.notifications) return MUTED;
+  return delivery.exactAlarms ? null : INEXACT;
+}
