@@ -13,6 +13,7 @@ import { BlockOverlay } from './BlockOverlay';
 import { GalleryPicker } from './GalleryPicker';
 import { Launcher } from './Launcher';
 import { NavigationBar } from './NavigationBar';
+import { Notifications } from './Notifications';
 import { OtherApp } from './OtherApp';
 import { StatusBar } from './StatusBar';
 import { SystemSettings } from './SystemSettings';
@@ -69,6 +70,7 @@ export function Screen({ phone, withPanel }: { phone: PreviewPhone; withPanel: b
           </div>
         ))}
       <GalleryPicker phone={phone} />
+      <Notifications phone={phone} />
       <StatusBar phone={phone} onDark={isDark(windows[0])} />
       <NavigationBar phone={phone} onDark={isDark(windows.at(-1))} withPanel={withPanel} />
     </div>

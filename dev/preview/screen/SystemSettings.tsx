@@ -51,6 +51,9 @@ function Accessibility({ phone }: { phone: Phone }) {
 function AppInfo({ phone }: { phone: Phone }) {
   const app = usePhone(phone, phone.app);
   const health = usePhone(phone, phone.service.health);
+  const { allow, allowed } = phone.notifications;
+  const mayNotify = usePhone(phone, () => allowed().notifications);
+  const mayBeExact = usePhone(phone, () => allowed().exactAlarms);
 
   // Android also switches off the accessibility service of an app that is stopped by force.
   function forceStop() {
@@ -73,6 +76,16 @@ function AppInfo({ phone }: { phone: Phone }) {
         Force stop
         <Glyph name="alert-outline" size={22} />
       </button>
+      <SwitchRow
+        label="Notifications"
+        on={mayNotify}
+        onChange={(notifications) => allow({ notifications })}
+      />
+      <SwitchRow
+        label="Alarms & reminders"
+        on={mayBeExact}
+        onChange={(exactAlarms) => allow({ exactAlarms })}
+      />
     </>
   );
 }
