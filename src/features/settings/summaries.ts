@@ -1,9 +1,8 @@
+import { counted } from '@/domain/counted';
 import { type Calendar, limitsInForce } from '@/domain/lock/ledger';
 import { limitsOn } from '@/domain/lock/limits';
 import type { Region, Reminder } from '@/domain/model';
 import { describeTiming } from '@/domain/reminders/words';
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "3 trades, first loss, 3 of your own" */
 export function summariseRules(calendar: Calendar): string {
