@@ -1,5 +1,9 @@
-import type { DayDate, DaySession } from '@/domain/model';
+import type { Amount, ChecklistItem, DayDate, DaySession, Verdict } from '@/domain/model';
+import { averageOf, sumAmounts } from '@/domain/money/amount';
+import { monthRange } from '@/domain/review/month';
 import { type Week, weeksOf } from '@/domain/review/periods';
+import type { Mark } from '@/domain/review/streak';
+import { verdictOf } from '@/domain/review/verdict';
 
 import type { Runner } from './runner';
 
@@ -34,4 +38,53 @@ export async function readWeekPage(
   // One day more than the page can hold, so that each week on it is whole.
   const days = await repository.readListedDays(before, WEEKS_A_PAGE * 7 + 1);
   return pageOf(weeksOf(days), WEEKS_A_PAGE);
+}
+
+export interface DayRecord {
+  /** Null for a date on which Dawnlatch saw nothing. */
+  day: DaySession | null;
+  checklist: ChecklistItem[];
+}
+
+export async function readDayRecord(runner: Runner, date: DayDate): Promise<DayRecord> {
+  const repository = await runner.repository();
+  const [[day = null], checklist] = await Promise.all([
+    repository.readDays({ from: date, to: date }),
+    repository.readChecklist(date),
+  ]);
+  return { day, checklist };
+}
+
+export interface MonthRecord {
+  /** Its first day. */
+  month: DayDate;
+  marks: Mark[];
+  hasEarlier: boolean;
+}
+
+export async function readMonth(runner: Runner, month: DayDate): Promise<MonthRecord> {
+  const repository = await runner.repository();
+  const [days, earlier] = await Promise.all([
+    repository.readDays(monthRange(month)),
+    repository.readListedDays(month, 1),
+  ]);
+  const marks = days.map((day) => ({ date: day.date, verdict: verdictOf(day) }));
+  return { month, marks, hasEarlier: earlier.length > 0 };
+}
+
+export interface AverageDay {
+  verdict: Verdict;
+  net: Amount | null;
+  /** The days behind the average: those that have an amount. */
+  days: number;
+}
+
+/** The average clean day, then the average broken one. */
+export async function readAverageDays(runner: Runner, upTo: DayDate): Promise<AverageDay[]> {
+  const repository = await runner.repository();
+  async function averageFor(verdict: Verdict): Promise<AverageDay> {
+    const nets = await repository.readNets(verdict, upTo);
+    return { verdict, net: averageOf(sumAmounts(nets), nets.length), days: nets.length };
+  }
+  return Promise.all([averageFor('clean'), averageFor('broken')]);
 }

@@ -4,6 +4,16 @@ import type { DayDate, Instant, Region } from '../model';
 import { calendarDate, DATE_FORMAT } from '../time/dates';
 import { formatTime } from '../time/words';
 
+/** With the year when that is not today's. */
+const dated = (format: string) => (date: DayDate, today: DayDate) =>
+  calendarDate(date).format(date.slice(0, 4) === today.slice(0, 4) ? format : `${format} YYYY`);
+
+/** "6 Jan" */
+export const formatShortDate = dated('D MMM');
+
+/** "Wed 6 Jan" */
+export const formatDay = dated('ddd D MMM');
+
 export const weekdayName = (date: DayDate): string => calendarDate(date).format('dddd');
 
 export const monthName = (date: DayDate): string => calendarDate(date).format('MMMM YYYY');

@@ -1,6 +1,7 @@
 import type { DayDate, DaySession, Tally } from '../model';
 import { sumTallies } from '../money/tally';
-import { mondayOf } from '../time/dates';
+import { addDays, mondayOf } from '../time/dates';
+import type { DateRange } from './journalFilter';
 import { verdictOf } from './verdict';
 
 export interface Week {
@@ -10,6 +11,24 @@ export interface Week {
   days: number;
   cleanDays: number;
 }
+
+/** A row of History, and a bar of its chart. */
+export type Period = DaySession | Week;
+export type PeriodUnit = 'day' | 'week';
+
+export const isWeek = (period: Period): period is Week => 'cleanDays' in period;
+
+export const rangeOf = (period: Period): DateRange => ({
+  from: period.date,
+  to: isWeek(period) ? addDays(period.date, 6) : period.date,
+});
+
+export const cleanDaysIn = (periods: readonly Period[]): number =>
+  periods.reduce(
+    (sum, period) =>
+      sum + (isWeek(period) ? period.cleanDays : Number(verdictOf(period) === 'clean')),
+    0,
+  );
 
 /** Groups days, newest first, into their weeks. */
 export function weeksOf(days: readonly DaySession[]): Week[] {
@@ -23,6 +42,6 @@ export function weeksOf(days: readonly DaySession[]): Week[] {
     date: group.date,
     tally: sumTallies(group.days.map((day) => day.tally)),
     days: group.days.length,
-    cleanDays: group.days.filter((day) => verdictOf(day) === 'clean').length,
+    cleanDays: cleanDaysIn(group.days),
   }));
 }

@@ -1,0 +1,59 @@
+import { memo } from 'react';
+
+import { IconBadge } from '@/components/IconBadge';
+import { Row } from '@/components/Row';
+import {
+  periodName,
+  remarksOn,
+  shortTally,
+  spokenNet,
+  spokenTally,
+} from '@/domain/review/historyWords';
+import type { DateRange } from '@/domain/review/journalFilter';
+import { isWeek, type Period, rangeOf } from '@/domain/review/periods';
+import { verdictOf } from '@/domain/review/verdict';
+import { AmountText } from '@/features/trades/AmountText';
+import { useRegion, useSession } from '@/store/useView';
+
+import { VERDICT_LOOKS } from './verdictLooks';
+
+const CLEAN_WEEK = { name: null, icon: 'check-all', tone: 'brand' } as const;
+const MIXED_WEEK = { name: null, icon: 'calendar-week-outline', tone: 'neutral' } as const;
+
+function lookOf(period: Period) {
+  if (!isWeek(period)) return VERDICT_LOOKS[verdictOf(period)];
+  return period.cleanDays === period.days ? CLEAN_WEEK : MIXED_WEEK;
+}
+
+interface Props {
+  period: Period;
+  onOpen: (range: DateRange) => void;
+}
+
+export const PeriodRow = memo(function PeriodRow({ period, onOpen }: Props) {
+  const today = useSession((session) => session.today.day.date);
+  const region = useRegion();
+  const { tally } = period;
+  const { name, icon, tone } = lookOf(period);
+  const title = periodName(period, today);
+  const remarks = remarksOn(period, today);
+  const spoken = [
+    title,
+    name,
+    spokenTally(tally),
+    tally.trades > 0 && spokenNet(tally.net, region),
+    ...remarks,
+  ];
+
+  return (
+    <Row
+      aria-label={spoken.filter(Boolean).join('. ')}
+      leading={<IconBadge icon={icon} tone={tone} size={32} />}
+      title={title}
+      subtitle={[shortTally(tally), ...remarks].join('\n')}
+      trailing={<AmountText amount={tally.net} />}
+      chevron={false}
+      onPress={() => onOpen(rangeOf(period))}
+    />
+  );
+});

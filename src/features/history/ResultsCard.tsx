@@ -1,0 +1,79 @@
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { SectionLabel } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { DayDate } from '@/domain/model';
+import { counted } from '@/domain/counted';
+import { chartSummary, periodName, spanEnds, spanName } from '@/domain/review/historyWords';
+import type { Results } from '@/domain/review/results';
+import { AmountText } from '@/features/trades/AmountText';
+import { useRegion, useSession } from '@/store/useView';
+import { themedStyles } from '@/theme/themedStyles';
+import { radius, space } from '@/theme/tokens';
+
+import { hasTotalLane } from './chartLayout';
+import { ResultsChart } from './ResultsChart';
+import { TradeFigures } from './TradeFigures';
+
+export const ResultsCard = memo(function ResultsCard({ results }: { results: Results }) {
+  const styles = useStyles();
+  const region = useRegion();
+  const today = useSession((session) => session.today.day.date);
+  const [pickedDate, pick] = useState<DayDate | null>(null);
+  const { points, net, cleanDays } = results;
+  const picked = points.find(({ period }) => period.date === pickedDate);
+  const summary = useMemo(() => chartSummary(results, today, region), [results, today, region]);
+  const ends = spanEnds(results, today);
+
+  return (
+    <Card aria-label="Results">
+      <Stack gap="xxs">
+        <SectionLabel
+          label={`Net P&L · ${picked ? periodName(picked.period, today) : spanName(results)}`}
+        />
+        <Stack row wrap gap="xs" justify="space-between">
+          <AmountText variant="title" amount={picked ? picked.period.tally.net : net} />
+          <View aria-hidden={!!picked} style={picked && styles.unseen}>
+            <Badge tone={cleanDays ? 'brand' : 'neutral'} label={counted(cleanDays, 'clean day')} />
+          </View>
+        </Stack>
+      </Stack>
+      {net === null ? (
+        <Text variant="caption" color="inkSoft">
+          Add the P&L to your trades, and it is charted here.
+        </Text>
+      ) : (
+        <Stack gap="xs">
+          {hasTotalLane(points) && (
+            <Stack accessible row gap="sm">
+              <View style={styles.lineKey} />
+              <Text variant="micro" color="inkSoft">
+                Running total
+              </Text>
+              {picked && <AmountText variant="microStrong" amount={picked.runningTotal} />}
+            </Stack>
+          )}
+          <ResultsChart points={points} summary={summary} picked={pickedDate} onPick={pick} />
+          <Stack row gap="md" justify={ends.length > 1 ? 'space-between' : 'center'}>
+            {ends.map((end, index) => (
+              <Text key={end} variant="micro" color="inkSoft" align={index ? 'right' : undefined}>
+                {end}
+              </Text>
+            ))}
+          </Stack>
+        </Stack>
+      )}
+      <TradeFigures results={results} />
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  // It keeps its room, so that the chart does not move under the finger.
+  unseen: { opacity: 0 },
+  lineKey: { width: space.md, height: 2, borderRadius: radius.pill, backgroundColor: colors.ink },
+}));

@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { DayDate, Verdict } from '@/domain/model';
+import { formatLongDate } from '@/domain/time/words';
+import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
+import { tones } from '@/theme/themes';
+import { radius, size, space } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+interface Props {
+  date: DayDate;
+  verdict: Verdict;
+  isToday: boolean;
+  onPress: (date: DayDate) => void;
+}
+
+export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, onPress }: Props) {
+  const { colors } = useTheme();
+  const { name, icon, tone } = VERDICT_LOOKS[verdict];
+  const { fill, text } = tones[tone];
+  const isMarked = verdict !== 'neutral';
+  const tile = (
+    <View
+      style={[
+        styles.tile,
+        isMarked && { backgroundColor: colors[fill] },
+        isToday && { borderColor: colors[isMarked ? text : 'brand'] },
+      ]}
+    >
+      <Text
+        tabular
+        numberOfLines={1}
+        variant={isMarked || isToday ? 'captionStrong' : 'caption'}
+        color={text}
+      >
+        {Number(date.slice(-2))}
+      </Text>
+      {isMarked && <Icon name={icon} color={text} size={16} />}
+    </View>
+  );
+
+  return isMarked ? (
+    <Touchable
+      aria-label={`${formatLongDate(date)}: ${name}`}
+      onPress={() => onPress(date)}
+      style={styles.cell}
+    >
+      {tile}
+    </Touchable>
+  ) : (
+    <View aria-hidden style={styles.cell}>
+      {tile}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minHeight: size.touch, padding: space.xxs, borderRadius: radius.sm },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: 'transparent',
+  },
+});

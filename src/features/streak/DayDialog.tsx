@@ -1,0 +1,27 @@
+import { Dialog } from '@/components/Dialog';
+import type { DayDate } from '@/domain/model';
+import { dayHeading } from '@/domain/review/journalWords';
+import { StoryContent } from '@/features/history/StoryContent';
+import { useSession } from '@/store/useView';
+
+interface Props {
+  date: DayDate;
+  onOpenJournal: () => void;
+  onDismiss: () => void;
+}
+
+export function DayDialog({ date, onOpenJournal, onDismiss }: Props) {
+  const today = useSession((session) => session.today.day.date);
+
+  return (
+    <Dialog
+      visible
+      title={dayHeading(date, today)}
+      dismissLabel="Close"
+      onDismiss={onDismiss}
+      action={{ label: 'Open in Journal', variant: 'outline', onPress: onOpenJournal }}
+    >
+      <StoryContent date={date} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,102 @@
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { IconBadge } from '@/components/IconBadge';
+import { IconButton } from '@/components/IconButton';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { DayDate } from '@/domain/model';
+import { monthName, weekdayName } from '@/domain/review/dateWords';
+import { monthGrid, monthOf } from '@/domain/review/month';
+import { ReadFailure } from '@/features/history/ReadFailure';
+import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
+import { readMonth } from '@/services/history';
+import { useRead } from '@/store/useRead';
+import { useSession } from '@/store/useView';
+import { space } from '@/theme/tokens';
+
+import { CalendarDay } from './CalendarDay';
+
+const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
+
+interface Props {
+  onOpenDay: (date: DayDate) => void;
+}
+
+export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
+  const today = useSession((session) => session.today.day.date);
+  const thisWeek = useSession((session) => session.today.week);
+  const [monthsAway, setMonthsAway] = useState(0);
+  const wanted = monthOf(today, monthsAway);
+  const read = useRead(['month', wanted], (runner) => readMonth(runner, wanted));
+  if (read.isError) return <ReadFailure subject="The calendar" onRetry={read.refetch} />;
+
+  // Until the first read ends, the dates stand without their marks.
+  const { month, marks, hasEarlier } = read.data ?? { month: wanted, marks: [], hasEarlier: false };
+  const verdicts = new Map(marks.map(({ date, verdict }) => [date, verdict]));
+
+  return (
+    <Card padding="none" aria-label="Calendar" style={styles.card}>
+      <Stack row justify="space-between">
+        <IconButton
+          icon="chevron-left"
+          label="Earlier month"
+          disabled={!hasEarlier}
+          onPress={() => setMonthsAway(monthsAway - 1)}
+        />
+        <Text header aria-live="polite" variant="bodyStrong" align="center">
+          {monthName(month)}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label="Later month"
+          disabled={monthsAway === 0}
+          onPress={() => setMonthsAway(monthsAway + 1)}
+        />
+      </Stack>
+      <Stack row aria-hidden style={styles.weekdays}>
+        {thisWeek.map(({ date }) => (
+          <Stack key={date} fill>
+            <Text variant="micro" color="inkSoft" align="center">
+              {weekdayName(date).charAt(0)}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+      {monthGrid(month).map((week, row) => (
+        <Stack key={row} row align="stretch">
+          {week.map((date, column) => (
+            <Stack key={column} fill>
+              {date && (
+                <CalendarDay
+                  date={date}
+                  verdict={verdicts.get(date) ?? 'neutral'}
+                  isToday={date === today}
+                  onPress={onOpenDay}
+                />
+              )}
+            </Stack>
+          ))}
+        </Stack>
+      ))}
+      <Stack row wrap aria-hidden justify="center" style={styles.key}>
+        {KEY.map(({ name, icon, tone }) => (
+          <Stack key={name} row gap="xs">
+            <IconBadge icon={icon} tone={tone} size={22} />
+            <Text variant="caption" color="inkSoft">
+              {name}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Seven touch targets need nearly all of the card's width.
+  card: { paddingHorizontal: space.xxs, paddingTop: space.xs },
+  weekdays: { paddingBottom: space.xs },
+  key: { columnGap: space.lg, rowGap: space.xs, padding: space.md },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { Card } from '@/components/Card';
+import { Screen } from '@/components/Screen';
+import { SectionLabel } from '@/components/Section';
+import { Text } from '@/components/Text';
+import type { DayDate } from '@/domain/model';
+import { AverageDays } from '@/features/streak/AverageDays';
+import { DayDialog } from '@/features/streak/DayDialog';
+import { MonthCalendar } from '@/features/streak/MonthCalendar';
+import { StreakHero } from '@/features/streak/StreakHero';
+
+import type { StackProps } from '../routes';
+
+export function StreakScreen({ navigation }: StackProps<'Streak'>) {
+  const [openDay, setOpenDay] = useState<DayDate | null>(null);
+
+  function openJournal(date: DayDate) {
+    setOpenDay(null);
+    navigation.popTo('Tabs', { screen: 'Journal', params: { range: { from: date, to: date } } });
+  }
+
+  return (
+    <Screen title="Streak" onBack={navigation.goBack}>
+      <StreakHero />
+      <MonthCalendar onOpenDay={setOpenDay} />
+      <AverageDays />
+      <Card>
+        <SectionLabel label="How it counts" />
+        <Text>
+          A day is clean, and adds one, when you do the checklist and leave your locked apps alone,
+          win or lose.
+        </Text>
+        <Text>
+          Opening a locked app, or switching the blocker off after the close, sets the streak back
+          to 0; days off and unguarded days leave it as it is.
+        </Text>
+      </Card>
+      {openDay && (
+        <DayDialog
+          date={openDay}
+          onOpenJournal={() => openJournal(openDay)}
+          onDismiss={() => setOpenDay(null)}
+        />
+      )}
+    </Screen>
+  );
+}
