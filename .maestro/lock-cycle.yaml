@@ -13,13 +13,13 @@ env:
 - tapOn: Set my rules
 - assertVisible: Set your limits
 - tapOn: Continue
-- assertNotVisible: Set your limits
+- assertVisible: Build your checklist
 - tapOn: Continue
 - tapOn: Not now
 - scrollUntilVisible:
     element: ${PROTECTED_APP}
 - tapOn: ${PROTECTED_APP}
-- tapOn: Save.*
+- tapOn: Save
 
 # Only a complete checklist unlocks.
 - tapOn: Complete checklist to unlock
