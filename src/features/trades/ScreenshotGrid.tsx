@@ -5,6 +5,7 @@ import { Touchable } from '@/components/Touchable';
 import type { Screenshot } from '@/domain/model';
 import { useDevice } from '@/store/appStore';
 import { radius } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 
 import { Picture } from './Picture';
 
@@ -16,6 +17,7 @@ interface Props {
 /** In pairs. Of an odd number, the first has a row to itself. */
 export function ScreenshotGrid({ screenshots, onOpen }: Props) {
   const folder = useDevice().screenshots;
+  const cramped = useCramped();
   const isOdd = screenshots.length % 2 === 1;
 
   return (
@@ -28,7 +30,7 @@ export function ScreenshotGrid({ screenshots, onOpen }: Props) {
           onPress={() => onOpen(index)}
           style={[styles.tile, isOdd && index === 0 && styles.alone]}
         >
-          <Picture roomy uri={folder.uriOf(fileUri)} style={styles.picture} />
+          <Picture roomy={!cramped} uri={folder.uriOf(fileUri)} style={styles.picture} />
         </Touchable>
       ))}
     </Stack>

@@ -67,8 +67,8 @@ export function ScreenshotViewer({
   return (
     <Screen
       scroll={false}
-      title={instrument}
-      subtitle={`Screenshot ${index + 1} of ${count}`}
+      title={`Screenshot ${index + 1} of ${count}`}
+      subtitle={instrument}
       onBack={onBack}
       footer={
         <Stack row gap="sm">

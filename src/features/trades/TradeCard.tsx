@@ -43,12 +43,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
   ];
 
   const outcome = (
-    <Stack
-      row={cramped}
-      wrap={cramped}
-      gap={cramped ? 'sm' : 'xs'}
-      align={cramped ? 'center' : 'flex-end'}
-    >
+    <Stack gap="xs" style={cramped ? styles.beneath : styles.beside}>
       {pnl !== null && <AmountText amount={pnl} />}
       <Badge small label={result.label} tone={result.tone} />
     </Stack>
@@ -88,5 +83,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: size.control, height: size.control, borderRadius: radius.sm },
+  beside: { alignItems: 'flex-end', maxWidth: '45%' },
+  beneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   plain: { backgroundColor: colors.canvas },
 }));

@@ -98,7 +98,8 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
       onBlur: () => void formik.setFieldTouched(name),
       ref: (input: TextInput | null) => void (inputs.current[name] = input),
     }),
-    limitAhead: limitAhead(ledger, formik.values, region),
+    // The ledger holds only today's trades, and would take an earlier one for a new one.
+    limitAhead: isTodays ? limitAhead(ledger, formik.values, region) : null,
     busy: beforeSave !== null,
     failure: hasFailed ? command.error : null,
     forgetFailure: () => setFailed(false),
