@@ -8,6 +8,7 @@ import type { Dice } from './dice';
 /** The last days are all clean, so that there is a streak to keep. */
 const LIVE_STREAK = 11;
 const DAYS_A_PHASE = 30;
+const MARKET_HOLIDAY = /(12-25|01-01)$/;
 /** "First loss ends the day" allows about this many trades a day, and no more. */
 const FIRST_LOSS_PACE = 2;
 
@@ -47,7 +48,7 @@ function challengeLimits(pace: number): Limits {
 /** The weekdays that the trader turned up, among the `days` before `today`. */
 export function planDays(dice: Dice, today: DayDate, days: number, trades: number): DayPlan[] {
   const dates = Array.from({ length: days }, (_, index) => addDays(today, index - days))
-    .filter((date) => calendarDate(date).isoWeekday() <= 5)
+    .filter((date) => calendarDate(date).isoWeekday() <= 5 && !MARKET_HOLIDAY.test(date))
     .filter((_, index, all) => all.length - index <= LIVE_STREAK || dice.chance(0.95));
   if (!dates.length) throw new RangeError('The sample needs at least one weekday.');
 

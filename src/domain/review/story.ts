@@ -42,8 +42,8 @@ function happeningsOf(day: DaySession): Happening[] {
 
 function whatBroke(day: DaySession): string {
   const attempts = blockedAttempts(day);
-  const often = ['', '', ' twice'][attempts] ?? ` ${attempts} times`;
-  const causes = attempts ? [`A protected app was opened${often} while locked.`] : [];
+  const often = attempts > 2 ? ` ${attempts} times` : attempts === 2 ? ' twice' : '';
+  const causes = attempts ? [`You tried to open a locked app${often}.`] : [];
   if (day.events.some(({ kind }) => kind === 'switched_off')) {
     causes.push('The blocker was switched off after the close.');
   }

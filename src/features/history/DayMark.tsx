@@ -12,11 +12,10 @@ import { VERDICT_LOOKS } from './verdictLooks';
 interface Props {
   verdict: Verdict;
   /** Today is ringed with dashes, since its verdict can still change. */
-  isToday?: boolean;
-  size?: number;
+  isToday: boolean;
 }
 
-export function DayMark({ verdict, isToday, size = 32 }: Props) {
+export function DayMark({ verdict, isToday }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon, tone } = VERDICT_LOOKS[verdict];
@@ -27,19 +26,24 @@ export function DayMark({ verdict, isToday, size = 32 }: Props) {
     <View
       style={[
         styles.mark,
-        { width: size, height: size },
         isBlank ? styles.blank : { backgroundColor: colors[fill] },
         isToday && styles.today,
         isToday && !isBlank && { borderColor: colors[text] },
       ]}
     >
-      {!isBlank && <Icon name={icon} color={text} size={Math.round(size * 0.6)} />}
+      {!isBlank && <Icon name={icon} color={text} size={18} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  mark: {
+    width: '100%',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   blank: { borderWidth: 1, borderColor: colors.track },
   today: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.brand },
 }));

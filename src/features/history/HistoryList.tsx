@@ -30,12 +30,19 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
   const list = useRef<FlashListRef<Period>>(null);
   const read = usePagedRead<DayDate, HistoryPage<Period>>(['history', unit], READERS[unit]);
   const periods = useMemo(() => read.data?.pages.flatMap((page) => page.rows) ?? [], [read.data]);
-  const results = useMemo(() => resultsOf(periods), [periods]);
+  const latest = read.data?.pages[0]?.rows;
+  const results = useMemo(() => resultsOf(latest ?? []), [latest]);
 
   // The rows of the other unit stay until these arrive, so this follows the rows, not the toggle.
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [results.unit]);
+
+  async function readOlder() {
+    // A refresh that is under way must finish first, or the rows above would stay stale.
+    if (read.isRefetching) await read.refetch({ cancelRefetch: false });
+    if (read.hasNextPage) await read.fetchNextPage({ cancelRefetch: false });
+  }
 
   if (read.isError) {
     return (
@@ -70,10 +77,7 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
         </RowGroupSlice>
       )}
       onEndReachedThreshold={1}
-      onEndReached={() => {
-        // Cancelling a refresh that is under way would leave stale rows above the new ones.
-        if (read.hasNextPage) void read.fetchNextPage({ cancelRefetch: false });
-      }}
+      onEndReached={() => void readOlder()}
     />
   );
 }

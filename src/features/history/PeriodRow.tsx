@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/components/IconBadge';
 import { Row } from '@/components/Row';
@@ -14,6 +15,7 @@ import { isWeek, type Period, rangeOf } from '@/domain/review/periods';
 import { verdictOf } from '@/domain/review/verdict';
 import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 import { VERDICT_LOOKS } from './verdictLooks';
 
@@ -33,6 +35,7 @@ interface Props {
 export const PeriodRow = memo(function PeriodRow({ period, onOpen }: Props) {
   const today = useSession((session) => session.today.day.date);
   const region = useRegion();
+  const cramped = useCramped();
   const { tally } = period;
   const { name, icon, tone } = lookOf(period);
   const title = periodName(period, today);
@@ -51,9 +54,15 @@ export const PeriodRow = memo(function PeriodRow({ period, onOpen }: Props) {
       leading={<IconBadge icon={icon} tone={tone} size={32} />}
       title={title}
       subtitle={[shortTally(tally), ...remarks].join('\n')}
-      trailing={<AmountText amount={tally.net} />}
+      trailing={
+        <View style={!cramped && styles.amount}>
+          <AmountText amount={tally.net} />
+        </View>
+      }
       chevron={false}
       onPress={() => onOpen(rangeOf(period))}
     />
   );
 });
+
+const styles = StyleSheet.create({ amount: { maxWidth: '42%' } });

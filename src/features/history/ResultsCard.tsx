@@ -27,7 +27,7 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
   const { points, net, cleanDays } = results;
   const picked = points.find(({ period }) => period.date === pickedDate);
   const summary = useMemo(() => chartSummary(results, today, region), [results, today, region]);
-  const ends = spanEnds(results, today);
+  const underOneBar = { minWidth: `${100 / points.length}%` } as const;
 
   return (
     <Card aria-label="Results">
@@ -58,9 +58,9 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
             </Stack>
           )}
           <ResultsChart points={points} summary={summary} picked={pickedDate} onPick={pick} />
-          <Stack row gap="md" justify={ends.length > 1 ? 'space-between' : 'center'}>
-            {ends.map((end, index) => (
-              <Text key={end} variant="micro" color="inkSoft" align={index ? 'right' : undefined}>
+          <Stack row justify="space-between">
+            {spanEnds(results, today).map((end) => (
+              <Text key={end} variant="micro" color="inkSoft" align="center" style={underOneBar}>
                 {end}
               </Text>
             ))}

@@ -66,6 +66,7 @@ export function ResultsChart({ points, summary, picked, onPick }: Props) {
               stroke={colors.ink}
               strokeWidth={2}
               strokeLinecap="round"
+              strokeLinejoin="round"
             />
             <Circle
               cx={dot.middle}

@@ -25,7 +25,7 @@ export function StoryContent({ date }: { date: DayDate }) {
       <Stack row gap="md" align="flex-start">
         <IconBadge icon={icon} tone={tone} size={32} />
         <Stack fill gap="xxs">
-          <Text header variant="heading">
+          <Text header variant="bodyStrong">
             {title}
           </Text>
           <Text variant="caption" color="inkSoft">

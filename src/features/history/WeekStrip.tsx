@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
@@ -19,11 +21,11 @@ export function WeekStrip({ onPress }: { onPress: () => void }) {
   return (
     <Card onPress={onPress} aria-label={['This week', ...soFar, best].join('. ')}>
       <SectionLabel label="This week" trailing={best} />
-      <Stack row justify="space-between">
+      <Stack row gap="sm" justify="space-between">
         {week.map(({ date, verdict }) => {
           const isToday = date === todaysDate;
           return (
-            <Stack key={date} gap="xs" align="center">
+            <Stack key={date} fill gap="xs" align="center" style={styles.day}>
               <DayMark verdict={verdict} isToday={isToday} />
               <Text
                 variant={isToday ? 'captionStrong' : 'caption'}
@@ -38,3 +40,5 @@ export function WeekStrip({ onPress }: { onPress: () => void }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ day: { maxWidth: 34 } });

@@ -1,5 +1,5 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { area, line } from 'd3-shape';
 
 import type { ResultPoint } from '@/domain/review/results';
 
@@ -61,8 +61,8 @@ export function layOutChart(points: readonly ResultPoint[], width: number) {
     columns,
     netZero: netY(0),
     totalZero: totalY(0),
-    totalLine: line().curve(curveMonotoneX)(path) ?? '',
-    totalArea: area().curve(curveMonotoneX).y0(totalY(0))(path) ?? '',
+    totalLine: line()(path) ?? '',
+    totalArea: area().y0(totalY(0))(path) ?? '',
     dateAt: (touchX: number) =>
       (columns.find(({ middle }) => touchX < middle + x.bandwidth() / 2) ?? columns.at(-1))?.date ??
       null,

@@ -20,7 +20,7 @@ export function AverageDays() {
   if (read.isError) return <ReadFailure subject="Your averages" onRetry={read.refetch} />;
 
   return (
-    <Card>
+    <Card aria-label="Averages">
       <SectionLabel label="Average net P&L a day" />
       {read.data ? (
         <Stack row wrap gap="lg" align="flex-start">

@@ -27,8 +27,8 @@ export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, o
     <View
       style={[
         styles.tile,
-        isMarked && { backgroundColor: colors[fill] },
-        isToday && { borderColor: colors[isMarked ? text : 'brand'] },
+        { backgroundColor: colors[isMarked ? fill : 'surface'], borderColor: colors[fill] },
+        isToday && [styles.today, { borderColor: colors[isMarked ? text : 'brand'] }],
       ]}
     >
       <Text
@@ -63,10 +63,9 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: 3,
+    paddingVertical: space.xs,
     borderRadius: radius.sm,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: 'transparent',
+    borderWidth: 1,
   },
+  today: { borderWidth: 2, borderStyle: 'dashed', paddingVertical: space.xs - 1 },
 });

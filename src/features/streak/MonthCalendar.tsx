@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
@@ -15,6 +14,7 @@ import { readMonth } from '@/services/history';
 import { useRead } from '@/store/useRead';
 import { useSession } from '@/store/useView';
 import { space } from '@/theme/tokens';
+import { largestScale } from '@/theme/typography';
 
 import { CalendarDay } from './CalendarDay';
 
@@ -37,18 +37,26 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
   const verdicts = new Map(marks.map(({ date, verdict }) => [date, verdict]));
 
   return (
-    <Card padding="none" aria-label="Calendar" style={styles.card}>
+    <Stack role="group" aria-label="Calendar" style={styles.calendar}>
       <Stack row justify="space-between">
         <IconButton
+          variant="outlined"
           icon="chevron-left"
           label="Earlier month"
           disabled={!hasEarlier}
           onPress={() => setMonthsAway(monthsAway - 1)}
         />
-        <Text header aria-live="polite" variant="bodyStrong" align="center">
+        <Text
+          header
+          aria-live="polite"
+          variant="heading"
+          maxFontSizeMultiplier={largestScale.figure}
+          align="center"
+        >
           {monthName(month)}
         </Text>
         <IconButton
+          variant="outlined"
           icon="chevron-right"
           label="Later month"
           disabled={monthsAway === 0}
@@ -90,13 +98,13 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
           </Stack>
         ))}
       </Stack>
-    </Card>
+    </Stack>
   );
 });
 
 const styles = StyleSheet.create({
-  // Seven touch targets need nearly all of the card's width.
-  card: { paddingHorizontal: space.xxs, paddingTop: space.xs },
-  weekdays: { paddingBottom: space.xs },
-  key: { columnGap: space.lg, rowGap: space.xs, padding: space.md },
+  // Lines up the tiles, not their larger touch targets, with the gutters.
+  calendar: { marginHorizontal: -space.xxs },
+  weekdays: { paddingVertical: space.xs },
+  key: { columnGap: space.lg, rowGap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
 });
