@@ -2,7 +2,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { Disclosure } from '@/features/blocker/Disclosure';
 import { useTurnOnBlocker } from '@/features/blocker/useTurnOnBlocker';
 import { useView } from '@/store/useView';
@@ -14,36 +13,38 @@ export function BlockerStep({ onNext, onBack }: StepProps) {
   const health = useView((view) => view.health);
   const turnOn = useTurnOnBlocker();
 
-  const footer =
-    // Android lists a service as running only a few seconds after it is switched on.
-    health === 'running' || health === 'stalled' ? (
-      <>
-        <Notice kind="info" icon="shield-check-outline" message="The blocker is switched on." />
-        <Button label="Continue" onPress={onNext} />
-      </>
-    ) : (
-      <>
-        <Text variant="caption" color="inkSoft" align="center">
-          On the next page, choose Dawnlatch, switch it on and come back.
-        </Text>
-        <Stack gap="xs">
-          <Button label="Agree and turn on" onPress={turnOn} />
-          <Button variant="quiet" label="Not now" onPress={onNext} />
-        </Stack>
-      </>
-    );
+  // Android lists a service as running only a few seconds after it is switched on.
+  const isOn = health === 'running' || health === 'stalled';
+
+  const footer = isOn ? (
+    <>
+      <Notice kind="info" icon="shield-check-outline" message="The blocker is switched on." />
+      <Button label="Continue" onPress={onNext} />
+    </>
+  ) : (
+    <Stack gap="xs">
+      <Button label="Agree and turn on" onPress={turnOn} />
+      <Button variant="quiet" label="Not now" onPress={onNext} />
+    </Stack>
+  );
 
   return (
     <StepScreen
       step="blocker"
       title="Turn on the blocker"
-      intro="It needs your permission. Without it, nothing is locked."
+      intro="Without it, nothing is locked."
       onBack={onBack}
       footer={footer}
     >
       <Card>
         <Disclosure />
       </Card>
+      {!isOn && (
+        <Notice
+          kind="info"
+          message="On the next page, choose Dawnlatch, switch it on and come back."
+        />
+      )}
     </StepScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { Card } from '@/components/Card';
 import { RowContent, type RowContentProps } from '@/components/RowContent';
 import { Stack } from '@/components/Stack';
+import { useCramped } from '@/theme/useCramped';
 
 const STAGES: RowContentProps[] = [
   {
@@ -24,12 +25,14 @@ const STAGES: RowContentProps[] = [
 ];
 
 export function LockCycleCard() {
+  const cramped = useCramped();
+
   return (
     <Card>
       <Stack gap="lg">
         {STAGES.map((stage) => (
           <Stack key={stage.title} row accessible gap="md">
-            <RowContent {...stage} />
+            <RowContent {...stage} icon={cramped ? undefined : stage.icon} />
           </Stack>
         ))}
       </Stack>

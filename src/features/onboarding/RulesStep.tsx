@@ -57,15 +57,6 @@ export function RulesStep({ draft, onChange, onNext, onBack }: StepProps) {
           ))}
         </RowGroup>
       </Section>
-      <RuleField
-        ref={field}
-        label="Your own rule"
-        value={typedRule}
-        error={wasRefused ? typed.error?.issues[0]?.message : undefined}
-        onChangeText={(text) => onChange({ typedRule: text })}
-        onSubmitEditing={add}
-        trailing={<IconButton variant="tinted" icon="plus" label="Add rule" onPress={add} />}
-      />
       {own.length > 0 && (
         <RowGroup>
           {own.map(({ id, text }) => (
@@ -83,6 +74,15 @@ export function RulesStep({ draft, onChange, onNext, onBack }: StepProps) {
           ))}
         </RowGroup>
       )}
+      <RuleField
+        ref={field}
+        label="Your own rule"
+        value={typedRule}
+        error={wasRefused ? typed.error?.issues[0]?.message : undefined}
+        onChangeText={(text) => onChange({ typedRule: text })}
+        onSubmitEditing={add}
+        trailing={<IconButton variant="tinted" icon="plus" label="Add rule" onPress={add} />}
+      />
     </StepScreen>
   );
 }

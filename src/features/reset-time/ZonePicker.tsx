@@ -8,7 +8,7 @@ import { ScreenList } from '@/components/ScreenList';
 import { SearchField } from '@/components/SearchField';
 import { formatTime } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
-import { formatOffset, searchZones } from '@/domain/time/zoneSearch';
+import { formatOffset, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
 import { useOccasion } from '@/store/useView';
 
 interface Props {
@@ -28,7 +28,9 @@ const MARKET_ZONES = [
   'UTC',
 ];
 
-function listZones(search: string, chosen: string | null) {
+type ZoneChoice = Omit<ZoneMatch, 'zone'> & { zone: string | null };
+
+function listZones(search: string, chosen: string | null): ZoneChoice[] {
   const matches = searchZones(search);
   if (search.trim()) return matches;
   const zones = new Set([null, chosen, ...MARKET_ZONES, ...matches.map(({ zone }) => zone)]);
@@ -40,7 +42,7 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
   const [search, setSearch] = useState('');
   const choices = useMemo(() => listZones(search, value), [search, value]);
 
-  function words({ zone, foundAs }: (typeof choices)[number]) {
+  function words({ zone, foundAs }: ZoneChoice) {
     if (zone === null) {
       return {
         title: 'Local time',

@@ -79,7 +79,7 @@ export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }:
       {onDelete && others.length > 0 && (
         <Stack row>
           <Stack fill aria-live="polite">
-            <Text color="inkSoft">{`Position ${values.index + 1} of ${others.length + 1}`}</Text>
+            <Text color="inkSoft">{`Position ${values.index + 1}\u00a0of\u00a0${others.length + 1}`}</Text>
           </Stack>
           <IconButton
             variant="tinted"

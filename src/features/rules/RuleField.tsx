@@ -6,7 +6,7 @@ import { MAX_RULE_LENGTH } from '@/domain/forms/settingsForm';
 export function RuleField(props: ComponentProps<typeof TextField>) {
   return (
     <TextField
-      placeholder="I wait for my setup"
+      placeholder="I stop at noon"
       autoCapitalize="sentences"
       returnKeyType="done"
       submitBehavior="submit"

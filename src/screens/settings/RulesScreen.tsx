@@ -1,7 +1,5 @@
 import { useCallback } from 'react';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -12,19 +10,16 @@ import { LimitControl } from '@/features/rules/LimitControl';
 import { RuleIdeas } from '@/features/rules/RuleIdeas';
 import { RuleList } from '@/features/rules/RuleList';
 import { RulesNotice } from '@/features/rules/RulesNotice';
+import { SaveRules } from '@/features/rules/SaveRules';
 import { StrictModeCard } from '@/features/rules/StrictModeCard';
 import { TraderTypeRow } from '@/features/rules/TraderTypeRow';
 import { useRulesForm } from '@/features/rules/useRulesForm';
-import { lockConsequence } from '@/features/trades/lockWords';
 import type { StackProps } from '@/screens/routes';
 import { changeSettings } from '@/services/settings';
 import { useCommand } from '@/store/useCommand';
-import { useOccasion, useSession } from '@/store/useView';
 
 export function RulesScreen({ navigation }: StackProps<'Rules'>) {
-  const today = useSession((session) => session.today);
-  const occasion = useOccasion();
-  const { run, busy, error } = useCommand(changeSettings);
+  const { run, ...saving } = useCommand(changeSettings);
   const { form, limitErrors, outlook } = useRulesForm(save);
   const { values, touched, submitCount, setFieldValue, setFieldTouched } = form;
   const { dialog, leave } = useLeaveGuard(form.dirty);
@@ -44,26 +39,9 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
     }
   }
 
-  // The field at fault may have scrolled out of sight.
-  const atFault = submitCount > 0 && LISTED_LIMITS.find(({ key }) => limitErrors[key]);
-  const problem = atFault ? `Not saved yet. Check “${atFault.title}”.` : error;
-
+  const atFault = LISTED_LIMITS.find(({ key }) => submitCount > 0 && limitErrors[key]);
   const footer = (
-    <>
-      {!!problem && <Notice kind="error" message={problem} />}
-      {outlook.limitMet && !atFault && (
-        <Notice
-          icon="lock-clock"
-          lead={`Today’s trades already meet “${outlook.limitMet.title}”.`}
-          message={lockConsequence(today, occasion)}
-        />
-      )}
-      <Button
-        label={outlook.limitMet ? 'Save and lock' : 'Save'}
-        busy={busy}
-        onPress={form.submitForm}
-      />
-    </>
+    <SaveRules {...saving} limitMet={outlook.limitMet} atFault={atFault} onSave={form.submitForm} />
   );
 
   return (
