@@ -1,3 +1,4 @@
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 
 import { type HelpPoint, HelpPoints } from './HelpPoints';
@@ -24,9 +25,13 @@ const POINTS: HelpPoint[] = [
 /** What the trader agrees to before the first trip to accessibility settings. */
 export function Disclosure({ compact }: { compact?: boolean }) {
   return compact ? (
-    <Text variant="caption" color="inkSoft">
-      {POINTS.map((point) => point.text).join(' ')}
-    </Text>
+    <Stack gap="sm">
+      {POINTS.map(({ text }) => (
+        <Text key={text} variant="caption" color="inkSoft">
+          {text}
+        </Text>
+      ))}
+    </Stack>
   ) : (
     <HelpPoints points={POINTS} />
   );

@@ -37,7 +37,7 @@ export const LIMITS_OF_THE_LOCK: HelpPoint[] = [
   {
     icon: 'clock-outline',
     title: 'Setting the clock forward',
-    text: 'Outside strict mode, that starts a new day. A date that you close that way is still closed when it really comes.',
+    text: 'That starts a new day, unless strict mode is holding a closed one. A date that you close that way is still closed when it really comes.',
   },
 ];
 

@@ -94,9 +94,7 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
           icon="magnify"
           title="No apps found"
           message={
-            query
-              ? 'Check the spelling, or try part of the name.'
-              : 'Install your trading app, then come back here.'
+            query ? 'Try just part of the name.' : 'Install your trading app, then come back here.'
           }
         />
       }

@@ -8,11 +8,12 @@ import { isGuarding } from './isGuarding';
 
 const NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
-function promptFor({ checklist: { length }, verdict }: Today, guarding: boolean): string {
+function promptFor({ checklist: { length }, blockedAttempts }: Today, guarding: boolean): string {
   const things = `${NUMBERS[length - 1] ?? length} ${length === 1 ? 'thing' : 'things'}`;
   const task = `${things} to confirm, then your ${guarding ? 'apps open' : 'session opens'}.`;
-  if (verdict === 'broken') return `${task} Your streak starts afresh tomorrow.`;
-  return guarding ? `${task} Opening one first ends your streak.` : task;
+  if (blockedAttempts > 0)
+    return `${task} A locked app was opened today, so your next clean day starts a new streak.`;
+  return `${task} ${guarding ? 'Opening one first ends your streak.' : 'It only takes a moment.'}`;
 }
 
 export function CheckInPrompt() {

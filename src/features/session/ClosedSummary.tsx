@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { IconName } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -23,7 +25,7 @@ function whyNotClean({ verdict, blockedAttempts }: Today): string {
   if (verdict !== 'broken')
     return 'The blocker was not on throughout, so today adds nothing to your streak.';
   const cause = blockedAttempts > 0 ? 'A locked app was opened' : 'The blocker was switched off';
-  return `${cause}. Your streak starts afresh tomorrow.`;
+  return `${cause}. Your next clean day starts a new streak.`;
 }
 
 function remarksOn(today: Today, missedLog: boolean): Remark[] {
@@ -54,9 +56,13 @@ export function ClosedSummary() {
         <Text color="onNightSoft">{closeSentence(today.day, region)}</Text>
       </Stack>
       <Countdown />
-      {remarksOn(today, missedLog).map((remark) => (
-        <QuietLine key={remark.icon} {...remark} color="onNightSoft" />
-      ))}
+      <Stack gap="sm" style={styles.remarks}>
+        {remarksOn(today, missedLog).map((remark) => (
+          <QuietLine key={remark.icon} {...remark} color="onNightSoft" />
+        ))}
+      </Stack>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ remarks: { alignSelf: 'center', maxWidth: '100%' } });

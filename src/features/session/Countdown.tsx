@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ProgressRing } from '@/components/ProgressRing';
 import { Stack } from '@/components/Stack';
@@ -48,7 +49,13 @@ export function Countdown() {
         <Text variant="eyebrow" color="onNightSoft">
           New day in
         </Text>
-        <Text tabular variant="display" color="onNight">
+        <Text
+          tabular
+          variant="display"
+          color="onNight"
+          maxFontSizeMultiplier={1.1}
+          style={styles.digits}
+        >
           {formatCountdown(endsAt - now)}
         </Text>
         <Text variant="caption" color="onNightSoft" maxFontSizeMultiplier={1.2}>
@@ -58,3 +65,6 @@ export function Countdown() {
     </ProgressRing>
   );
 }
+
+// At the display face's own tight spacing, its tabular zeros touch.
+const styles = StyleSheet.create({ digits: { letterSpacing: 0.4 } });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { formatTimeAndDay } from '@/domain/time/words';
+import { lockConsequence } from '@/features/trades/lockWords';
 import { endDay } from '@/services/session';
 import { useCommand } from '@/store/useCommand';
 import { useOccasion, useSession } from '@/store/useView';
@@ -9,15 +9,15 @@ import { useOccasion, useSession } from '@/store/useView';
 import { HeroLink } from './HeroLink';
 
 function Confirmation({ onDismiss }: { onDismiss: () => void }) {
-  const endsAt = useSession(({ today }) => today.endsAt);
-  const until = formatTimeAndDay(endsAt, useOccasion());
+  const today = useSession((session) => session.today);
+  const occasion = useOccasion();
   const { run, busy, error } = useCommand(endDay);
 
   return (
     <ConfirmDialog
       visible
       title="End your day?"
-      message={`Your apps lock until ${until}, and this cannot be undone. Close open positions or set their stops first.`}
+      message={`${lockConsequence(today, occasion)} This cannot be undone.`}
       confirmLabel="End and lock"
       dismissLabel="Not yet"
       busy={busy}

@@ -19,13 +19,11 @@ function Gauge({ limit, value, left, used }: Headroom) {
   return (
     <Stack accessible gap="sm">
       <Stack row wrap gap="xs" justify="space-between">
-        <Text variant="control">{limit.title}</Text>
-        <Text tabular variant="caption" color="inkSoft">
-          <Text tabular variant="controlStrong">
-            {left}
-          </Text>
-          {` left of ${value}`}
+        <Text variant="control">
+          {limit.title}
+          <Text tabular variant="caption" color="inkSoft">{` · ${value}`}</Text>
         </Text>
+        <Text tabular variant="controlStrong">{`${left} left`}</Text>
       </Stack>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${used * 100}%` }]} />

@@ -23,7 +23,7 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
           icon={cramped ? undefined : 'notebook-edit-outline'}
           iconTone="caution"
           title="Anything to log?"
-          subtitle={`You opened ${visit.appLabel} at ${formatTime(visit.at, region)}.`}
+          subtitle={`${visit.appLabel}, opened ${formatTime(visit.at, region)}`}
           onPress={onLog}
           control={
             <IconButton icon="close" label="Nothing to log" onPress={() => void dismiss.run()} />

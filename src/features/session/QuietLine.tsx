@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Icon, type IconName } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -11,7 +13,7 @@ interface Props {
 
 export function QuietLine({ icon, color, text }: Props) {
   return (
-    <Stack row gap="sm" justify="center">
+    <Stack row gap="sm" style={styles.line}>
       <Icon name={icon} color={color} size={18} />
       <Text variant="caption" color={color}>
         {text}
@@ -19,3 +21,5 @@ export function QuietLine({ icon, color, text }: Props) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ line: { maxWidth: '100%' } });

@@ -1,3 +1,4 @@
+import { Stack } from '@/components/Stack';
 import { wallTimeOf } from '@/domain/lock/steadyTime';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useOccasion, useSession } from '@/store/useView';
@@ -14,6 +15,8 @@ export function StrictSign() {
       ? ''
       : ` until ${formatTimeAndDay(wallTimeOf(watch, profile.strictEndsAt), occasion)}`;
   return (
-    <QuietLine icon="shield-lock-outline" color="inkSoft" text={`Strict mode is on${until}`} />
+    <Stack align="center">
+      <QuietLine icon="shield-lock-outline" color="inkSoft" text={`Strict mode is on${until}`} />
+    </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { WAYS_TO_A_POSITION } from '@/features/blocker/help';
@@ -33,9 +34,13 @@ export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
         )
       }
     >
-      <Text color="inkSoft">
-        {`${situation} A lock never touches your account: positions stay open, and orders held by your broker keep working.`}
-      </Text>
+      <Stack gap="xs">
+        <Text variant="bodyStrong">{situation}</Text>
+        <Text color="inkSoft">
+          A lock never touches your account. Positions stay open, and orders held by your broker
+          keep working.
+        </Text>
+      </Stack>
       <Section label="Reach it another way">
         <Card>
           <HelpPoints points={WAYS_TO_A_POSITION} />
