@@ -20,6 +20,7 @@ async function useRepository() {
   const filter = { search: 'nq', result: 'win', range: { from: '2027-01-11', to: '2027-01-17' } };
   await repository.readJournal(filter, null, 10);
   await repository.readJournal(filter, trades[0], 10);
+  await repository.readDayNets(['2027-01-11', '2027-01-12']);
   await repository.save({ ledger: {}, logCursor }, { ledger: null, logCursor });
   phone.dispose();
 }
