@@ -52,13 +52,18 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
     return failed(error);
   }
 
-  // A failed statement does not stop the rest: the library's JavaScript rolls back afterwards.
   function answer(request: Request) {
     try {
       return succeeded(run(request));
     } catch (error) {
       return refuse(request, error);
     }
+  }
+
+  // As patched, a failed statement stops the rest. The library's JavaScript then rolls back.
+  function answerUntilFailure(requests: Request[]) {
+    let last: ReturnType<typeof answer> | undefined;
+    return requests.map((request) => (last = last?.type === 'error' ? last : answer(request)));
   }
 
   function execute(requests: Request[]) {
@@ -68,7 +73,7 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
     return process
       .call(kind, name, () => {
         if (kind === 'write') database.counts.writes++;
-        return requests.map(answer);
+        return answerUntilFailure(requests);
       })
       .catch((error) =>
         requests.map((request) => {
