@@ -8,7 +8,7 @@ module.exports = {
     'plugin:react-hooks/recommended',
     'plugin:react-native-a11y/android',
   ],
-  ignorePatterns: ['!.*.js', '.cache/', 'android/'],
+  ignorePatterns: ['!.*.js', '.cache/', '/android/'],
   rules: {
     eqeqeq: 'error',
     '@typescript-eslint/consistent-type-imports': 'error',
