@@ -32,7 +32,9 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
   // Rows that could not be brought up to date may show a trade that has since changed.
   const pages = read.isRefetchError ? undefined : read.data?.pages;
   const rows = useMemo(() => journalRows(pages ?? []), [pages]);
-  const { range } = filter;
+  const { range, search } = filter;
+  // During a search the day's story would push the matches under the keyboard.
+  const storyDate = range && range.from === range.to && !search ? range.from : null;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
@@ -75,9 +77,9 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
       onEndReached={() => void readMore()}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        range && range.from === range.to ? (
+        storyDate ? (
           <View style={styles.story}>
-            <DayStory date={range.from} />
+            <DayStory date={storyDate} />
           </View>
         ) : null
       }
