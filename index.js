@@ -10,6 +10,6 @@ import { createRunner } from './src/services/runner';
 const host = { device: phoneDevice, databaseName: 'dawnlatch.db' };
 
 // A weekly trigger repeats after 168 hours whatever the clocks do, so each one resets them all.
-listenInBackground(() => syncReminders(createRunner(host)));
+listenInBackground((triggerId) => syncReminders(createRunner(host), triggerId));
 
 registerRootComponent(() => createElement(App, { host }));

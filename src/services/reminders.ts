@@ -2,7 +2,7 @@ import type { Device } from '@/device/device';
 import { reminderSchema } from '@/domain/forms/reminderForm';
 import type { Reminder } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
-import { planTriggers, triggerId } from '@/domain/reminders/triggers';
+import { planTriggers, triggerIdsOf } from '@/domain/reminders/triggers';
 import { describeNextDay } from '@/domain/reminders/words';
 
 import { inNotificationQueue } from './notificationQueue';
@@ -41,14 +41,15 @@ export async function listReminders(runner: Runner): Promise<ListedReminder[]> {
  * set without permission too, so that they work from the moment that it is given. Never rejects:
  * `readDelivery` tells what is missing, and the next run mends it.
  */
-export function syncReminders(runner: Runner): Promise<void> {
+export function syncReminders(runner: Runner, justShown?: string): Promise<void> {
   const { reminders: scheduler, shade } = runner.device;
   return inNotificationQueue(runner.device, async () => {
     const [reminders, waiting] = await Promise.all([
       readReminders(runner),
       shade.waitingTriggers(),
     ]);
-    const { strayIds, toSchedule } = planTriggers(reminders, waiting, occasionOn(runner.device));
+    const occasion = occasionOn(runner.device);
+    const { strayIds, toSchedule } = planTriggers(reminders, { waiting, justShown }, occasion);
     try {
       if (strayIds.length > 0) await scheduler.cancel(strayIds);
     } finally {
@@ -82,7 +83,7 @@ export async function saveReminder(
 ): Promise<Reminder> {
   const { data, error } = reminderSchema.safeParse(entered);
   if (error) throw new Refusal(error.issues[0]?.message);
-  const notificationIds = enabled ? data.weekdays.map((weekday) => triggerId(id, weekday)) : [];
+  const notificationIds = enabled ? triggerIdsOf({ ...data, id }) : [];
   const reminder = { ...data, id, enabled, notificationIds };
   await runner.exclusively(async () => (await runner.repository()).saveReminder(reminder));
   void syncReminders(runner);

@@ -34,14 +34,14 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
   const listeners = new Set<ShadeListener>();
   let closePrompt: (() => void) | null = null;
   let openingTap: Destination | null = null;
-  let wake: (() => void) | undefined;
+  let wake: ((triggerId: string) => void) | undefined;
 
   const shade = createShade(keep, clock, {
     isAllowed: () => access.notifications,
     onAlarm(id) {
       if (!isReminderTrigger(id)) return;
-      if (listeners.size === 0) wake?.();
-      listeners.forEach((listener) => listener.onReminderShown());
+      if (listeners.size === 0) wake?.(id);
+      listeners.forEach((listener) => listener.onReminderShown(id));
     },
   });
 
@@ -125,7 +125,7 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
       changed();
     },
     /** Stands in for index.js: called when a reminder is due and the app has no screens. */
-    listenInBackground: (onReminderShown: () => void) => void (wake = onReminderShown),
+    listenInBackground: (onReminderShown: typeof wake) => void (wake = onReminderShown),
 
     connect(process: AppProcess): NotificationDevice {
       process.onEnd(() => {

@@ -24,7 +24,7 @@ export interface NotificationAccess {
 
 export interface ShadeListener {
   onTap(destination: Destination): void;
-  onReminderShown(): void;
+  onReminderShown(triggerId: string): void;
 }
 
 export interface NotificationShade {

@@ -9,8 +9,10 @@ const listeners = new Set<ShadeListener>();
 const destinationOf = (notification: Notification | undefined): Destination =>
   notification?.data?.opens === 'logTrade' ? 'logTrade' : 'home';
 
-const showsReminder = ({ type, detail }: Event) =>
-  type === EventType.DELIVERED && isReminderTrigger(detail.notification?.id ?? '');
+function shownReminder({ type, detail }: Event): string | null {
+  const id = detail.notification?.id ?? '';
+  return type === EventType.DELIVERED && isReminderTrigger(id) ? id : null;
+}
 
 function passOnTap({ type, detail }: Event, listener: ShadeListener) {
   if (type === EventType.PRESS) listener.onTap(destinationOf(detail.notification));
@@ -33,7 +35,8 @@ export const phoneShade: NotificationShade = {
     listeners.add(listener);
     const stop = notifee.onForegroundEvent((event) => {
       passOnTap(event, listener);
-      if (showsReminder(event)) listener.onReminderShown();
+      const triggerId = shownReminder(event);
+      if (triggerId) listener.onReminderShown(triggerId);
     });
     return () => {
       listeners.delete(listener);
@@ -46,9 +49,10 @@ export const phoneShade: NotificationShade = {
  * notifee sends here whatever happens while another app is in front, taps included. It starts
  * the bundle with no screen if it must, and keeps it alive until `onReminderShown` settles.
  */
-export function listenInBackground(onReminderShown: () => Promise<void>): void {
+export function listenInBackground(onReminderShown: (triggerId: string) => Promise<void>): void {
   notifee.onBackgroundEvent(async (event) => {
     listeners.forEach((listener) => passOnTap(event, listener));
-    if (showsReminder(event)) await onReminderShown();
+    const triggerId = shownReminder(event);
+    if (triggerId) await onReminderShown(triggerId);
   });
 }

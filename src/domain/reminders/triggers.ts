@@ -9,6 +9,12 @@ export interface Trigger {
   at: Instant;
 }
 
+interface PhoneTriggers {
+  waiting: Trigger[];
+  /** The id of one that has just gone off, which may still be listed at its old time. */
+  justShown?: string | undefined;
+}
+
 export type Timing = Pick<Reminder, 'time' | 'weekdays'>;
 
 /** How long Android may hold back an alarm that is not exact. */
@@ -17,6 +23,9 @@ const ID_PREFIX = 'reminder:';
 
 export const triggerId = (reminderId: string, weekday: number) =>
   `${ID_PREFIX}${reminderId}:${weekday}`;
+
+export const triggerIdsOf = ({ id, weekdays }: Pick<Reminder, 'id' | 'weekdays'>): string[] =>
+  weekdays.map((weekday) => triggerId(id, weekday));
 
 export const isReminderTrigger = (id: string): boolean => id.startsWith(ID_PREFIX);
 
@@ -39,10 +48,16 @@ export const nextFiring = ({ time, weekdays }: Timing, occasion: Occasion): Inst
  * What to cancel and schedule so that the phone's triggers are those of `reminders`. A trigger
  * that looks right is set again too: a force stop drops its alarm and leaves it on the list.
  */
-export function planTriggers(reminders: Reminder[], waiting: Trigger[], occasion: Occasion) {
+export function planTriggers(
+  reminders: Reminder[],
+  { waiting, justShown }: PhoneTriggers,
+  occasion: Occasion,
+) {
   const enabled = reminders.filter((reminder) => reminder.enabled);
-  const wanted = new Set(enabled.flatMap((reminder) => reminder.notificationIds));
-  const overdue = waiting.filter(({ id, at }) => wanted.has(id) && at <= occasion.now);
+  const wanted = new Set(enabled.flatMap(triggerIdsOf));
+  const overdue = waiting.filter(
+    ({ id, at }) => wanted.has(id) && id !== justShown && at <= occasion.now,
+  );
   const earlier = { ...occasion, now: occasion.now - LONGEST_DELAY_MS };
 
   // Setting this one again would move it to next week before it has been shown.

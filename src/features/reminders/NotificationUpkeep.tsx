@@ -42,8 +42,8 @@ export function NotificationUpkeep({ onOpenHome, onLogTrade }: Props) {
       else if (destination) onOpenHome();
     }
 
-    function onReminderShown() {
-      void syncReminders(runner);
+    function onReminderShown(triggerId: string) {
+      void syncReminders(runner, triggerId);
       void reads.invalidateQueries({ queryKey: ['reminders'] });
     }
 

@@ -17,7 +17,7 @@ export function SessionNoticeSwitch() {
   }
 
   return (
-    <Section label="While your session is open">
+    <Section label="During your session">
       <RowGroup>
         <SwitchRow
           title="Session notification"

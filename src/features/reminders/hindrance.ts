@@ -18,7 +18,7 @@ const MUTED: Hindrance = {
   flag: 'notifications off',
   lead: 'Dawnlatch cannot notify you.',
   message: 'What you set here is saved, and starts once you allow notifications.',
-  remedyLabel: 'Open notification settings',
+  remedyLabel: 'Open settings',
   remedy: ({ device }) => device.notificationAccess.openNotificationSettings(),
 };
 
@@ -36,7 +36,7 @@ export const INEXACT: Hindrance = {
   flag: 'may be late',
   lead: 'Android may deliver these late.',
   message: 'Allow “Alarms & reminders” to get them on the minute.',
-  remedyLabel: 'Open alarm settings',
+  remedyLabel: 'Open settings',
   remedy: ({ device }) => device.notificationAccess.openAlarmSettings(),
 };
 
