@@ -1,20 +1,35 @@
 import { whyNotErase } from '@/domain/lock/erasing';
 import { Refusal } from '@/domain/refusal';
 
+import { CATCH_UP } from './command';
 import { syncReminders } from './reminders';
-import type { Runner } from './runner';
+import type { Command, Runner } from './runner';
 import { sweepScreenshots } from './screenshots';
 import { syncSessionNotice } from './sessionNotice';
 import type { View } from './view';
 
+const ERASE: Command = {
+  decide(ledger) {
+    const reason = ledger && whyNotErase(ledger);
+    if (reason) throw new Refusal(`${reason}.`);
+    return null;
+  },
+};
+
+async function eraseRows(runner: Runner): Promise<View> {
+  try {
+    return await runner.run(ERASE);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    // A command can fail after it has saved.
+    const view = await runner.run(CATCH_UP);
+    if (view.session) throw error;
+    return view;
+  }
+}
+
 export async function deleteAllData(runner: Runner): Promise<View> {
-  const view = await runner.run({
-    decide(ledger) {
-      const reason = ledger && whyNotErase(ledger);
-      if (reason) throw new Refusal(`${reason}.`);
-      return null;
-    },
-  });
+  const view = await eraseRows(runner);
   const { device } = runner;
   // The records are gone by now, so a failure here must not read as "nothing was deleted".
   await Promise.allSettled([
