@@ -1,0 +1,216 @@
+import {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  RepeatFrequency,
+  TriggerType,
+} from '@notifee/react-native';
+import { AppRegistry, DeviceEventEmitter, NativeModules } from 'react-native';
+
+import { phoneNotifications } from '@/device/notifications/phoneNotifications';
+import { listenInBackground } from '@/device/notifications/phoneShade';
+
+import { HOUR, MINUTE } from '../support/testPhone';
+import { MORNING } from './support';
+
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'America/New_York', uses24hourClock: true }],
+  getLocales: () => [{ decimalSeparator: '.', digitGroupingSeparator: ',' }],
+}));
+
+// notifee's own JavaScript runs, validators and all. Only its native module is replaced.
+jest.mock('@notifee/react-native', () => {
+  const { AppRegistry: registry, NativeModules: modules } = require('react-native');
+  modules.NotifeeApiModule = new Proxy(
+    { ANDROID_API_LEVEL: 36 },
+    { get: (known, name) => (known[name] ??= jest.fn(() => Promise.resolve())) },
+  );
+  registry.headlessTasks = {};
+  jest
+    .spyOn(registry, 'registerHeadlessTask')
+    .mockImplementation((name: string, task) => (registry.headlessTasks[name] = task));
+  return jest.requireActual('@notifee/react-native');
+});
+
+const EVENT = 'app.notifee.notification-event';
+const NOW = Date.parse('2027-01-07T09:00-05:00');
+const native = NativeModules.NotifeeApiModule;
+const { reminders, notificationAccess, sessionNotifier, shade } = phoneNotifications;
+const morning = { ...MORNING, notificationIds: [] };
+
+const setAccess = (authorizationStatus: AuthorizationStatus, alarm: AndroidNotificationSetting) =>
+  native.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.setSystemTime(NOW);
+  setAccess(AuthorizationStatus.AUTHORIZED, AndroidNotificationSetting.ENABLED);
+});
+
+describe('the scheduler', () => {
+  test('acceptance check 11: 08:30 on weekdays gives notifee a weekly trigger for each', async () => {
+    const ids = await reminders.schedule(morning);
+
+    expect(native.createChannel.mock.calls).toMatchObject([
+      [{ id: 'reminders', importance: AndroidImportance.HIGH }],
+    ]);
+    expect(new Set(ids).size).toBe(5);
+    expect(native.createTriggerNotification.mock.calls).toMatchObject(
+      ['11', '12', '13', '14', '08'].map((day, index) => [
+        {
+          id: ids[index],
+          title: 'Morning checklist',
+          data: { opens: 'home' },
+          android: {
+            channelId: 'reminders',
+            smallIcon: 'ic_notification',
+            pressAction: { launchActivity: 'default' },
+          },
+        },
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: Date.parse(`2027-01-${day}T08:30-05:00`),
+          repeatFrequency: RepeatFrequency.WEEKLY,
+          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+        },
+      ]),
+    );
+  });
+
+  test.each([
+    ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
+    ['NOT_SUPPORTED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  ] as const)('with the exact-alarm setting %s, it uses %s', async (setting, type) => {
+    setAccess(AuthorizationStatus.AUTHORIZED, AndroidNotificationSetting[setting]);
+    await reminders.schedule(morning);
+    expect(native.createTriggerNotification.mock.lastCall[1].alarmManager).toEqual({
+      type: AlarmType[type],
+    });
+  });
+
+  test('a label is not read as HTML', async () => {
+    await reminders.schedule({ ...morning, label: '<b>P&L' });
+    expect(native.createTriggerNotification.mock.lastCall[0].title).toBe('&#60;b&#62;P&#38;L');
+  });
+
+  test('it cancels only the ids that it is given', async () => {
+    await reminders.cancel(['one', 'two']);
+
+    expect(native.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['one', 'two']);
+    expect(native.cancelAllNotifications).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['AUTHORIZED', false, 'granted'],
+    ['AUTHORIZED', true, 'denied'],
+    ['DENIED', false, 'denied'],
+  ] as const)('%s, with the channel blocked: %s, is %s', async (status, isBlocked, expected) => {
+    setAccess(AuthorizationStatus[status], AndroidNotificationSetting.ENABLED);
+    native.isChannelBlocked.mockResolvedValue(isBlocked);
+    expect(await reminders.permissionStatus()).toBe(expected);
+  });
+
+  test('what it set is listed as waiting', async () => {
+    const [id] = await reminders.schedule({ ...morning, weekdays: [5] });
+    const [notification, trigger] = native.createTriggerNotification.mock.lastCall;
+    native.getTriggerNotifications.mockResolvedValue([{ notification, trigger }]);
+
+    expect(await shade.waitingTriggers()).toEqual([{ id, at: NOW + 23.5 * HOUR }]);
+  });
+});
+
+describe('the session notice', () => {
+  const endingIn = (left: number) => ({
+    title: '1 / 3 trades',
+    body: 'Open',
+    endsAt: NOW + left,
+    warning: { title: 'Soon', body: 'Log', at: NOW + left - 10 * MINUTE },
+  });
+
+  test('is ongoing, times out at the reset and sets its warning; hiding cancels both', async () => {
+    await sessionNotifier.show(endingIn(HOUR));
+    await sessionNotifier.hide();
+
+    const [notice] = native.displayNotification.mock.lastCall;
+    const [warning, trigger] = native.createTriggerNotification.mock.lastCall;
+    expect(notice).toMatchObject({
+      title: '1 / 3 trades',
+      data: { opens: 'logTrade' },
+      android: { ongoing: true, autoCancel: false, timeoutAfter: HOUR },
+    });
+    expect(native.createChannels.mock.lastCall[0]).toMatchObject([
+      { id: notice.android.channelId, importance: AndroidImportance.LOW },
+      { id: warning.android.channelId, importance: AndroidImportance.HIGH },
+    ]);
+    expect(trigger).toMatchObject({
+      timestamp: NOW + 50 * MINUTE,
+      repeatFrequency: RepeatFrequency.NONE,
+    });
+    expect(native.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual([notice.id, warning.id]);
+  });
+
+  test('sets no warning in the last ten minutes, which notifee would refuse', async () => {
+    await sessionNotifier.show(endingIn(10 * MINUTE));
+
+    expect(native.displayNotification).toHaveBeenCalledTimes(1);
+    expect(native.createTriggerNotification).not.toHaveBeenCalled();
+  });
+});
+
+describe('events', () => {
+  const inFront = (event: object) => DeviceEventEmitter.emit(EVENT, event);
+  const behind = (event: object) => AppRegistry['headlessTasks'][EVENT]()(event);
+  const press = (opens: string) => ({
+    type: EventType.PRESS,
+    detail: { notification: { data: { opens } } },
+  });
+  const about = (type: EventType, id: string) => ({ type, detail: { notification: { id } } });
+
+  test('taps reach the screens from in front and from behind, until they stop listening', async () => {
+    const listener = { onTap: jest.fn(), onReminderShown: jest.fn() };
+    listenInBackground(jest.fn());
+    const stop = shade.listen(listener);
+
+    inFront(press('home'));
+    inFront(about(EventType.DELIVERED, 'reminder:morning:5'));
+    await behind(press('logTrade'));
+    stop();
+    inFront(press('home'));
+    await behind(press('home'));
+
+    expect(listener.onTap.mock.calls).toEqual([['home'], ['logTrade']]);
+    expect(listener.onReminderShown.mock.calls).toEqual([['reminder:morning:5']]);
+  });
+
+  test('only a shown reminder starts work in the background, so that work cannot start itself', async () => {
+    const work = jest.fn();
+    listenInBackground(work);
+
+    await behind(about(EventType.DELIVERED, 'reminder:morning:5'));
+    await behind(about(EventType.TRIGGER_NOTIFICATION_CREATED, 'reminder:morning:5'));
+    await behind(about(EventType.DELIVERED, 'session'));
+
+    expect(work.mock.calls).toEqual([['reminder:morning:5']]);
+  });
+
+  test('the tap that started the app is known', async () => {
+    native.getInitialNotification
+      .mockResolvedValueOnce(press('logTrade').detail)
+      .mockResolvedValueOnce(null);
+    expect([await shade.openingTap(), await shade.openingTap()]).toEqual(['logTrade', null]);
+  });
+});
+
+test('permission is asked of Android, and its pages are the app’s own', async () => {
+  native.requestPermission.mockResolvedValue({});
+
+  await notificationAccess.ask();
+  await notificationAccess.openNotificationSettings();
+  await notificationAccess.openAlarmSettings();
+
+  expect(native.requestPermission).toHaveBeenCalledTimes(1);
+  expect(native.openNotificationSettings).toHaveBeenCalledWith(null);
+  expect(native.openAlarmPermissionSettings).toHaveBeenCalledTimes(1);
+});
