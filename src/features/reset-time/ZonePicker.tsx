@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { RadioRow } from '@/components/RadioRow';
@@ -6,10 +7,12 @@ import { RowGroupSlice } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { SearchField } from '@/components/SearchField';
+import { Text } from '@/components/Text';
 import { formatTime } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
 import { formatOffset, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
 import { useOccasion } from '@/store/useView';
+import { space } from '@/theme/tokens';
 
 interface Props {
   /** Null follows the phone. */
@@ -31,15 +34,15 @@ const MARKET_ZONES = [
 type ZoneChoice = Omit<ZoneMatch, 'zone'> & { zone: string | null };
 
 function listZones(search: string, chosen: string | null): ZoneChoice[] {
-  const matches = searchZones(search);
-  if (search.trim()) return matches;
-  const zones = new Set([null, chosen, ...MARKET_ZONES, ...matches.map(({ zone }) => zone)]);
+  if (search) return searchZones(search);
+  const zones = new Set([null, chosen, ...MARKET_ZONES]);
   return [...zones].map((zone) => ({ zone, foundAs: null }));
 }
 
 export function ZonePicker({ value, onChoose, onBack }: Props) {
   const { now, region } = useOccasion();
-  const [search, setSearch] = useState('');
+  const [typed, setTyped] = useState('');
+  const search = useDeferredValue(typed.trim());
   const choices = useMemo(() => listZones(search, value), [search, value]);
 
   function words({ zone, foundAs }: ZoneChoice) {
@@ -60,7 +63,7 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
       title="Time zone"
       scroll={false}
       onBack={onBack}
-      pinned={<SearchField label="Search by city" value={search} onChangeText={setSearch} />}
+      pinned={<SearchField label="Search by city" value={typed} onChangeText={setTyped} />}
     >
       {choices.length === 0 ? (
         <EmptyState
@@ -73,6 +76,13 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
           // The best match is first, so each search starts at the top.
           key={search}
           data={choices}
+          ListFooterComponent={
+            search ? null : (
+              <Text variant="caption" color="inkSoft" align="center" style={styles.more}>
+                Search to find any other zone.
+              </Text>
+            )
+          }
           keyExtractor={({ zone }) => zone ?? 'local'}
           renderItem={({ item, index }) => (
             <RowGroupSlice first={index === 0} last={index === choices.length - 1}>
@@ -88,3 +98,5 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ more: { paddingTop: space.lg } });
