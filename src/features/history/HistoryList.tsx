@@ -69,7 +69,7 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
       ref={list}
       data={periods}
       keyExtractor={(period) => period.date}
-      ListHeaderComponent={<ResultsCard key={results.unit} results={results} />}
+      ListHeaderComponent={<ResultsCard results={results} />}
       ListHeaderComponentStyle={styles.header}
       renderItem={({ item, index }) => (
         <RowGroupSlice first={index === 0} last={index === periods.length - 1}>

@@ -6,10 +6,9 @@ import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import type { DayDate } from '@/domain/model';
 import { counted } from '@/domain/counted';
 import { chartSummary, periodName, spanEnds, spanName } from '@/domain/review/historyWords';
-import type { Results } from '@/domain/review/results';
+import type { ResultPoint, Results } from '@/domain/review/results';
 import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useView';
 import { themedStyles } from '@/theme/themedStyles';
@@ -23,9 +22,9 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
   const styles = useStyles();
   const region = useRegion();
   const today = useSession((session) => session.today.day.date);
-  const [pickedDate, pick] = useState<DayDate | null>(null);
+  const [lastPicked, pick] = useState<ResultPoint | null>(null);
   const { points, net, cleanDays } = results;
-  const picked = points.find(({ period }) => period.date === pickedDate);
+  const picked = points.find((point) => point === lastPicked) ?? null;
   const summary = useMemo(() => chartSummary(results, today, region), [results, today, region]);
   const underOneBar = { minWidth: `${100 / points.length}%` } as const;
 
@@ -57,7 +56,7 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
               {picked && <AmountText variant="microStrong" amount={picked.runningTotal} />}
             </Stack>
           )}
-          <ResultsChart points={points} summary={summary} picked={pickedDate} onPick={pick} />
+          <ResultsChart points={points} summary={summary} picked={picked} onPick={pick} />
           <Stack row justify="space-between">
             {spanEnds(results, today).map((end) => (
               <Text key={end} variant="micro" color="inkSoft" align="center" style={underOneBar}>

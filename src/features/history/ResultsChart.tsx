@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
-import type { DayDate } from '@/domain/model';
 import type { ResultPoint } from '@/domain/review/results';
 import { useTheme } from '@/theme/useTheme';
 
@@ -13,8 +12,8 @@ interface Props {
   points: ResultPoint[];
   /** What a screen reader says in its place. */
   summary: string;
-  picked: DayDate | null;
-  onPick: (date: DayDate | null) => void;
+  picked: ResultPoint | null;
+  onPick: (point: ResultPoint | null) => void;
 }
 
 export function ResultsChart({ points, summary, picked, onPick }: Props) {
@@ -22,8 +21,8 @@ export function ResultsChart({ points, summary, picked, onPick }: Props) {
   const [width, setWidth] = useState(0);
   const height = chartHeight(points);
   const chart = useMemo(() => layOutChart(points, width), [points, width]);
-  const scrubbing = useScrubbing(picked, onPick, chart.dateAt);
-  const marked = chart.columns.find(({ date }) => date === picked);
+  const scrubbing = useScrubbing(picked, onPick, chart.pointAt);
+  const marked = chart.columns.find(({ point }) => point === picked);
   const dot = marked ?? chart.columns.at(-1);
   const fills = [colors.loss, colors.outline, colors.brand];
 
@@ -41,13 +40,13 @@ export function ResultsChart({ points, summary, picked, onPick }: Props) {
         {marked && (
           <Line x1={marked.middle} x2={marked.middle} y2={height} stroke={colors.outline} />
         )}
-        {chart.columns.map(({ date, sign, bar }) => (
+        {chart.columns.map(({ point, sign, bar }, index) => (
           <Rect
-            key={date}
+            key={index}
             {...bar}
             rx={Math.min(4, bar.height / 2)}
             fill={fills[sign + 1] ?? colors.outline}
-            opacity={marked && date !== picked ? 0.35 : 1}
+            opacity={marked && point !== picked ? 0.35 : 1}
           />
         ))}
         {hasTotalLane(points) && dot && (

@@ -24,15 +24,12 @@ const laneScale = (values: number[], top: number, bottom: number) =>
 /** Amounts become floating point here, only to be drawn. */
 export function layOutChart(points: readonly ResultPoint[], width: number) {
   const height = chartHeight(points);
-  const values = points.map(({ period, runningTotal }) => ({
-    date: period.date,
-    net: Number(period.tally.net),
-    total: Number(runningTotal),
+  const values = points.map((point) => ({
+    point,
+    net: Number(point.period.tally.net),
+    total: Number(point.runningTotal),
   }));
-  const x = scaleBand(
-    values.map(({ date }) => date),
-    [0, width],
-  );
+  const x = scaleBand(points.keys(), [0, width]);
   const netY = laneScale(
     values.map(({ net }) => net),
     height - BAR_LANE + SHORTEST_BAR,
@@ -45,14 +42,14 @@ export function layOutChart(points: readonly ResultPoint[], width: number) {
   );
   const barWidth = Math.min(WIDEST_BAR, x.bandwidth() * 0.7);
 
-  const columns = values.map(({ date, net, total }) => {
-    const middle = (x(date) ?? 0) + x.bandwidth() / 2;
+  const columns = values.map(({ point, net, total }, index) => {
+    const middle = (x(index) ?? 0) + x.bandwidth() / 2;
     const length = Math.max(SHORTEST_BAR, Math.abs(netY(net) - netY(0)));
     const sign = Math.sign(net);
     // Above the zero line, astride it, or below it.
     const y = netY(0) - (length * (sign + 1)) / 2;
     const bar = { x: middle - barWidth / 2, y, width: barWidth, height: length };
-    return { date, sign, middle, bar, totalY: totalY(total) };
+    return { point, sign, middle, bar, totalY: totalY(total) };
   });
   const path: [number, number][] = [[0, totalY(0)]];
   for (const column of columns) path.push([column.middle, column.totalY]);
@@ -63,8 +60,8 @@ export function layOutChart(points: readonly ResultPoint[], width: number) {
     totalZero: totalY(0),
     totalLine: line()(path) ?? '',
     totalArea: area().y0(totalY(0))(path) ?? '',
-    dateAt: (touchX: number) =>
-      (columns.find(({ middle }) => touchX < middle + x.bandwidth() / 2) ?? columns.at(-1))?.date ??
-      null,
+    pointAt: (touchX: number) =>
+      (columns.find(({ middle }) => touchX < middle + x.bandwidth() / 2) ?? columns.at(-1))
+        ?.point ?? null,
   };
 }

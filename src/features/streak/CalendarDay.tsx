@@ -45,6 +45,7 @@ export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, o
 
   return isMarked ? (
     <Touchable
+      role="button"
       aria-label={`${formatLongDate(date)}: ${name}`}
       onPress={() => onPress(date)}
       style={styles.cell}
