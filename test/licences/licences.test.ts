@@ -19,7 +19,7 @@ test('libraries under one licence share its text, and keep their own copyright l
   const [react, zod] = listed.libraries.filter(({ name }) => name === 'react' || name === 'zod');
 
   expect(react?.text).toBe(zod?.text);
-  expect(listed.texts[react!.text]).toMatch(/^Permission is hereby granted/);
+  expect(listed.texts[Number(react?.text)]).toMatch(/^Permission is hereby granted/);
   expect(react?.credit).toMatch(/Meta Platforms/);
   expect(zod?.credit).toMatch(/Colin McDonnell/);
 });

@@ -57,10 +57,13 @@ export function createShade(
   }
 
   function whenDue<T>(list: () => T[], dueIn: (item: T) => number, fire: (item: T) => void) {
-    const soonest = () => list().sort((a, b) => dueIn(a) - dueIn(b))[0];
+    const soonest = () =>
+      list()
+        .sort((a, b) => dueIn(a) - dueIn(b))
+        .slice(0, 1);
     clock.addTimer({
-      dueIn: () => (list().length > 0 ? dueIn(soonest()!) : null),
-      fire: () => fire(soonest()!),
+      dueIn: () => soonest().map(dueIn)[0] ?? null,
+      fire: () => soonest().forEach(fire),
     });
   }
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { triggerId } from '@/domain/reminders/triggers';
+
 import type { Phone } from '../phone/phone';
 import {
   addReminder,
@@ -52,7 +54,7 @@ test('a reminder that fires moves on in the list, and a tap on it opens Home', a
   await app.wait(23.5 * HOUR);
   expect(screen.getByText('Morning checklist · Next: Monday')).toBeOnTheScreen();
   await app.onPhone((phone) => phone.goHome());
-  await app.onPhone(({ notifications }) => notifications.tap(notifications.shown()[0]!.id));
+  await app.onPhone(({ notifications }) => notifications.tap(triggerId('morning', 5)));
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   expect(titlesInShade(app.phone)).toEqual([]);
