@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { itemKey } from '@/domain/lock/checklist';
 import { tickItem } from '@/services/session';
@@ -18,19 +18,22 @@ export function useTicks() {
   const [unsaved, setUnsaved] = useState<Tick[]>([]);
   const [error, setError] = useState<string | null>(null);
 
-  async function tick(key: string, checked: boolean) {
-    const tapped = { key, checked };
-    runner.device.haptics.light();
-    setUnsaved((earlier) => [tapped, ...earlier]);
-    setError(null);
-    try {
-      await tickItem(runner, key, checked);
-    } catch (failure) {
-      setError(failureMessage(failure));
-    } finally {
-      setUnsaved((ticks) => ticks.filter((other) => other !== tapped));
-    }
-  }
+  const tick = useCallback(
+    async (key: string, checked: boolean) => {
+      const tapped = { key, checked };
+      runner.device.haptics.light();
+      setUnsaved((earlier) => [tapped, ...earlier]);
+      setError(null);
+      try {
+        await tickItem(runner, key, checked);
+      } catch (failure) {
+        setError(failureMessage(failure));
+      } finally {
+        setUnsaved((ticks) => ticks.filter((other) => other !== tapped));
+      }
+    },
+    [runner],
+  );
 
   const items = saved.map((item) => {
     const key = itemKey(item);

@@ -10,7 +10,7 @@ import { type AppGroup, listApps, type ListedApp, searchApps } from '@/domain/ap
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
 import { useView } from '@/store/useView';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 
 import { AppRow } from './AppRow';
 import { PickerNotices } from './PickerNotices';
@@ -87,6 +87,8 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
       data={found}
       keyExtractor={packageOf}
       renderItem={drawApp}
+      // Each keystroke redraws every mounted row, so few are kept beyond the screen.
+      drawDistance={size.row * 2}
       // Results need the room above the keyboard.
       ListHeaderComponent={query ? null : PickerNotices}
       ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { ErrorState } from '@/components/ErrorState';
@@ -17,10 +17,21 @@ interface Props extends AppChoiceProps {
   footer: ReactNode;
 }
 
+/** A keystroke draws only the field. The list follows, and gives way to the next keystroke. */
+function AppSearch({ onSearch }: { onSearch: (query: string) => void }) {
+  const [typed, setTyped] = useState('');
+
+  function type(text: string) {
+    setTyped(text);
+    startTransition(() => onSearch(text.trim()));
+  }
+
+  return <SearchField label="Search apps" value={typed} onChangeText={type} />;
+}
+
 /** A whole screen. It needs no session, since onboarding ends with it. */
 export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const [query, setQuery] = useState('');
   const { data: installed, isError, refetch } = useInstalledApps();
 
   // The trader may have left to install their broker's app.
@@ -39,7 +50,7 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
       pinned={
         <>
           {progress}
-          <SearchField label="Search apps" value={typed} onChangeText={setTyped} />
+          <AppSearch onSearch={setQuery} />
         </>
       }
       footer={footer}

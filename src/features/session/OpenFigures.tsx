@@ -8,7 +8,7 @@ import { useCramped } from '@/theme/useCramped';
 export function OpenFigures() {
   const { used, limits, day } = useSession(({ today }) => today);
   const cramped = useCramped();
-  const end = cramped ? 'flex-start' : 'flex-end';
+  const end = cramped ? 'stretch' : 'flex-end';
 
   return (
     <Stack gap="md">
@@ -21,7 +21,7 @@ export function OpenFigures() {
         </Stack>
         {day.tally.trades > 0 && (
           <Stack accessible align={end}>
-            <AmountText amount={day.tally.net} variant="heading" />
+            <AmountText amount={day.tally.net} variant={cramped ? 'bodyStrong' : 'heading'} />
             <Text variant="caption" color="inkSoft">
               net today
             </Text>

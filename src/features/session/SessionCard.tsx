@@ -11,11 +11,13 @@ import { isGuarding } from './isGuarding';
 
 /** Each state returns a HeroCard from here, so that one card stays mounted and eases its colour. */
 export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) {
-  const { day, endsAt, used, limits } = useSession(({ today }) => today);
+  const state = useSession(({ today }) => today.day.state);
+  const endsAt = useSession(({ today }) => today.endsAt);
+  const used = useSession(({ today }) => `${today.used} / ${today.limits.maxTradesPerDay} trades`);
   const region = useRegion();
   const guarding = useView(isGuarding);
 
-  switch (day.state) {
+  switch (state) {
     case 'pre_checklist':
       return (
         <HeroCard
@@ -40,12 +42,7 @@ export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) 
       );
     case 'closed':
       return (
-        <HeroCard
-          tone="night"
-          icon="weather-night"
-          eyebrow="Session closed"
-          trailing={`${used} / ${limits.maxTradesPerDay} trades`}
-        >
+        <HeroCard tone="night" icon="weather-night" eyebrow="Session closed" trailing={used}>
           <ClosedSummary />
           <HeroLink
             tone="night"

@@ -3,12 +3,12 @@ import { useCallback } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { CheckCard } from '@/components/CheckRow';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SegmentBar } from '@/components/SegmentBar';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { ChecklistCard } from '@/features/checklist/ChecklistCard';
 import { useTicks } from '@/features/checklist/useTicks';
 import type { StackProps } from '@/screens/routes';
 import { submitChecklist } from '@/services/session';
@@ -65,12 +65,7 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
       <Text color="inkSoft">Read each one, and tick it if you mean it.</Text>
       <Stack gap="sm">
         {items.map(({ key, label, checked }) => (
-          <CheckCard
-            key={key}
-            title={label}
-            checked={checked}
-            onChange={(next) => void tick(key, next)}
-          />
+          <ChecklistCard key={key} itemKey={key} title={label} checked={checked} onTick={tick} />
         ))}
       </Stack>
     </Screen>

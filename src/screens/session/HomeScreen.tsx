@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { Button } from '@/components/Button';
 import { Mark } from '@/components/Mark';
 import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
 import { formatLongDate } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { WarningCard } from '@/features/blocker/WarningCard';
@@ -20,6 +21,7 @@ import { useAnnounceClose } from '@/features/session/useAnnounceClose';
 import { useBackToLauncher } from '@/features/session/useBackToLauncher';
 import type { TabProps } from '@/screens/routes';
 import { useSession, useView } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 const MAIN_ACTIONS = {
   pre_checklist: {
@@ -36,6 +38,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const date = useSession(({ today }) => today.day.date);
   const hasApps = useSession(({ ledger }) => ledger.apps.length > 0);
   const guarding = useView(isGuarding);
+  const cramped = useCramped();
   useAnnounceClose();
   useBackToLauncher(state !== 'open');
 
@@ -46,13 +49,14 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
     [navigation],
   );
+  const streak = <StreakButton onPress={openStreak} />;
 
   return (
     <Screen
       leading={<Mark />}
       title="Today"
       subtitle={formatLongDate(date)}
-      trailing={<StreakButton onPress={openStreak} />}
+      trailing={!cramped && streak}
       footer={<Button {...mainAction} onPress={() => navigation.navigate(route)} />}
     >
       <BlockerWarning />
@@ -63,6 +67,8 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       )}
       <SessionCard onPositionHelp={() => navigation.navigate('OpenPosition')} />
       <StrictSign />
+      {/* With large text it would add a third line to a header that does not scroll. */}
+      {cramped && <Stack align="center">{streak}</Stack>}
       {state === 'open' && (
         <>
           <LogNudge onLog={() => navigation.navigate('LogTrade')} />
