@@ -1,22 +1,15 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
-import { RowGroupSlice } from '@/components/RowGroup';
-import { ScreenList } from '@/components/ScreenList';
 import type { DayDate } from '@/domain/model';
 import type { DateRange } from '@/domain/review/journalFilter';
 import type { Period, PeriodUnit } from '@/domain/review/periods';
-import { resultsOf } from '@/domain/review/results';
 import { type HistoryPage, readDayPage, readWeekPage } from '@/services/history';
 import { usePagedRead } from '@/store/useRead';
-import { space } from '@/theme/tokens';
 
-import { PeriodRow } from './PeriodRow';
-import { ResultsCard } from './ResultsCard';
+import { PeriodList } from './PeriodList';
 
 const READERS = { day: readDayPage, week: readWeekPage };
 
@@ -27,22 +20,16 @@ interface Props {
 }
 
 export function HistoryList({ unit, onOpen, onStart }: Props) {
-  const list = useRef<FlashListRef<Period>>(null);
   const read = usePagedRead<DayDate, HistoryPage<Period>>(['history', unit], READERS[unit]);
-  const periods = useMemo(() => read.data?.pages.flatMap((page) => page.rows) ?? [], [read.data]);
-  const latest = read.data?.pages[0]?.rows;
-  const results = useMemo(() => resultsOf(latest ?? []), [latest]);
+  const { fetchNextPage } = read;
+  const pageCount = read.data?.pages.length;
 
-  // The rows of the other unit stay until these arrive, so this follows the rows, not the toggle.
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [results.unit]);
-
-  async function readOlder() {
-    // A refresh that is under way must finish first, or the rows above would stay stale.
-    if (read.isRefetching) await read.refetch({ cancelRefetch: false });
-    if (read.hasNextPage) await read.fetchNextPage({ cancelRefetch: false });
-  }
+  const readOlder = useCallback(async () => {
+    // During a refresh the first call only waits for it. Cancelling it would leave stale rows.
+    const { data, hasNextPage, isError } = await fetchNextPage({ cancelRefetch: false });
+    const onlyWaited = hasNextPage && !isError && data?.pages.length === pageCount;
+    if (onlyWaited) await fetchNextPage({ cancelRefetch: false });
+  }, [fetchNextPage, pageCount]);
 
   if (read.isError) {
     return (
@@ -53,7 +40,7 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
     );
   }
   if (!read.data) return <LoadingState />;
-  if (periods.length === 0) {
+  if (!read.data.pages[0]?.rows.length) {
     return (
       <EmptyState
         icon="chart-box-outline"
@@ -64,22 +51,5 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
     );
   }
 
-  return (
-    <ScreenList
-      ref={list}
-      data={periods}
-      keyExtractor={(period) => period.date}
-      ListHeaderComponent={<ResultsCard results={results} />}
-      ListHeaderComponentStyle={styles.header}
-      renderItem={({ item, index }) => (
-        <RowGroupSlice first={index === 0} last={index === periods.length - 1}>
-          <PeriodRow period={item} onOpen={onOpen} />
-        </RowGroupSlice>
-      )}
-      onEndReachedThreshold={1}
-      onEndReached={() => void readOlder()}
-    />
-  );
+  return <PeriodList pages={read.data.pages} onOpen={onOpen} onEndReached={readOlder} />;
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: space.lg } });
