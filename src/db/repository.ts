@@ -1,3 +1,4 @@
+import type { DayRecord } from '@/domain/backup/records';
 import type { Calendar, Ledger } from '@/domain/lock/ledger';
 import type {
   Amount,
@@ -58,4 +59,18 @@ export interface ReminderStore {
   deleteReminder(id: string): Promise<void>;
 }
 
-export type Repository = LedgerStore & JournalReader & HistoryReader & ReminderStore;
+/** A restore stages its journal beside the live one, a part at a time, and then swaps them. */
+export interface ArchiveStore {
+  /** The days that History lists, and every trade. */
+  countJournal(): Promise<{ days: number; trades: number }>;
+  readDayRecords(range: DateRange): Promise<DayRecord[]>;
+  startStaging(): Promise<void>;
+  /** Their checklists, trades and screenshots. The days themselves come with the calendar. */
+  stage(records: DayRecord[]): Promise<void>;
+  /** Replaces every record and ends the staging, all or nothing. */
+  swapInStaged(calendar: Calendar, reminders: Reminder[]): Promise<void>;
+  isStaging(): Promise<boolean>;
+  dropStaged(): Promise<void>;
+}
+
+export type Repository = LedgerStore & JournalReader & HistoryReader & ReminderStore & ArchiveStore;

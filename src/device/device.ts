@@ -1,6 +1,7 @@
 import type { Instant, Region } from '@/domain/model';
 
 import type { Blocker } from './blocker/blocker';
+import type { Documents } from './documents/documentDevice';
 import type { NotificationDevice } from './notifications/notificationDevice';
 import type { PictureDevice } from './pictures/pictureDevice';
 
@@ -27,6 +28,7 @@ export interface Haptics {
 export interface Device extends PictureDevice, NotificationDevice {
   clock: Clock;
   blocker: Blocker;
+  documents: Documents;
   flags: FlagStorage;
   haptics: Haptics;
 }

@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import { phoneBlocker } from './blocker/phoneBlocker';
 import type { Device } from './device';
+import { phoneDocuments } from './documents/phoneDocuments';
 import { phoneNotifications } from './notifications/phoneNotifications';
 import { phoneClock } from './phoneClock';
 import { phonePictures } from './pictures/phonePictures';
@@ -12,6 +13,7 @@ export const phoneDevice: Device = {
   ...phoneNotifications,
   clock: phoneClock,
   blocker: phoneBlocker,
+  documents: phoneDocuments,
   flags: AsyncStorage,
   haptics: {
     light: () => void impactAsync(ImpactFeedbackStyle.Light),

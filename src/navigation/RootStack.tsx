@@ -14,6 +14,7 @@ import { ChecklistScreen } from '@/screens/session/ChecklistScreen';
 import { OpenPositionScreen } from '@/screens/session/OpenPositionScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
+import { BackupScreen } from '@/screens/settings/BackupScreen';
 import { BlockerScreen } from '@/screens/settings/BlockerScreen';
 import { LicencesScreen } from '@/screens/settings/LicencesScreen';
 import { ProtectedAppsScreen } from '@/screens/settings/ProtectedAppsScreen';
@@ -46,6 +47,7 @@ export function RootStack() {
           <Screen name="ProtectedApps" component={ProtectedAppsScreen} />
           <Screen name="ResetTime" component={ResetTimeScreen} />
           <Screen name="Blocker" component={BlockerScreen} />
+          <Screen name="Backup" component={BackupScreen} />
           <Screen name="Appearance" component={AppearanceScreen} />
           <Screen name="About" component={AboutScreen} />
           <Screen name="Licences" component={LicencesScreen} />

@@ -28,6 +28,7 @@ export type StackRoutes = {
   Reminders: undefined;
   EditReminder: { reminderId: string } | undefined;
   Blocker: undefined;
+  Backup: undefined;
   Appearance: undefined;
   About: undefined;
   Licences: undefined;

@@ -2,6 +2,7 @@ import type { PickedPicture } from '@/device/pictures/pictureDevice';
 import { MAX_SCREENSHOTS } from '@/domain/forms/tradeForm';
 import { changeScreenshots } from '@/domain/lock/trades';
 
+import { clearIdleScratch } from './backup/scratch';
 import { onceSetUp } from './command';
 import { readTrade } from './journal';
 import { newId } from './newId';
@@ -108,16 +109,23 @@ async function removeUnrecorded(runner: Runner) {
   const held = [...inUse(runner).names];
   const wanted = new Set([...held, ...(await repository.readScreenshotNames())]);
   const strays = files.filter((name) => !wanted.has(name));
-  for (const name of strays) await screenshots.remove(name).catch(leaveToNextSweep);
+  for (const name of strays) {
+    // A restore may have claimed the name since.
+    if (!inUse(runner).names.has(name)) await screenshots.remove(name).catch(leaveToNextSweep);
+  }
 
   const isSettled = held.length === 0 && strays.length === 0;
   if (isSettled && records > 0) await flags.setItem(LAST_SWEEP, state);
 }
 
 /**
- * Deletes files that have no record, and the picker's leftovers. The folder is listed only if it or
- * the records have changed since they were last found to agree. Never fails.
+ * Deletes files that have no record, and what the picker, a backup or a restore left behind. The
+ * folder is listed only if it or the records have changed since they last agreed. Never fails.
  */
 export async function sweepScreenshots(runner: Runner): Promise<void> {
-  await Promise.all([clearIdlePicks(runner), removeUnrecorded(runner).catch(leaveToNextSweep)]);
+  await Promise.all([
+    clearIdlePicks(runner),
+    clearIdleScratch(runner),
+    removeUnrecorded(runner).catch(leaveToNextSweep),
+  ]);
 }

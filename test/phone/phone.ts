@@ -6,6 +6,7 @@ import { createAccessibility } from './accessibility';
 import { type AppToInstall, createApps, DAWNLATCH, EXEMPT, LAUNCHER, SETTINGS } from './apps';
 import { type ClockOptions, createClock } from './clock';
 import { createDatabase } from './database';
+import { createDocuments } from './documents';
 import { createFaults } from './faults';
 import { createFlags } from './flags';
 import { createHaptics } from './haptics';
@@ -50,6 +51,7 @@ export async function createPhone(options: PhoneOptions) {
   const display = keep('display', { colorScheme: options.colorScheme ?? 'light' });
   // Each of these is a member of the phone, and of the device below.
   const parts = {
+    documents: createDocuments(changed),
     flags: createFlags(keep),
     haptics: createHaptics(),
     pictures: createPictures(keep, changed),
@@ -64,6 +66,7 @@ export async function createPhone(options: PhoneOptions) {
       openAppInfo: () => openSettings('appInfo'),
       openLauncher: goHome,
     }),
+    documents: parts.documents.connect(process),
     flags: parts.flags.connect(process),
     haptics: parts.haptics.connect(process),
     ...parts.pictures.connect(process),

@@ -1,5 +1,6 @@
 import type { PickedPicture, PickOutcome, PictureDevice } from '@/device/pictures/pictureDevice';
 
+import { sinkIn, sourceOf } from './documentsFiles';
 import { CHARTS } from './picturesCharts';
 import { pngUri } from './picturesPng';
 import type { AppProcess } from './process';
@@ -82,6 +83,11 @@ export function createPictures(keep: Keep, changed: () => void) {
           uriOf: (name) => addressOf(name, files.get(name)),
           ...process.module('screenshots', {
             copyIn,
+            open(name: string) {
+              const bytes = files.get(name);
+              return bytes ? sourceOf(bytes, process) : null;
+            },
+            create: (name: string) => sinkIn(files, name, process),
             remove: (name: string) => void files.delete(name),
             list: () => [...files.keys()],
             revision,

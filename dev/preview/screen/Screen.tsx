@@ -10,6 +10,7 @@ import { DISPLAY, type PhoneWindow } from '../../../test/phone/windows';
 import { usePhone } from '../../../test/support/usePhone';
 import type { PreviewPhone } from '../startPhone';
 import { BlockOverlay } from './BlockOverlay';
+import { DocumentPicker } from './DocumentPicker';
 import { GalleryPicker } from './GalleryPicker';
 import { Launcher } from './Launcher';
 import { NavigationBar } from './NavigationBar';
@@ -70,6 +71,7 @@ export function Screen({ phone, withPanel }: { phone: PreviewPhone; withPanel: b
           </div>
         ))}
       <GalleryPicker phone={phone} />
+      <DocumentPicker phone={phone} />
       <Notifications phone={phone} />
       <StatusBar phone={phone} onDark={isDark(windows[0])} />
       <NavigationBar phone={phone} onDark={isDark(windows.at(-1))} withPanel={withPanel} />

@@ -1,4 +1,5 @@
 import type { Repository } from '../repository';
+import { archiveStore } from './archiveStore';
 import { connect } from './connection';
 import { historyReader } from './historyReader';
 import { journalReader } from './journalReader';
@@ -14,5 +15,6 @@ export async function openRepository(name: string): Promise<Repository> {
     ...journalReader(connection),
     ...historyReader(connection),
     ...reminderStore(connection),
+    ...archiveStore(connection),
   };
 }

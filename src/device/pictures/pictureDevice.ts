@@ -1,3 +1,5 @@
+import type { FileSink, FileSource } from '../documents/documentDevice';
+
 /** The picker's temporary copy of a gallery picture. */
 export interface PickedPicture {
   uri: string;
@@ -24,6 +26,10 @@ export interface ScreenshotFolder {
   uriOf(name: string): string;
   /** A copy that fails can leave part of a file. */
   copyIn(picture: PickedPicture, name: string): Promise<void>;
+  /** Null if there is no such file. */
+  open(name: string): Promise<FileSource | null>;
+  /** Fails if the name is taken. */
+  create(name: string): Promise<FileSink>;
   /** A file that is already gone is no error. */
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;

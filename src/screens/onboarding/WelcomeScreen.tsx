@@ -7,6 +7,7 @@ import { Wordmark } from '@/components/Mark';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { RestoreButton } from '@/features/backup/RestoreButton';
 import { LockCycleCard } from '@/features/onboarding/LockCycleCard';
 import type { StackProps } from '@/screens/routes';
 import { readDraft } from '@/services/setUpDraft';
@@ -32,6 +33,7 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
             </Text>
           </Stack>
           <Button label="Set my rules" onPress={() => navigation.navigate('SetUp')} />
+          <RestoreButton />
         </>
       }
     >

@@ -4,6 +4,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { BlockerHealth } from '@/domain/blocker';
+import { BackupRow } from '@/features/backup/BackupRow';
 import { describeReset } from '@/features/reset-time/describeReset';
 import { APPEARANCE_NAMES } from '@/features/settings/appearanceNames';
 import { APP_VERSION } from '@/features/settings/appVersion';
@@ -65,6 +66,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
             trailing={<Badge label={HEALTH_LABELS[health]} tone={blockerTone} />}
             onPress={() => navigation.navigate('Blocker')}
           />
+          <BackupRow onPress={() => navigation.navigate('Backup')} />
           <Row
             icon="theme-light-dark"
             title="Appearance"

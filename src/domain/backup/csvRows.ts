@@ -1,0 +1,51 @@
+import moment from 'moment-timezone';
+
+import type { Instant, Region, Trade } from '../model';
+import { typedAmount } from '../money/amount';
+
+export const CSV_HEADINGS = [
+  'Trading day',
+  'Time',
+  'Instrument',
+  'Direction',
+  'Result',
+  'P&L',
+  'After close',
+  'Note',
+];
+
+/** Always quoted, so that no separator in them can start a new cell. */
+export const CSV_TEXT_COLUMNS = CSV_HEADINGS.map(
+  (name) => name === 'Instrument' || name === 'Note',
+);
+
+/** Where the comma is the decimal mark, spreadsheets expect semicolons. */
+export const csvSeparator = ({ decimalMark }: Region): string => (decimalMark === ',' ? ';' : ',');
+
+const LIKE_A_FORMULA = /^\s*[=+\-@]/;
+// A spreadsheet would make 700 of the ticker 0700, and a date of 1/2.
+const LIKE_A_NUMBER = /^[($€£.,]*\d[\d\s.,:/-]*(e[+-]?\d+)?[%)]?$/i;
+
+const asText = (text: string) =>
+  LIKE_A_FORMULA.test(text) || LIKE_A_NUMBER.test(text) ? `'${text}` : text;
+
+const MINUTE_MS = 60_000;
+
+/** "2027-01-07T09:30:00-05:00", without making a moment for each row. */
+function timeWithOffset(at: Instant, zone: string): string {
+  const ahead = -(moment.tz.zone(zone)?.utcOffset(at) ?? 0) * MINUTE_MS;
+  const local = new Date(at + ahead).toISOString().slice(0, 19);
+  const offset = new Date(Math.abs(ahead)).toISOString().slice(11, 16);
+  return `${local}${ahead < 0 ? '-' : '+'}${offset}`;
+}
+
+export const csvRow = (trade: Trade, region: Region): string[] => [
+  trade.sessionDate,
+  timeWithOffset(trade.loggedAt, region.zone),
+  asText(trade.instrument),
+  trade.direction,
+  trade.result,
+  typedAmount(trade.pnl, region),
+  trade.afterClose ? 'yes' : 'no',
+  asText(trade.note ?? ''),
+];

@@ -1,0 +1,152 @@
+import { z } from 'zod';
+
+import { COUNT_RANGE } from '../forms/limitsForm';
+import { reminderSchema } from '../forms/reminderForm';
+import { resetSchema } from '../forms/settingsForm';
+import { LIMIT_TABLE } from '../lock/limitTable';
+import {
+  type ChecklistItem,
+  DAY_EVENT_KINDS,
+  type DaySession,
+  DIRECTIONS,
+  RESULTS,
+  SESSION_STATES,
+  type Trade,
+  TRADER_TYPES,
+} from '../model';
+import { damaged } from './problems';
+
+/** A day with all that belongs to it. Its tally and verdict are worked out again on restoring. */
+export interface DayRecord extends Omit<DaySession, 'tally'> {
+  checklist: ChecklistItem[];
+  /** In the order saved. */
+  trades: Trade[];
+}
+
+/** Far more than changes of zone and reset can stretch a day to. No file can lock for longer. */
+const LONGEST_DAY_MS = 7 * 24 * 60 * 60 * 1000;
+const LAST_INSTANT = Date.UTC(9999, 0);
+
+const id = z.string().min(1);
+const date = z.iso.date();
+const instant = z.int().min(-LAST_INSTANT).max(LAST_INSTANT);
+const steadyTime = z.number();
+const amount = z.string().regex(/^-?\d{1,10}(\.\d{1,4})?$/);
+const count = z.int().min(COUNT_RANGE.min).max(COUNT_RANGE.max);
+
+const distinct = <T>(item: z.ZodType<T>, keyOf: (item: T) => unknown) =>
+  z.array(item).refine((items) => new Set(items.map(keyOf)).size === items.length);
+
+const limits = z.object({
+  maxTradesPerDay: count,
+  firstLossEndsDay: z.boolean(),
+  lossLimit: amount.nullable(),
+  maxLosses: count.nullable(),
+  profitTarget: amount.nullable(),
+});
+
+const outcome = z.object({ id, result: z.enum(RESULTS), pnl: amount.nullable() });
+
+const screenshot = z.object({
+  id,
+  tradeId: id,
+  fileUri: z.string().regex(/^[\w-]{1,100}\.\w{1,100}$/),
+  createdAt: instant,
+});
+
+const trade = outcome
+  .extend({
+    sessionDate: date,
+    position: z.int(),
+    loggedAt: instant,
+    instrument: z.string(),
+    direction: z.enum(DIRECTIONS),
+    note: z.string().nullable(),
+    afterClose: z.boolean(),
+    updatedAt: instant,
+    screenshots: z.array(screenshot),
+  })
+  .refine((own) => own.screenshots.every(({ tradeId }) => tradeId === own.id), {
+    path: ['screenshots'],
+  });
+
+const day = z
+  .object({
+    date,
+    startsAt: instant,
+    endsAt: instant,
+    state: z.enum(SESSION_STATES),
+    checklistCompletedAt: instant.nullable(),
+    limitsSnapshot: limits.nullable(),
+    closedAt: instant.nullable(),
+    closeReason: z.enum([...LIMIT_TABLE.map(({ reason }) => reason), 'manual']).nullable(),
+    events: z.array(
+      z.object({ kind: z.enum(DAY_EVENT_KINDS), at: instant, appLabel: z.string().nullable() }),
+    ),
+    firstLogged: z.array(outcome),
+    checklist: z.array(
+      z.object({ label: z.string(), ruleId: id.nullable(), checked: z.boolean() }),
+    ),
+    trades: distinct(trade, ({ position }) => position),
+  })
+  .refine(({ startsAt, endsAt }) => startsAt <= endsAt && endsAt - startsAt <= LONGEST_DAY_MS, {
+    path: ['endsAt'],
+  })
+  .refine((own) => own.state === 'pre_checklist' || own.limitsSnapshot !== null, {
+    path: ['limitsSnapshot'],
+  })
+  .refine((own) => own.state !== 'closed' || own.closeReason !== null, { path: ['closeReason'] })
+  .refine((own) => own.trades.every(({ sessionDate }) => sessionDate === own.date), {
+    path: ['trades'],
+  });
+
+export const journalPartSchema: z.ZodType<DayRecord[]> = z.array(day);
+
+export const backupSettingsSchema = z.object({
+  profile: resetSchema.extend({
+    id,
+    traderType: z.enum(TRADER_TYPES),
+    limits,
+    strict: z.boolean(),
+    strictEndsAt: steadyTime.nullable(),
+    createdAt: instant,
+  }),
+  pending: z.object({ limits, effectiveDate: date }).nullable(),
+  rules: distinct(
+    z.object({
+      id,
+      text: z.string(),
+      enabled: z.boolean(),
+      sortOrder: z.int(),
+      createdAt: instant,
+    }),
+    (rule) => rule.id,
+  ),
+  apps: distinct(
+    z.object({
+      packageId: z.string().regex(/^[\w.]+$/),
+      label: z.string(),
+      addedAt: instant,
+      lastSeenAt: instant.nullable(),
+      leavesAt: steadyTime.nullable(),
+    }),
+    (app) => app.packageId,
+  ),
+  reminders: distinct(
+    reminderSchema.extend({ id, enabled: z.boolean() }),
+    (reminder) => reminder.id,
+  ),
+  /** Both clocks when the backup was made. */
+  clocks: z.object({ wall: instant, steady: steadyTime }),
+  /** The day in force, if it was closed. */
+  lock: z.object({ date, millisecondsLeft: z.number() }).nullable(),
+});
+
+export type BackupSettings = z.infer<typeof backupSettingsSchema>;
+
+export function checked<T>(schema: z.ZodType<T>, value: unknown, path: string): T {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const field = error.issues[0]?.path.join('.');
+  throw damaged(`${path} has a record that is not valid${field ? ` (${field})` : ''}`);
+}

@@ -1,0 +1,45 @@
+import moment from 'moment-timezone';
+
+import { counted } from '../counted';
+import type { DayDate, Instant, Occasion, Region } from '../model';
+import { formatSize } from '../money/amount';
+import type { JournalFilter } from '../review/journalFilter';
+import { rangeLabel } from '../review/journalWords';
+
+const stamp = ({ now, region }: Occasion) =>
+  moment.tz(now, region.zone).format('YYYY-MM-DD-HHmmss');
+
+export const backupFileName = (occasion: Occasion) => `dawnlatch-backup-${stamp(occasion)}.zip`;
+
+export const csvFileName = (occasion: Occasion) => `dawnlatch-trades-${stamp(occasion)}.csv`;
+
+/** "7 January 2027" */
+export const formatBackupDate = (at: Instant, region: Region): string =>
+  moment.tz(at, region.zone).format('D MMMM YYYY');
+
+/** "12,500" */
+export const formatCount = (count: number, region: Region): string =>
+  formatSize(String(count), region).slice(0, -'.00'.length);
+
+/** "12,500 trades" */
+export const countedInFull = (count: number, one: string, region: Region): string =>
+  counted(count, one).replace(String(count), formatCount(count, region));
+
+const OLD_AFTER_DAYS = 30;
+
+export function backupAge(at: Instant, { now, region }: Occasion) {
+  const dayOf = (instant: Instant) => moment.tz(instant, region.zone).startOf('day');
+  const days = dayOf(now).diff(dayOf(at), 'days');
+  const words = days > 1 ? `${formatCount(days, region)} days ago` : ['Today', 'Yesterday'][days];
+  return { words, isOld: days > OLD_AFTER_DAYS };
+}
+
+const RESULT_NAMES = { win: 'Wins', loss: 'Losses', breakeven: 'Breakeven' };
+
+/** "Losses · 4 Jan – 10 Jan · “gold”". Empty when the filter leaves nothing out. */
+export function describeFilter({ result, range, search }: JournalFilter, today: DayDate): string {
+  const words = search.trim();
+  return [result && RESULT_NAMES[result], range && rangeLabel(range, today), words && `“${words}”`]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,17 @@
+import { Row } from '@/components/Row';
+import { formatBackupDate } from '@/domain/backup/words';
+import { usePreference, useRegion } from '@/store/useView';
+
+export function BackupRow({ onPress }: { onPress: () => void }) {
+  const [at] = usePreference('lastBackupAt');
+  const region = useRegion();
+
+  return (
+    <Row
+      icon="archive-outline"
+      title="Backup and export"
+      subtitle={at === null ? 'No backup yet' : `Last backup ${formatBackupDate(at, region)}`}
+      onPress={onPress}
+    />
+  );
+}

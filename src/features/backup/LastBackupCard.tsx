@@ -1,0 +1,38 @@
+import { HeroCard } from '@/components/HeroCard';
+import { Text } from '@/components/Text';
+import { backupAge, formatBackupDate } from '@/domain/backup/words';
+import { formatTime } from '@/domain/time/words';
+import { useOccasion, usePreference } from '@/store/useView';
+
+export function LastBackupCard() {
+  const [at] = usePreference('lastBackupAt');
+  const occasion = useOccasion();
+
+  if (at === null) {
+    return (
+      <HeroCard tone="caution" icon="archive-outline" eyebrow="No backup yet">
+        <Text variant="title">Keep a copy of your journal</Text>
+        <Text>
+          It lives only on this phone. A backup is one file that brings it all back on another.
+        </Text>
+      </HeroCard>
+    );
+  }
+
+  const { words, isOld } = backupAge(at, occasion);
+  const advice = isOld
+    ? 'Anything you have logged since is only on this phone.'
+    : 'Keep a copy of the file away from this phone.';
+
+  return (
+    <HeroCard
+      tone={isOld ? 'caution' : 'brand'}
+      icon={isOld ? 'archive-clock-outline' : 'archive-check-outline'}
+      eyebrow="Last backup"
+      trailing={words}
+    >
+      <Text variant="title">{formatBackupDate(at, occasion.region)}</Text>
+      <Text>{`Made at ${formatTime(at, occasion.region)}. ${advice}`}</Text>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,56 @@
+import { Card } from '@/components/Card';
+import { Dialog } from '@/components/Dialog';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { countedInFull, formatBackupDate } from '@/domain/backup/words';
+import { counted } from '@/domain/counted';
+import { formatTime } from '@/domain/time/words';
+import type { BackupSummary } from '@/services/backup/restore';
+import { useRegion, useView } from '@/store/useView';
+
+import { HoldingsFigures } from './HoldingsFigures';
+import { useHoldings } from './useHoldings';
+
+interface Props {
+  summary: BackupSummary;
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer }: Props) {
+  const region = useRegion();
+  const replaces = useView(({ session }) => session !== null);
+  const trades = useHoldings()?.trades;
+  const { createdAt } = manifest;
+  const { rules, apps, reminders, profile } = settings;
+  const included = trades ? `, including its ${countedInFull(trades, 'trade', region)}` : '';
+
+  return (
+    <Dialog
+      visible
+      title="Restore this backup?"
+      onDismiss={() => onAnswer(false)}
+      action={{
+        label: replaces ? 'Replace' : 'Restore',
+        variant: replaces ? 'danger' : 'action',
+        onPress: () => onAnswer(true),
+      }}
+    >
+      <Card>
+        <Text variant="bodyStrong">{`${formatBackupDate(createdAt, region)}, ${formatTime(createdAt, region)}`}</Text>
+        <HoldingsFigures holdings={manifest} />
+        <Text variant="caption" color="inkSoft">
+          {`With your limits, ${counted(rules.length, 'rule')}, ${counted(apps.length, 'protected app')} and ${counted(reminders.length, 'reminder')}.`}
+        </Text>
+      </Card>
+      {profile.strict && (
+        <Notice
+          icon="lock-outline"
+          message="Strict mode is on in this backup, and applies at once."
+        />
+      )}
+      {replaces && (
+        <Text color="inkSoft">{`It replaces everything in Dawnlatch on this phone${included}. This cannot be undone.`}</Text>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,31 @@
+import type { JobWords } from './useJob';
+
+const SAVING = {
+  finishing: 'Copying the file to your folder.',
+  advice:
+    'The file could not be written. Check that your phone has free storage, or choose another folder.',
+};
+
+export const BACKING_UP: JobWords = {
+  ...SAVING,
+  working: 'Backing up',
+  cancelled: 'Backup cancelled',
+  failed: 'No backup was saved',
+};
+
+export const EXPORTING: JobWords = {
+  ...SAVING,
+  working: 'Exporting',
+  cancelled: 'Export cancelled',
+  failed: 'Nothing was exported',
+};
+
+export const RESTORING: JobWords = {
+  working: 'Reading the backup',
+  finishing: 'Putting your journal in place.',
+  cancelled: 'Restore cancelled',
+  failed: 'Nothing was restored',
+  advice:
+    'The backup could not be read or unpacked. Check that your phone has free storage for twice its size.',
+  reassurance: 'Everything on this phone is as it was.',
+};

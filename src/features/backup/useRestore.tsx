@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+
+import { showToast } from '@/components/Toast';
+import { formatBackupDate } from '@/domain/backup/words';
+import { type BackupSummary, restore } from '@/services/backup/restore';
+import { useAppStore } from '@/store/appStore';
+import { usePreference, useRegion } from '@/store/useView';
+
+import { JobDialog } from './JobDialog';
+import { RESTORING } from './jobWords';
+import { RestoreConfirmation } from './RestoreConfirmation';
+import { useJob } from './useJob';
+
+interface Question {
+  summary: BackupSummary;
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+/** The whole restore, from the file picker on. Render `dialog`. */
+export function useRestore(onRestored?: () => void) {
+  const { runner } = useAppStore();
+  const region = useRegion();
+  const [, setLastBackupAt] = usePreference('lastBackupAt');
+  const [question, setQuestion] = useState<Question | null>(null);
+  const job = useJob(RESTORING);
+
+  // Leaving the screen is a no.
+  useEffect(() => () => question?.onAnswer(false), [question]);
+
+  const ask = (summary: BackupSummary) =>
+    new Promise<boolean>((onAnswer) => setQuestion({ summary, onAnswer })).finally(() =>
+      setQuestion(null),
+    );
+
+  async function start() {
+    const restored = await job.run((monitor) => restore(runner, monitor, ask));
+    if (!restored) return;
+    setLastBackupAt(restored.createdAt);
+    const date = formatBackupDate(restored.createdAt, region);
+    showToast({ title: 'Backup restored', message: `Your journal is as it was on ${date}.` });
+    onRestored?.();
+  }
+
+  return {
+    start: () => void start(),
+    busy: job.busy,
+    dialog: question ? <RestoreConfirmation {...question} /> : <JobDialog job={job} />,
+  };
+}

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { BackUpButton } from '@/features/backup/BackUpButton';
+import { ExportSection } from '@/features/backup/ExportSection';
+import { HoldingsFigures } from '@/features/backup/HoldingsFigures';
+import { LastBackupCard } from '@/features/backup/LastBackupCard';
+import { RestoreRow } from '@/features/backup/RestoreRow';
+import { useHoldings } from '@/features/backup/useHoldings';
+import { space } from '@/theme/tokens';
+
+import type { StackProps } from '../routes';
+
+export function BackupScreen({ navigation }: StackProps<'Backup'>) {
+  const holdings = useHoldings();
+  const showHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+
+  return (
+    <Screen title="Backup and export" onBack={navigation.goBack} footer={<BackUpButton />}>
+      <LastBackupCard />
+      <Section label="On this phone">
+        <RowGroup>
+          <Stack style={styles.figures}>
+            <HoldingsFigures holdings={holdings} />
+          </Stack>
+          <RestoreRow onRestored={showHome} />
+        </RowGroup>
+      </Section>
+      <ExportSection isEmpty={holdings?.trades === 0} />
+      <Text variant="caption" color="inkSoft">
+        Files go only to the folder you choose, such as Documents. Anyone who has one can read it.
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { padding: space.lg } });

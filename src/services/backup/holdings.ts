@@ -1,0 +1,22 @@
+import type { DaySession } from '@/domain/model';
+
+import type { Runner } from '../runner';
+
+/** How much a phone or a backup holds. */
+export interface Holdings {
+  days: number;
+  trades: number;
+  screenshots: number;
+}
+
+export async function readHoldings(runner: Runner): Promise<Holdings> {
+  const repository = await runner.repository();
+  const [journal, screenshots] = await Promise.all([
+    repository.countJournal(),
+    repository.countScreenshots(),
+  ]);
+  return { ...journal, screenshots };
+}
+
+export const readEveryDay = async (runner: Runner): Promise<DaySession[]> =>
+  (await runner.repository()).readDays({ from: '0000-01-01', to: '9999-12-31' });

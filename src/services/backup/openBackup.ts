@@ -1,0 +1,69 @@
+import { strFromU8 } from 'fflate';
+
+import type { FileSource } from '@/device/documents/documentDevice';
+import {
+  FORMAT_VERSION,
+  journalPath,
+  MANIFEST_PATH,
+  manifestSchema,
+  SCREENSHOT_FOLDER,
+  SETTINGS_PATH,
+  stampSchema,
+} from '@/domain/backup/format';
+import { byBackupPath } from '@/domain/backup/paths';
+import { damaged, problem, refusePastLimits } from '@/domain/backup/problems';
+import { backupSettingsSchema, checked, journalPartSchema } from '@/domain/backup/records';
+
+import { unpack } from './zipContents';
+import { listZip, type ZipEntry } from './zipDirectory';
+
+/** Text that is not JSON gives nothing, which no schema accepts. */
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(strFromU8(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Reads just enough to say whose file this is and what it holds. */
+export async function openBackup(source: FileSource) {
+  const entries = byBackupPath(await listZip(source));
+
+  async function readJson(path: string): Promise<unknown> {
+    const entry = entries.get(path);
+    if (!entry) throw damaged(`${path} is missing`);
+    refusePastLimits({ jsonBytes: entry.size });
+    const whole = new Uint8Array(entry.size);
+    let filled = 0;
+    await unpack(source, entry, (bytes) => {
+      whole.set(bytes, filled);
+      filled += bytes.length;
+    });
+    return parseJson(whole);
+  }
+
+  const stated = await readJson(MANIFEST_PATH);
+  const stamp = stampSchema.safeParse(stated).data;
+  if (!stamp) throw problem('notOurs');
+  if (stamp.version > FORMAT_VERSION) throw problem('newer');
+
+  const screenshots = new Map<string, ZipEntry>();
+  for (const [path, entry] of entries) {
+    if (path.startsWith(SCREENSHOT_FOLDER))
+      screenshots.set(path.slice(SCREENSHOT_FOLDER.length), entry);
+  }
+
+  return {
+    source,
+    screenshots,
+    manifest: checked(manifestSchema, stated, MANIFEST_PATH),
+    settings: checked(backupSettingsSchema, await readJson(SETTINGS_PATH), SETTINGS_PATH),
+    async readJournalPart(part: number) {
+      const path = journalPath(part);
+      return checked(journalPartSchema, await readJson(path), path);
+    },
+  };
+}
+
+export type Backup = Awaited<ReturnType<typeof openBackup>>;

@@ -1,0 +1,47 @@
+import { newId } from '../newId';
+import type { Runner } from '../runner';
+import { closing } from './files';
+import type { Backup } from './openBackup';
+import { isCopyOf, unpack } from './zipContents';
+import type { ZipEntry } from './zipDirectory';
+
+/** Unpacks a backup's screenshots beside the live ones, and never over one. */
+export async function planScreenshots(runner: Runner, backup: Backup) {
+  const { screenshots } = runner.device;
+  const recorded = new Set(await (await runner.repository()).readScreenshotNames());
+  const taken = new Set([...recorded, ...(await screenshots.list())]);
+  const spareNames = new Map(
+    [...taken]
+      .filter((name) => backup.screenshots.has(name))
+      .map((name) => [name, name.replace(/^[^.]*/, newId())]),
+  );
+
+  // A file without a record does not count, since a sweep may be about to delete it.
+  async function isHereAlready(name: string, entry: ZipEntry) {
+    const file = recorded.has(name) ? await screenshots.open(name) : null;
+    return file !== null && closing(file, () => isCopyOf(file, entry));
+  }
+
+  return {
+    /** Every name that `place` might write to. */
+    names: [...backup.screenshots.keys(), ...spareNames.values()],
+
+    /** Gives the file's name on this phone, or null if the backup lacks it. */
+    async place(name: string): Promise<string | null> {
+      const entry = backup.screenshots.get(name);
+      if (!entry) return null;
+      if (await isHereAlready(name, entry)) {
+        // Read all the same: the trader must hear that a backup is damaged while they can make another.
+        await unpack(backup.source, entry, () => undefined);
+        return name;
+      }
+      const free = spareNames.get(name) ?? name;
+      await closing(await screenshots.create(free), (file) =>
+        unpack(backup.source, entry, file.write),
+      );
+      return free;
+    },
+  };
+}
+
+export type ScreenshotPlan = Awaited<ReturnType<typeof planScreenshots>>;
