@@ -101,6 +101,23 @@ class AttemptsTest {
         }
     }
 
+    fun `a keyboard that hid its half of the screen as the lock began is no attempt`() = with(open) {
+        val dawnlatch = window(DAWNLATCH, TOP)
+        val broker = window(BROKER, BOTTOM)
+        display(dawnlatch, broker)
+        display(systemWindow("com.example.keyboard", BOTTOM), dawnlatch)
+        publish(day("closed"))
+        display(dawnlatch, broker)
+        expect(BROKER, attempts = 0)
+    }
+
+    fun `reopening it after another app took over its half is an attempt`() = with(closed) {
+        display(window(NOTES, TOP), window(BROKER, BOTTOM))
+        launch(NOTES)
+        display(window(NOTES, TOP), window(BROKER, BOTTOM))
+        expect(BROKER, attempts = 2)
+    }
+
     fun `a window named long after it appeared is no attempt`() = with(open) {
         display(window(null))
         pass(DAY)
