@@ -43,8 +43,18 @@ class WindowsTest {
     fun `picture-in-picture is covered in place and is no attempt`() = with(phone) {
         display(window(BROKER, CORNER, pip = true), window(LAUNCHER))
         expect(BROKER, attempts = 0)
-        assertEquals(CORNER to CoverForm.BADGE, covers.single().run { bounds to form })
+        assertEquals(CORNER to CoverForm.PICTURE_IN_PICTURE, covers.single().run { bounds to form })
         assertFalse(guard.isStuckWithout(DAWNLATCH))
+        launch(LAUNCHER)
+        expect(attempts = 0)
+    }
+
+    fun `touches pass through a cover only for picture-in-picture`() = with(phone) {
+        val picture = window(BROKER, BOTTOM, pip = true)
+        display(picture, window(BROKER, CORNER), window(LAUNCHER))
+        assertEquals(listOf(CoverForm.PICTURE_IN_PICTURE, CoverForm.BADGE), covers.map { it.form })
+        display(window(BROKER, WHOLE, id = picture.id))
+        assertEquals(CoverForm.FULL, covers.single().form)
     }
 
     fun `a half-made back gesture stays covered`() = with(phone) {

@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- For picture-in-picture, which has no room for a button: the whole cover is one. -->
+<!-- For a window with no room for a button: the whole cover is one. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
     android:id="@+id/overlay_back"
     style="@style/overlay_column"
@@ -9,10 +9,7 @@
 
     <TextView
         android:id="@+id/overlay_title"
-        style="@style/overlay_heading"
-        android:maxLines="2"
-        android:text="@string/overlay_title_unnamed"
-        android:textSize="15sp" />
+        style="@style/overlay_small_title" />
 
     <TextView
         style="@style/overlay_caption"

@@ -11,4 +11,5 @@
     <string name="overlay_help">Position still open? Find help in Dawnlatch, under Settings, Blocker.</string>
     <string name="overlay_back">Back to the app</string>
     <string name="overlay_back_hint">Opens Dawnlatch</string>
+    <string name="overlay_drag_hint">Drag down to close</string>
 </resources>

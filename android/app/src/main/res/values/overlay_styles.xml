@@ -31,6 +31,12 @@
         <item name="android:textSize">28sp</item>
     </style>
 
+    <style name="overlay_small_title" parent="overlay_heading">
+        <item name="android:maxLines">2</item>
+        <item name="android:text">@string/overlay_title_unnamed</item>
+        <item name="android:textSize">15sp</item>
+    </style>
+
     <style name="overlay_figure" parent="overlay_heading">
         <item name="android:fontFeatureSettings">tnum</item>
         <item name="android:maxLines">1</item>
