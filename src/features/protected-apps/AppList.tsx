@@ -1,26 +1,17 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { RowGroupSlice } from '@/components/RowGroup';
 import { ScreenList } from '@/components/ScreenList';
-import { SectionLabel } from '@/components/Section';
-import { type AppGroup, listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
+import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
 import { useView } from '@/store/useView';
-import { size, space } from '@/theme/tokens';
+import { size } from '@/theme/tokens';
 
 import { AppRow } from './AppRow';
 import { PickerNotices } from './PickerNotices';
 import { useRemovalTerms } from './useRemovalTerms';
-
-const HEADINGS: Record<AppGroup, string> = {
-  trading: 'Trading apps on this phone',
-  uninstalled: 'No longer on this phone',
-  other: 'Other apps',
-};
 
 export interface AppChoiceProps {
   chosen: AppChoice[];
@@ -60,24 +51,16 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
   useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   function drawApp({ item: app, index }: ListRenderItemInfo<ListedApp>) {
-    const first = found[index - 1]?.group !== app.group;
     const checked = chosenIds.has(app.packageId);
     return (
-      <>
-        {first && (
-          <View style={[styles.heading, index > 0 && styles.laterHeading]}>
-            <SectionLabel label={HEADINGS[app.group]} />
-          </View>
-        )}
-        <RowGroupSlice first={first} last={found[index + 1]?.group !== app.group}>
-          <AppRow
-            app={app}
-            checked={checked}
-            onToggle={toggle}
-            {...termsOf(app.packageId, checked)}
-          />
-        </RowGroupSlice>
-      </>
+      <AppRow
+        app={app}
+        first={found[index - 1]?.group !== app.group}
+        last={found[index + 1]?.group !== app.group}
+        checked={checked}
+        onToggle={toggle}
+        {...termsOf(app.packageId, checked)}
+      />
     );
   }
 
@@ -102,9 +85,4 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  heading: { paddingVertical: space.sm },
-  laterHeading: { paddingTop: space.lg },
 });

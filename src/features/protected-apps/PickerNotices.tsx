@@ -36,4 +36,4 @@ export function PickerNotices() {
   );
 }
 
-const styles = StyleSheet.create({ notices: { paddingTop: space.xs, paddingBottom: space.md } });
+const styles = StyleSheet.create({ notices: { paddingTop: space.xs } });
