@@ -16,11 +16,14 @@ const PIECE_OF_SQL = /\b(SELECT|FROM|INTO|SET|WHERE|JOIN|BY|NULL|TRUE|FALSE)\b|[
 /** Whole statements are checked as they stand. Add a call here for SQL that is put together. */
 async function useRepository() {
   const { phone, repository } = await fillEveryTable();
-  const { trades, logCursor } = await everyRecord(repository);
+  const { trades, logCursor, reminders, ...calendar } = await everyRecord(repository);
   const filter = { search: 'nq', result: 'win', range: { from: '2027-01-11', to: '2027-01-17' } };
   await repository.readJournal(filter, null, 10);
   await repository.readJournal(filter, trades[0], 10);
   await repository.readDayNets(['2027-01-11', '2027-01-12']);
+  await repository.startStaging();
+  await repository.stage(await repository.readDayRecords(filter.range));
+  await repository.swapInStaged(calendar, reminders);
   await repository.save({ ledger: {}, logCursor }, { ledger: null, logCursor });
   phone.dispose();
 }

@@ -46,6 +46,16 @@ it("yesterday's unread log does not undo today's checklist", async () => {
   expect(await play(home)).toMatchObject({ state: 'open', attempts: 0 });
 });
 
+it("yesterday's open session needs its checklist again though the log cannot be read", async () => {
+  const { phone, play } = await traderAfter([onboard(), checklist]);
+  phone.wait(DAY);
+  await play(home);
+  breakBridge(phone, 'readLog');
+  phone.setClock(phone.now() - DAY);
+  expect(await play(home)).toMatchObject({ date: '2027-01-07', state: 'pre_checklist' });
+  expect(await play(launch)).toEqual({ covered: true });
+});
+
 describe('in strict mode, while real time cannot be read', () => {
   const strict = onboard({ strict: true, apps: [METATRADER, TRADINGVIEW] });
 
