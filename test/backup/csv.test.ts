@@ -27,9 +27,9 @@ it('writes UTF-8 with a byte order mark, newest first', async () => {
     { result: 'breakeven', pnl: '' },
   ]);
   expect(csv.split('\r\n')).toEqual([
-    '\uFEFFTrading day,Time,"Instrument",Direction,Result,P&L,After close,"Note"',
-    '2027-01-07,2027-01-07T09:00:00-05:00,"NQ",long,breakeven,,yes,""',
-    '2027-01-07,2027-01-07T09:00:00-05:00,"NQ",short,loss,-1280.10,no,"Société ""A+"";\nheld, too long"',
+    '\uFEFFTrading day,Time,Instrument,Direction,Result,P&L,After close,Note',
+    '2027-01-07,2027-01-07T09:00:00-05:00,NQ,long,breakeven,,yes,',
+    '2027-01-07,2027-01-07T09:00:00-05:00,NQ,short,loss,-1280.10,no,"Société ""A+"";\nheld, too long"',
     '',
   ]);
 });
@@ -39,11 +39,23 @@ it('uses semicolons where the comma is the decimal mark', async () => {
     locale: 'de-DE',
     zone: 'Europe/Berlin',
   });
-  expect(csv).toContain('2027-01-07;2027-01-07T15:00:00+01:00;"NQ";long;loss;-1280,125;no;""');
+  expect(csv).toContain('2027-01-07;2027-01-07T15:00:00+01:00;NQ;long;loss;"-1280,125";no;');
 });
 
 it('keeps as text what a spreadsheet would take for a formula or a number', async () => {
-  const risky = ['=1+1', '+2R', '-80', '@open', '=1+1\nsecond line', '0700', '1/2', '1E5', '50%'];
+  const risky = [
+    '=1+1',
+    '+2R',
+    '-80',
+    '@open',
+    '=1+1\nsecond line',
+    '0700',
+    '1/2',
+    '1E5',
+    '50%',
+    'TRUE',
+    'MAR25',
+  ];
   const plain = ['6E', '2R win', 'a=b', 'one\n=two'];
   const csv = await csvOf([...risky, ...plain].map((text) => ({ instrument: text, note: text })));
   const expected = [...risky.map((text) => `'${text}`), ...plain];

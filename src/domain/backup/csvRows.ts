@@ -14,10 +14,8 @@ export const CSV_HEADINGS = [
   'Note',
 ];
 
-/** Always quoted, so that no separator in them can start a new cell. */
-export const CSV_TEXT_COLUMNS = CSV_HEADINGS.map(
-  (name) => name === 'Instrument' || name === 'Note',
-);
+/** LibreOffice can be set to split at all three of these at once. */
+export const hasSeparator = (cell: string): boolean => /[,;\t]/.test(cell);
 
 /** Where the comma is the decimal mark, spreadsheets expect semicolons. */
 export const csvSeparator = ({ decimalMark }: Region): string => (decimalMark === ',' ? ';' : ',');
@@ -25,9 +23,11 @@ export const csvSeparator = ({ decimalMark }: Region): string => (decimalMark ==
 const LIKE_A_FORMULA = /^\s*[=+\-@]/;
 // A spreadsheet would make 700 of the ticker 0700, and a date of 1/2.
 const LIKE_A_NUMBER = /^[($€£.,]*\d[\d\s.,:/-]*(e[+-]?\d+)?[%)]?$/i;
+const LIKE_ANOTHER_VALUE =
+  /^(true|false|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[ -]?\d+)$/i;
+const MISREAD = [LIKE_A_FORMULA, LIKE_A_NUMBER, LIKE_ANOTHER_VALUE];
 
-const asText = (text: string) =>
-  LIKE_A_FORMULA.test(text) || LIKE_A_NUMBER.test(text) ? `'${text}` : text;
+const asText = (text: string) => (MISREAD.some((shape) => shape.test(text)) ? `'${text}` : text);
 
 const MINUTE_MS = 60_000;
 

@@ -5,7 +5,7 @@ const SHOWN_PATH_LENGTH = 60;
 
 const PROBLEMS = {
   notOurs: 'This file is not a Dawnlatch backup. Choose the zip file that Dawnlatch saved.',
-  cutShort: 'This file is cut short. Copy or download it again, and wait for that to finish.',
+  cutShort: 'This file is cut short, or its end is damaged. Copy or download it again.',
   newer: 'This backup comes from a newer version of Dawnlatch. Update the app, then try again.',
   several: 'This zip holds more than one backup. Choose a zip with only one.',
   nested: 'This zip holds another zip. Unpack it, then choose the backup inside.',

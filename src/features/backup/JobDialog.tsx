@@ -36,7 +36,7 @@ function Progress({ job: { words, stage, percent, dismiss } }: { job: Job }) {
       <Text color="inkSoft">
         {!canStop && `${words.finishing} `}
         {canStop && isAsking
-          ? 'Stop now? Nothing on this phone will change.'
+          ? 'Stop now? Your journal stays as it is.'
           : 'Keep Dawnlatch open until this is done.'}
       </Text>
     </Dialog>

@@ -11,10 +11,8 @@ export function LastBackupCard() {
   if (at === null) {
     return (
       <HeroCard tone="caution" icon="archive-outline" eyebrow="No backup yet">
-        <Text variant="title">Keep a copy of your journal</Text>
-        <Text>
-          It lives only on this phone. A backup is one file that brings it all back on another.
-        </Text>
+        <Text variant="title">Keep a spare copy</Text>
+        <Text>Your journal lives only on this phone. A backup brings it all back on another.</Text>
       </HeroCard>
     );
   }

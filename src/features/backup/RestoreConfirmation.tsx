@@ -35,6 +35,15 @@ export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer 
         onPress: () => onAnswer(true),
       }}
     >
+      {replaces && (
+        <Text color="inkSoft">{`It replaces everything in Dawnlatch on this phone${included}. This cannot be undone.`}</Text>
+      )}
+      {profile.strict && (
+        <Notice
+          icon="lock-outline"
+          message="Strict mode is on in this backup, and applies at once."
+        />
+      )}
       <Card>
         <Text variant="bodyStrong">{`${formatBackupDate(createdAt, region)}, ${formatTime(createdAt, region)}`}</Text>
         <HoldingsFigures holdings={manifest} />
@@ -42,15 +51,6 @@ export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer 
           {`With your limits, ${counted(rules.length, 'rule')}, ${counted(apps.length, 'protected app')} and ${counted(reminders.length, 'reminder')}.`}
         </Text>
       </Card>
-      {profile.strict && (
-        <Notice
-          icon="lock-outline"
-          message="Strict mode is on in this backup, and applies at once."
-        />
-      )}
-      {replaces && (
-        <Text color="inkSoft">{`It replaces everything in Dawnlatch on this phone${included}. This cannot be undone.`}</Text>
-      )}
     </Dialog>
   );
 }

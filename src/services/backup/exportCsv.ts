@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 
-import { CSV_HEADINGS, CSV_TEXT_COLUMNS, csvRow, csvSeparator } from '@/domain/backup/csvRows';
+import { CSV_HEADINGS, csvRow, csvSeparator, hasSeparator } from '@/domain/backup/csvRows';
 import { csvFileName } from '@/domain/backup/words';
 import { Refusal } from '@/domain/refusal';
 import type { JournalFilter, TradeKey } from '@/domain/review/journalFilter';
@@ -24,7 +24,7 @@ export async function exportCsv(
   if (!first) throw new Refusal('There are no trades to export.');
 
   return saveDocument(runner, monitor, csvFileName, async (sink, { region }) => {
-    const dialect = { delimiter: csvSeparator(region), newline: NEWLINE, quotes: CSV_TEXT_COLUMNS };
+    const dialect = { delimiter: csvSeparator(region), newline: NEWLINE, quotes: hasSeparator };
     const lines = (rows: string[][]) => Papa.unparse(rows, dialect) + NEWLINE;
     // Without the byte order mark, Excel does not read the file as UTF-8.
     await sink.write(strToU8(Papa.BYTE_ORDER_MARK + lines([CSV_HEADINGS])));
