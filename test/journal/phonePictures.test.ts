@@ -6,6 +6,7 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 import { phonePictures } from '@/device/pictures/phonePictures';
 
+jest.mock('expo-file-system', () => ({}));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 
 // Over real folders. Like the library, it rejects a file or a folder that is not there.
