@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
+import { largestScale } from '@/theme/typography';
 
 import { Button } from './Button';
 import { Stack } from './Stack';
@@ -59,13 +60,14 @@ export function Dialog({
             testID="dialog"
           >
             <Stack row gap="sm" justify="space-between" style={styles.inset}>
-              <Text header variant="heading">
+              <Text header variant="heading" maxFontSizeMultiplier={largestScale.title}>
                 {title}
               </Text>
               {trailing}
             </Stack>
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              tabIndex={0}
               contentContainerStyle={[styles.content, !flush && styles.inset]}
             >
               {children}

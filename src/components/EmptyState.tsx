@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/theme/themes';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -19,7 +19,7 @@ interface Props {
 
 export function EmptyState({ icon, tone, title, message, action }: Props) {
   return (
-    <Stack gap="lg" align="center" justify="center" style={styles.state}>
+    <Stack gap="lg" align="center" style={styles.state}>
       <IconBadge icon={icon} tone={tone} size={64} />
       <Stack gap="sm" style={styles.words}>
         <Text header variant="heading" align="center">
@@ -35,7 +35,8 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingVertical: space.xxl },
+  // Near the top, so that it stands in one place on every screen, and above the keyboard.
+  state: { flexGrow: 1, paddingTop: size.touch, paddingBottom: space.xl },
   words: { maxWidth: 272 },
   action: { maxWidth: 272, paddingHorizontal: space.xl },
 });

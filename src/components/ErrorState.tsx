@@ -1,12 +1,17 @@
 import { EmptyState } from './EmptyState';
 
 interface Props {
-  title?: string;
-  message: string;
+  /** What did not load. */
+  title: string;
+  message?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ title = 'That did not load', message, onRetry }: Props) {
+export function ErrorState({
+  title,
+  message = 'Nothing has changed. If this keeps happening, restart your phone.',
+  onRetry,
+}: Props) {
   return (
     <EmptyState
       icon="alert-circle-outline"

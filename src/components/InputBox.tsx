@@ -99,7 +99,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   multiline: {
     ...typography.lead,
-    minHeight: 100,
+    minHeight: 76,
     maxHeight: 172,
     paddingVertical: 14,
     textAlignVertical: 'top',

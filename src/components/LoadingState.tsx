@@ -18,4 +18,4 @@ export function LoadingState({ label = 'Loading' }: { label?: string }) {
   );
 }
 
-const styles = StyleSheet.create({ state: { flexGrow: 1, padding: space.xxl } });
+const styles = StyleSheet.create({ state: { padding: space.xxl } });

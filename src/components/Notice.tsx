@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { tones } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -26,6 +27,7 @@ interface Props {
 
 export function Notice({ kind = 'caution', icon, lead, message, action }: Props) {
   const { fill, text, usualIcon } = kinds[kind];
+  const showsIcon = !useCramped() || kind === 'error';
   const backgroundColor = useTheme().colors[fill];
 
   return (
@@ -35,7 +37,7 @@ export function Notice({ kind = 'caution', icon, lead, message, action }: Props)
       align="flex-start"
       style={[styles.notice, action && styles.withAction, { backgroundColor }]}
     >
-      <Icon name={icon ?? usualIcon} color={text} size={20} />
+      {showsIcon && <Icon name={icon ?? usualIcon} color={text} size={20} />}
       <Stack fill align="flex-start">
         <Text
           variant="caption"

@@ -14,6 +14,8 @@ interface Props extends RowContentProps {
   'aria-label'?: string;
   /** A badge or a figure, read as part of the row. */
   trailing?: ReactNode;
+  /** The text of a trailing figure. A long one moves beneath the title. */
+  figure?: string;
   /** A switch or buttons. They sit beside the row's own press area, never inside it. */
   control?: ReactNode;
   chevron?: boolean;
@@ -26,13 +28,14 @@ export function Row({
   onPress,
   'aria-label': name,
   trailing,
+  figure,
   control,
   chevron = !!onPress && !control,
   locked,
   disabled,
   ...content
 }: Props) {
-  const cramped = useCramped();
+  const cramped = useCramped(figure);
   const style = [rowStyles.row, !!control && styles.besideControl];
   const parts = (
     <>
@@ -68,6 +71,6 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  besideControl: { flex: 1, paddingEnd: space.sm },
-  withControl: { paddingEnd: space.lg },
+  besideControl: { flex: 1, paddingEnd: 0 },
+  withControl: { paddingEnd: space.xs },
 });

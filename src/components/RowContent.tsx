@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TextColor, Tone } from '@/theme/themes';
 import { size, space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -14,6 +15,7 @@ export interface RowContentProps {
   titleColor?: TextColor | undefined;
   subtitle?: string | undefined;
   value?: string | undefined;
+  /** Left out when large text needs its room, so the words must say it all. */
   icon?: IconName | undefined;
   iconTone?: Tone | undefined;
   /** In place of the round icon. */
@@ -30,9 +32,10 @@ export function RowContent({
   leading,
   children,
 }: PropsWithChildren<RowContentProps>) {
+  const cramped = useCramped();
   return (
     <>
-      {icon ? <IconBadge icon={icon} tone={iconTone} /> : leading}
+      {icon ? !cramped && <IconBadge icon={icon} tone={iconTone} /> : leading}
       <Stack fill>
         <View style={rowStyles.titleLine}>
           <Text variant="bodyMedium" color={titleColor}>
@@ -58,7 +61,7 @@ export const rowStyles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.row,
   },
   beneath: { alignItems: 'flex-start', paddingTop: space.xs },
   titleLine: {

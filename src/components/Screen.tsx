@@ -71,6 +71,7 @@ export function Screen({ pinned, footer, scroll = true, children, ...header }: P
             // Keeps the focused field, and the message beneath it, above the footer.
             bottomOffset={(footer ? footerHeight : 0) + size.control}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             style={styles.fill}
             contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
           >
@@ -92,6 +93,7 @@ export function Screen({ pinned, footer, scroll = true, children, ...header }: P
           {footerBar}
         </KeyboardAvoidingView>
       )}
+      {!footer && <View style={[styles.ground, styles.systemBar, { height: insets.bottom }]} />}
     </View>
   );
 }
@@ -101,8 +103,16 @@ const gutters = { paddingHorizontal: space.gutter };
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   ground: { backgroundColor: colors.canvas },
+  systemBar: { position: 'absolute', bottom: 0, left: 0, right: 0 },
   header: { ...gutters, minHeight: size.touch, marginBottom: space.sm, justifyContent: 'center' },
-  pinned: { ...gutters, gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  pinned: { ...gutters, gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   content: { ...gutters, flexGrow: 1, gap: space.lg, paddingTop: space.xs },
-  footer: { ...gutters, gap: space.md, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    ...gutters,
+    gap: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    // Content fades out as it scrolls beneath.
+    boxShadow: `0 -8px 8px ${colors.canvas}`,
+  },
 }));

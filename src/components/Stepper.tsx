@@ -78,7 +78,7 @@ export function Stepper({ label, subtitle, value, onChange, min, max, compact = 
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { paddingStart: space.lg, paddingEnd: space.md, paddingVertical: space.sm },
+  row: { paddingStart: space.lg, paddingEnd: space.md, paddingVertical: space.row },
   rowLabel: { flexGrow: 1, flexBasis: 120 },
   number: {
     minHeight: size.touch,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { themedStyles } from '@/theme/themedStyles';
-import { radius, size } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 import { useEasing } from '@/theme/useEasing';
 
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
@@ -57,7 +57,12 @@ export function SwitchRow({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.md },
+  target: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
   track: {
     width: size.touch,
     padding: 2,

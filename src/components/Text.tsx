@@ -14,6 +14,9 @@ interface Props extends TextProps {
   header?: boolean;
 }
 
+/** Such an amount would break across lines on a small phone, if its sentence grew any more. */
+const BILLIONS = { pattern: /(?:\D\d{3}){3}/, largestScale: 1.15 };
+
 export function Text({
   variant = 'body',
   color = 'ink',
@@ -24,11 +27,12 @@ export function Text({
   ...rest
 }: Props) {
   const { colors } = useTheme();
+  const hasBillions = typeof rest.children === 'string' && BILLIONS.pattern.test(rest.children);
 
   return (
     <NativeText
       role={header ? 'heading' : undefined}
-      maxFontSizeMultiplier={largestScale[variant]}
+      maxFontSizeMultiplier={hasBillions ? BILLIONS.largestScale : largestScale[variant]}
       style={[
         styles.wrapsInRows,
         styles[variant],

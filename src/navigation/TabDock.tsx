@@ -31,6 +31,7 @@ export function TabDock({ state, navigation, insets }: BottomTabBarProps) {
         { left: insets.left, right: insets.right, paddingBottom: insets.bottom + space.md },
       ]}
     >
+      <View style={styles.ground} />
       <View role="tablist" style={styles.pill}>
         {state.routes.map(({ key, name, params }, index) => {
           const active = index === state.index;
@@ -77,6 +78,15 @@ const useStyles = themedStyles(({ colors }) => ({
     bottom: 0,
     paddingHorizontal: space.gutter,
     pointerEvents: 'box-none',
+  },
+  // From the pill's widest point down, so that rows slide behind it and do not come out beneath.
+  ground: {
+    position: 'absolute',
+    top: space.xxl,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.canvas,
   },
   pill: {
     flexDirection: 'row',

@@ -1,4 +1,14 @@
-export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 24 } as const;
+export const space = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  gutter: 24,
+  row: 10,
+} as const;
 
 export const radius = { sm: 10, md: 16, lg: 22, xl: 30, pill: 999 } as const;
 

@@ -1,9 +1,22 @@
 import { useWindowDimensions } from 'react-native';
 
+const USUAL_PHONE = 370;
 const NARROWEST_FOR_ROWS = 280;
+const ROW_WITHOUT_FIGURE = 235;
+const DIGIT = 9;
 
-/** True when the text is so large for the screen that what sits beside it should stack. */
-export function useCramped() {
+/** The screen's width, as it would be if its text were of the usual size. */
+function useRoom() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROWEST_FOR_ROWS;
+  return width / fontScale;
 }
+
+/** True on a small phone, or with enlarged text. */
+export const useNarrow = () => useRoom() < USUAL_PHONE;
+
+/**
+ * True when what sits side by side should stack: the text is large for the screen, or the `figure`
+ * at the end of the row is long.
+ */
+export const useCramped = (figure = '') =>
+  useRoom() < Math.max(NARROWEST_FOR_ROWS, ROW_WITHOUT_FIGURE + figure.length * DIGIT);

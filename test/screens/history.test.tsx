@@ -43,7 +43,7 @@ test('History is empty until the first checklist, which it offers', async () => 
   const app = await renderHistory([]);
   expectText('No history yet');
 
-  await app.press('Start today’s checklist');
+  await app.press('Go to the checklist');
   await app.tickAll();
   await app.press('Submit and unlock');
   await app.press('History', 'tab');

@@ -51,7 +51,7 @@ test('search and the result filters narrow the list together', async () => {
   expect(screen.getByText('+0.30')).toBeVisible();
 
   await app.choose('Losses');
-  expect(screen.getByText('No trades match.')).toBeVisible();
+  expect(screen.getByText('No trades found')).toBeVisible();
   await app.press('Show all trades');
   expect(shown()).toEqual(['ES', 'EURUSD', 'NQ']);
   expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('');
@@ -75,7 +75,7 @@ test('a day without trades still tells its story', async () => {
   const app = await renderJournal({ steps: [...openDay(), { do: 'endDay' }] });
   await app.press('History', 'tab');
   await app.press(/Ended by you/);
-  expect(screen.getByText('No trades on this day.')).toBeVisible();
+  expect(screen.getByText('No trades on this day')).toBeVisible();
   expect(screen.getByText(/ended (by you|your day)/i)).toBeVisible();
 });
 
@@ -83,7 +83,7 @@ test('a journal that cannot be read offers another try', async () => {
   const app = await renderJournal({ steps: TWO_DAYS });
   app.phone.faults.inject({ effect: 'fail', name: /SELECT date, net/ });
   await app.press('Journal', 'tab');
-  expect(screen.getByText('Your journal could not be read.')).toBeVisible();
+  expect(screen.getByText('Your journal could not be read')).toBeVisible();
   await app.press('Try again');
   expect(listed()).toHaveLength(3);
 });

@@ -233,7 +233,7 @@ describe('when things go wrong', () => {
         void phone.faults.inject({ name: /FROM reminders/, effect: 'fail', times: Infinity }),
     });
     await app.press(/^Reminders/);
-    expect(screen.getByText('Your reminders could not be read.')).toBeOnTheScreen();
+    expect(screen.getByText('Your reminders could not be read')).toBeOnTheScreen();
 
     app.phone.faults.clear();
     await app.press('Try again');

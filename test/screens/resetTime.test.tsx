@@ -15,7 +15,7 @@ test.each([
 ])('the %s preset is %s, which is %s in New York', async (preset, words, local) => {
   const app = await openResetTime();
   await app.press(preset, 'radio');
-  expect(screen.getByText(`${local} local time`)).toBeOnTheScreen();
+  expect(screen.root).toHaveTextContent(`Each day starts at${local}local time`, { exact: false });
   expect(screen.getByText(`This trading day ends at ${local} today.`)).toBeOnTheScreen();
   expect(screen.getByText(/Takes effect at once/)).toBeOnTheScreen();
 
@@ -32,7 +32,7 @@ test('any time can be set, in a zone found by its city', async () => {
   await app.press('Set time');
   await app.press('Time zone');
   await app.enter('Search by city', 'Atlantis');
-  expect(screen.getByText('No zone by that name')).toBeOnTheScreen();
+  expect(screen.getByText('No zones found')).toBeOnTheScreen();
   await app.enter('Search by city', 'mumbai ');
   await app.press('Kolkata (Mumbai)', 'radio');
   await app.press('Save');

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { METATRADER } from '../phone/apps';
 import { DAY, HOUR, MINUTE } from '../support/testPhone';
@@ -133,12 +135,29 @@ describe.each([
   });
 });
 
+test('with large text and the keyboard up, Save and lock stays, under a short warning', async () => {
+  const window = Dimensions.get('window');
+  const keyboard = jest.mocked(useKeyboardState);
+  const closed = keyboard.getMockImplementation();
+  const app = await openRules({ maxTrades: 2 }, [...INTO.open, trade('win')]);
+  keyboard.mockImplementation((select) => select({ isVisible: true }));
+  try {
+    await app.onPhone(() => Dimensions.set({ window: { ...window, width: 320, fontScale: 1.5 } }));
+    await app.press('Decrease Max trades per day');
+    expect(screen.getByText('Locks until 00:00 tomorrow.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save and lock' })).toBeEnabled();
+  } finally {
+    keyboard.mockImplementation(closed);
+    await app.onPhone(() => Dimensions.set({ window }));
+  }
+});
+
 test('an amount comes back when its switch does, and follows the phone’s decimal mark', async () => {
   const app = await openRules({ lossLimit: '1.250,5' }, [], { locale: 'de-DE' });
   await app.press('Daily loss limit', 'switch');
   await app.press('Daily loss limit', 'switch');
   expect(screen.getByLabelText('Daily loss limit amount')).toHaveDisplayValue('1250,50');
-  expect(screen.getByText(/^Read as 1\.250,50/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Saves as 1\.250,50/)).toBeOnTheScreen();
 });
 
 test('strict mode is on at once, and off 24 hours after it is switched off', async () => {

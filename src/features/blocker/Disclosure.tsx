@@ -1,7 +1,6 @@
+import { type HelpPoint, HelpPoints } from '@/components/HelpPoints';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-
-import { type HelpPoint, HelpPoints } from './HelpPoints';
 
 // Google Play compares this with the declaration in docs/releasing.md: change the two together.
 const POINTS: HelpPoint[] = [

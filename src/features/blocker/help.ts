@@ -1,4 +1,4 @@
-import type { HelpPoint } from './HelpPoints';
+import type { HelpPoint } from '@/components/HelpPoints';
 
 export const KEEPING_IT_ON: HelpPoint[] = [
   {

@@ -33,10 +33,7 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
 
   if (read.isError) {
     return (
-      <ErrorState
-        message="Your history could not be read. Nothing has been lost."
-        onRetry={() => void read.refetch()}
-      />
+      <ErrorState title="Your history could not be read" onRetry={() => void read.refetch()} />
     );
   }
   if (!read.data) return <LoadingState />;
@@ -45,8 +42,8 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
       <EmptyState
         icon="chart-box-outline"
         title="No history yet"
-        message="Your first checklist starts it. Each day then shows whether you kept your rules, and how it paid."
-        action={{ label: 'Start today’s checklist', onPress: onStart }}
+        message="Each day will show whether you kept your rules, and how it paid."
+        action={{ label: 'Go to the checklist', onPress: onStart }}
       />
     );
   }

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/components/IconBadge';
 import { Row } from '@/components/Row';
+import { formatAmount } from '@/domain/money/amount';
 import {
   periodName,
   remarksOn,
@@ -15,7 +15,6 @@ import { isWeek, type Period, rangeOf } from '@/domain/review/periods';
 import { verdictOf } from '@/domain/review/verdict';
 import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
 
 import { VERDICT_LOOKS } from './verdictLooks';
 
@@ -35,7 +34,6 @@ interface Props {
 export const PeriodRow = memo(function PeriodRow({ period, onOpen }: Props) {
   const today = useSession((session) => session.today.day.date);
   const region = useRegion();
-  const cramped = useCramped();
   const { tally } = period;
   const { name, icon, tone } = lookOf(period);
   const title = periodName(period, today);
@@ -54,15 +52,10 @@ export const PeriodRow = memo(function PeriodRow({ period, onOpen }: Props) {
       leading={<IconBadge icon={icon} tone={tone} size={32} />}
       title={title}
       subtitle={[shortTally(tally), ...remarks].join('\n')}
-      trailing={
-        <View style={!cramped && styles.amount}>
-          <AmountText amount={tally.net} />
-        </View>
-      }
+      trailing={<AmountText amount={tally.net} />}
+      figure={formatAmount(tally.net, region)}
       chevron={false}
       onPress={() => onOpen(rangeOf(period))}
     />
   );
 });
-
-const styles = StyleSheet.create({ amount: { maxWidth: '42%' } });

@@ -48,7 +48,7 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
       ) : (
         <Stack gap="xs">
           {hasTotalLane(points) && (
-            <Stack accessible row gap="sm">
+            <Stack accessible row wrap gap="sm">
               <View style={styles.lineKey} />
               <Text variant="micro" color="inkSoft">
                 Running total

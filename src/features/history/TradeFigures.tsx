@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { NO_AMOUNT } from '@/domain/money/amount';
+import { formatAmount, NO_AMOUNT } from '@/domain/money/amount';
 import type { Results } from '@/domain/review/results';
 import { AmountText } from '@/features/trades/AmountText';
+import { useRegion } from '@/store/useView';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
@@ -14,7 +15,7 @@ export function TradeFigures({
   results: Results;
 }) {
   const styles = useStyles();
-  const cramped = useCramped();
+  const cramped = useCramped(formatAmount(averageWin ?? averageLoss, useRegion()));
   const figures = {
     'Win rate': (
       <Text tabular variant="bodyStrong" color={winRate === null ? 'inkSoft' : 'ink'}>

@@ -20,7 +20,7 @@ export function JournalEmpty({ filter: { search, result, range }, onClearFilter,
       <EmptyState
         icon="magnify"
         tone="neutral"
-        title="No trades match."
+        title="No trades found"
         message="Try other words, or fewer filters."
         action={showAll}
       />
@@ -31,7 +31,7 @@ export function JournalEmpty({ filter: { search, result, range }, onClearFilter,
       <EmptyState
         icon="calendar-blank-outline"
         tone="neutral"
-        title={range.from === range.to ? 'No trades on this day.' : 'No trades on these days.'}
+        title={range.from === range.to ? 'No trades on this day' : 'No trades on these days'}
         message="Sitting out is part of trading too."
         action={showAll}
       />
@@ -44,7 +44,7 @@ export function JournalEmpty({ filter: { search, result, range }, onClearFilter,
       message="Each trade you log is kept here, with its note and screenshots."
       action={
         needsChecklist
-          ? { label: 'Start with the checklist', onPress: () => onStart('Checklist') }
+          ? { label: 'Go to the checklist', onPress: () => onStart('Checklist') }
           : { label: 'Log your first trade', icon: 'plus', onPress: () => onStart('LogTrade') }
       }
     />

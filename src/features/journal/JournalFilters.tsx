@@ -66,6 +66,7 @@ export function JournalFilters({ filter, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.gutter },
+  // The chips' touch targets already give some of the gap above.
+  edgeToEdge: { marginHorizontal: -space.gutter, marginTop: -space.xs },
   chips: { gap: space.sm, paddingHorizontal: space.gutter },
 });

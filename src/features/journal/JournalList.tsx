@@ -60,7 +60,7 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
   function drawEnd() {
     if (read.isError) {
       const retry = read.isFetchNextPageError ? read.fetchNextPage : read.refetch;
-      return <ErrorState message="Your journal could not be read." onRetry={() => void retry()} />;
+      return <ErrorState title="Your journal could not be read" onRetry={() => void retry()} />;
     }
     if (rows.length > 0) return read.hasNextPage ? <LoadingState /> : null;
     if (read.isPending || read.isPlaceholderData) return <LoadingState />;

@@ -16,7 +16,6 @@ import { dayEndSentence } from '@/features/reset-time/outlookWords';
 import { ResetEditor } from '@/features/reset-time/ResetEditor';
 import { StrictModeCard } from '@/features/rules/StrictModeCard';
 import { useOccasion } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
 
 import type { StepProps } from './step';
 import { StepScreen } from './StepScreen';
@@ -35,7 +34,6 @@ export function LimitsStep({
 }: StepProps & { isValid: boolean }) {
   const { limits, reset } = draft;
   const occasion = useOccasion();
-  const cramped = useCramped();
   const [isEditingReset, setEditingReset] = useState(false);
 
   if (isEditingReset) {
@@ -76,14 +74,14 @@ export function LimitsStep({
       </Card>
       <RowGroup>
         <SwitchRow
-          icon={cramped ? undefined : 'trending-down'}
+          icon="trending-down"
           title="First loss ends the day"
           subtitle="One logged loss locks your apps"
           value={limits.firstLossEndsDay}
           onChange={(firstLossEndsDay) => onChange({ limits: { ...limits, firstLossEndsDay } })}
         />
         <Row
-          icon={cramped ? undefined : 'clock-outline'}
+          icon="clock-outline"
           title="Day reset time"
           subtitle={describeReset(reset, occasion.region)}
           onPress={() => setEditingReset(true)}

@@ -1,7 +1,6 @@
 import { Card } from '@/components/Card';
 import { RowContent, type RowContentProps } from '@/components/RowContent';
 import { Stack } from '@/components/Stack';
-import { useCramped } from '@/theme/useCramped';
 
 const STAGES: RowContentProps[] = [
   {
@@ -25,14 +24,12 @@ const STAGES: RowContentProps[] = [
 ];
 
 export function LockCycleCard() {
-  const cramped = useCramped();
-
   return (
     <Card>
       <Stack gap="lg">
         {STAGES.map((stage) => (
           <Stack key={stage.title} row accessible gap="md">
-            <RowContent {...stage} icon={cramped ? undefined : stage.icon} />
+            <RowContent {...stage} />
           </Stack>
         ))}
       </Stack>

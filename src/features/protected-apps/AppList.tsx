@@ -77,6 +77,7 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
       ListEmptyComponent={
         <EmptyState
           icon="magnify"
+          tone="neutral"
           title="No apps found"
           message={
             query ? 'Try just part of the name.' : 'Install your trading app, then come back here.'

@@ -60,7 +60,7 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
       ) : isError ? (
         <ErrorState
           title="Your apps could not be listed"
-          message="Nothing has changed. If this keeps happening, restart your phone."
+
           onRetry={() => void refetch()}
         />
       ) : (

@@ -6,7 +6,7 @@ import { Stack } from '@/components/Stack';
 import { counted } from '@/domain/counted';
 import { useSession } from '@/store/useView';
 import { space } from '@/theme/tokens';
-import { useCramped } from '@/theme/useCramped';
+import { useCramped, useNarrow } from '@/theme/useCramped';
 
 import { ProtectedAppIcon } from './AppIcon';
 
@@ -14,7 +14,8 @@ import { ProtectedAppIcon } from './AppIcon';
 export function AppsCard({ onPress }: { onPress: () => void }) {
   const apps = useSession(({ ledger }) => ledger.apps);
   const isOpen = useSession(({ today }) => today.day.state === 'open');
-  const pictured = apps.slice(0, useCramped() ? 1 : 3);
+  const [cramped, narrow] = [useCramped(), useNarrow()];
+  const pictured = apps.slice(0, cramped ? 1 : narrow ? 2 : 3);
 
   return (
     <RowGroup>

@@ -39,7 +39,8 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
         onPress={onPress}
         style={styles.body}
       >
-        <Stack>
+        <Stack gap="xs">
+          {' '}
           <Text variant="title" color={enabled ? 'ink' : 'inkSoft'} style={styles.time}>
             {formatTimeOfDay(time, region)}
           </Text>
@@ -73,6 +74,6 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
 const styles = StyleSheet.create({
   body: { padding: space.lg, gap: space.md },
   time: { marginEnd: size.touch },
-  switch: { position: 'absolute', top: space.md, end: space.lg },
+  switch: { position: 'absolute', top: space.md, end: space.xs },
   error: { padding: space.lg, paddingTop: 0 },
 });

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { HeroCard } from '@/components/HeroCard';
 import { RadioGroup, RadioRow } from '@/components/RadioRow';
@@ -16,6 +17,7 @@ import { RESET_PRESETS, sameReset } from '@/domain/time/resetPresets';
 import { formatTime, formatTimeOfDay } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
 import { useOccasion } from '@/store/useView';
+import { space } from '@/theme/tokens';
 
 import { describeReset } from './describeReset';
 import { ZonePicker } from './ZonePicker';
@@ -56,10 +58,10 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
     <Screen title="Reset time" onBack={onBack} footer={footer}>
       <HeroCard tone="brand" icon="weather-sunset-up" eyebrow="Each day starts at">
         <Stack gap="xs" aria-live="polite">
-          <Text variant="display">
-            {formatTime(nextReset(value, occasion), region)}
-            <Text color="inkSoft"> local time</Text>
-          </Text>
+          <Stack row wrap align="baseline" style={styles.time}>
+            <Text variant="display">{formatTime(nextReset(value, occasion), region)}</Text>
+            <Text color="inkSoft">local time</Text>
+          </Stack>
           <Text>{summary}</Text>
         </Stack>
       </HeroCard>
@@ -99,3 +101,5 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ time: { columnGap: space.sm } });

@@ -67,8 +67,9 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
     >
       {choices.length === 0 ? (
         <EmptyState
-          icon="earth"
-          title="No zone by that name"
+          icon="magnify"
+          tone="neutral"
+          title="No zones found"
           message="Try the capital, or the nearest large city that keeps the same time."
         />
       ) : (

@@ -72,7 +72,9 @@ export function LimitControl({ limit, value, outlook, error, showError, onChange
             autoFocus={value === ''}
             value={value}
             error={showError ? error : undefined}
-            hint={error ? undefined : `Read as ${tomorrow}. Each win or loss will need its amount.`}
+            hint={
+              error ? undefined : `Saves as ${tomorrow}. Each win or loss will need its amount.`
+            }
             onChangeText={onChange}
             onBlur={onBlur}
           />

@@ -1,11 +1,8 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Limit } from '@/domain/lock/limitTable';
-import { lockConsequence } from '@/features/trades/lockWords';
-import { useOccasion, useSession } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
+import { LockWarning } from '@/features/trades/LockWarning';
+import { useSession } from '@/store/useView';
 
 interface Props {
   limitMet: Limit | null;
@@ -18,23 +15,13 @@ interface Props {
 
 export function SaveRules({ limitMet, atFault, busy, error, onSave }: Props) {
   const today = useSession((session) => session.today);
-  const occasion = useOccasion();
-  const cramped = useCramped();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const problem = atFault ? `Not saved yet. Check “${atFault.title}”.` : error;
-
-  // In large text the warning would cover the field, and the button never shows without it.
-  if (limitMet && cramped && isTyping) return null;
 
   return (
     <>
       {!!problem && <Notice kind="error" message={problem} />}
       {limitMet && !atFault && (
-        <Notice
-          icon="lock-clock"
-          lead={`Today’s trades already meet “${limitMet.title}”.`}
-          message={lockConsequence(today, occasion)}
-        />
+        <LockWarning cause={`Today’s trades already meet “${limitMet.title}”.`} today={today} />
       )}
       <Button label={limitMet ? 'Save and lock' : 'Save'} busy={busy} onPress={onSave} />
     </>

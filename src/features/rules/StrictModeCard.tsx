@@ -9,7 +9,6 @@ import type { Instant } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useOccasion } from '@/store/useView';
 import { space } from '@/theme/tokens';
-import { useCramped } from '@/theme/useCramped';
 
 const EFFECTS: { icon: IconName; text: string }[] = [
   { icon: 'clock-outline', text: 'Changing the clock does not end a lock.' },
@@ -31,7 +30,7 @@ export function StrictModeCard({ value, onChange, endsAt = null }: Props) {
   return (
     <RowGroup>
       <SwitchRow
-        icon={useCramped() ? undefined : 'shield-lock-outline'}
+        icon="shield-lock-outline"
         iconTone={endsAt === null ? 'brand' : 'caution'}
         title="Strict mode"
         subtitle={

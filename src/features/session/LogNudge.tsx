@@ -6,13 +6,11 @@ import { formatTime } from '@/domain/time/words';
 import { dismissNudge } from '@/services/session';
 import { useCommand } from '@/store/useCommand';
 import { useRegion, useSession } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
 
 /** Asks once the blocker has seen a visit to a protected app since the last trade. */
 export function LogNudge({ onLog }: { onLog: () => void }) {
   const visit = useSession(({ ledger }) => ledger.watch.unloggedVisit);
   const region = useRegion();
-  const cramped = useCramped();
   const dismiss = useCommand(dismissNudge);
   if (!visit || dismiss.busy) return null;
 
@@ -20,7 +18,7 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
     <>
       <RowGroup>
         <Row
-          icon={cramped ? undefined : 'notebook-edit-outline'}
+          icon="notebook-edit-outline"
           iconTone="caution"
           title="Anything to log?"
           subtitle={`${visit.appLabel}, opened ${formatTime(visit.at, region)}`}

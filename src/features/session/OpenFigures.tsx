@@ -1,13 +1,14 @@
 import { SegmentBar } from '@/components/SegmentBar';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { formatAmount } from '@/domain/money/amount';
 import { AmountText } from '@/features/trades/AmountText';
-import { useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useView';
 import { useCramped } from '@/theme/useCramped';
 
 export function OpenFigures() {
   const { used, limits, day } = useSession(({ today }) => today);
-  const cramped = useCramped();
+  const cramped = useCramped(formatAmount(day.tally.net, useRegion()));
   const end = cramped ? 'stretch' : 'flex-end';
 
   return (

@@ -1,13 +1,8 @@
-import { StyleSheet } from 'react-native';
-
-import { Icon, type IconName } from '@/components/Icon';
-import { RowGroup } from '@/components/RowGroup';
-import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { space } from '@/theme/tokens';
+import { Card } from '@/components/Card';
+import { type HelpPoint, HelpPoints } from '@/components/HelpPoints';
 
 // The short form of docs/privacy.md. Change the two together.
-const POINTS: { icon: IconName; title: string; text: string }[] = [
+const POINTS: HelpPoint[] = [
   {
     icon: 'cloud-off-outline',
     title: 'Nothing is sent anywhere',
@@ -32,22 +27,8 @@ const POINTS: { icon: IconName; title: string; text: string }[] = [
 
 export function PrivacyStatement() {
   return (
-    <RowGroup>
-      {POINTS.map(({ icon, title, text }) => (
-        <Stack key={title} accessible gap="xs" style={styles.point}>
-          <Stack row gap="sm">
-            <Icon name={icon} color="brand" size={20} />
-            <Text variant="bodyMedium">{title}</Text>
-          </Stack>
-          <Text variant="caption" color="inkSoft">
-            {text}
-          </Text>
-        </Stack>
-      ))}
-    </RowGroup>
+    <Card>
+      <HelpPoints points={POINTS} />
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  point: { paddingHorizontal: space.lg, paddingVertical: space.md },
-});

@@ -3,6 +3,7 @@ import type { Amount } from '@/domain/model';
 import { formatAmount, signOf } from '@/domain/money/amount';
 import { useRegion } from '@/store/useView';
 import type { TextVariant } from '@/theme/typography';
+import { useFigureFit } from '@/theme/useFigureFit';
 
 const COLORS = { '-1': 'loss', 0: 'inkSoft', 1: 'brand' } as const;
 
@@ -13,9 +14,11 @@ interface Props {
 
 /** A signed amount in the colour of its sign, or a dash for none. */
 export function AmountText({ amount, variant = 'bodyStrong' }: Props) {
+  const figure = formatAmount(amount, useRegion());
+  const fit = useFigureFit(figure, variant);
   return (
-    <Text tabular variant={variant} color={COLORS[signOf(amount ?? '0')]}>
-      {formatAmount(amount, useRegion())}
+    <Text {...fit} tabular variant={variant} color={COLORS[signOf(amount ?? '0')]}>
+      {figure}
     </Text>
   );
 }

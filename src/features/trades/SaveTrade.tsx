@@ -1,34 +1,8 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import type { Limit } from '@/domain/lock/limitTable';
-import type { Today } from '@/domain/lock/today';
-import { formatTimeAndDay } from '@/domain/time/words';
-import { useOccasion } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
 
-import { lockConsequence } from './lockWords';
+import { LockWarning } from './LockWarning';
 import type { TradeForm } from './useTradeForm';
-
-/** Shortens above the keyboard, where it would otherwise hide the field being typed in. */
-function LockWarning({ limit, today }: { limit: Limit; today: Today }) {
-  const occasion = useOccasion();
-  const cramped = useCramped();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-
-  if (!isTyping)
-    return (
-      <Notice icon="lock-clock" lead={limit.warning} message={lockConsequence(today, occasion)} />
-    );
-  const until = `Locks until ${formatTimeAndDay(today.endsAt, occasion)}.`;
-  return (
-    <Text variant="captionStrong" color="caution" align="center" accessibilityLiveRegion="polite">
-      {cramped ? until : `${limit.warning} ${until}`}
-    </Text>
-  );
-}
 
 /** The form's footer: the button, and above it what saving would do. */
 export function SaveTrade({
@@ -39,7 +13,7 @@ export function SaveTrade({
   return (
     <>
       {failure !== null && <Notice kind="error" message={failure} />}
-      {limitAhead && <LockWarning limit={limitAhead} today={today} />}
+      {limitAhead && <LockWarning cause={limitAhead.warning} today={today} />}
       <Button label={limitAhead ? 'Save and lock' : 'Save'} busy={busy} onPress={submit} />
     </>
   );

@@ -26,9 +26,10 @@ interface Props {
 export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
   const styles = useStyles();
   const region = useRegion();
-  const cramped = useCramped();
   const { screenshots } = useDevice();
   const { instrument, pnl, afterClose } = trade;
+  const amount = pnl === null ? '' : formatAmount(pnl, region);
+  const cramped = useCramped(amount);
   const [cover] = trade.screenshots;
   const direction = DIRECTION_LOOKS[trade.direction];
   const result = RESULT_LOOKS[trade.result];
@@ -37,7 +38,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
     instrument,
     direction.label,
     result.label,
-    pnl && formatAmount(pnl, region),
+    amount,
     time,
     afterClose && 'after close',
   ];
@@ -83,7 +84,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: size.control, height: size.control, borderRadius: radius.sm },
-  beside: { alignItems: 'flex-end', maxWidth: '45%' },
+  beside: { alignItems: 'flex-end' },
   beneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   plain: { backgroundColor: colors.canvas },
 }));

@@ -4,25 +4,19 @@ import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Trade } from '@/domain/model';
-import { formatAmount } from '@/domain/money/amount';
 import { dayHeading } from '@/domain/review/journalWords';
 import { formatTime } from '@/domain/time/words';
 import { useRegion, useSession } from '@/store/useView';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
-import { useCramped } from '@/theme/useCramped';
 
 import { AmountText } from './AmountText';
 import { DIRECTION_LOOKS, RESULT_LOOKS } from './tradeLooks';
-
-/** The most characters that fit on a line as a large figure. */
-const LONGEST_FIGURE = { usual: 10, cramped: 7 };
 
 export function TradeSummary({ trade }: { trade: Trade }) {
   const styles = useStyles();
   const region = useRegion();
   const today = useSession((session) => session.today.day.date);
-  const longest = LONGEST_FIGURE[useCramped() ? 'cramped' : 'usual'];
   const direction = DIRECTION_LOOKS[trade.direction];
   const result = RESULT_LOOKS[trade.result];
 
@@ -35,10 +29,7 @@ export function TradeSummary({ trade }: { trade: Trade }) {
         {trade.pnl === null ? (
           <Text color="inkSoft">No amount logged</Text>
         ) : (
-          <AmountText
-            amount={trade.pnl}
-            variant={formatAmount(trade.pnl, region).length > longest ? 'heading' : 'display'}
-          />
+          <AmountText amount={trade.pnl} variant="display" />
         )}
       </Stack>
       <Stack row wrap gap="sm">

@@ -17,7 +17,7 @@ export function TradeUnavailable({ read, ...header }: Props) {
     <Screen {...header}>
       {read.isPending && <LoadingState />}
       {read.isError && (
-        <ErrorState message="This trade could not be read." onRetry={() => void read.refetch()} />
+        <ErrorState title="This trade could not be read" onRetry={() => void read.refetch()} />
       )}
       {read.isSuccess && (
         <EmptyState

@@ -14,7 +14,7 @@ export function EditReminderScreen({ navigation, route }: StackProps<'EditRemind
     return (
       <Screen title="Edit reminder" onBack={navigation.goBack}>
         {isError ? (
-          <ErrorState message="This reminder could not be read." onRetry={() => void refetch()} />
+          <ErrorState title="This reminder could not be read" onRetry={() => void refetch()} />
         ) : (
           <LoadingState />
         )}

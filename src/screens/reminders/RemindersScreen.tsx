@@ -35,7 +35,7 @@ export function RemindersScreen({ navigation }: StackProps<'Reminders'>) {
       {hindrance && <DeliveryHelp hindrance={hindrance} />}
       {isPending && <LoadingState />}
       {isError && (
-        <ErrorState message="Your reminders could not be read." onRetry={() => void refetch()} />
+        <ErrorState title="Your reminders could not be read" onRetry={() => void refetch()} />
       )}
       {reminders?.length === 0 && (
         <EmptyState

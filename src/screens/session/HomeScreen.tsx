@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Mark } from '@/components/Mark';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
+import { formatDay } from '@/domain/review/dateWords';
 import { formatLongDate } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { WarningCard } from '@/features/blocker/WarningCard';
@@ -21,7 +22,7 @@ import { useAnnounceClose } from '@/features/session/useAnnounceClose';
 import { useBackToLauncher } from '@/features/session/useBackToLauncher';
 import type { TabProps } from '@/screens/routes';
 import { useSession, useView } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
+import { useCramped, useNarrow } from '@/theme/useCramped';
 
 const MAIN_ACTIONS = {
   pre_checklist: {
@@ -39,6 +40,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const hasApps = useSession(({ ledger }) => ledger.apps.length > 0);
   const guarding = useView(isGuarding);
   const cramped = useCramped();
+  const narrow = useNarrow();
   useAnnounceClose();
   useBackToLauncher(state !== 'open');
 
@@ -55,7 +57,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     <Screen
       leading={<Mark />}
       title="Today"
-      subtitle={formatLongDate(date)}
+      subtitle={narrow ? formatDay(date, date) : formatLongDate(date)}
       trailing={!cramped && streak}
       footer={<Button {...mainAction} onPress={() => navigation.navigate(route)} />}
     >

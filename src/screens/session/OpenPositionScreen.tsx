@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { HelpPoints } from '@/components/HelpPoints';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -7,7 +8,6 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { WAYS_TO_A_POSITION } from '@/features/blocker/help';
-import { HelpPoints } from '@/features/blocker/HelpPoints';
 import type { StackProps } from '@/screens/routes';
 import { useOccasion, useSession } from '@/store/useView';
 

@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { HelpPoints } from '@/components/HelpPoints';
 import { HeroCard } from '@/components/HeroCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -8,7 +9,6 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { KEEPING_IT_ON, LIMITS_OF_THE_LOCK } from '@/features/blocker/help';
-import { HelpPoints } from '@/features/blocker/HelpPoints';
 import { LastSeen } from '@/features/blocker/LastSeen';
 import { sayTheWay } from '@/features/blocker/sayTheWay';
 import type { StackProps } from '@/screens/routes';

@@ -1,8 +1,9 @@
-import type { IconName } from '@/components/Icon';
-import { IconBadge } from '@/components/IconBadge';
-import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { useCramped } from '@/theme/useCramped';
+
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 export interface HelpPoint {
   icon: IconName;

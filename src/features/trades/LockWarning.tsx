@@ -1,0 +1,33 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import type { Today } from '@/domain/lock/today';
+import { formatTimeAndDay } from '@/domain/time/words';
+import { useOccasion } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
+
+import { lockConsequence } from './lockWords';
+
+/**
+ * Stands above any "Save and lock". With large text or the keyboard up it is shorter, or it would
+ * hide the form.
+ */
+export function LockWarning({ cause, today }: { cause: string; today: Today }) {
+  const occasion = useOccasion();
+  const cramped = useCramped();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  if (!isTyping && !cramped)
+    return <Notice icon="lock-clock" lead={cause} message={lockConsequence(today, occasion)} />;
+  const sentences = [
+    !cramped && cause,
+    `Locks until ${formatTimeAndDay(today.endsAt, occasion)}.`,
+    !isTyping && 'Close open positions or set stops first.',
+  ];
+  return (
+    <Text variant="captionStrong" color="caution" align="center" accessibilityLiveRegion="polite">
+      {sentences.filter(Boolean).join(' ')}
+    </Text>
+  );
+}
