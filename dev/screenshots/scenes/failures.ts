@@ -1,0 +1,75 @@
+import { scene, type Tour } from '../tour';
+import type { Trader } from '../trader';
+import { CHECKLIST, onboard, WIN } from './steps';
+
+/** Starts afresh, then has every read of the database fail or hang. */
+async function spoilReads(t: Trader, effect: 'fail' | 'hang') {
+  await t.restart();
+  await t.press('Home', 'tab');
+  await t.suffer({ kind: 'read', effect });
+}
+
+async function startWith(t: Trader, fault: Parameters<Trader['suffer']>[0]) {
+  await t.restart();
+  await t.page.evaluate(() => window.phone.kill());
+  await t.suffer(fault);
+  await t.page.evaluate(() => void window.phone.openApp());
+}
+
+export const failures: Tour = {
+  name: 'waiting and failing',
+  scenes: [
+    scene('log-trade-errors', /^Choose /, async (t) => {
+      await t.play(onboard(), CHECKLIST, WIN);
+      await t.press('Log trade');
+      await t.press('Add screenshots');
+      await t.press('Deny access');
+      await t.type('Instrument', '');
+      await t.type(/^P&L/, '1,2,3');
+      await t.press('Save');
+    }),
+    scene('log-trade-not-saved', /try again/i, async (t) => {
+      await t.restart();
+      await t.press('Log trade');
+      await t.press('Loss', 'radio');
+      await t.suffer({ kind: 'write', effect: 'fail' });
+      await t.press('Save and lock');
+    }),
+    scene('journal-loading', 'Loading', async (t) => {
+      await spoilReads(t, 'hang');
+      await t.press('Journal', 'tab');
+    }),
+    scene('history-loading', 'Loading', (t) => t.press('History', 'tab')),
+    scene('streak-loading', 'Loading', (t) => t.press('1-day streak')),
+    scene('trade-error', 'This trade could not be read', async (t) => {
+      await spoilReads(t, 'fail');
+      await t.press(/^NQ, Long/);
+    }),
+    scene('journal-error', 'Your journal could not be read', async (t) => {
+      await t.press('Back');
+      await t.press('Journal', 'tab');
+    }),
+    scene('history-error', 'Your history could not be read', (t) => t.press('History', 'tab')),
+    scene('streak-error', 'The calendar could not be read', (t) => t.press('1-day streak')),
+    scene('reminders-error', 'Your reminders could not be read', async (t) => {
+      await t.press('Back');
+      await t.openSetting('Reminders');
+    }),
+    scene('home-blocker-silent', 'The blocker is not answering', (t) =>
+      startWith(t, { kind: 'bridge', effect: 'fail' }),
+    ),
+    scene('apps-error', 'Your apps could not be listed', (t) => t.openSetting('Protected apps')),
+    scene('apps-loading', 'Finding your apps', async (t) => {
+      await startWith(t, { name: 'listApps', effect: 'hang' });
+      await t.openSetting('Protected apps');
+    }),
+    scene('home-blocker-stalled', 'The blocker is not running', async (t) => {
+      await t.page.evaluate(() => window.phone.stallService());
+      await t.restart();
+    }),
+    scene('starting', 'Starting Dawnlatch', (t) => startWith(t, { kind: 'read', effect: 'hang' })),
+    scene('data-error', 'Your data could not be opened', (t) =>
+      startWith(t, { kind: 'read', effect: 'fail' }),
+    ),
+  ],
+};
