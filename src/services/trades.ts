@@ -37,10 +37,11 @@ export async function editTrade(runner: Runner, entry: TradeEntry, dropped: Scre
 }
 
 export async function deleteTrade(runner: Runner, tradeId: string) {
-  const trade = await readTrade(runner, tradeId);
-  const view = await runner.run(
-    onTrade(tradeId, (ledger, occasion) => removeTrade(ledger, tradeId, occasion)),
-  );
+  // The read waits its turn too, so that no later command overtakes the deletion.
+  const { trade, view } = await runner.exclusively(async (run) => ({
+    trade: await readTrade(runner, tradeId),
+    view: await run(onTrade(tradeId, (ledger, occasion) => removeTrade(ledger, tradeId, occasion))),
+  }));
   await removeFiles(runner, namesOf(trade?.screenshots ?? []));
   return view;
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { DEFAULT_LIMITS } from '@/domain/lock/limits';
 import { endDay, refresh } from '@/services/session';
 import { changeSettings, protectApps } from '@/services/settings';
-import { editTrade, logTrade } from '@/services/trades';
+import { deleteTrade, editTrade, logTrade } from '@/services/trades';
 
 import { checklist, entry, home, launch, MIDNIGHT, onboard, traderAfter } from './trader';
 
@@ -14,6 +14,7 @@ const commands = {
   anotherWin: (runner) => logTrade(runner, entry('b', 'win', '20')),
   loss: (runner) => logTrade(runner, entry('c', 'loss', '-40')),
   edit: (runner) => editTrade(runner, entry('a', 'loss', '-10')),
+  remove: (runner) => deleteTrade(runner, 'a'),
   tighten: (runner) =>
     changeSettings(runner, { limits: { ...DEFAULT_LIMITS, maxTradesPerDay: 2 } }),
   untick: (runner) => protectApps(runner, []),
