@@ -9,13 +9,31 @@ class LeaseTest {
     private val open = TestPhone(day("open"))
     private val TestPhone.lock get() = covers.single().lock
 
-    fun `open holds from its first millisecond to its last`() = with(open) {
-        launch(BROKER)
+    fun `open holds from its first millisecond to its last`() {
         for ((time, coverCount) in listOf(MIDNIGHT - 1 to 1, MIDNIGHT to 0, RESET - 1 to 0, RESET to 1)) {
-            setClock(time)
-            assertEquals(coverCount, covers.size, "At $time")
+            with(TestPhone(day("open"))) {
+                launch(BROKER)
+                setClock(time)
+                assertEquals(coverCount, covers.size, "At $time")
+                assertEquals(0, logged(LogKind.ATTEMPT).size)
+            }
         }
-        expect(BROKER, attempts = 0)
+    }
+
+    fun `a lease that the clock has left stays over, until the app has read the log`() {
+        val waysOut = listOf<TestPhone.() -> Unit>({ pass(DAY) }, { setClock(RESET) }, { setClock(MIDNIGHT - 1) })
+        for (leave in waysOut) {
+            with(TestPhone(day("open"))) {
+                leave()
+                setClock(MIDNIGHT + 11 * HOUR)
+                launch(BROKER)
+                expect(BROKER, attempts = 0)
+                restartService()
+                expect(BROKER, attempts = 0)
+                publish(day("open", cursor = files.logEntries().last().number.toInt()))
+                expect(attempts = 0)
+            }
+        }
     }
 
     fun `a clock before the interval covers and does not count`() {

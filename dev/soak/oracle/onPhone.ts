@@ -17,8 +17,8 @@ export const onPhone = {
     if (!model.serviceOn || !user?.apps.has(app)) return { covered: false };
     const { today } = user;
     if (today.state === 'open' && contains(today, now)) {
-      // A clock that has left an open day and come back to it is for the app to notice.
-      return today.isOver ? {} : { covered: false };
+      // Only the app can notice a move of the clock that the service was not there to see.
+      return today.isOver && today.movedUnseen ? {} : { covered: Boolean(today.isOver) };
     }
     if (now < today.from) return { covered: true };
 
@@ -39,6 +39,7 @@ export const onPhone = {
     model.now = Date.parse(to);
     noteMove(model);
     if (model.serviceOn) readClocks(model);
+    else if (model.user) model.user.today.movedUnseen = true;
   },
 
   setZone(model, { zone }) {
