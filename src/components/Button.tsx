@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { ColorName, TextColor } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -45,6 +46,7 @@ interface Props {
 // Paper's own Button cuts its label to one line, which loses words at large text sizes.
 export function Button({ label, variant = 'action', icon, busy, disabled, style, ...rest }: Props) {
   const { colors } = useTheme();
+  const cramped = useCramped();
   const { text, fill, outlined } = disabled ? greyed(looks[variant]) : looks[variant];
 
   return (
@@ -62,7 +64,7 @@ export function Button({ label, variant = 'action', icon, busy, disabled, style,
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[text]} />
       ) : (
-        icon && <Icon name={icon} color={text} />
+        icon && !cramped && <Icon name={icon} color={text} />
       )}
       <Text variant="bodyStrong" color={text} align="center">
         {label}

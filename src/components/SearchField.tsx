@@ -1,9 +1,11 @@
+import { useCramped } from '@/theme/useCramped';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
 interface Props {
-  /** Both the placeholder and what a screen reader says. */
+  /** What a screen reader says, and the placeholder where it fits. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -14,7 +16,7 @@ export function SearchField({ label, ...text }: Props) {
     <InputBox
       {...text}
       name={label}
-      placeholder={label}
+      placeholder={useCramped() ? 'Search' : label}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

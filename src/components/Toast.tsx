@@ -59,7 +59,8 @@ export function ToastHost() {
 const useStyles = themedStyles(({ colors }) => ({
   region: { alignSelf: 'stretch', marginHorizontal: space.lg },
   card: {
-    padding: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.line,

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
+import { InPlaceOfList } from '@/components/ScreenList';
 import type { DayDate } from '@/domain/model';
 import type { DateRange } from '@/domain/review/journalFilter';
 import type { Period, PeriodUnit } from '@/domain/review/periods';
@@ -33,18 +34,22 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
 
   if (read.isError) {
     return (
-      <ErrorState title="Your history could not be read" onRetry={() => void read.refetch()} />
+      <InPlaceOfList>
+        <ErrorState title="Your history could not be read" onRetry={() => void read.refetch()} />
+      </InPlaceOfList>
     );
   }
   if (!read.data) return <LoadingState />;
   if (!read.data.pages[0]?.rows.length) {
     return (
-      <EmptyState
-        icon="chart-box-outline"
-        title="No history yet"
-        message="Each day will show whether you kept your rules, and how it paid."
-        action={{ label: 'Go to the checklist', onPress: onStart }}
-      />
+      <InPlaceOfList>
+        <EmptyState
+          icon="chart-box-outline"
+          title="No history yet"
+          message="Each day will show whether you kept your rules, and how it paid."
+          action={{ label: 'Go to the checklist', onPress: onStart }}
+        />
+      </InPlaceOfList>
     );
   }
 

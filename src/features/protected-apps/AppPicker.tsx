@@ -4,6 +4,7 @@ import { Badge } from '@/components/Badge';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
+import { InPlaceOfList } from '@/components/ScreenList';
 import { SearchField } from '@/components/SearchField';
 import { useOnScreen } from '@/components/useOnScreen';
 
@@ -58,11 +59,13 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
       {installed ? (
         <AppList {...choice} installed={installed} query={query} />
       ) : isError ? (
-        <ErrorState
-          title="Your apps could not be listed"
+        <InPlaceOfList>
+          <ErrorState
+            title="Your apps could not be listed"
 
-          onRetry={() => void refetch()}
-        />
+            onRetry={() => void refetch()}
+          />
+        </InPlaceOfList>
       ) : (
         <LoadingState label="Finding your apps" />
       )}

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { RadioRow } from '@/components/RadioRow';
 import { RowGroupSlice } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
+import { InPlaceOfList, ScreenList } from '@/components/ScreenList';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { formatTime } from '@/domain/time/words';
@@ -66,12 +66,14 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
       pinned={<SearchField label="Search by city" value={typed} onChangeText={setTyped} />}
     >
       {choices.length === 0 ? (
-        <EmptyState
-          icon="magnify"
-          tone="neutral"
-          title="No zones found"
-          message="Try the capital, or the nearest large city that keeps the same time."
-        />
+        <InPlaceOfList>
+          <EmptyState
+            icon="magnify"
+            tone="neutral"
+            title="No zones found"
+            message="Try the capital, or the nearest large city that keeps the same time."
+          />
+        </InPlaceOfList>
       ) : (
         <ScreenList
           // The best match is first, so each search starts at the top.

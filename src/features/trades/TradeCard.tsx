@@ -11,7 +11,7 @@ import { formatTime } from '@/domain/time/words';
 import { useDevice } from '@/store/appStore';
 import { useRegion } from '@/store/useView';
 import { themedStyles } from '@/theme/themedStyles';
-import { radius, size } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 
 import { AmountText } from './AmountText';
@@ -85,6 +85,6 @@ const useStyles = themedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: { width: size.control, height: size.control, borderRadius: radius.sm },
   beside: { alignItems: 'flex-end' },
-  beneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  beneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   plain: { backgroundColor: colors.canvas },
 }));

@@ -2,19 +2,21 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { Wordmark } from '@/components/Mark';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RestoreButton } from '@/features/backup/RestoreButton';
 import { LockCycleCard } from '@/features/onboarding/LockCycleCard';
+import { QuietLine } from '@/features/session/QuietLine';
 import type { StackProps } from '@/screens/routes';
 import { readDraft } from '@/services/setUpDraft';
 import { useAppStore } from '@/store/appStore';
+import { useNarrow } from '@/theme/useCramped';
 
 export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
   const { runner } = useAppStore();
+  const narrow = useNarrow();
 
   // A set-up that was cut short carries on where it was.
   useEffect(() => {
@@ -25,21 +27,15 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
     <Screen
       leading={<Wordmark />}
       footer={
-        <>
-          <Stack row gap="xs" justify="center">
-            <Icon name="shield-check-outline" size={18} />
-            <Text variant="caption" color="inkSoft">
-              No account. Everything stays on this phone.
-            </Text>
-          </Stack>
+        <Stack gap="xs">
           <Button label="Set my rules" onPress={() => navigation.navigate('SetUp')} />
           <RestoreButton />
-        </>
+        </Stack>
       }
     >
       <Stack gap="xl" justify="center" style={styles.pitch}>
         <Stack gap="md">
-          <Text header variant="display">
+          <Text header variant={narrow ? 'title' : 'display'}>
             {'Trade your plan.\nThen stop.'}
           </Text>
           <Text variant="lead" color="inkSoft">
@@ -48,10 +44,16 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
         </Stack>
         <Stack gap="lg">
           <LockCycleCard />
-          <Text variant="caption" color="inkSoft">
-            Dawnlatch sees only the trades that you log, and locks only this phone. Opening a locked
-            app ends your streak of clean days.
-          </Text>
+          <QuietLine
+            icon="information-outline"
+            color="inkSoft"
+            text="Dawnlatch sees only the trades that you log, and locks only this phone. Opening a locked app ends your streak of clean days."
+          />
+          <QuietLine
+            icon="shield-check-outline"
+            color="inkSoft"
+            text="No account. Everything stays on this phone."
+          />
         </Stack>
       </Stack>
     </Screen>

@@ -3,7 +3,6 @@ import { useCallback } from 'react';
 import { Button } from '@/components/Button';
 import { Mark } from '@/components/Mark';
 import { Screen } from '@/components/Screen';
-import { Stack } from '@/components/Stack';
 import { formatDay } from '@/domain/review/dateWords';
 import { formatLongDate } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
@@ -51,14 +50,13 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
     [navigation],
   );
-  const streak = <StreakButton onPress={openStreak} />;
 
   return (
     <Screen
-      leading={<Mark />}
+      leading={!cramped && <Mark />}
       title="Today"
       subtitle={narrow ? formatDay(date, date) : formatLongDate(date)}
-      trailing={!cramped && streak}
+      trailing={<StreakButton onPress={openStreak} />}
       footer={<Button {...mainAction} onPress={() => navigation.navigate(route)} />}
     >
       <BlockerWarning />
@@ -69,8 +67,6 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       )}
       <SessionCard onPositionHelp={() => navigation.navigate('OpenPosition')} />
       <StrictSign />
-      {/* With large text it would add a third line to a header that does not scroll. */}
-      {cramped && <Stack align="center">{streak}</Stack>}
       {state === 'open' && (
         <>
           <LogNudge onLog={() => navigation.navigate('LogTrade')} />
