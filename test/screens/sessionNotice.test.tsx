@@ -64,6 +64,20 @@ test('a tap opens Log Trade from a cold start, and the next start is an ordinary
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
+test('a trade logged over a changed form leaves Log Trade ready for the next one', async () => {
+  const app = await withNoticeOn();
+  await app.press('Add reminder');
+  await app.user.paste(screen.getByLabelText('Label'), 'Lunch');
+  await tapNotice(app);
+  await fillInTrade(app, 'Win');
+  await app.back();
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Lunch');
+
+  await tapNotice(app);
+  await fillInTrade(app, 'Loss');
+  expect(await app.tryApp(METATRADER)).not.toBeNull();
+});
+
 test('with the app not running, it warns ten minutes before the reset and goes at the reset', async () => {
   const app = await withNoticeOn();
   await app.onPhone((phone) => phone.kill());

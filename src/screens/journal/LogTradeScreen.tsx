@@ -27,7 +27,11 @@ function NewTrade({ navigation, habits }: Props & { habits: Habits }) {
       pnl: '',
       note: '',
     },
-    onSaved: () => navigation.popTo('Tabs', { screen: 'Home' }),
+    onSaved() {
+      // A changed form beneath can refuse the way to Home, and this one must close all the same.
+      if (navigation.isFocused()) navigation.goBack();
+      navigation.popTo('Tabs', { screen: 'Home' });
+    },
   });
   const { day, used, limits } = form.today;
 
