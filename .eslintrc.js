@@ -27,6 +27,17 @@ module.exports = {
         '@typescript-eslint/no-unsafe-assignment': 'error',
         '@typescript-eslint/no-unsafe-member-access': 'error',
         '@typescript-eslint/no-unsafe-return': 'error',
+        // Neither Jest nor a production web build objects to these.
+        'no-restricted-syntax': [
+          'error',
+          ...[
+            'JSXText[value=/\\S/]',
+            'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+          ].map((text) => ({
+            selector: `JSXElement[openingElement.name.name!='Text'] > ${text}`,
+            message: 'React Native draws text only inside <Text>.',
+          })),
+        ],
       },
     },
     {

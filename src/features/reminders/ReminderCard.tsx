@@ -40,7 +40,6 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
         style={styles.body}
       >
         <Stack gap="xs">
-          {' '}
           <Text variant="title" color={enabled ? 'ink' : 'inkSoft'} style={styles.time}>
             {formatTimeOfDay(time, region)}
           </Text>
