@@ -9,7 +9,7 @@ import { space } from '@/theme/tokens';
 
 const MISSING = 'Screenshot missing';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
+interface Props extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   uri: string;
   /** Left out inside a control that has a name of its own. */
   label?: string;

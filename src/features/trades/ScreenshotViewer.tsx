@@ -27,8 +27,8 @@ function Slide({ screenshot, label, stage }: SlideProps) {
       roomy
       uri={useDevice().screenshots.uriOf(screenshot.fileUri)}
       label={label}
-      contentFit="contain"
-      allowDownscaling={false}
+      // Keeps every pixel up to the largest bitmap that Android can draw, and no more.
+      contentFit="fill"
       onLoad={({ source }) => setShape(source.width / source.height)}
       style={[styles.slide, fitContainer(shape, stage)]}
     />
