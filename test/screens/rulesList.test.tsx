@@ -103,6 +103,15 @@ test('Back asks before dropping a typed rule, and before leaving unsaved changes
   expect(await app.checklist()).toEqual(['I know my max trades: 3', ...rules]);
 });
 
+test('a link to Home asks before dropping a typed rule', async () => {
+  const app = await openRules();
+  await app.press('Add a rule');
+  await app.enter('Rule', 'Sleep well');
+  await app.open('dawnlatch://home');
+  await app.press('Keep editing');
+  expect(screen.getByLabelText('Rule')).toHaveDisplayValue('Sleep well');
+});
+
 test('ideas follow the trader type, and one that is added is no longer offered', async () => {
   const app = await openRules();
   const idea = 'I will not chase a missed move';

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
@@ -34,6 +35,8 @@ export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }:
   });
   const problem = schema.safeParse(values.text).error?.issues[0]?.message;
   const moveBy = (places: number) => void setFieldValue('index', values.index + places);
+  // A notification or the overlay's button can lead to Home while the dialog is open.
+  usePreventRemove(dirty, () => setAsking(true));
 
   if (isAsking) {
     return (
