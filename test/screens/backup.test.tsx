@@ -67,6 +67,19 @@ it('shows progress, and stops only when asked twice', async () => {
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
+it('asks before a link to Home stops a backup', async () => {
+  const app = await openBackup([checklist, loss]);
+  await app.press('Back up now');
+  void app.phone.faults.inject({ effect: 'hang', kind: 'handle', name: 'write' });
+  await app.inPicker(chooseFolder);
+  await app.open('dawnlatch://home');
+  const asked = screen.queryByText(/^Stop now/) !== null;
+
+  await app.onPhone(({ faults }) => faults.release());
+  expect(await screen.findByText(/^Backup (saved|cancelled)/)).toHaveTextContent('Backup saved');
+  expect(asked).toBe(true);
+});
+
 it('records no backup when the picker is cancelled or the file cannot be saved', async () => {
   const app = await openBackup();
   await app.press('Back up now');

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Dialog } from '@/components/Dialog';
@@ -9,10 +10,15 @@ import type { Job } from './useJob';
 
 const SEGMENTS = 20;
 
-function Progress({ job: { words, stage, percent, dismiss } }: { job: Job }) {
-  // Back and a tap outside also dismiss a dialog, and neither should throw away minutes of work.
+function Progress({ job: { words, stage, percent, isRunning, dismiss } }: { job: Job }) {
+  // Back, a tap outside or a tap on a notification must not throw away minutes of work.
   const [isAsking, setAsking] = useState(false);
   const canStop = stage === 'working';
+  const navigation = useNavigation();
+  // A restore that has just ended may leave before this renders again.
+  usePreventRemove(canStop, ({ data }) =>
+    isRunning() ? setAsking(true) : navigation.dispatch(data.action),
+  );
   const buttons = isAsking
     ? {
         dismissLabel: 'Keep going',

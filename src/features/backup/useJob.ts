@@ -61,7 +61,9 @@ export function useJob(words: JobWords) {
     setFailure(null);
   }
 
-  return { words, stage, percent, failure, busy: stage !== 'idle', run, dismiss };
+  const isRunning = () => running.current !== null;
+
+  return { words, stage, percent, failure, busy: stage !== 'idle', isRunning, run, dismiss };
 }
 
 export type Job = ReturnType<typeof useJob>;
