@@ -16,6 +16,8 @@ interface Props extends ViewProps {
 export function Stack({ gap, row, wrap, fill, align, justify, style, ...rest }: Props) {
   return (
     <View
+      // Android gets no view for one that only lays out, and so would have no live region.
+      collapsable={!rest['aria-live']}
       style={[
         row && { flexDirection: 'row', alignItems: 'center' },
         gap && { gap: space[gap] },

@@ -118,3 +118,11 @@ it('a toast is announced, then goes', async () => {
   await wait(7000);
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+it('the toast’s live region is a view that Android cannot flatten away', () => {
+  draw(<ToastHost />);
+  const [region] = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props['aria-live'] === 'polite',
+  );
+  expect(region.props.collapsable).toBe(false);
+});

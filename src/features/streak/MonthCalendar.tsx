@@ -48,7 +48,7 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
         />
         <Text
           header
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="heading"
           maxFontSizeMultiplier={largestScale.figure}
           align="center"
