@@ -26,7 +26,11 @@ export const createPreferences = (flags: FlagStorage) =>
   createStore<Preferences>()(
     persist(() => DEFAULT_PREFERENCES, {
       name: 'preferences',
-      storage: createJSONStorage(() => flags),
+      storage: createJSONStorage(() => ({
+        ...flags,
+        // Nothing waits for this write, and the next one stores every preference again.
+        setItem: (key, value) => flags.setItem(key, value).catch(() => undefined),
+      })),
       skipHydration: true,
     }),
   );
