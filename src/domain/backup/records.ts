@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { COUNT_RANGE } from '../forms/limitsForm';
+import { limitsWith } from '../forms/limitsForm';
 import { reminderSchema } from '../forms/reminderForm';
 import { resetSchema } from '../forms/settingsForm';
 import { LIMIT_TABLE } from '../lock/limitTable';
@@ -32,18 +32,11 @@ const date = z.iso.date();
 const instant = z.int().min(-LAST_INSTANT).max(LAST_INSTANT);
 const steadyTime = z.number();
 const amount = z.string().regex(/^-?\d{1,10}(\.\d{1,4})?$/);
-const count = z.int().min(COUNT_RANGE.min).max(COUNT_RANGE.max);
 
 const distinct = <T>(item: z.ZodType<T>, keyOf: (item: T) => unknown) =>
   z.array(item).refine((items) => new Set(items.map(keyOf)).size === items.length);
 
-const limits = z.object({
-  maxTradesPerDay: count,
-  firstLossEndsDay: z.boolean(),
-  lossLimit: amount.nullable(),
-  maxLosses: count.nullable(),
-  profitTarget: amount.nullable(),
-});
+const limits = limitsWith(() => amount);
 
 const outcome = z.object({ id, result: z.enum(RESULTS), pnl: amount.nullable() });
 

@@ -28,16 +28,21 @@ const money = ({ negative }: Limit, marks: NumberMarks) =>
     return z.NEVER;
   });
 
-function fieldOf(limit: Limit, marks: NumberMarks): z.ZodType {
+type MoneyField = (limit: Limit) => z.ZodType;
+
+function fieldOf(limit: Limit, moneyField: MoneyField): z.ZodType {
   if (limit.unit === 'switch') return z.boolean();
-  const field = limit.unit === 'count' ? count : money(limit, marks);
-  return limit.required ? field : field.nullable();
+  const field = limit.unit === 'count' ? count : moneyField(limit);
+  return limit.required ? field : field.nullable().default(null);
 }
 
-export const limitsSchema = (marks: NumberMarks): z.ZodType<Limits> =>
+/** A field for each limit in the table, for the form and for backups. One left out is off. */
+export const limitsWith = (moneyField: MoneyField): z.ZodType<Limits> =>
   z
-    .object(Object.fromEntries(LIMIT_TABLE.map((limit) => [limit.key, fieldOf(limit, marks)])))
+    .object(Object.fromEntries(LIMIT_TABLE.map((limit) => [limit.key, fieldOf(limit, moneyField)])))
     .transform((limits: object) => limits as Limits);
+
+export const limitsSchema = (marks: NumberMarks) => limitsWith((limit) => money(limit, marks));
 
 export const limitsFormValues = (limits: Limits, marks: NumberMarks): LimitsFormValues =>
   LIMIT_TABLE.reduce((values, { key }) => {
