@@ -21,7 +21,7 @@ const asCheckbox = ({ checked, onChange }: Props) =>
   ({ role: 'checkbox', 'aria-checked': checked, onPress: () => onChange(!checked) }) as const;
 
 /** Only the picture: the row around it is the control. */
-export function CheckMark({ checked }: { checked: boolean }) {
+function CheckMark({ checked }: { checked: boolean }) {
   return checked ? (
     <Icon name="checkbox-marked" color="brand" size={26} />
   ) : (

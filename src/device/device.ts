@@ -1,4 +1,4 @@
-import type { Instant, Region } from '@/domain/model';
+import type { Instant, Occasion, Region } from '@/domain/model';
 
 import type { Blocker } from './blocker/blocker';
 import type { Documents } from './documents/documentDevice';
@@ -32,3 +32,8 @@ export interface Device extends PictureDevice, NotificationDevice {
   flags: FlagStorage;
   haptics: Haptics;
 }
+
+export const occasionOn = ({ clock }: Device): Occasion => ({
+  now: clock.now(),
+  region: clock.region(),
+});

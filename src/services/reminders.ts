@@ -1,4 +1,4 @@
-import type { Device } from '@/device/device';
+import { occasionOn } from '@/device/device';
 import { reminderSchema } from '@/domain/forms/reminderForm';
 import type { Reminder } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
@@ -22,8 +22,6 @@ export interface ListedReminder extends Reminder {
   /** "today", "tomorrow" or a later day. Part of the read, so that it is kept fresh with it. */
   nextDay: string;
 }
-
-const occasionOn = ({ clock }: Device) => ({ now: clock.now(), region: clock.region() });
 
 const readReminders = async (runner: Runner) => (await runner.repository()).readReminders();
 

@@ -1,4 +1,4 @@
-import type { Device } from '@/device/device';
+import { type Device, occasionOn } from '@/device/device';
 import type { Today } from '@/domain/lock/today';
 import { sessionNoticeOf } from '@/domain/reminders/sessionNotice';
 
@@ -9,9 +9,9 @@ import { inNotificationQueue } from './notificationQueue';
  * rejects: no lock depends on it, and it is tried again whenever the app comes to the front.
  */
 export function syncSessionNotice(device: Device, today: Today | null): Promise<void> {
-  const { clock, sessionNotifier } = device;
+  const { sessionNotifier } = device;
   return inNotificationQueue(device, () => {
-    const notice = today && sessionNoticeOf(today, { now: clock.now(), region: clock.region() });
+    const notice = today && sessionNoticeOf(today, occasionOn(device));
     return notice ? sessionNotifier.show(notice) : sessionNotifier.hide();
   }).catch(() => undefined);
 }

@@ -18,7 +18,7 @@ const resetsAfter = memoizeOne((end: Instant, date: DayDate, time: TimeOfDay, zo
 });
 
 /** The ends of the days that follow the day in force. */
-export function comingResets(calendar: Calendar, phoneZone: string): Instant[] {
+function comingResets(calendar: Calendar, phoneZone: string): Instant[] {
   const { time, zone } = resetOf(calendar.profile, phoneZone);
   const { hold, date } = calendar.watch;
   // What follows a hold is up to the clock alone, which may be far from the held date.

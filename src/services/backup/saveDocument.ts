@@ -1,3 +1,4 @@
+import { occasionOn } from '@/device/device';
 import type { FileSink } from '@/device/documents/documentDevice';
 import type { Occasion } from '@/domain/model';
 
@@ -13,13 +14,13 @@ export async function saveDocument<T>(
   nameFor: (occasion: Occasion) => string,
   write: (sink: FileSink, occasion: Occasion) => Promise<T>,
 ): Promise<T | null> {
-  const { documents, clock } = runner.device;
+  const { documents } = runner.device;
   const folder = await documents.pickFolder();
   if (folder === null) return null;
 
   monitor.advance(0, 1);
   return withScratch(runner, async () => {
-    const occasion = { now: clock.now(), region: clock.region() };
+    const occasion = occasionOn(runner.device);
     const name = nameFor(occasion);
     const result = await closing(await documents.draft(name), (sink) => write(sink, occasion));
     monitor.finish();
