@@ -30,6 +30,11 @@ export const LIMITS_OF_THE_LOCK: HelpPoint[] = [
     text: 'It locks only the apps that you chose, and only on this phone.',
   },
   {
+    icon: 'widgets-outline',
+    title: 'Notifications and widgets',
+    text: 'It covers an app’s own screens. Buttons in its notifications and widgets still work.',
+  },
+  {
     icon: 'power',
     title: 'Switching it off',
     text: 'It is your phone. You can always switch the service off, clear Dawnlatch’s storage or uninstall it.',
