@@ -1,8 +1,11 @@
-import { contains } from './calendar';
+import { contains, plusDays } from './calendar';
 import { lockNow, readClocks, startNextDayEarly } from './model';
 
 function markClosedDay(model, mark: 'switchedOff' | 'unguarded') {
-  const lock = model.user && lockNow(model);
+  if (!model.user) return;
+  // A date that starts early may itself have been closed, under a clock that was ahead.
+  if (model.user.days.get(plusDays(model.user.today.date, 1))?.reason) startNextDayEarly(model);
+  const lock = lockNow(model);
   if (lock) model.user.days.get(lock.date)[mark] = true;
 }
 
