@@ -5,9 +5,10 @@ import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import manifest from '../../package.json' with { type: 'json' };
-import { phoneNavigation, worklets } from './vitePlugins.ts';
+import { phoneNavigation, reactCompiler, worklets } from './vitePlugins.ts';
 
 const repository = path.resolve(import.meta.dirname, '../..');
+const source = path.join(repository, 'src');
 const { port } = parseArgs({
   strict: false,
   options: { port: { type: 'string', default: '5173' } },
@@ -29,8 +30,8 @@ export default defineConfig({
   root: import.meta.dirname,
   // Previews that run side by side would overwrite a shared cache.
   cacheDir: path.join(repository, 'node_modules/.vite', String(port)),
-  plugins: [phoneNavigation(), worklets(), rnw()],
-  resolve: { alias: { '@': path.join(repository, 'src') } },
+  plugins: [phoneNavigation(), reactCompiler(source), worklets(), rnw()],
+  resolve: { alias: { '@': source } },
   optimizeDeps: {
     // A library that Vite first meets while the page is open would reload it.
     include: [

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { transformAsync } from '@babel/core';
+import { type PluginItem, transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
 /** React Navigation follows Back and links as on Android, and leaves the address bar alone. */
@@ -14,6 +14,36 @@ export const phoneNavigation = (): Plugin => ({
         ? path.resolve(importer, '..', `${source}.native.js`)
         : null,
   },
+  // As on Android, a covered screen or tab is not painted, and keeps its layout. In a browser the
+  // stack would drop the layout, so that lists measure themselves as empty.
+  transformIndexHtml: () => [
+    {
+      tag: 'style',
+      children: `#app [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1'] > *) {
+        display: flex !important;
+        visibility: hidden;
+      }`,
+    },
+  ],
+});
+
+const withBabel = (plugin: PluginItem) => async (source: string, filename: string) => {
+  const result = await transformAsync(source, {
+    filename,
+    configFile: false,
+    babelrc: false,
+    sourceMaps: true,
+    parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+    plugins: [plugin],
+  });
+  return { code: result?.code ?? source, map: result?.map ?? null };
+};
+
+/** As babel.config.js does for Metro and Jest. It must see the source before any other plugin. */
+export const reactCompiler = (folder: string): Plugin => ({
+  name: 'react-compiler',
+  enforce: 'pre',
+  transform: { filter: { id: `${folder}/**/*.{ts,tsx}` }, handler: withBabel('react-compiler') },
 });
 
 /** Reanimated learns what an animated style depends on from its Babel plugin. */
@@ -28,16 +58,6 @@ export const worklets = (): Plugin => ({
       },
       code: /react-native-reanimated|["']worklet["']/,
     },
-    async handler(source, filename) {
-      const result = await transformAsync(source, {
-        filename,
-        configFile: false,
-        babelrc: false,
-        sourceMaps: true,
-        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code: result?.code ?? source, map: result?.map ?? null };
-    },
+    handler: withBabel(['react-native-worklets/plugin', { omitNativeOnlyData: true }]),
   },
 });

@@ -5,16 +5,16 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before a changed form is left. Render `dialog`; after a save, go through `leave`. */
 export function useLeaveGuard(changed: boolean) {
-  const navigation = useNavigation();
+  const { dispatch, goBack } = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   // A form that has just saved leaves before it renders again as unchanged.
   const leaving = useRef(false);
 
   usePreventRemove(changed, ({ data }) =>
-    leaving.current ? navigation.dispatch(data.action) : setHeldBack(data.action),
+    leaving.current ? dispatch(data.action) : setHeldBack(data.action),
   );
 
-  function leave(navigate: () => void = navigation.goBack) {
+  function leave(navigate: () => void = goBack) {
     leaving.current = true;
     navigate();
     leaving.current = false;
@@ -31,7 +31,7 @@ export function useLeaveGuard(changed: boolean) {
       onDismiss={() => setHeldBack(null)}
       onConfirm={() => {
         setHeldBack(null);
-        navigation.dispatch(heldBack);
+        dispatch(heldBack);
       }}
     />
   );

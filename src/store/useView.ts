@@ -25,7 +25,11 @@ export function useSession<T>(select: (session: Session) => T): T {
 export const useRegion = () => useView((view) => view.region);
 
 /** The time as of this render. */
-export const useOccasion = (): Occasion => ({ now: useDevice().clock.now(), region: useRegion() });
+export function useOccasion(): Occasion {
+  // The React Compiler would keep the first reading of the clock.
+  'use no memo';
+  return { now: useDevice().clock.now(), region: useRegion() };
+}
 
 export function usePreference<K extends keyof Preferences>(key: K) {
   const { preferences } = useAppStore();

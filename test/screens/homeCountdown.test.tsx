@@ -30,11 +30,7 @@ test('a tick draws only the countdown, asks nothing of the phone and keeps its n
   drawn.mockClear();
 
   await app.wait(SECOND);
-  expect(drawn.mock.calls.map(([props]) => props.children)).toEqual([
-    'New day in',
-    '14:59:56',
-    'Tomorrow, 00:00',
-  ]);
+  expect(drawn.mock.calls.map(([props]) => props.children)).toEqual(['14:59:56']);
   expect(calls).toEqual([]);
   expect(screen.getByRole('timer')).toHaveAccessibleName('New day: Tomorrow, 00:00');
 });

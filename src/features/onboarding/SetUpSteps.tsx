@@ -38,7 +38,8 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
   }
 
   const index = SET_UP_STEPS.indexOf(draft.step);
-  const [previous, next = draft.step] = [SET_UP_STEPS[index - 1], SET_UP_STEPS[index + 1]];
+  const previous = SET_UP_STEPS[index - 1];
+  const next = SET_UP_STEPS[index + 1] ?? draft.step;
   const step: StepProps = {
     draft,
     onChange: change,

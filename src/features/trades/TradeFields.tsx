@@ -19,13 +19,15 @@ interface Props {
 
 export function TradeFields({ form, recentInstruments = [] }: Props) {
   const region = useRegion();
-  const { values, change } = form;
+  const { values, inputs, change, errorOf } = form;
 
   return (
     <Stack gap="md">
       <Stack gap="xs">
         <TextField
-          {...form.field('instrument')}
+          {...inputs.instrument}
+          value={values.instrument}
+          error={errorOf('instrument')}
           label="Instrument"
           placeholder="EURUSD, NQ, AAPL…"
           limit={MAX_INSTRUMENT_LENGTH}
@@ -57,17 +59,21 @@ export function TradeFields({ form, recentInstruments = [] }: Props) {
           label="Result"
           options={Object.values(RESULT_LOOKS)}
           value={values.result}
-          error={form.errorOf('result')}
+          error={errorOf('result')}
           onChange={(result) => change((typed) => withResult(typed, result, region))}
         />
       </Stack>
       <PnlField
-        {...form.field('pnl')}
+        {...inputs.pnl}
+        value={values.pnl}
+        error={errorOf('pnl')}
         result={values.result}
         needed={form.amountNeeded && values.result !== 'breakeven'}
       />
       <TextField
-        {...form.field('note')}
+        {...inputs.note}
+        value={values.note}
+        error={errorOf('note')}
         multiline
         label="Note (optional)"
         placeholder="What did you see, and feel?"

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { PickedPicture } from '@/device/pictures/pictureDevice';
+import type { PickedPicture, PickOutcome } from '@/device/pictures/pictureDevice';
 import { MAX_SCREENSHOTS } from '@/domain/forms/tradeForm';
 import type { Screenshot } from '@/domain/model';
 import { attachScreenshots, holdPicks } from '@/services/screenshots';
@@ -13,9 +13,10 @@ const PROBLEMS = {
   unreadable: 'A picture could not be read. Check your free storage. You can still save the trade.',
   tooMany: `A trade holds ${MAX_SCREENSHOTS} screenshots, so the rest were left out.`,
 };
+const UNREADABLE: PickOutcome = { pictures: [], problem: 'unreadable' };
 
 /** A form's screenshots. No file is copied or deleted until the trade has been saved. */
-export function useScreenshotDraft(stored: Screenshot[]) {
+export function useScreenshotDraft(stored: Screenshot[] = []) {
   const { runner } = useAppStore();
   const { gallery, screenshots } = runner.device;
   const [picked, setPicked] = useState<PickedPicture[]>([]);
@@ -45,15 +46,10 @@ export function useScreenshotDraft(stored: Screenshot[]) {
   async function add() {
     if (isPicking.current) return;
     isPicking.current = true;
-    try {
-      const outcome = await gallery.pick(room);
-      setPicked((others) => [...others, ...outcome.pictures.slice(0, room)]);
-      setProblem(outcome.pictures.length > room ? 'tooMany' : outcome.problem);
-    } catch {
-      setProblem('unreadable');
-    } finally {
-      isPicking.current = false;
-    }
+    const outcome = await gallery.pick(room).catch(() => UNREADABLE);
+    isPicking.current = false;
+    setPicked((others) => [...others, ...outcome.pictures.slice(0, room)]);
+    setProblem(outcome.pictures.length > room ? 'tooMany' : outcome.problem);
   }
 
   function remove(index: number) {

@@ -1,4 +1,4 @@
-import { useFormik } from 'formik';
+import { type FormikHelpers, useFormik } from 'formik';
 import { useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -38,6 +38,19 @@ function limitAhead(ledger: Ledger, { result, ...values }: TradeFormValues, regi
   });
 }
 
+/** A field's handlers. They stay the same, so that typing in one field draws no other. */
+function useInput(
+  { setFieldValue, setFieldTouched }: FormikHelpers<TradeFormValues>,
+  name: TypedField,
+) {
+  const ref = useRef<TextInput>(null);
+  return {
+    ref,
+    onChangeText: (text: string) => void setFieldValue(name, text),
+    onBlur: () => void setFieldTouched(name),
+  };
+}
+
 export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   const region = useRegion();
   const live = useSession((session) => session);
@@ -46,13 +59,12 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   const { ledger, today } = beforeSave ?? live;
   const [hasFailed, setFailed] = useState(false);
   const isSaving = useRef(false);
-  const inputs = useRef<Partial<Record<TypedField, TextInput | null>>>({});
 
   const isTodays = !stored || stored.sessionDate === today.day.date;
   const amountNeeded = isTodays && needsAmounts(today.limits);
   const schema = useMemo(() => tradeSchema(region, amountNeeded), [region, amountNeeded]);
   const command = useCommand(stored ? editTrade : logTrade);
-  const screenshots = useScreenshotDraft(stored?.screenshots ?? []);
+  const screenshots = useScreenshotDraft(stored?.screenshots);
   const [firstValues] = useState(initialValues);
   const formik = useFormik({
     initialValues: firstValues,
@@ -61,6 +73,12 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     validateOnBlur: false,
     onSubmit: save,
   });
+  const { setValues } = formik;
+  const inputs = {
+    instrument: useInput(formik, 'instrument'),
+    pnl: useInput(formik, 'pnl'),
+    note: useInput(formik, 'note'),
+  };
   const guard = useLeaveGuard(formik.dirty || screenshots.changed);
 
   async function save(values: TradeFormValues): Promise<void> {
@@ -89,15 +107,9 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     amountNeeded,
     screenshots,
     values: formik.values,
-    change: (next: (values: TradeFormValues) => TradeFormValues) => void formik.setValues(next),
+    change: (next: (values: TradeFormValues) => TradeFormValues) => void setValues(next),
     errorOf,
-    field: (name: TypedField) => ({
-      value: formik.values[name],
-      error: errorOf(name),
-      onChangeText: (text: string) => void formik.setFieldValue(name, text),
-      onBlur: () => void formik.setFieldTouched(name),
-      ref: (input: TextInput | null) => void (inputs.current[name] = input),
-    }),
+    inputs,
     // The ledger holds only today's trades, and would take an earlier one for a new one.
     limitAhead: isTodays ? limitAhead(ledger, formik.values, region) : null,
     busy: beforeSave !== null,
@@ -106,7 +118,7 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     submit() {
       // Focus scrolls to a message that is out of sight.
       const wrong = TYPED_FIELDS.find((name) => errors[name]);
-      if (wrong) inputs.current[wrong]?.focus();
+      if (wrong) inputs[wrong].ref.current?.focus();
       void formik.submitForm();
     },
     leaveDialog: guard.dialog,
