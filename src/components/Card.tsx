@@ -21,15 +21,15 @@ interface Props {
 
 export function Card({ onPress, padding = 'roomy', warning, style, ...content }: Props) {
   const styles = useStyles();
+  const frame = [styles.card, warning && styles.warning];
   const layout = [styles[padding], style];
 
+  // Lists are made of these, so the ripple is its own frame and saves two views.
+  if (onPress) return <Touchable {...content} onPress={onPress} style={[frame, layout]} />;
+
   return (
-    <PaperCard mode="contained" style={[styles.card, warning && styles.warning]}>
-      {onPress ? (
-        <Touchable {...content} onPress={onPress} style={layout} />
-      ) : (
-        <View {...content} role={content['aria-label'] ? 'group' : undefined} style={layout} />
-      )}
+    <PaperCard mode="contained" style={frame}>
+      <View {...content} role={content['aria-label'] ? 'group' : undefined} style={layout} />
     </PaperCard>
   );
 }

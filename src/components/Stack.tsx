@@ -1,5 +1,6 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { styleEach } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 
 interface Props extends ViewProps {
@@ -9,8 +10,8 @@ interface Props extends ViewProps {
   wrap?: boolean;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof aligned | undefined;
+  justify?: keyof typeof justified | undefined;
 }
 
 export function Stack({ gap, row, wrap, fill, align, justify, style, ...rest }: Props) {
@@ -19,15 +20,36 @@ export function Stack({ gap, row, wrap, fill, align, justify, style, ...rest }: 
       // Android gets no view for one that only lays out, and so would have no live region.
       collapsable={!rest['aria-live']}
       style={[
-        row && { flexDirection: 'row', alignItems: 'center' },
-        gap && { gap: space[gap] },
-        wrap && { flexWrap: 'wrap' },
-        fill && { flex: 1 },
-        align && { alignItems: align },
-        justify && { justifyContent: justify },
+        row && styles.row,
+        gap && gaps[gap],
+        wrap && styles.wrap,
+        fill && styles.fill,
+        align && aligned[align],
+        justify && justified[justify],
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+});
+
+const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })));
+
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justified = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});

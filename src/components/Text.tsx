@@ -1,8 +1,8 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { styleEach, themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
 import { largestScale, typography, type TextVariant } from '@/theme/typography';
-import { useTheme } from '@/theme/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -26,7 +26,7 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const { colors } = useTheme();
+  const inks = useInks();
   const hasBillions = typeof rest.children === 'string' && BILLIONS.pattern.test(rest.children);
 
   return (
@@ -37,7 +37,8 @@ export function Text({
         styles.wrapsInRows,
         styles[variant],
         tabular && styles.tabular,
-        { color: colors[color], textAlign: align },
+        inks[color],
+        align && styles[align],
         style,
       ]}
       {...rest}
@@ -49,4 +50,8 @@ const styles = StyleSheet.create({
   ...typography,
   wrapsInRows: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
+
+const useInks = themedStyles(({ colors }) => styleEach(colors, (color) => ({ color })));

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { useTheme } from '@/theme/useTheme';
+
 interface Props extends AccessibilityProps {
   onPress: () => void;
   disabled?: boolean | undefined;
@@ -17,8 +19,19 @@ export function Touchable({
   children,
   ...rest
 }: Props) {
+  // Left to itself, Paper works both colours out on every render.
+  const { ripple } = useTheme().colors;
+
   return (
-    <TouchableRipple borderless role={role} disabled={disabled} onPress={() => onPress()} {...rest}>
+    <TouchableRipple
+      borderless
+      rippleColor={ripple}
+      underlayColor={ripple}
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      {...rest}
+    >
       <>{children}</>
     </TouchableRipple>
   );

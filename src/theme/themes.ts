@@ -21,6 +21,7 @@ export type FillColor =
   | 'night'
   | 'track'
   | 'nightTrack'
+  | 'ripple'
   | 'scrim'
   | 'shadow';
 
@@ -58,6 +59,7 @@ export const lightTheme: Theme = {
     lossSoft: '#FBE4DF',
     onSolid: '#FFFFFF',
     track: 'rgba(31, 39, 36, 0.14)',
+    ripple: 'rgba(31, 39, 36, 0.12)',
     scrim: 'rgba(15, 21, 19, 0.5)',
     shadow: 'rgba(31, 39, 36, 0.14)',
   },
@@ -81,6 +83,7 @@ export const darkTheme: Theme = {
     lossSoft: '#3D1F1A',
     onSolid: '#0F1513',
     track: 'rgba(243, 245, 241, 0.14)',
+    ripple: 'rgba(243, 245, 241, 0.12)',
     scrim: 'rgba(0, 0, 0, 0.66)',
     shadow: 'rgba(0, 0, 0, 0.4)',
   },

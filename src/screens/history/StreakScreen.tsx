@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
@@ -25,17 +26,19 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
       <StreakHero />
       <MonthCalendar onOpenDay={setOpenDay} />
       <AverageDays />
-      <Card>
-        <SectionLabel label="How it counts" />
-        <Text>
-          A day is clean, and adds one, when you do the checklist and leave your locked apps alone,
-          win or lose.
-        </Text>
-        <Text>
-          Opening a locked app, or switching the blocker off after the close, sets the streak back
-          to 0; days off and unguarded days leave it as it is.
-        </Text>
-      </Card>
+      <BelowTheFold>
+        <Card>
+          <SectionLabel label="How it counts" />
+          <Text>
+            A day is clean, and adds one, when you do the checklist and leave your locked apps
+            alone, win or lose.
+          </Text>
+          <Text>
+            Opening a locked app, or switching the blocker off after the close, sets the streak back
+            to 0; days off and unguarded days leave it as it is.
+          </Text>
+        </Card>
+      </BelowTheFold>
       {openDay && (
         <DayDialog
           date={openDay}

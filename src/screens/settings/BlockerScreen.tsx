@@ -1,3 +1,4 @@
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { HelpPoints } from '@/components/HelpPoints';
@@ -52,11 +53,13 @@ export function BlockerScreen({ navigation }: StackProps<'Blocker'>) {
           <Button variant="outline" label="Open App info" onPress={openAppInfo} />
         </Card>
       </Section>
-      <Section label="What the lock cannot stop">
-        <Card>
-          <HelpPoints points={LIMITS_OF_THE_LOCK} />
-        </Card>
-      </Section>
+      <BelowTheFold>
+        <Section label="What the lock cannot stop">
+          <Card>
+            <HelpPoints points={LIMITS_OF_THE_LOCK} />
+          </Card>
+        </Section>
+      </BelowTheFold>
     </Screen>
   );
 }

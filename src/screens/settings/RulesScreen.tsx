@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -66,12 +67,14 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
         />
       </RowGroup>
       <RuleList rules={values.rules} onChange={setRules} />
-      <RuleIdeas traderType={values.traderType} rules={values.rules} onChange={setRules} />
-      <StrictModeCard
-        value={values.strict}
-        endsAt={outlook.strictEndsAt}
-        onChange={(on) => void setFieldValue('strict', on)}
-      />
+      <BelowTheFold>
+        <RuleIdeas traderType={values.traderType} rules={values.rules} onChange={setRules} />
+        <StrictModeCard
+          value={values.strict}
+          endsAt={outlook.strictEndsAt}
+          onChange={(on) => void setFieldValue('strict', on)}
+        />
+      </BelowTheFold>
       {dialog}
     </Screen>
   );
