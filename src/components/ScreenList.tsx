@@ -1,13 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, type PropsWithChildren, type Ref } from 'react';
+import { useContext, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
 
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 
 import { EndClearance } from './Screen';
 
 type Props<Item> = Omit<FlashListProps<Item>, 'contentContainerStyle'> & {
-  ref?: Ref<FlashListRef<Item>>;
+  /** The search or filter behind the rows. A new one is shown from the top. */
+  subject?: unknown;
 };
 
 // By default FlashList holds its place, which hides a row that is added at the top.
@@ -29,10 +30,16 @@ export function InPlaceOfList({ children }: PropsWithChildren) {
 }
 
 /** A virtualised list for `<Screen scroll={false}>`, with the screen's gutters and clearance. */
-export function ScreenList<Item>(props: Props<Item>) {
+export function ScreenList<Item>({ subject, ...props }: Props<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
+
   return (
     <FlashList
+      ref={list}
       keyboardShouldPersistTaps="handled"
+      // A search or a filter redraws every mounted row, so few are kept beyond the screen.
+      drawDistance={size.row * 2}
       maintainVisibleContentPosition={showNewRows}
       contentContainerStyle={usePadding()}
       {...props}

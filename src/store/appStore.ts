@@ -1,4 +1,4 @@
-import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore } from 'zustand';
 
@@ -7,6 +7,7 @@ import { refresh } from '@/services/session';
 import type { View } from '@/services/view';
 
 import { createPreferences, DEFAULT_PREFERENCES } from './preferences';
+import { createReads } from './reads';
 
 interface Shown {
   /** Null until the database has been read. */
@@ -19,18 +20,14 @@ interface Shown {
 export function createAppStore(host: Host) {
   const shown = createStore<Shown>(() => ({ view: null, fault: null }));
   const preferences = createPreferences(host.device.flags);
-  const reads = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-    },
-  });
+  const { reads, outdateReads } = createReads();
 
   const runner = createRunner(host, (view) => {
     const before = shown.getState().view;
     // Unchanged parts keep their identity, so only the components that show a change render.
     shown.setState({ view: replaceEqualDeep(before, view), fault: null });
     if (before?.session && !view.session) preferences.setState(DEFAULT_PREFERENCES);
-    void reads.invalidateQueries();
+    outdateReads();
   });
 
   async function catchUp(): Promise<void> {
@@ -42,7 +39,7 @@ export function createAppStore(host: Host) {
     }
   }
 
-  return { runner, shown, preferences, reads, catchUp };
+  return { runner, shown, preferences, reads, outdateReads, catchUp };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

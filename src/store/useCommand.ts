@@ -17,7 +17,7 @@ export const failureMessage = (error: unknown): string =>
 export function useCommand<Args extends unknown[], Result>(
   service: (runner: Runner, ...args: Args) => Promise<Result>,
 ) {
-  const { runner, reads } = useAppStore();
+  const { runner, outdateReads } = useAppStore();
   const [status, setStatus] = useState({ busy: false, error: null as string | null });
   const isRunning = useRef(false);
 
@@ -35,10 +35,10 @@ export function useCommand<Args extends unknown[], Result>(
         return null;
       } finally {
         isRunning.current = false;
-        void reads.invalidateQueries();
+        outdateReads();
       }
     },
-    [service, runner, reads],
+    [service, runner, outdateReads],
   );
 
   return { run, ...status };

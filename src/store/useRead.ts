@@ -1,40 +1,61 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  type QueryKey,
+  type QueryStatus,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Runner } from '@/services/runner';
 
 import { useAppStore } from './appStore';
+import { renewOutdated } from './reads';
 
-// Every command marks these reads stale. A screen in front reads again at once, others on return.
+/** A screen behind another makes its first read, and leaves the later ones to `createReads`. */
+function useReadOptions() {
+  const { reads } = useAppStore();
+  const navigation = useNavigation();
+  // Unlike useIsFocused, this does not render the screen as it comes and goes.
+  useFocusEffect(useCallback(() => renewOutdated(reads, 'active'), [reads]));
+
+  return {
+    placeholderData: keepPreviousData,
+    enabled: ({ state }: { state: { status: QueryStatus } }) =>
+      state.status === 'pending' || navigation.isFocused(),
+  };
+}
 
 export function useRead<T>(queryKey: QueryKey, read: (runner: Runner) => Promise<T>) {
   const { runner, reads } = useAppStore();
-  return useQuery(
-    {
-      queryKey,
-      queryFn: () => read(runner),
-      placeholderData: keepPreviousData,
-      enabled: useIsFocused(),
-    },
-    reads,
-  );
+  return useQuery({ ...useReadOptions(), queryKey, queryFn: () => read(runner) }, reads);
 }
 
 /** Each page says where the `next` one starts; the first starts at null. */
 export function usePagedRead<Cursor, Page extends { next: Cursor | null }>(
   queryKey: QueryKey,
-  read: (runner: Runner, cursor: Cursor | null) => Promise<Page>,
+  readPage: (runner: Runner, cursor: Cursor | null) => Promise<Page>,
 ) {
   const { runner, reads } = useAppStore();
-  return useInfiniteQuery(
+  const read = useInfiniteQuery(
     {
+      ...useReadOptions(),
       queryKey,
-      queryFn: ({ pageParam }) => read(runner, pageParam as Cursor | null),
+      queryFn: ({ pageParam }) => readPage(runner, pageParam as Cursor | null),
       initialPageParam: null as Cursor | null,
       getNextPageParam: (page) => page.next,
-      placeholderData: keepPreviousData,
-      enabled: useIsFocused(),
     },
     reads,
   );
+  const { hasNextPage, refetch, fetchNextPage } = read;
+
+  async function readMore() {
+    // A new page would end a refresh, and leave the pages above it out of date.
+    const isOutdated = reads.getQueryState(queryKey)?.isInvalidated;
+    if (isOutdated && (await refetch({ cancelRefetch: false })).isError) return;
+    if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { read, readMore };
 }

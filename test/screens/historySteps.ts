@@ -16,10 +16,14 @@ export const day = (date, ...steps: Step[]): Step[] => [at(date), { do: 'checkli
 
 export const group = (name) => within(screen.getByLabelText(name));
 
-/** History's rows, as a screen reader says them. */
+// The list reuses its rows, so after a change their order in the tree is not that on screen.
+const topOf = (element) => element.props.style?.top ?? topOf(element.parent);
+
+/** History's rows from the top, as a screen reader says them. */
 export const rows = () =>
   screen
     .queryAllByRole('button', { name: /\. (No trades|\d+ trades?:)/ })
+    .sort((a, b) => topOf(a) - topOf(b))
     .map(({ props }) => props.accessibilityLabel);
 
 /** A trader who set up on 1 December 2026 and then took these steps, looking at History. */

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
@@ -21,16 +19,10 @@ interface Props {
 }
 
 export function HistoryList({ unit, onOpen, onStart }: Props) {
-  const read = usePagedRead<DayDate, HistoryPage<Period>>(['history', unit], READERS[unit]);
-  const { fetchNextPage } = read;
-  const pageCount = read.data?.pages.length;
-
-  const readOlder = useCallback(async () => {
-    // During a refresh the first call only waits for it. Cancelling it would leave stale rows.
-    const { data, hasNextPage, isError } = await fetchNextPage({ cancelRefetch: false });
-    const onlyWaited = hasNextPage && !isError && data?.pages.length === pageCount;
-    if (onlyWaited) await fetchNextPage({ cancelRefetch: false });
-  }, [fetchNextPage, pageCount]);
+  const { read, readMore } = usePagedRead<DayDate, HistoryPage<Period>>(
+    ['history', unit],
+    READERS[unit],
+  );
 
   if (read.isError) {
     return (
@@ -53,5 +45,5 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
     );
   }
 
-  return <PeriodList pages={read.data.pages} onOpen={onOpen} onEndReached={readOlder} />;
+  return <PeriodList pages={read.data.pages} onOpen={onOpen} onEndReached={readMore} />;
 }

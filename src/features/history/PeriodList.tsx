@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RowGroupSlice } from '@/components/RowGroup';
@@ -20,18 +19,13 @@ interface Props {
 }
 
 export const PeriodList = memo(function PeriodList({ pages, onOpen, onEndReached }: Props) {
-  const list = useRef<FlashListRef<Period>>(null);
   const periods = pages.flatMap((page) => page.rows);
   const [latest] = pages;
   const results = useMemo(() => resultsOf(latest?.rows ?? []), [latest]);
 
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [results.unit]);
-
   return (
     <ScreenList
-      ref={list}
+      subject={results.unit}
       data={periods}
       keyExtractor={(period) => period.date}
       ListHeaderComponent={<ResultsCard results={results} />}

@@ -1,5 +1,5 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ErrorState';
@@ -25,8 +25,7 @@ const keyOf = (row: JournalRow) => row.key;
 const kindOf = (row: JournalRow) => row.kind;
 
 export const JournalList = memo(function JournalList({ filter, onOpen, ...actions }: Props) {
-  const list = useRef<FlashListRef<JournalRow>>(null);
-  const read = usePagedRead(['journal', filter], (runner, after: TradeKey | null) =>
+  const { read, readMore } = usePagedRead(['journal', filter], (runner, after: TradeKey | null) =>
     readJournalPage(runner, filter, after),
   );
   // Rows that could not be brought up to date may show a trade that has since changed.
@@ -35,8 +34,6 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
   const { range, search } = filter;
   // During a search the day's story would push the matches under the keyboard.
   const storyDate = range && range.from === range.to && !search ? range.from : null;
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const drawRow = useCallback(
     ({ item, index }: ListRenderItemInfo<JournalRow>) => (
@@ -51,12 +48,6 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
     [onOpen],
   );
 
-  async function readMore() {
-    // Asking for a page would cancel a refresh, and leave the pages above it out of date.
-    if (read.isRefetching) await read.refetch({ cancelRefetch: false });
-    if (read.hasNextPage) await read.fetchNextPage({ cancelRefetch: false });
-  }
-
   function drawEnd() {
     if (read.isError) {
       const retry = read.isFetchNextPageError ? read.fetchNextPage : read.refetch;
@@ -69,12 +60,12 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
 
   return (
     <ScreenList
-      ref={list}
+      subject={filter}
       data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={drawRow}
-      onEndReached={() => void readMore()}
+      onEndReached={readMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         storyDate ? (

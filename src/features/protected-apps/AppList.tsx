@@ -1,4 +1,4 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -7,7 +7,6 @@ import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
 import { useView } from '@/store/useView';
-import { size } from '@/theme/tokens';
 
 import { AppRow } from './AppRow';
 import { PickerNotices } from './PickerNotices';
@@ -47,9 +46,6 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
   const termsOf = useRemovalTerms();
   const toggle = useToggle(choice);
 
-  const list = useRef<FlashListRef<ListedApp>>(null);
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
-
   function drawApp({ item: app, index }: ListRenderItemInfo<ListedApp>) {
     const checked = chosenIds.has(app.packageId);
     return (
@@ -66,12 +62,10 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
 
   return (
     <ScreenList
-      ref={list}
+      subject={query}
       data={found}
       keyExtractor={packageOf}
       renderItem={drawApp}
-      // Each keystroke redraws every mounted row, so few are kept beyond the screen.
-      drawDistance={size.row * 2}
       // Results need the room above the keyboard.
       ListHeaderComponent={query ? null : PickerNotices}
       ListEmptyComponent={

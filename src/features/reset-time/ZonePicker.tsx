@@ -40,7 +40,8 @@ function listZones(search: string, chosen: string | null): ZoneChoice[] {
 }
 
 export function ZonePicker({ value, onChoose, onBack }: Props) {
-  const { now, region } = useOccasion();
+  // As of opening, so that a keystroke does not redraw the rows that it is about to replace.
+  const [{ now, region }] = useState(useOccasion());
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed.trim());
   const choices = useMemo(() => listZones(search, value), [search, value]);
@@ -76,8 +77,7 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
         </InPlaceOfList>
       ) : (
         <ScreenList
-          // The best match is first, so each search starts at the top.
-          key={search}
+          subject={search}
           data={choices}
           ListFooterComponent={
             search ? null : (

@@ -10,13 +10,12 @@ import { monthName, weekdayName } from '@/domain/review/dateWords';
 import { monthGrid, monthOf } from '@/domain/review/month';
 import { ReadFailure } from '@/features/history/ReadFailure';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
-import { readMonth } from '@/services/history';
-import { useRead } from '@/store/useRead';
 import { useSession } from '@/store/useView';
 import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
 import { CalendarDay } from './CalendarDay';
+import { useMonth } from './useMonth';
 
 const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
 
@@ -29,7 +28,7 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
   const thisWeek = useSession((session) => session.today.week);
   const [monthsAway, setMonthsAway] = useState(0);
   const wanted = monthOf(today, monthsAway);
-  const read = useRead(['month', wanted], (runner) => readMonth(runner, wanted));
+  const read = useMonth(wanted);
   if (read.isError) return <ReadFailure subject="The calendar" onRetry={read.refetch} />;
 
   // Until the first read ends, the dates stand without their marks.

@@ -17,6 +17,7 @@ import { useCramped } from '@/theme/useCramped';
 import { AmountText } from './AmountText';
 import { Picture } from './Picture';
 import { DIRECTION_LOOKS, RESULT_LOOKS } from './tradeLooks';
+import { useHandOver } from './useTrade';
 
 interface Props {
   trade: Trade;
@@ -27,6 +28,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
   const styles = useStyles();
   const region = useRegion();
   const { screenshots } = useDevice();
+  const handOver = useHandOver();
   const { instrument, pnl, afterClose } = trade;
   const amount = pnl === null ? '' : formatAmount(pnl, region);
   const cramped = useCramped(amount);
@@ -54,7 +56,10 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
     <Card
       padding="tight"
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onOpen(trade.id)}
+      onPress={() => {
+        handOver(trade);
+        onOpen(trade.id);
+      }}
       style={styles.card}
     >
       {cover ? (

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { NO_FILTER } from '@/domain/review/journalFilter';
@@ -10,8 +10,6 @@ import type { TabProps } from '../routes';
 
 export function JournalScreen({ navigation, route }: TabProps<'Journal'>) {
   const [filter, changeFilter] = useJournalFilter();
-  // A keystroke shows in the field before the list is redrawn.
-  const listedFilter = useDeferredValue(filter);
   const range = route.params?.range;
 
   const clearFilter = useCallback(() => changeFilter(NO_FILTER), [changeFilter]);
@@ -37,7 +35,7 @@ export function JournalScreen({ navigation, route }: TabProps<'Journal'>) {
       pinned={<JournalFilters filter={filter} onChange={changeFilter} />}
     >
       <JournalList
-        filter={listedFilter}
+        filter={filter}
         onOpen={openTrade}
         onClearFilter={clearFilter}
         onStart={navigation.navigate}

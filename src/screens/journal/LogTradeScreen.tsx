@@ -5,10 +5,10 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SaveTrade } from '@/features/trades/SaveTrade';
 import { TradeFields } from '@/features/trades/TradeFields';
+import { useHabits } from '@/features/trades/useHabits';
 import { useTradeForm } from '@/features/trades/useTradeForm';
-import { type Habits, readHabits } from '@/services/journal';
+import type { Habits } from '@/services/journal';
 import { newId } from '@/services/newId';
-import { useRead } from '@/store/useRead';
 
 import type { StackProps } from '../routes';
 
@@ -75,7 +75,7 @@ function NewTrade({ navigation, habits }: Props & { habits: Habits }) {
 }
 
 export function LogTradeScreen(props: Props) {
-  const habits = useRead(['habits'], readHabits);
+  const habits = useHabits();
 
   // Recent instruments only save typing, so the form opens even if they cannot be read.
   return habits.isFetched ? (

@@ -1,0 +1,4 @@
+import { readHabits } from '@/services/journal';
+import { useRead } from '@/store/useRead';
+
+export const useHabits = () => useRead(['habits'], readHabits);

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { SECOND } from '../support/testPhone';
+import { rows } from './historySteps';
+import { button, listed, openDay, radio, trade } from './journalSteps';
+import { renderSession } from './sessionSteps';
+
+async function renderAtRest() {
+  const app = await renderSession({ steps: [...openDay(), trade('ES', 'win')] });
+  for (let tab = 0; tab < 3; tab++) await app.wait(SECOND);
+
+  return {
+    ...app,
+    /** What shows from then on was read before. */
+    stopReads: () => void app.phone.faults.inject({ kind: 'read', effect: 'hang' }),
+    async logWin() {
+      await app.press('Log trade');
+      await app.enter('Instrument', 'CL');
+      await app.choose('Win');
+      await app.press('Save');
+    },
+  };
+}
+
+test('the tabs, Log trade, the calendar and a listed trade open without waiting for a read', async () => {
+  const app = await renderAtRest();
+  app.stopReads();
+
+  await app.press('Log trade');
+  expect(radio('ES')).toBeChecked();
+  await app.back();
+  await app.press('History', 'tab');
+  expect(rows()).toEqual([expect.stringContaining('1 trade')]);
+  await app.press('1-day streak');
+  expect(button('Thursday 7 January: Clean')).toBeOnTheScreen();
+  await app.back();
+  await app.openTrade('ES');
+  expect(button('Edit trade')).toBeOnTheScreen();
+});
+
+test('hidden tabs catch up soon after a save', async () => {
+  const app = await renderAtRest();
+  await app.logWin();
+  await app.wait(SECOND);
+  app.stopReads();
+
+  await app.press('Journal', 'tab');
+  expect(listed().sort()).toEqual(['CL', 'ES']);
+  await app.press('History', 'tab');
+  expect(rows()).toEqual([expect.stringContaining('2 trades')]);
+});
+
+test('a save does not wait for hidden tabs, and one that is opened at once reads again', async () => {
+  const app = await renderAtRest();
+  const calls = app.phone.faults.record();
+  await app.logWin();
+  const historyReads = () => calls.filter(({ name }) => /WHERE date < \?/.test(name)).length;
+  const bySave = historyReads();
+
+  await app.press('History', 'tab');
+  expect(historyReads()).toBe(bySave + 1);
+  expect(rows()).toEqual([expect.stringContaining('2 trades')]);
+});
+
+test('a read that failed while its tab was hidden is tried again as the tab opens', async () => {
+  const app = await renderSession({ steps: [...openDay(), trade('ES', 'win')] });
+  const failed = app.phone.faults.inject({ kind: 'read', effect: 'fail' });
+  await app.wait(SECOND);
+  expect((await failed).name).toContain('FROM trades');
+
+  await app.press('Journal', 'tab');
+  expect(listed()).toEqual(['ES']);
+});
