@@ -53,7 +53,7 @@ async function main() {
   const server = values.port ? undefined : await startPreview();
   const baseURL = `http://127.0.0.1:${Number(values.port ?? server?.config.preview.port)}`;
   const browser = await chromium.launch(browserTests.use?.launchOptions);
-  const newPage = (options = {}) => browser.newPage({ baseURL, viewport: USUAL, ...options });
+  const newPage = () => browser.newPage({ baseURL, viewport: USUAL });
   try {
     await writeScreenshots(newPage);
     if (values.strip) await writeStrip(newPage);

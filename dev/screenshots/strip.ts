@@ -7,26 +7,28 @@ import { toursTo } from './tours';
 
 export const STRIP = 'docs/images/screens.png';
 const SCENES = ['checklist', 'home-open', 'home-closed', 'overlay', 'history'];
+const DISPLAY = { ...USUAL, height: 880, scheme: 'light' } as const;
+const WITHOUT_SIMULATOR = '[aria-label="Simulator controls"] { visibility: hidden }';
 
 /** Lays the README's pictures side by side on a page, and takes a picture of that. */
-export async function writeStrip(newPage: (options: object) => Promise<Page>) {
-  const sharp = { deviceScaleFactor: 1.25 };
+export async function writeStrip(newPage: () => Promise<Page>) {
   const pictures = new Map<string, Buffer>();
   for (const tour of toursTo((scene) => SCENES.includes(scene))) {
-    const page = await newPage(sharp);
+    const page = await newPage();
     for await (const scene of walk(page, tour)) {
       if (!SCENES.includes(scene)) continue;
-      await showOn(page, { ...USUAL, scheme: 'light' });
-      pictures.set(scene, await page.screenshot());
+      await showOn(page, DISPLAY);
+      pictures.set(scene, await page.screenshot({ style: WITHOUT_SIMULATOR }));
     }
     await page.close();
   }
 
-  const page = await newPage(sharp);
+  const page = await newPage();
   await page.setContent(`
+    <!doctype html>
     <style>
       body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 4px }
-      img { width: ${USUAL.width}px; border-radius: 32px; outline: 1px solid ${lightTheme.colors.outline} }
+      img { width: ${DISPLAY.width}px; border-radius: 32px; outline: 1px solid ${lightTheme.colors.outline} }
     </style>
     ${SCENES.map((scene) => `<img src="data:image/png;base64,${pictures.get(scene).toString('base64')}">`).join('')}
   `);

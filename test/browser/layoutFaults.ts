@@ -23,10 +23,11 @@ export function layoutFaults(root: Element): string[] {
     if (texts.length === 0 || element.matches('textarea')) continue;
 
     // Text keeps within all that holds it, up to a row that scrolls sideways.
-    let [left, right] = [-Infinity, Infinity];
+    let [left, right, bottom] = [-Infinity, Infinity, innerHeight];
     for (let box: Element | null = element; box; box = box.parentElement) {
       const { overflowX, overflowY, display } = getComputedStyle(box);
       if (overflowX === 'auto' && overflowY === 'hidden') break;
+      if (overflowY === 'auto') bottom = Infinity;
       if (display === 'contents') continue;
       const edges = box.getBoundingClientRect();
       [left, right] = [Math.max(left, edges.left), Math.min(right, edges.right)];
@@ -43,6 +44,8 @@ export function layoutFaults(root: Element): string[] {
           faults.push(`“${word}” breaks across lines`);
         if (lines.some((line) => line.left < left - 1 || line.right > right + 1))
           faults.push(`“${word}” overflows sideways`);
+        if (lines.some((line) => line.bottom > bottom))
+          faults.push(`“${word}” is below the screen, and does not scroll`);
       }
     }
   }

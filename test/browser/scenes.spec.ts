@@ -51,11 +51,13 @@ test('each kind of fault is caught when it is planted', async ({ page }) => {
       <button style="width: 47px; height: 48px">Go</button>
       <p style="overflow-wrap: anywhere">+1,234,567.89</p>
       <p style="color: #ccc">Unbreakable</p>
+      <p style="margin-top: 100vh">Lost</p>
     </div>`);
   expect(await measure(page)).toEqual([
     '“Go” is a target of 47 by 48',
     '“+1,234,567.89” breaks across lines',
     '“Unbreakable” overflows sideways',
+    '“Lost” is below the screen, and does not scroll',
   ]);
   expect(await axeFaults(page)).toEqual([expect.stringContaining('color-contrast')]);
 });

@@ -28,7 +28,7 @@ export const settings: Tour = {
     scene('about', 'Nothing is sent anywhere', backThen('About')),
     scene('licences', 'Fonts and icons', (t) => t.press(/^Licences/)),
     scene('licence', /^Close$/, (t) => t.press(/^Inter/)),
-    scene('backup', 'Keep a copy of your journal', async (t) => {
+    scene('backup', 'Keep a spare copy', async (t) => {
       await t.restart();
       await t.openSetting('Backup');
     }),
