@@ -30,6 +30,9 @@ export async function startPhone() {
     ...(running && { realTime: Date.now }),
   });
   if (scheme) phone.setColorScheme(scheme);
+  const fitWindow = () => phone.resize(innerWidth, innerHeight);
+  addEventListener('resize', fitWindow);
+  fitWindow();
   if (running) {
     if (saved) phone.wait(Math.max(0, Date.now() - saved.savedAt));
     setInterval(phone.tick, TICK_MS);

@@ -99,10 +99,14 @@ export async function createPhone(options: PhoneOptions) {
     const arriving = packages.filter((id) => !windows.showing(id));
     if (arriving.length === 0 && packages.length === windows.list().length) return;
     windows.show(packages);
+    announceWindows();
+  });
+
+  function announceWindows() {
     for (const { packageId, id } of windows.list()) {
       accessibility.bound()?.windowsChanged(packageId, id);
     }
-  });
+  }
 
   const goHome = () => show(LAUNCHER);
 
@@ -153,6 +157,10 @@ export async function createPhone(options: PhoneOptions) {
       settings.pages.pop();
       show(settings.pages.length > 0 ? SETTINGS : settings.openedFrom);
     },
+    resize: action((width: number, height: number) => {
+      windows.resize({ width, height });
+      announceWindows();
+    }),
     windows: windows.list,
     showing: windows.showing,
     covers: () => accessibility.bound()?.covers() ?? [],

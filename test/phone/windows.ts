@@ -1,7 +1,7 @@
 import { LAUNCHER } from './apps';
 
 /** In density-independent pixels. */
-export const DISPLAY = { width: 390, height: 844 };
+const USUAL_DISPLAY = { width: 390, height: 844 };
 
 export interface PhoneWindow {
   id: number;
@@ -11,22 +11,33 @@ export interface PhoneWindow {
 
 /** What is on screen: one app, or two in split screen. */
 export function createWindows() {
+  let display = USUAL_DISPLAY;
   let lastId = 0;
   let shown: PhoneWindow[] = [];
   const find = (packageId: string) => shown.find((window) => window.packageId === packageId);
 
   /** Stacks these apps from the top down. One that is already on screen keeps its window. */
   function show(packages: string[]) {
-    const height = DISPLAY.height / packages.length;
+    const height = Math.floor(display.height / packages.length);
     shown = packages.map((packageId, row) => ({
       id: find(packageId)?.id ?? ++lastId,
       packageId,
-      bounds: { left: 0, top: row * height, right: DISPLAY.width, bottom: (row + 1) * height },
+      bounds: { left: 0, top: row * height, right: display.width, bottom: (row + 1) * height },
     }));
   }
 
+  function resize(size: typeof USUAL_DISPLAY) {
+    display = size;
+    show(shown.map(({ packageId }) => packageId));
+  }
+
   show([LAUNCHER]);
-  return { show, list: () => shown, showing: (packageId: string) => find(packageId) !== undefined };
+  return {
+    show,
+    resize,
+    list: () => shown,
+    showing: (packageId: string) => find(packageId) !== undefined,
+  };
 }
 
 export type Windows = ReturnType<typeof createWindows>;

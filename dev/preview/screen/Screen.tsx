@@ -6,7 +6,7 @@ import { App } from '@/App';
 
 import { DAWNLATCH, LAUNCHER, SETTINGS } from '../../../test/phone/apps';
 import type { Phone } from '../../../test/phone/phone';
-import { DISPLAY, type PhoneWindow } from '../../../test/phone/windows';
+import type { PhoneWindow } from '../../../test/phone/windows';
 import { usePhone } from '../../../test/support/usePhone';
 import type { PreviewPhone } from '../startPhone';
 import { BlockOverlay } from './BlockOverlay';
@@ -22,8 +22,8 @@ import { SystemSettings } from './SystemSettings';
 const RunningApp = memo(App);
 
 const place = ({ bounds }: PhoneWindow): CSSProperties => ({
-  top: `${(100 * bounds.top) / DISPLAY.height}%`,
-  bottom: `${100 - (100 * bounds.bottom) / DISPLAY.height}%`,
+  top: bounds.top,
+  bottom: `calc(100% - ${bounds.bottom}px)`,
   borderTopWidth: bounds.top > 0 ? 6 : 0,
 });
 
