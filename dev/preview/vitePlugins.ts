@@ -19,10 +19,14 @@ export const phoneNavigation = (): Plugin => ({
   transformIndexHtml: () => [
     {
       tag: 'style',
-      children: `#app [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1'] > *) {
-        display: flex !important;
-        visibility: hidden;
-      }`,
+      children: `
+        #app [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+        #app [style*='z-index: -1'] > [aria-hidden='true'] {
+          visibility: hidden;
+        }`,
     },
   ],
 });

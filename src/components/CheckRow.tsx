@@ -29,13 +29,25 @@ function CheckMark({ checked }: { checked: boolean }) {
   );
 }
 
+function LockedMark({ checked }: { checked: boolean }) {
+  const styles = useStyles();
+  const cramped = useCramped();
+
+  return (
+    <Stack row={!cramped} gap={cramped ? 'xxs' : 'md'} align="center">
+      <Icon name="lock-outline" />
+      <View style={styles.locked}>
+        <CheckMark checked={checked} />
+      </View>
+    </Stack>
+  );
+}
+
 /** With a `lockedReason` the row is disabled, and a tap says why. */
 export function CheckRow({
   lockedReason,
   ...props
 }: Props & { lockedReason?: string | undefined }) {
-  const styles = useStyles();
-  const cramped = useCramped();
   const locked = !!lockedReason;
   const row = (
     <Touchable
@@ -45,12 +57,7 @@ export function CheckRow({
       style={rowStyles.row}
     >
       <RowContent {...props} />
-      <Stack row={!cramped} gap={cramped ? 'xxs' : 'md'} align="center">
-        {locked && <Icon name="lock-outline" />}
-        <View style={locked && styles.locked}>
-          <CheckMark checked={props.checked} />
-        </View>
-      </Stack>
+      {locked ? <LockedMark checked={props.checked} /> : <CheckMark checked={props.checked} />}
     </Touchable>
   );
 

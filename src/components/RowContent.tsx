@@ -33,16 +33,24 @@ export function RowContent({
   children,
 }: PropsWithChildren<RowContentProps>) {
   const cramped = useCramped();
+  const name = (
+    <Text variant="bodyMedium" color={titleColor}>
+      {title}
+    </Text>
+  );
+
   return (
     <>
       {icon ? !cramped && <IconBadge icon={icon} tone={iconTone} /> : leading}
       <Stack fill>
-        <View style={rowStyles.titleLine}>
-          <Text variant="bodyMedium" color={titleColor}>
-            {title}
-          </Text>
-          {!!value && <Text color="inkSoft">{value}</Text>}
-        </View>
+        {value ? (
+          <View style={rowStyles.titleLine}>
+            {name}
+            <Text color="inkSoft">{value}</Text>
+          </View>
+        ) : (
+          name
+        )}
         {!!subtitle && (
           <Text variant="caption" color="inkSoft">
             {subtitle}

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { startTransition, useDeferredValue, useEffect, useState } from 'react';
 
+import { ReadHabitsAhead } from '@/features/trades/useHabits';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
 import type { TabRoutes } from '@/screens/routes';
@@ -9,7 +10,6 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { afterLull } from '@/store/afterLull';
 import { ThemeContext, useTheme } from '@/theme/useTheme';
 
-import { ReadAhead } from './ReadAhead';
 import { TabDock } from './TabDock';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
@@ -41,7 +41,7 @@ export function Tabs() {
         <Screen name="History" component={HistoryScreen} options={{ lazy: drawn < 2 }} />
         <Screen name="Settings" component={SettingsScreen} options={{ lazy: drawn < 3 }} />
       </Navigator>
-      <ReadAhead />
+      <ReadHabitsAhead />
     </ThemeContext>
   );
 }

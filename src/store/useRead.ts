@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
+  CancelledError,
   keepPreviousData,
   type QueryKey,
   type QueryStatus,
@@ -42,7 +43,11 @@ export function usePagedRead<Cursor, Page extends { next: Cursor | null }>(
     {
       ...useReadOptions(),
       queryKey,
-      queryFn: ({ pageParam }) => readPage(runner, pageParam as Cursor | null),
+      // Only a query that takes its signal is stopped between pages when a newer one replaces it.
+      queryFn: ({ pageParam, signal }) =>
+        signal.aborted
+          ? Promise.reject(new CancelledError())
+          : readPage(runner, pageParam as Cursor | null),
       initialPageParam: null as Cursor | null,
       getNextPageParam: (page) => page.next,
     },

@@ -54,9 +54,9 @@ export function ReminderForm({ reminder, onBack }: Props) {
     },
   });
   const guard = useLeaveGuard(form.dirty);
-  const { values } = form;
+  const { values, setValues } = form;
   const set = (change: Partial<ReminderFormValues>) =>
-    void form.setValues({ ...values, ...change });
+    void setValues((typed) => ({ ...typed, ...change }));
 
   return (
     <Screen

@@ -10,13 +10,14 @@ import { counted } from '@/domain/counted';
 import { ReadFailure } from '@/features/history/ReadFailure';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
 import { AmountText } from '@/features/trades/AmountText';
-import { type AverageDay, readAverageDays } from '@/services/history';
-import { useRead } from '@/store/useRead';
+import type { AverageDay } from '@/services/history';
 import { useSession } from '@/store/useView';
+
+import { useAverageDays } from './streakReads';
 
 export function AverageDays() {
   const today = useSession((session) => session.today.day.date);
-  const read = useRead(['average days', today], (runner) => readAverageDays(runner, today));
+  const read = useAverageDays(today);
   if (read.isError) return <ReadFailure subject="Your averages" onRetry={read.refetch} />;
 
   return (

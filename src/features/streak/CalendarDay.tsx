@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import type { DayDate, Verdict } from '@/domain/model';
 import { formatLongDate } from '@/domain/time/words';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
+import { styleEach, themedStyles } from '@/theme/themedStyles';
 import { tones } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -20,14 +21,16 @@ interface Props {
 
 export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, onPress }: Props) {
   const { colors } = useTheme();
+  const fills = useFills();
   const { name, icon, tone } = VERDICT_LOOKS[verdict];
-  const { fill, text } = tones[tone];
+  const { text } = tones[tone];
   const isMarked = verdict !== 'neutral';
   const tile = (
     <View
       style={[
         styles.tile,
-        { backgroundColor: colors[isMarked ? fill : 'surface'], borderColor: colors[fill] },
+        fills[tone],
+        !isMarked && fills.blank,
         isToday && [styles.today, { borderColor: colors[isMarked ? text : 'brand'] }],
       ]}
     >
@@ -58,6 +61,11 @@ export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, o
     </View>
   );
 });
+
+const useFills = themedStyles(({ colors }) => ({
+  ...styleEach(tones, ({ fill }) => ({ backgroundColor: colors[fill], borderColor: colors[fill] })),
+  blank: { backgroundColor: colors.surface },
+}));
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, minHeight: size.touch, padding: space.xxs, borderRadius: radius.sm },

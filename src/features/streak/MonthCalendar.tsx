@@ -15,7 +15,7 @@ import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
 import { CalendarDay } from './CalendarDay';
-import { useMonth } from './useMonth';
+import { useMonth } from './streakReads';
 
 const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
 

@@ -68,12 +68,12 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   const [firstValues] = useState(initialValues);
   const formik = useFormik({
     initialValues: firstValues,
-    validate: (values) => fieldErrors(schema, values),
+    validate: (entered) => fieldErrors(schema, entered),
     validateOnChange: false,
     validateOnBlur: false,
     onSubmit: save,
   });
-  const { setValues } = formik;
+  const { values, touched, submitCount, setValues, submitForm } = formik;
   const inputs = {
     instrument: useInput(formik, 'instrument'),
     pnl: useInput(formik, 'pnl'),
@@ -81,37 +81,37 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   };
   const guard = useLeaveGuard(formik.dirty || screenshots.changed);
 
-  async function save(values: TradeFormValues): Promise<void> {
+  async function save(entered: TradeFormValues): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     setBeforeSave(live);
-    const view = await command.run(schema.parse(values), screenshots.dropped);
+    const view = await command.run(schema.parse(entered), screenshots.dropped);
     if (!view) {
       isSaving.current = false;
       setBeforeSave(null);
       setFailed(true);
       return;
     }
-    void screenshots.attachTo(values.id);
+    void screenshots.attachTo(entered.id);
     const closedTheDay = today.day.state === 'open' && view.session?.today.day.state === 'closed';
     if (!closedTheDay) showToast({ title: stored ? 'Trade updated' : 'Trade logged' });
     guard.leave(onSaved);
   }
 
-  const errors = fieldErrors(schema, formik.values);
+  const errors = fieldErrors(schema, values);
   const errorOf = (name: keyof TradeFormValues) =>
-    formik.submitCount > 0 || formik.touched[name] ? errors[name] : undefined;
+    submitCount > 0 || touched[name] ? errors[name] : undefined;
 
   return {
     today,
     amountNeeded,
     screenshots,
-    values: formik.values,
+    values,
     change: (next: (values: TradeFormValues) => TradeFormValues) => void setValues(next),
     errorOf,
     inputs,
     // The ledger holds only today's trades, and would take an earlier one for a new one.
-    limitAhead: isTodays ? limitAhead(ledger, formik.values, region) : null,
+    limitAhead: isTodays ? limitAhead(ledger, values, region) : null,
     busy: beforeSave !== null,
     failure: hasFailed ? command.error : null,
     forgetFailure: () => setFailed(false),
@@ -119,7 +119,7 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
       // Focus scrolls to a message that is out of sight.
       const wrong = TYPED_FIELDS.find((name) => errors[name]);
       if (wrong) inputs[wrong].ref.current?.focus();
-      void formik.submitForm();
+      void submitForm();
     },
     leaveDialog: guard.dialog,
   };

@@ -6,6 +6,7 @@ import type { DateRange } from '@/domain/review/journalFilter';
 import type { PeriodUnit } from '@/domain/review/periods';
 import { HistoryList } from '@/features/history/HistoryList';
 import { StreakButton } from '@/features/history/StreakButton';
+import { ReadStreakAhead } from '@/features/streak/streakReads';
 
 import type { TabProps } from '../routes';
 
@@ -33,6 +34,7 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
         onOpen={openJournal}
         onStart={() => navigation.navigate('Checklist')}
       />
+      <ReadStreakAhead />
     </Screen>
   );
 }

@@ -74,13 +74,13 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
           <TodaysRules />
         </>
       )}
-      {state === 'closed' && <WeekStrip onPress={openStreak} />}
+      {state === 'closed' && week}
       <TodaysTrades
         onOpen={openTrade}
         onSeeAll={() => navigation.navigate('Journal', { range: { from: date, to: date } })}
       />
       {guarding && <AppsCard onPress={openApps} />}
-      {state !== 'closed' && <WeekStrip onPress={openStreak} />}
+      {state !== 'closed' && week}
     </Screen>
   );
 }
