@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { SECOND } from '../support/testPhone';
 import { rows } from './historySteps';
 import { button, listed, openDay, radio, trade } from './journalSteps';

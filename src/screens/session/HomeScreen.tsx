@@ -50,6 +50,8 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
     [navigation],
   );
+  // Its key lets it move up at the close without being drawn afresh.
+  const week = <WeekStrip key="week" onPress={openStreak} />;
 
   return (
     <Screen
