@@ -39,6 +39,7 @@ export default defineConfig({
       'idb-keyval',
       'mitt',
       'nanoid/non-secure',
+      'react/compiler-runtime',
       'react-dom/client',
       'setimmediate',
       'sql.js',
