@@ -2,11 +2,23 @@ import { scene, type Tour } from '../tour';
 import type { Trader } from '../trader';
 import { CHECKLIST, onboard, WIN } from './steps';
 
-/** Starts afresh, then has every read of the database fail or hang. */
+/** Starts afresh. From Home's first frame, before the tabs read ahead, every read fails or hangs. */
 async function spoilReads(t: Trader, effect: 'fail' | 'hang') {
   await t.restart();
-  await t.press('Home', 'tab');
-  await t.suffer({ kind: 'read', effect });
+  await t.page.evaluate(async (effect) => {
+    const { phone } = window;
+    const hasTabs = () => document.querySelector('[role=tablist]');
+    phone.kill();
+    while (hasTabs()) await new Promise(requestAnimationFrame);
+    phone.openApp();
+    await new Promise((resolve) =>
+      new MutationObserver(() => hasTabs() && resolve(null)).observe(document, {
+        childList: true,
+        subtree: true,
+      }),
+    );
+    void phone.faults.inject({ kind: 'read', effect, times: Infinity });
+  }, effect);
 }
 
 async function startWith(t: Trader, fault: Parameters<Trader['suffer']>[0]) {

@@ -23,7 +23,7 @@ export function TradeDetailScreen({ navigation, route }: StackProps<'TradeDetail
   const today = useSession((session) => session.today);
   // Keeps a deleted trade in view until the screen has slid away.
   const [deleting, setDeleting] = useState<{ trade: Trade; done: boolean } | null>(null);
-  const trade = read.data ?? deleting?.trade;
+  const trade = (read.isError ? null : read.data) ?? deleting?.trade;
   const header = { title: 'Trade', onBack: navigation.goBack };
 
   if (!trade) return <TradeUnavailable {...header} read={read} />;
