@@ -29,7 +29,10 @@ module.exports = {
     forbid(
       'domain-is-pure',
       { path: '^src/domain/' },
-      { path: '^node_modules/', pathNot: '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one)' },
+      {
+        path: '^node_modules/',
+        pathNot: '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one)',
+      },
     ),
     forbid(
       'only-services-reach-the-database',
