@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { ReadHabitsAhead } from '@/features/trades/useHabits';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
@@ -8,7 +8,6 @@ import type { TabRoutes } from '@/screens/routes';
 import { HomeScreen } from '@/screens/session/HomeScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { afterLull } from '@/store/afterLull';
-import { ThemeContext, useTheme } from '@/theme/useTheme';
 
 import { TabDock } from './TabDock';
 
@@ -30,11 +29,9 @@ function useTabsDrawnAhead(): number {
 
 export function Tabs() {
   const drawn = useTabsDrawnAhead();
-  // A new theme shows first on the screen where it is chosen, and then on the four behind it.
-  const theme = useDeferredValue(useTheme());
 
   return (
-    <ThemeContext value={theme}>
+    <>
       <Navigator tabBar={drawDock} screenOptions={{ headerShown: false }}>
         <Screen name="Home" component={HomeScreen} />
         <Screen name="Journal" component={JournalScreen} options={{ lazy: drawn < 1 }} />
@@ -42,6 +39,6 @@ export function Tabs() {
         <Screen name="Settings" component={SettingsScreen} options={{ lazy: drawn < 3 }} />
       </Navigator>
       <ReadHabitsAhead />
-    </ThemeContext>
+    </>
   );
 }
