@@ -7,12 +7,12 @@ async function spoilReads(t: Trader, effect: 'fail' | 'hang') {
   await t.restart();
   await t.page.evaluate(async (effect) => {
     const { phone } = window;
-    const hasTabs = () => document.querySelector('[role=tablist]');
+    const tabs = '[role=tablist]';
     phone.kill();
-    while (hasTabs()) await new Promise(requestAnimationFrame);
+    while (document.querySelector(tabs)) await new Promise(requestAnimationFrame);
     phone.openApp();
     await new Promise((resolve) =>
-      new MutationObserver(() => hasTabs() && resolve(null)).observe(document, {
+      new MutationObserver(() => document.querySelector(tabs) && resolve(null)).observe(document, {
         childList: true,
         subtree: true,
       }),
