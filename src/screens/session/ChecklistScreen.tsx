@@ -28,7 +28,11 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
   const isDue = useSession(({ today }) => today.day.state === 'pre_checklist');
   useFocusEffect(
     useCallback(() => {
-      if (!isDue) navigation.goBack();
+      if (isDue) return;
+      const tradeIsWaiting = navigation.getState().routes.at(-2)?.name === 'LogTrade';
+      // A changed form beneath can refuse the way to Home, so this screen closes first.
+      navigation.goBack();
+      if (!tradeIsWaiting) navigation.popTo('Tabs', { screen: 'Home' });
     }, [isDue, navigation]),
   );
 
