@@ -25,6 +25,7 @@ export async function startPhone() {
     zone,
     locale,
     saved,
+    textScale,
     serviceOn: service,
     colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
     ...(running && { realTime: Date.now }),

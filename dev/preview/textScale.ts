@@ -17,6 +17,7 @@ function enlarge(props: TextProps, fontScale: number): TextProps {
  */
 export function applyTextScale(fontScale: number) {
   if (fontScale === 1) return;
+  document.documentElement.style.setProperty('--text-scale', String(fontScale));
 
   type Renderer = { render(props: TextProps, ref: unknown): unknown };
   for (const component of [Text, TextInput] as unknown as Renderer[]) {

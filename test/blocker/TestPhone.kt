@@ -62,6 +62,7 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
     var wall = MIDNIGHT + 10 * HOUR
     var elapsed = HOUR
     var boot = 7
+    var fontScale = 1f
     var unlocked = true
     var ownerReads = 0
     var appStarts = 0
@@ -90,6 +91,8 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
     override fun zone() = "Europe/London"
 
     override fun density() = 2.75f
+
+    override fun fontScale() = fontScale
 
     override fun inUse() = unlocked
 

@@ -15,6 +15,24 @@ class WindowsTest {
         assertEquals(TOP to CoverForm.COMPACT, covers.single().run { bounds to form })
     }
 
+    fun `a cover takes the largest form that fits its window and the text size`() = with(phone) {
+        fun formIn(heightDp: Int, scale: Float): CoverForm {
+            fontScale = scale
+            launch(LAUNCHER)
+            display(window(BROKER, WHOLE.copy(bottom = (heightDp * density()).toInt())))
+            return covers.single().form
+        }
+        assertEquals(CoverForm.FULL, formIn(780, 1f))
+        assertEquals(CoverForm.COMPACT, formIn(740, 1f))
+        assertEquals(CoverForm.COMPACT, formIn(740, 0.85f))
+        assertEquals(CoverForm.FULL, formIn(844, 1.15f))
+        assertEquals(CoverForm.COMPACT, formIn(844, 1.5f))
+        assertEquals(CoverForm.SHORT, formIn(320, 1f))
+        assertEquals(CoverForm.SHORT, formIn(422, 1.5f))
+        assertEquals(CoverForm.SHORT, formIn(260, 2f))
+        assertEquals(CoverForm.BADGE, formIn(200, 2f))
+    }
+
     fun `two protected apps side by side each get a cover`() = with(phone) {
         display(window(BROKER, TOP), window(CHARTS, BOTTOM))
         expect(BROKER, CHARTS, attempts = 2)

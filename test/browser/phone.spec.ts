@@ -38,7 +38,7 @@ test('a locked app gets the overlay, full and compact, whose button opens Home',
   await expect(timer).not.toHaveText(await timer.innerText());
 
   await button(page, 'Split screen').click();
-  await expect(overlay(page)).toHaveAttribute('data-compact', 'true');
+  await expect(overlay(page)).toHaveAttribute('data-form', 'compact');
   await page.getByLabel('Write in Messages').click();
 
   await button(page, 'Back to the app').click();

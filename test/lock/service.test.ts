@@ -50,8 +50,9 @@ it.each([
   const { phone } = await traderAfter([onboard({ firstLoss: false, ...limits }), checklist, step]);
   phone.launch(METATRADER);
   expect(phone.covers()).toMatchObject([
-    { reason: `${words} at 9:00 AM.`, until: Date.parse(MIDNIGHT) },
+    { reason: `${words} at 9:00\u00a0AM.`, until: Date.parse(MIDNIGHT) },
   ]);
+  expect(phone.service.lastPublished().reason).toBe(`${words} at 9:00 AM.`);
 });
 
 it('a visit while open waits to be logged until a trade, a dismissal or the reset', async () => {

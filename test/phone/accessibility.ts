@@ -24,7 +24,13 @@ export function createAccessibility(keep: Keep, clock: PhoneClock, windows: Wind
     files: {},
     published: null as NativeSnapshot | null,
   });
-  const system = { clocks: clock.read, zone: clock.zone, windows: windows.list, exempt: EXEMPT };
+  const system = {
+    clocks: clock.read,
+    zone: clock.zone,
+    windows: windows.list,
+    exempt: EXEMPT,
+    fontScale: windows.textScale,
+  };
 
   /** The service's process starts with nothing but its files. */
   function spawn() {

@@ -44,7 +44,7 @@ test('split screen keeps the window, so it is one attempt under a compact cover'
   const { phone, logged } = await phoneWith('closed');
   phone.launch(METATRADER);
   phone.splitScreen(METATRADER, MESSAGES);
-  expect(phone.covers()).toMatchObject([{ packageId: METATRADER, compact: true }]);
+  expect(phone.covers()).toMatchObject([{ packageId: METATRADER, form: 'compact' }]);
   expect(logged()).toEqual(['started', 'attempt']);
 });
 

@@ -25,6 +25,8 @@ export interface PhoneOptions extends ClockOptions {
   /** Replaces the apps that are installed by default. */
   apps?: AppToInstall[];
   colorScheme?: ColorScheme;
+  /** As the blocker sees it. */
+  textScale?: number;
   /** An earlier phone's `stored` and database, to carry on from. */
   saved?: { stored: Stored; database: Uint8Array };
 }
@@ -45,7 +47,7 @@ export async function createPhone(options: PhoneOptions) {
   const database = await createDatabase(options.saved?.database);
   const clock = createClock(keep, options);
   const apps = createApps(keep, options.apps);
-  const windows = createWindows();
+  const windows = createWindows(options.textScale);
   const accessibility = createAccessibility(keep, clock, windows, options.serviceOn ?? true);
   const faults = createFaults();
   const display = keep('display', { colorScheme: options.colorScheme ?? 'light' });

@@ -10,7 +10,7 @@ export interface PhoneWindow {
 }
 
 /** What is on screen: one app, or two in split screen. */
-export function createWindows() {
+export function createWindows(textScale = 1) {
   let display = USUAL_DISPLAY;
   let lastId = 0;
   let shown: PhoneWindow[] = [];
@@ -33,6 +33,7 @@ export function createWindows() {
 
   show([LAUNCHER]);
   return {
+    textScale,
     show,
     resize,
     list: () => shown,

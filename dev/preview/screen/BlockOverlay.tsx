@@ -47,22 +47,36 @@ export function BlockOverlay({
   app: InstalledApp;
   cover: Cover;
 }) {
+  const { form, bounds } = cover;
+  const help = (
+    <small className="overlay-help">
+      Position still open? Find help in Dawnlatch, under Settings, Blocker.
+    </small>
+  );
+  const clearOfBars = {
+    borderTopWidth: `max(0px, var(--status-bar) - ${bounds.top}px)`,
+    borderBottomWidth: `max(0px, var(--navigation-bar) + ${bounds.bottom}px - 100vh)`,
+  };
+
   return (
-    <section className="overlay" aria-label="Block Overlay" data-compact={cover.compact}>
+    <section className="overlay" aria-label="Block Overlay" data-form={form} style={clearOfBars}>
       <header className="full-only">
         <img src={markOnNight} alt="" />
         Dawnlatch
       </header>
-      <div className="overlay-body">
-        <AppIcon app={app} size={cover.compact ? 38 : 54} />
-        <h1>{app.label} is locked</h1>
+      <div className="overlay-body" tabIndex={0}>
+        {form !== 'short' && <AppIcon app={app} size={form === 'full' ? 56 : 40} />}
+        <h1>
+          <span>{app.label} is locked</span>
+        </h1>
         <p>{cover.reason}</p>
         {cover.until !== null && <Countdown phone={phone} cover={cover} until={cover.until} />}
-        {cover.note && <p className="full-only">{cover.note}</p>}
+        <p className="overlay-note full-only">{cover.note}</p>
+        {form !== 'full' && help}
       </div>
-      <small>Position still open? Find help in Dawnlatch, under Settings, Blocker.</small>
+      {form === 'full' && help}
       <button onClick={phone.pressOverlayButton}>Back to the app</button>
-      <small className="full-only">Opens Dawnlatch</small>
+      <small>Opens Dawnlatch</small>
     </section>
   );
 }

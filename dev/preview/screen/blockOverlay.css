@@ -1,43 +1,64 @@
+/* Follows res/layout/overlay_*.xml. Line heights and text padding are the fonts' own metrics. */
 .overlay {
+  --sp: calc(1px * var(--text-scale, 1));
   position: absolute;
   inset: 0;
   display: flex;
   flex-direction: column;
-  gap: 10px;
-  padding: calc(var(--status-bar) + 20px) 24px calc(var(--navigation-bar) + 8px);
+  padding: 0 24px 12px;
+  border: 0 solid transparent;
   background: #182542;
   color: #f4f7f3;
+  line-height: 1.21;
   text-align: center;
+}
+.overlay:not([data-form='full']) .full-only {
+  display: none;
 }
 .overlay header {
   display: flex;
   align-items: center;
   justify-content: center;
   gap: 8px;
-  font: 20px Outfit-SemiBold;
+  margin-top: 4px;
+  font: calc(20 * var(--sp)) / 1.39 Outfit-SemiBold;
 }
 .overlay header img {
-  width: 30px;
-  height: 30px;
+  width: 32px;
+  height: 32px;
+}
+.overlay :is(h1, [role='timer']) {
+  padding-bottom: 0.13em;
+  font: calc(28 * var(--sp)) / 1.26 Outfit-SemiBold;
 }
 .overlay h1 {
-  font-size: 28px;
-  line-height: 1.25;
+  margin-top: 8px;
+}
+.overlay h1 span {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 .overlay :is(p, small, h2) {
-  color: #b2bfda;
+  padding-block: 0.14em 0.08em;
+}
+.overlay p {
+  margin-top: 8px;
+  font-size: calc(15 * var(--sp));
 }
 .overlay small {
-  font-size: 13px;
-  text-wrap: balance;
+  color: #b2bfda;
+  font-size: calc(13 * var(--sp));
 }
 .overlay button {
   flex: none;
-  height: 52px;
+  min-height: 52px;
+  margin-bottom: 4px;
   border-radius: 26px;
   background: #f4a62a;
   color: #241a05;
-  font: 16px Inter-SemiBold;
+  font: calc(16 * var(--sp)) Inter-SemiBold;
 }
 
 .overlay-body {
@@ -45,17 +66,19 @@
   flex: 1;
   align-content: safe center;
   justify-items: center;
-  gap: 10px;
+  padding-block: 12px;
   overflow: hidden auto;
+}
+.overlay-body .overlay-help {
+  margin-top: 16px;
 }
 
 .overlay-countdown {
   position: relative;
   display: grid;
   place-content: center;
-  width: 256px;
-  height: 256px;
-  margin-block: 3.5vh;
+  margin-top: 24px;
+  color: #b2bfda;
 }
 .overlay-countdown svg {
   position: absolute;
@@ -75,30 +98,64 @@
   stroke-linecap: round;
 }
 .overlay-countdown h2 {
-  font: 11px Inter-SemiBold;
+  font: calc(11 * var(--sp)) Inter-SemiBold;
   letter-spacing: 0.1em;
   text-transform: uppercase;
 }
 .overlay [role='timer'] {
-  font: 44px Outfit-SemiBold;
   font-variant-numeric: tabular-nums;
+  letter-spacing: 0.01em;
 }
 
-.overlay[data-compact='true'] {
-  padding-block: var(--status-bar) var(--navigation-bar);
+.overlay[data-form='full'] {
+  padding-top: 12px;
 
-  .full-only {
-    display: none;
-  }
   .overlay-body {
-    gap: 6px;
+    padding-block: 8px;
+  }
+  h1 {
+    margin-top: 12px;
+  }
+  p {
+    color: #b2bfda;
   }
   .overlay-countdown {
-    height: auto;
-    margin-block: 10px;
+    width: 256px;
+    height: 256px;
   }
   [role='timer'] {
-    color: #b2bfda;
+    color: #f4f7f3;
+    font-size: 44px;
+  }
+  .overlay-note {
+    margin-top: 24px;
+  }
+  button {
+    margin-block: 12px 8px;
+  }
+}
+
+.overlay[data-form='short'] {
+  padding-bottom: 8px;
+
+  .overlay-body {
+    padding-block: 8px;
+  }
+  h1,
+  p {
+    margin-top: 0;
+  }
+  h1 {
+    font-size: 24px;
+  }
+  h1 span {
+    -webkit-line-clamp: 2;
+  }
+  .overlay-countdown,
+  .overlay-help {
+    margin-top: 8px;
+  }
+  [role='timer'] {
     font-size: 28px;
   }
 }

@@ -4,7 +4,6 @@ package app.dawnlatch.blocker.simulated
 
 import app.dawnlatch.blocker.core.Bounds
 import app.dawnlatch.blocker.core.Cover
-import app.dawnlatch.blocker.core.CoverForm
 import app.dawnlatch.blocker.core.Files
 import app.dawnlatch.blocker.core.Guard
 import app.dawnlatch.blocker.core.ListedWindow
@@ -44,6 +43,8 @@ private class SimulatedPhone(private val system: dynamic, private val output: dy
 
     override fun density() = 1f
 
+    override fun fontScale(): Float = system.fontScale
+
     override fun inUse(): Boolean = system.windows().length > 0
 
     override fun listWindows() = system.windows().unsafeCast<Array<dynamic>>().map { window ->
@@ -70,7 +71,7 @@ private fun plainCover(cover: Cover) = with(cover) {
         "windowId" to windowId,
         "packageId" to packageId,
         "bounds" to with(bounds) { json("left" to left, "top" to top, "right" to right, "bottom" to bottom) },
-        "compact" to (form != CoverForm.FULL),
+        "form" to form.name.lowercase(),
         "reason" to lock.reason,
         "note" to lock.note,
         "countdownLabel" to lock.countdown?.label.orEmpty(),

@@ -23,13 +23,14 @@ export interface BlockerSystem {
   /** The launcher is a window too. None at all means that the screen is off or locked. */
   windows(): AppWindow[];
   exempt: string[];
+  fontScale: number;
 }
 
 export interface Cover {
   windowId: number;
   packageId: string;
   bounds: Bounds;
-  compact: boolean;
+  form: 'full' | 'compact' | 'short' | 'badge' | 'picture_in_picture';
   reason: string;
   /** The line beneath the ring. */
   note: string;

@@ -3,7 +3,7 @@
     style="@style/overlay_column"
     android:background="@color/night"
     android:paddingHorizontal="24dp"
-    android:paddingBottom="16dp">
+    android:paddingBottom="12dp">
 
     <ScrollView style="@style/overlay_scroller">
 
@@ -54,4 +54,9 @@
     <Button
         android:id="@+id/overlay_back"
         style="@style/overlay_action" />
+
+    <TextView
+        style="@style/overlay_caption"
+        android:layout_marginTop="4dp"
+        android:text="@string/overlay_back_hint" />
 </LinearLayout>

@@ -39,6 +39,7 @@
 
     <style name="overlay_figure" parent="overlay_heading">
         <item name="android:fontFeatureSettings">tnum</item>
+        <item name="android:letterSpacing">0.01</item>
         <item name="android:maxLines">1</item>
     </style>
 
