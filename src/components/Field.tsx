@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -17,7 +17,7 @@ export function FieldError({ message }: { message: string | undefined }) {
 
   return (
     <Stack row accessible gap="xs" align="flex-start" role="alert" aria-live="polite">
-      <Icon name="alert-circle-outline" color="loss" size={18} />
+      <LeadingIcon beside="caption" name="alert-circle-outline" color="loss" size={18} />
       <Text variant="caption" color="loss">
         {message}
       </Text>

@@ -8,6 +8,7 @@ import { useEasing } from '@/theme/useEasing';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
+import { Spread } from './Spread';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -26,7 +27,7 @@ export function HeroCard({ tone, icon, eyebrow, trailing, children }: Props) {
 
   return (
     <Animated.View style={[styles.card, easing, { backgroundColor }]}>
-      <Stack row wrap gap="xs" justify="space-between">
+      <Spread>
         <Stack row gap="sm" style={styles.eyebrow}>
           <Icon name={icon} color={color} size={20} />
           <Text variant="eyebrow" color={color}>
@@ -38,7 +39,7 @@ export function HeroCard({ tone, icon, eyebrow, trailing, children }: Props) {
             {trailing}
           </Text>
         )}
-      </Stack>
+      </Spread>
       {children}
     </Animated.View>
   );

@@ -6,6 +6,7 @@ import { useCramped } from '@/theme/useCramped';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,7 +38,9 @@ export function Notice({ kind = 'caution', icon, lead, message, action }: Props)
       align="flex-start"
       style={[styles.notice, action && styles.withAction, { backgroundColor }]}
     >
-      {showsIcon && <Icon name={icon ?? usualIcon} color={text} size={20} />}
+      {showsIcon && (
+        <LeadingIcon beside="caption" name={icon ?? usualIcon} color={text} size={20} />
+      )}
       <Stack fill align="flex-start">
         <Text
           variant="caption"

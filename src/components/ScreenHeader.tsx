@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 import { useCramped } from '@/theme/useCramped';
 
-import { IconButton } from './IconButton';
+import { HeaderButton } from './HeaderButton';
+import { Spread } from './Spread';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -21,41 +21,40 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {
   const cramped = useCramped();
+  const heading = (
+    <>
+      <View style={cramped ? styles.wrapping : styles.filling}>
+        {!!title && (
+          <Text
+            header
+            maxFontSizeMultiplier={largestScale.title}
+            variant={onBack || leading ? 'heading' : 'title'}
+          >
+            {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <Text variant="caption" color="inkSoft">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
 
   return (
     <Stack row gap="md">
-      {onBack ? (
-        <View style={styles.back}>
-          <IconButton variant="outlined" icon="arrow-left" label="Back" onPress={onBack} />
-        </View>
+      {onBack ? <HeaderButton icon="arrow-left" label="Back" onPress={onBack} /> : leading}
+      {cramped ? (
+        <Stack fill>
+          <Spread>{heading}</Spread>
+        </Stack>
       ) : (
-        leading
+        heading
       )}
-      <Stack row fill wrap={cramped} gap="xs" justify="space-between">
-        <View style={styles.titles}>
-          {!!title && (
-            <Text
-              header
-              maxFontSizeMultiplier={largestScale.title}
-              variant={onBack || leading ? 'heading' : 'title'}
-            >
-              {title}
-            </Text>
-          )}
-          {!!subtitle && (
-            <Text variant="caption" color="inkSoft">
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {trailing}
-      </Stack>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({
-  // Lines up the button's face, not its larger touch target, with the gutter.
-  back: { marginHorizontal: -space.xs },
-  titles: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1 }, filling: { flex: 1 } });

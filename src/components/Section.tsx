@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { Spread } from './Spread';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -10,7 +11,7 @@ interface Props {
 
 export function SectionLabel({ label, trailing }: Props) {
   return (
-    <Stack row wrap gap="xs" justify="space-between">
+    <Spread>
       <Text header variant="eyebrow" color="inkSoft">
         {label}
       </Text>
@@ -19,7 +20,7 @@ export function SectionLabel({ label, trailing }: Props) {
           {trailing}
         </Text>
       )}
-    </Stack>
+    </Spread>
   );
 }
 

@@ -2,7 +2,13 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { styleEach, themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
-import { largestScale, typography, type TextVariant } from '@/theme/typography';
+import {
+  FIGURE_SPACING,
+  isDisplay,
+  largestScale,
+  typography,
+  type TextVariant,
+} from '@/theme/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -36,7 +42,7 @@ export function Text({
       style={[
         styles.wrapsInRows,
         styles[variant],
-        tabular && styles.tabular,
+        tabular && (isDisplay(variant) ? styles.tabularDisplay : styles.tabular),
         inks[color],
         align && styles[align],
         style,
@@ -50,6 +56,7 @@ const styles = StyleSheet.create({
   ...typography,
   wrapsInRows: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
+  tabularDisplay: { fontVariant: ['tabular-nums'], letterSpacing: FIGURE_SPACING },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });

@@ -24,7 +24,7 @@ export function DataErrorScreen({ fault, onRetry }: Props) {
         message="Close it on your broker’s website or by phone. If this screen keeps coming back, switching Dawnlatch off in the accessibility settings frees your apps."
       />
       <Text selectable variant="caption" color="inkSoft" align="center">
-        {fault}
+        {`Details: ${fault}`}
       </Text>
     </Screen>
   );

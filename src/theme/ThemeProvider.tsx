@@ -3,12 +3,13 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import { useMemo, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 
 import { paperTheme } from './paperTheme';
 import { darkTheme, lightTheme, type Theme } from './themes';
 import { ThemeContext } from './useTheme';
+import { WindowContext } from './useWindow';
 
 interface Props {
   appearance: 'system' | Theme['scheme'];
@@ -35,9 +36,11 @@ export function ThemeProvider({ appearance, children }: Props) {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paper} settings={paperSettings}>
-        {children}
-      </PaperProvider>
+      <WindowContext value={useWindowDimensions()}>
+        <PaperProvider theme={paper} settings={paperSettings}>
+          {children}
+        </PaperProvider>
+      </WindowContext>
     </ThemeContext>
   );
 }

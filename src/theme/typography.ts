@@ -43,3 +43,9 @@ export const largestScale: Partial<Record<TextVariant, number>> = {
   display: 1.15,
   title: 1.3,
 };
+
+/** The letter spacing of tabular digits in the display face, whose zeros touch at its own. */
+export const FIGURE_SPACING = 0.4;
+
+export const isDisplay = (variant: TextVariant): boolean =>
+  typography[variant].fontFamily === fonts.display;

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindow } from './useWindow';
 
 const USUAL_PHONE = 370;
 const NARROWEST_FOR_ROWS = 280;
@@ -7,7 +7,7 @@ const DIGIT = 9;
 
 /** The screen's width, as it would be if its text were of the usual size. */
 function useRoom() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   return width / fontScale;
 }
 

@@ -49,7 +49,13 @@ it.each([
 ])('%i ms counts down as %s', (left, text) => expect(formatCountdown(left)).toBe(text));
 
 it.each([
-  ['2027-01-12T23:30-05:00', 'en-US', '11:30 PM today'],
+  ['2027-01-12T23:30-05:00', 'en-US', '11:30\u00a0PM today'],
+  ['2027-01-13T00:00-05:00', 'en-US', 'midnight tonight'],
+  ['2027-01-13T00:01-05:00', 'en-US', '12:01\u00a0AM tomorrow'],
+  ['2027-01-13T12:00-05:00', 'en-US', 'noon tomorrow'],
+  ['2027-01-14T00:00-05:00', 'en-US', 'midnight tomorrow night'],
+  ['2027-01-15T00:00-05:00', 'en-US', '12:00\u00a0AM Fri 15 Jan'],
+  ['2027-01-12T00:00-05:00', 'en-US', '12:00\u00a0AM today'],
   ['2027-01-13T00:00-05:00', 'en-GB', '00:00 tomorrow'],
   ['2027-01-14T00:00-05:00', 'en-GB', '00:00 Thu 14 Jan'],
 ])('late on 12 January, %s reads in %s as "%s"', (at, locale, words) => {

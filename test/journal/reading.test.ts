@@ -78,6 +78,11 @@ test('dates name their year only when it is not this one', () => {
     'Wednesday 6 January',
     'Thursday 31 December 2026',
   ]);
-  expect(rangeLabel({ from: '2026-12-28', to: '2027-01-03' }, today)).toBe('28 Dec – 3 Jan');
-  expect(rangeLabel({ from: '2026-11-30', to: '2026-12-06' }, today)).toBe('30 Nov – 6 Dec 2026');
+  expect(rangeLabel({ from: '2026-12-28', to: '2027-01-03' }, today)).toBe(
+    '28\u00a0Dec – 3\u00a0Jan',
+  );
+  expect(rangeLabel({ from: '2026-12-21', to: '2026-12-27' }, today)).toBe('21 – 27\u00a0Dec 2026');
+  expect(rangeLabel({ from: '2026-11-30', to: '2026-12-06' }, today)).toBe(
+    '30\u00a0Nov – 6\u00a0Dec 2026',
+  );
 });

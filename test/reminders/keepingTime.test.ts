@@ -133,11 +133,11 @@ describe('an alarm that Android is holding back', () => {
 });
 
 test.each([
-  ['09:01', [4], 'Thursdays at 9:01 AM', 'today'],
-  ['09:00', [4], 'Thursdays at 9:00 AM', 'Thu 14 Jan'],
-  ['00:00', [1, 2, 3, 4, 5, 6, 7], 'Every day at 12:00 AM', 'tomorrow'],
-  ['18:00', [6, 7], 'Weekends at 6:00 PM', 'Saturday'],
-  ['18:00', [3, 7], 'Wed, Sun at 6:00 PM', 'Sunday'],
+  ['09:01', [4], 'Thursdays at 9:01\u00a0AM', 'today'],
+  ['09:00', [4], 'Thursdays at 9:00\u00a0AM', 'Thu 14 Jan'],
+  ['00:00', [1, 2, 3, 4, 5, 6, 7], 'Every day at 12:00\u00a0AM', 'tomorrow'],
+  ['18:00', [6, 7], 'Weekends at 6:00\u00a0PM', 'Saturday'],
+  ['18:00', [3, 7], 'Wed, Sun at 6:00\u00a0PM', 'Sunday'],
 ])('on a Thursday at 09:00, %s on %j reads "%s", next %s', (time, weekdays, words, next) => {
   const region = regionOf('en-US', 'Pacific/Auckland');
   const now = Date.parse('2027-01-07T09:00+13:00');

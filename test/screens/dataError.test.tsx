@@ -16,6 +16,7 @@ it('shows the error screen for a corrupt database, keeps its file and locks the 
     },
   });
   expectText(TITLE);
+  expectText(/^Details: ./);
 
   const calls = app.phone.faults.record();
   await app.press('Try again');

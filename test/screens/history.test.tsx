@@ -20,10 +20,10 @@ test('acceptance check 10: Week shows two rows with their trade counts and net P
   await app.choose('Week');
 
   expect(rows()).toEqual([
-    '4 Jan – 10 Jan. 2 trades: 0 won, 1 lost, 1 broke even. Net −112.50. 1 of 1 day clean',
+    '4 – 10 Jan. 2 trades: 0 won, 1 lost, 1 broke even. Net −112.50. 1 of 1 day clean',
     '28 Dec – 3 Jan. 4 trades: 3 won, 1 lost. Net +1,171.05. 1 of 2 days clean',
   ]);
-  expect(button(/^4 Jan/)).toHaveTextContent(/2 trades · 0W 1L 1BE.*−112\.50/);
+  expect(button(/^4 – 10/)).toHaveTextContent(/2 trades · 0W 1L 1BE.*−112\.50/);
   expect(button(/^28 Dec/)).toHaveTextContent(/4 trades · 3W 1L.*\+1,171\.05/);
 });
 

@@ -55,7 +55,17 @@ test('a win widens what is left of the loss limit', async () => {
   await renderSession({
     steps: [...openDay({ lossLimit: '500' }), trade('NQ', 'win', { pnl: '120' })],
   });
-  expectText('620.00 left');
+  expectText('620.00 left, including today’s profit');
+});
+
+test('a loss widens what is left to the profit target', async () => {
+  await renderSession({
+    steps: [
+      ...openDay({ profitTarget: '500', firstLoss: false }),
+      trade('NQ', 'loss', { pnl: '120' }),
+    ],
+  });
+  expectText('620.00 left, including today’s loss');
 });
 
 test('today’s rules follow a tighter limit, but not a rule added after the checklist', async () => {

@@ -69,7 +69,7 @@ test('among 300 apps, trading apps come first and search finds the last', async 
     'App 100',
   ]);
   expect(offered().length).toBeLessThan(40);
-  expectText(/also approve desktop logins/);
+  expectText(/^Tick the apps to lock\..*also approve desktop logins/);
 
   await app.enter('Search apps', ' NOTES');
   expect(offered()).toEqual(['Notes']);
@@ -103,9 +103,11 @@ test('a list that cannot be read offers another try', async () => {
       void phone.faults.inject({ name: 'listApps', effect: 'fail', times: Infinity }),
   });
   expectText('Your apps could not be listed');
+  expectNoText('Save');
   app.phone.faults.clear();
   await app.press('Try again');
   expect(checkbox('MetaTrader 5')).toBeChecked();
+  expect(button('Save')).toBeEnabled();
 });
 
 test('commands do not list the phone’s apps again', async () => {

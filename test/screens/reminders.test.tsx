@@ -84,6 +84,7 @@ describe('permission', () => {
   test('refused: the reminder is saved and flagged, and works once it is given', async () => {
     const app = await saveAndAnswer(false);
     expect(screen.getByText('notifications off')).toBeOnTheScreen();
+    expect(screen.queryByText(/Next:/)).toBeNull();
     await app.wait(DAY);
     expect(timesShown(app.phone)).toEqual([]);
 

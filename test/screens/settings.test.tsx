@@ -34,7 +34,9 @@ test('the values follow what is set', async () => {
     },
   });
 
-  expect(button(/^Rules/)).toHaveTextContent(/1 trade, 1 more limit, 1 of your own, strict mode/);
+  expect(button(/^Rules/)).toHaveTextContent(
+    /1 trade, 1 other limit, 1 checklist rule, strict mode/,
+  );
   expect(button(/^Protected apps/)).toHaveTextContent(/2 apps/);
   expect(button(/^Reset time/)).toHaveTextContent(/17:00 Chicago/);
   expect(button(/^Reminders/)).toHaveTextContent(/Weekdays at 08:30, and 1 more/);
@@ -43,7 +45,7 @@ test('the values follow what is set', async () => {
 
 test('a looser limit is shown as waiting, beside the one in force', async () => {
   await openSettings({ steps: [{ do: 'checklist' }, { do: 'settings', maxTrades: 10 }] });
-  expect(button(/^Rules/)).toHaveTextContent(/3 trades, first loss Changes wait for tomorrow/);
+  expect(button(/^Rules/)).toHaveTextContent(/3 trades, first loss\. Changes wait for tomorrow\./);
 });
 
 test('Appearance follows the phone until one is chosen, which outlasts a restart', async () => {

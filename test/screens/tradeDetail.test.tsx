@@ -82,7 +82,7 @@ test('a deletion that reaches the loss limit says so first', async () => {
   ]);
   await app.press('Delete trade');
   expect(
-    dialog().getByText(/daily loss limit\. Your apps lock until 12:00 AM tomorrow/),
+    dialog().getByText(/daily loss limit\. Your apps lock until midnight tonight/),
   ).toBeOnTheScreen();
   await app.press('Delete and lock');
   expect(await app.tryApp(METATRADER)).not.toBeNull();

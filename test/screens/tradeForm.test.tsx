@@ -87,7 +87,7 @@ test.each([
   await app.choose(result);
   await app.enter(/^P&L/, '80');
   expect(screen.getByText(warning)).toBeVisible();
-  expect(screen.getByText(/lock until 12:00 AM tomorrow/)).toBeVisible();
+  expect(screen.getByText(/lock until midnight tonight/)).toBeVisible();
 
   await app.enter('Instrument', 'NQ');
   await app.press('Save and lock');
@@ -175,5 +175,5 @@ test('above the keyboard the warning is shorter, and still gives the time', asyn
   await app.choose('Loss');
   keyboard.mockImplementation(closed);
 
-  expect(screen.getByText('This loss ends your day. Locks until 12:00 AM tomorrow.')).toBeVisible();
+  expect(screen.getByText('This loss ends your day. Locks until midnight tonight.')).toBeVisible();
 });

@@ -36,7 +36,7 @@ export function backupAge(at: Instant, { now, region }: Occasion) {
 
 const RESULT_NAMES = { win: 'Wins', loss: 'Losses', breakeven: 'Breakeven' };
 
-/** "Losses · 4 Jan – 10 Jan · “gold”". Empty when the filter leaves nothing out. */
+/** "Losses · 4 – 10 Jan · “gold”". Empty when the filter leaves nothing out. */
 export function describeFilter({ result, range, search }: JournalFilter, today: DayDate): string {
   const words = search.trim();
   return [result && RESULT_NAMES[result], range && rangeLabel(range, today), words && `“${words}”`]

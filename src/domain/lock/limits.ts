@@ -54,6 +54,8 @@ export interface Headroom {
   limit: Limit;
   value: string;
   left: string;
+  /** More is left than the limit itself, because the day has gone the other way. */
+  isWidened: boolean;
   /** From 0 to 1. */
   used: number;
 }
@@ -69,6 +71,7 @@ export const headroomOf = (limits: Limits, standing: Standing, marks: NumberMark
       limit,
       value: inUnits(limit, threshold, marks),
       left: inUnits(limit, threshold.minus(reached), marks),
+      isWidened: measured.lt(0),
       used: Math.max(0, reached.div(threshold).toNumber()),
     };
   });

@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 
+import { unbroken } from '../lineBreaks';
 import type { DayDate, Instant, Region } from '../model';
 import { calendarDate, DATE_FORMAT } from '../time/dates';
 import { formatTime } from '../time/words';
@@ -9,7 +10,7 @@ const dated = (format: string) => (date: DayDate, today: DayDate) =>
   calendarDate(date).format(date.slice(0, 4) === today.slice(0, 4) ? format : `${format} YYYY`);
 
 /** "6 Jan" */
-export const formatShortDate = dated('D MMM');
+export const formatShortDate = dated(unbroken('D MMM'));
 
 /** "Wed 6 Jan" */
 export const formatDay = dated('ddd D MMM');

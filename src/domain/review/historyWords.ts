@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { counted } from '../counted';
+import { DOT, unbroken } from '../lineBreaks';
 import { closeWords } from '../lock/limitTable';
 import type { Amount, DayDate, DaySession, Tally } from '../model';
 import { formatAmount, type NumberMarks, signOf } from '../money/amount';
@@ -13,14 +14,15 @@ import { blockedAttempts, verdictOf } from './verdict';
 const dateName = (date: DayDate, today: DayDate, format = formatDay) =>
   date === today ? 'Today' : format(date, today);
 
-/** "Today", "Wed 6 Jan" or "4 Jan – 10 Jan". */
+/** "Today", "Wed 6 Jan" or "4 – 10 Jan". */
 export const periodName = (period: Period, today: DayDate): string =>
   isWeek(period) ? rangeLabel(rangeOf(period), today) : dateName(period.date, today);
 
 /** "3 trades · 1W 1L 1BE" */
 export function shortTally({ trades, wins, losses, breakevens }: Tally): string {
   if (trades === 0) return 'No trades';
-  return `${counted(trades, 'trade')} · ${wins}W ${losses}L${breakevens ? ` ${breakevens}BE` : ''}`;
+  const results = `${wins}W ${losses}L${breakevens ? ` ${breakevens}BE` : ''}`;
+  return counted(trades, 'trade') + DOT + unbroken(results);
 }
 
 /** "3 trades: 1 won, 1 lost, 1 broke even" */

@@ -1,4 +1,5 @@
 import type { DayDate } from '../model';
+import { calendarDate } from '../time/dates';
 import { formatLongDate } from '../time/words';
 import { formatDay, formatShortDate } from './dateWords';
 import type { DateRange } from './journalFilter';
@@ -10,8 +11,10 @@ export function dayHeading(date: DayDate, today: DayDate): string {
   return today.startsWith(year) ? formatLongDate(date) : `${formatLongDate(date)} ${year}`;
 }
 
-/** "Wed 6 Jan" or "4 Jan – 10 Jan". Only the end names its year. */
-export const rangeLabel = ({ from, to }: DateRange, today: DayDate): string =>
-  from === to
-    ? formatDay(from, today)
-    : `${formatShortDate(from, from)} – ${formatShortDate(to, today)}`;
+/** "Wed 6 Jan", "4 – 10 Jan" or "28 Dec – 3 Jan". Only the end names its year. */
+export function rangeLabel({ from, to }: DateRange, today: DayDate): string {
+  if (from === to) return formatDay(from, today);
+  const inOneMonth = from.slice(0, 7) === to.slice(0, 7);
+  const start = inOneMonth ? calendarDate(from).date() : formatShortDate(from, from);
+  return `${start} – ${formatShortDate(to, today)}`;
+}

@@ -1,9 +1,12 @@
 import moment from 'moment-timezone';
 
+import { unbroken } from '../lineBreaks';
 import type { DayDate, Instant, Occasion, Region, TimeOfDay } from '../model';
 import { calendarDate } from './dates';
 
-const timeFormat = (region: Region) => (region.uses24Hour ? 'HH:mm' : 'h:mm A');
+const TWELVE_HOUR = unbroken('h:mm A');
+
+const timeFormat = (region: Region) => (region.uses24Hour ? 'HH:mm' : TWELVE_HOUR);
 
 export const formatTime = (at: Instant, region: Region): string =>
   moment.tz(at, region.zone).format(timeFormat(region));
@@ -32,9 +35,28 @@ export function formatWhen(at: Instant, occasion: Occasion): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-/** For a sentence, after "until" or "at": "00:00 tomorrow". */
-export const formatTimeAndDay = (at: Instant, occasion: Occasion): string =>
-  formatNear(at, occasion, (day) => `${timeFormat(occasion.region)} ${day}`);
+/** "12:00 AM tomorrow" can be read as any of three times, so twelve o'clock goes by its name. */
+function nameTwelveOClock(at: Instant, occasion: Occasion): string | null {
+  const { now, region } = occasion;
+  const local = moment.tz(at, region.zone);
+  const time = local.format('HH:mm');
+  if (time === '12:00') return formatNear(at, occasion, (day) => `[noon] ${day}`);
+  if (time !== '00:00') return null;
+
+  const endsDayIn = (days: number) =>
+    moment
+      .tz(now, region.zone)
+      .add(days + 1, 'days')
+      .isSame(local, 'day');
+  if (endsDayIn(0)) return 'midnight tonight';
+  return endsDayIn(1) ? 'midnight tomorrow night' : null;
+}
+
+/** For a sentence, after "until" or "at": "00:00 tomorrow", or "midnight tonight". */
+export function formatTimeAndDay(at: Instant, occasion: Occasion): string {
+  const named = occasion.region.uses24Hour ? null : nameTwelveOClock(at, occasion);
+  return named ?? formatNear(at, occasion, (day) => `${timeFormat(occasion.region)} ${day}`);
+}
 
 /** HH:MM:SS, rounded up so that it reads zero only when the time has come. */
 export function formatCountdown(milliseconds: number): string {

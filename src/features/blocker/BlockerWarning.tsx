@@ -1,10 +1,9 @@
 import { Button } from '@/components/Button';
 import { refresh } from '@/services/session';
 import { useCommand } from '@/store/useCommand';
-import { usePreference, useView } from '@/store/useView';
+import { useView } from '@/store/useView';
 
-import { Disclosure } from './Disclosure';
-import { useTurnOnBlocker } from './useTurnOnBlocker';
+import { TurnOnBlocker } from './TurnOnBlocker';
 import { WarningCard } from './WarningCard';
 
 const WORDS = {
@@ -20,22 +19,6 @@ const WORDS = {
   },
 };
 
-function TurnOn() {
-  const [hasAgreed] = usePreference('disclosureAgreed');
-  const turnOn = useTurnOnBlocker();
-
-  return (
-    <>
-      {!hasAgreed && <Disclosure compact />}
-      <Button
-        variant="outline"
-        label={hasAgreed ? 'Open accessibility settings' : 'Agree and open settings'}
-        onPress={turnOn}
-      />
-    </>
-  );
-}
-
 function CheckAgain() {
   const { run, busy } = useCommand(refresh);
   return <Button variant="outline" label="Check again" busy={busy} onPress={() => void run()} />;
@@ -48,7 +31,7 @@ export function BlockerWarning() {
 
   return (
     <WarningCard {...WORDS[health]}>
-      {health === 'unreachable' ? <CheckAgain /> : <TurnOn />}
+      {health === 'unreachable' ? <CheckAgain /> : <TurnOnBlocker />}
     </WarningCard>
   );
 }

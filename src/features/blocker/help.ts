@@ -42,7 +42,7 @@ export const LIMITS_OF_THE_LOCK: HelpPoint[] = [
   {
     icon: 'clock-outline',
     title: 'Setting the clock forward',
-    text: 'That starts a new day, unless strict mode is holding a closed one. A date that you close that way is still closed when it really comes.',
+    text: 'That starts a new day, unless strict mode is holding a closed one. If you end that future day, it stays closed when it arrives.',
   },
 ];
 

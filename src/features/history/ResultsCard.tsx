@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/Section';
+import { Spread } from '@/components/Spread';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
@@ -13,6 +14,7 @@ import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useView';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 
 import { hasTotalLane } from './chartLayout';
 import { ResultsChart } from './ResultsChart';
@@ -26,6 +28,8 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
   const { points, net, cleanDays } = results;
   const picked = points.find((point) => point === lastPicked) ?? null;
   const summary = useMemo(() => chartSummary(results, today, region), [results, today, region]);
+  const clean = counted(cleanDays, 'clean day');
+  const cramped = useCramped(clean);
   const underOneBar = { minWidth: `${100 / points.length}%` } as const;
 
   return (
@@ -34,12 +38,12 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
         <SectionLabel
           label={`Net P&L · ${picked ? periodName(picked.period, today) : spanName(results)}`}
         />
-        <Stack row wrap gap="xs" justify="space-between">
+        <Spread stacked={cramped}>
           <AmountText variant="title" amount={picked ? picked.period.tally.net : net} />
           <View aria-hidden={!!picked} style={picked && styles.unseen}>
-            <Badge tone={cleanDays ? 'brand' : 'neutral'} label={counted(cleanDays, 'clean day')} />
+            <Badge tone={cleanDays ? 'brand' : 'neutral'} label={clean} />
           </View>
-        </Stack>
+        </Spread>
       </Stack>
       {net === null ? (
         <Text variant="caption" color="inkSoft">

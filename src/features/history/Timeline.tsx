@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
+import { LeadingIcon } from '@/components/LeadingIcon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { ChecklistItem, DayDate } from '@/domain/model';
@@ -11,6 +12,8 @@ import { themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
 import { space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
+
+import { TickedItems } from './TickedItems';
 
 const ICONS: Record<Happening['kind'], { name: IconName; color: TextColor }> = {
   checklist: { name: 'lock-open-variant-outline', color: 'brand' },
@@ -37,29 +40,19 @@ export function Timeline({ date, happenings, checklist }: Props) {
       {happenings.map(({ at, kind, words }, index) => {
         const isLast = index === happenings.length - 1;
         return (
-          <Stack key={index} accessible row gap="md" align="stretch">
+          <Stack key={index} row gap="md" align="stretch">
             <View style={styles.rail}>
-              <Icon {...ICONS[kind]} size={20} />
+              <LeadingIcon beside="control" {...ICONS[kind]} size={20} />
               {!isLast && <View style={styles.link} />}
             </View>
             <Stack fill gap="xs" style={!isLast && styles.spaced}>
-              <View style={!cramped && styles.besideTime}>
+              <View accessible style={!cramped && styles.besideTime}>
                 <Text variant="control">{words}</Text>
                 <Text tabular variant="caption" color="inkSoft" style={styles.time}>
                   {formatTimeIn(date, at, region)}
                 </Text>
               </View>
-              {kind === 'checklist' &&
-                checklist.map(({ label }, position) => (
-                  <Stack key={position} row gap="xs" align="flex-start">
-                    <View style={styles.tick}>
-                      <Icon name="check" color="brand" size={14} />
-                    </View>
-                    <Text variant="caption" color="inkSoft">
-                      {label}
-                    </Text>
-                  </Stack>
-                ))}
+              {kind === 'checklist' && <TickedItems items={checklist} />}
             </Stack>
           </Stack>
         );
@@ -80,5 +73,4 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space.sm,
   },
   time: { flexShrink: 0 },
-  tick: { paddingTop: space.xxs },
 }));

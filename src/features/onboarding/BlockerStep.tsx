@@ -2,6 +2,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { Disclosure } from '@/features/blocker/Disclosure';
 import { useTurnOnBlocker } from '@/features/blocker/useTurnOnBlocker';
 import { useView } from '@/store/useView';
@@ -22,10 +23,15 @@ export function BlockerStep({ onNext, onBack }: StepProps) {
       <Button label="Continue" onPress={onNext} />
     </>
   ) : (
-    <Stack gap="xs">
-      <Button label="Agree and turn on" onPress={turnOn} />
-      <Button variant="quiet" label="Not now" onPress={onNext} />
-    </Stack>
+    <>
+      <Text variant="captionMedium" color="brand" align="center">
+        Next, choose Dawnlatch, switch it on and come back.
+      </Text>
+      <Stack gap="xs">
+        <Button label="Agree and turn on" onPress={turnOn} />
+        <Button variant="quiet" label="Not now" onPress={onNext} />
+      </Stack>
+    </>
   );
 
   return (
@@ -39,12 +45,6 @@ export function BlockerStep({ onNext, onBack }: StepProps) {
       <Card>
         <Disclosure />
       </Card>
-      {!isOn && (
-        <Notice
-          kind="info"
-          message="On the next page, choose Dawnlatch, switch it on and come back."
-        />
-      )}
     </StepScreen>
   );
 }

@@ -7,9 +7,10 @@ import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
 import { useView } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 import { AppRow } from './AppRow';
-import { PickerNotices } from './PickerNotices';
+import { PickerFootnote, PickerNotices } from './PickerNotices';
 import { useRemovalTerms } from './useRemovalTerms';
 
 export interface AppChoiceProps {
@@ -45,6 +46,7 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
   const chosenIds = new Set(choice.chosen.map(packageOf));
   const termsOf = useRemovalTerms();
   const toggle = useToggle(choice);
+  const cramped = useCramped();
 
   function drawApp({ item: app, index }: ListRenderItemInfo<ListedApp>) {
     const checked = chosenIds.has(app.packageId);
@@ -68,6 +70,7 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
       renderItem={drawApp}
       // Results need the room above the keyboard.
       ListHeaderComponent={query ? null : PickerNotices}
+      ListFooterComponent={cramped && !query ? PickerFootnote : null}
       ListEmptyComponent={
         <EmptyState
           icon="magnify"

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { InPlaceOfList } from '@/components/ScreenList';
 import { SearchField } from '@/components/SearchField';
 import { useOnScreen } from '@/components/useOnScreen';
+import { useNarrow } from '@/theme/useCramped';
 
 import { type AppChoiceProps, AppList } from './AppList';
 import { useInstalledApps } from './useInstalledApps';
@@ -42,29 +43,32 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
   }, [isOnScreen, refetch]);
 
   const count = choice.chosen.length;
+  const selected = `${count} selected`;
+  // Beside the title, some counts would wrap it, and move the list under the finger.
+  const narrow = useNarrow();
+  // There is nothing to save without a list, but onboarding still needs its way forward.
+  const hasFooter = !!(installed || progress);
+
   return (
     <Screen
       scroll={false}
       title="Protected apps"
       onBack={onBack}
-      trailing={<Badge tone={count ? 'brand' : 'neutral'} label={`${count} selected`} />}
+      subtitle={narrow ? selected : undefined}
+      trailing={!narrow && <Badge tone={count ? 'brand' : 'neutral'} label={selected} />}
       pinned={
         <>
           {progress}
           <AppSearch onSearch={setQuery} />
         </>
       }
-      footer={footer}
+      footer={hasFooter && footer}
     >
       {installed ? (
         <AppList {...choice} installed={installed} query={query} />
       ) : isError ? (
         <InPlaceOfList>
-          <ErrorState
-            title="Your apps could not be listed"
-
-            onRetry={() => void refetch()}
-          />
+          <ErrorState title="Your apps could not be listed" onRetry={() => void refetch()} />
         </InPlaceOfList>
       ) : (
         <LoadingState label="Finding your apps" />

@@ -7,10 +7,16 @@ import { formatTimeAndDay } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { useOccasion, useView } from '@/store/useView';
 import { space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
+
+const INSTRUCTION = 'Tick the apps to lock.';
+const LOGINS =
+  'Some broker apps also approve desktop logins, and cannot do that while they are locked.';
 
 export function PickerNotices() {
   const session = useView((view) => view.session);
   const occasion = useOccasion();
+  const cramped = useCramped();
   const isClosed = session?.today.day.state === 'closed';
 
   return (
@@ -29,11 +35,25 @@ export function PickerNotices() {
           message="In strict mode, an app that you untick stays protected for 24 hours."
         />
       )}
-      <Text variant="caption" color="inkSoft">
-        Some broker apps also approve desktop logins, and cannot do that while they are locked.
-      </Text>
+      {!(cramped && session) && (
+        <Text variant="caption" color="inkSoft">
+          {cramped ? INSTRUCTION : `${INSTRUCTION} ${LOGINS}`}
+        </Text>
+      )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ notices: { paddingTop: space.xs } });
+/** Ends a cramped list, with the note that would leave no room for an app above it. */
+export function PickerFootnote() {
+  return (
+    <Text variant="caption" color="inkSoft" style={styles.footnote}>
+      {LOGINS}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingTop: space.xs },
+  footnote: { paddingTop: space.lg },
+});

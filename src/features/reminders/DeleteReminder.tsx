@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import type { Reminder } from '@/domain/model';
 import { describeTiming, reminderTitle } from '@/domain/reminders/words';
 import { deleteReminder } from '@/services/reminders';
@@ -26,10 +26,9 @@ export function DeleteReminder({ reminder, onDeleted }: Props) {
 
   return (
     <>
-      <IconButton
+      <HeaderButton
         icon="trash-can-outline"
         label="Delete reminder"
-        variant="outlined"
         color="loss"
         onPress={() => setAsking(true)}
       />

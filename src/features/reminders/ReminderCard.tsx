@@ -7,6 +7,7 @@ import { Stack } from '@/components/Stack';
 import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { DOT, unbroken } from '@/domain/lineBreaks';
 import { describeTiming, reminderTitle } from '@/domain/reminders/words';
 import { formatTimeOfDay } from '@/domain/time/words';
 import { type ListedReminder, saveReminder } from '@/services/reminders';
@@ -29,7 +30,8 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
   const { time, weekdays, enabled, nextDay } = reminder;
   const title = reminderTitle(reminder);
   const name = `${title}, ${describeTiming(reminder, region)}`;
-  const status = enabled ? `Next: ${nextDay}` : 'Off';
+  const willFire = !hindrance || hindrance.onlyDelays;
+  const status = enabled ? willFire && unbroken(`Next: ${nextDay}`) : 'Off';
 
   return (
     <Card padding="none">
@@ -44,7 +46,7 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
             {formatTimeOfDay(time, region)}
           </Text>
           <Text variant="caption" color="inkSoft">
-            {`${title} · ${status}`}
+            {status ? title + DOT + status : title}
           </Text>
         </Stack>
         <WeekdayDots weekdays={weekdays} enabled={enabled} />

@@ -11,7 +11,7 @@ import type { Timing } from '@/domain/reminders/triggers';
 import { describeNextDay } from '@/domain/reminders/words';
 import { formatTimeOfDay } from '@/domain/time/words';
 import { useOccasion } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
+import { useCramped, useNarrow } from '@/theme/useCramped';
 
 interface Props {
   timing: Timing;
@@ -21,6 +21,7 @@ interface Props {
 export function ReminderTime({ timing, onChange }: Props) {
   const occasion = useOccasion();
   const cramped = useCramped();
+  const narrow = useNarrow();
   const [isPicking, setPicking] = useState(false);
   const time = formatTimeOfDay(timing.time, occasion.region);
 
@@ -29,7 +30,7 @@ export function ReminderTime({ timing, onChange }: Props) {
       <Card aria-label={`Time, ${time}`} onPress={() => setPicking(true)}>
         <Stack row gap="md">
           <Stack fill>
-            <Text variant={cramped ? 'title' : 'figure'}>{time}</Text>
+            <Text variant={cramped ? 'title' : narrow ? 'display' : 'figure'}>{time}</Text>
             <Text variant="caption" color="inkSoft">
               {timing.weekdays.length > 0
                 ? `Next: ${describeNextDay(timing, occasion)}`

@@ -7,6 +7,8 @@ import type { Runner } from '@/services/runner';
 export interface Hindrance {
   icon: IconName;
   flag: string;
+  /** False when they do not arrive at all. */
+  onlyDelays: boolean;
   lead: string;
   message: string;
   remedyLabel: string;
@@ -16,6 +18,7 @@ export interface Hindrance {
 const MUTED: Hindrance = {
   icon: 'bell-off-outline',
   flag: 'notifications off',
+  onlyDelays: false,
   lead: 'Dawnlatch cannot notify you.',
   message: 'What you set here is saved, and starts once you allow notifications.',
   remedyLabel: 'Open settings',
@@ -25,6 +28,7 @@ const MUTED: Hindrance = {
 const UNSCHEDULED: Hindrance = {
   icon: 'alert-outline',
   flag: 'not scheduled',
+  onlyDelays: false,
   lead: 'Your phone did not schedule every reminder.',
   message: 'They are all saved.',
   remedyLabel: 'Try again',
@@ -34,6 +38,7 @@ const UNSCHEDULED: Hindrance = {
 export const INEXACT: Hindrance = {
   icon: 'clock-alert-outline',
   flag: 'may be late',
+  onlyDelays: true,
   lead: 'Android may deliver these late.',
   message: 'Allow “Alarms & reminders” to get them on the minute.',
   remedyLabel: 'Open settings',

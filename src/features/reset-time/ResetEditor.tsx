@@ -18,6 +18,7 @@ import { formatTime, formatTimeOfDay } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
 import { useOccasion } from '@/store/useView';
 import { space } from '@/theme/tokens';
+import { useNarrow } from '@/theme/useCramped';
 
 import { describeReset } from './describeReset';
 import { ZonePicker } from './ZonePicker';
@@ -35,6 +36,8 @@ interface Props {
 export function ResetEditor({ value, onChange, onBack, summary, footer }: Props) {
   const occasion = useOccasion();
   const { region } = occasion;
+  // Where some presets would not fit on one line, all of them take two.
+  const timeSlot = useNarrow() ? 'subtitle' : 'value';
   const [picking, setPicking] = useState<'time' | 'zone' | null>(null);
   const closePicker = () => setPicking(null);
   useSystemBack(picking ? closePicker : onBack);
@@ -83,7 +86,7 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
             <RadioRow
               key={name}
               title={name}
-              value={describeReset(setting, region)}
+              {...{ [timeSlot]: describeReset(setting, region) }}
               selected={sameReset(setting, value)}
               onSelect={() => onChange(setting)}
             />

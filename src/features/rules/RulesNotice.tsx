@@ -2,7 +2,7 @@ import { Notice } from '@/components/Notice';
 import { useSession } from '@/store/useView';
 
 const ONCE_FIXED =
-  'Tighter limits apply at once. Looser limits wait until tomorrow, and rule changes until your next checklist.';
+  'Tighter limits apply at once. Looser limits wait until tomorrow. Rule changes start with your next checklist.';
 
 /** Says when changes take effect, as the day stands. */
 export function RulesNotice() {

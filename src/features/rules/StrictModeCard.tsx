@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
+import { LeadingIcon } from '@/components/LeadingIcon';
 import { RowGroup } from '@/components/RowGroup';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/Switch';
@@ -44,7 +45,12 @@ export function StrictModeCard({ value, onChange, endsAt = null }: Props) {
       <Stack gap="sm" style={styles.effects}>
         {EFFECTS.map(({ icon, text }) => (
           <Stack key={icon} row gap="sm" align="flex-start">
-            <Icon name={icon} size={18} color={value || endsAt !== null ? 'brand' : 'inkSoft'} />
+            <LeadingIcon
+              beside="caption"
+              name={icon}
+              size={18}
+              color={value || endsAt !== null ? 'brand' : 'inkSoft'}
+            />
             <Text variant="caption" color="inkSoft">
               {text}
             </Text>

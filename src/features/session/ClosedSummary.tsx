@@ -7,6 +7,7 @@ import { counted } from '@/domain/counted';
 import { closeSentence } from '@/domain/lock/closing';
 import type { Today } from '@/domain/lock/today';
 import { useRegion, useSession } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 import { Countdown } from './Countdown';
 import { QuietLine } from './QuietLine';
@@ -46,17 +47,18 @@ export function ClosedSummary() {
   const today = useSession((session) => session.today);
   const missedLog = useSession(({ ledger }) => ledger.watch.missedLog);
   const region = useRegion();
+  const cramped = useCramped();
 
   return (
     <Stack gap="md">
       <Stack gap="xxs">
-        <Text header variant="title" color="onNight">
+        <Text header variant={cramped ? 'heading' : 'title'} color="onNight">
           Done for today
         </Text>
         <Text color="onNightSoft">{closeSentence(today.day, region)}</Text>
       </Stack>
       <Countdown />
-      <Stack gap="sm" style={styles.remarks}>
+      <Stack gap="sm" style={!cramped && styles.remarks}>
         {remarksOn(today, missedLog).map((remark) => (
           <QuietLine key={remark.icon} {...remark} color="onNightSoft" />
         ))}

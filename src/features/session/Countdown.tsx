@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ProgressRing } from '@/components/ProgressRing';
 import { Stack } from '@/components/Stack';
@@ -9,6 +8,7 @@ import type { Instant } from '@/domain/model';
 import { formatCountdown, formatWhen } from '@/domain/time/words';
 import { useDevice } from '@/store/appStore';
 import { useRegion, useSession } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
@@ -41,30 +41,28 @@ export function Countdown() {
   const now = useTickingNow(endsAt);
   const minute = now - (now % MINUTE);
   const when = useMemo(() => formatWhen(endsAt, { now: minute, region }), [endsAt, minute, region]);
+  const cramped = useCramped();
 
-  return (
-    <ProgressRing progress={(now - ringFrom) / (endsAt - ringFrom)}>
-      {/* Its name holds no seconds, so a screen reader has nothing to repeat. */}
-      <Stack accessible role="timer" aria-label={`New day: ${when}`} align="center">
-        <Text variant="eyebrow" color="onNightSoft">
-          New day in
-        </Text>
-        <Text
-          tabular
-          variant="display"
-          color="onNight"
-          maxFontSizeMultiplier={1.1}
-          style={styles.digits}
-        >
-          {formatCountdown(endsAt - now)}
-        </Text>
-        <Text variant="caption" color="onNightSoft" maxFontSizeMultiplier={1.2}>
-          {when}
-        </Text>
-      </Stack>
-    </ProgressRing>
+  // Its name holds no seconds, so a screen reader has nothing to repeat.
+  const timer = (
+    <Stack
+      accessible
+      role="timer"
+      aria-label={`New day: ${when}`}
+      align={cramped ? 'flex-start' : 'center'}
+    >
+      <Text variant="eyebrow" color="onNightSoft">
+        New day in
+      </Text>
+      <Text tabular variant="display" color="onNight" maxFontSizeMultiplier={1.1}>
+        {formatCountdown(endsAt - now)}
+      </Text>
+      <Text variant="caption" color="onNightSoft" maxFontSizeMultiplier={cramped ? undefined : 1.2}>
+        {when}
+      </Text>
+    </Stack>
   );
-}
 
-// At the display face's own tight spacing, its tabular zeros touch.
-const styles = StyleSheet.create({ digits: { letterSpacing: 0.4 } });
+  if (cramped) return timer;
+  return <ProgressRing progress={(now - ringFrom) / (endsAt - ringFrom)}>{timer}</ProgressRing>;
+}

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     marginHorizontal: -space.sm,
-    paddingHorizontal: space.sm,
+    padding: space.sm,
     borderRadius: radius.md,
   },
 });

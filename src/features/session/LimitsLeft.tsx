@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/Section';
+import { Spread } from '@/components/Spread';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { DOT } from '@/domain/lineBreaks';
 import type { Headroom } from '@/domain/lock/limits';
 import { useSession } from '@/store/useView';
 import { themedStyles } from '@/theme/themedStyles';
@@ -13,18 +15,21 @@ import { radius } from '@/theme/tokens';
 export const hasGauge = ({ limit }: Headroom): boolean =>
   !limit.required && limit.unit !== 'switch';
 
-function Gauge({ limit, value, left, used }: Headroom) {
+function Gauge({ limit, value, left, isWidened, used }: Headroom) {
   const styles = useStyles();
+  const why = isWidened ? `, including today’s ${limit.negative ? 'profit' : 'loss'}` : '';
 
   return (
     <Stack accessible gap="sm">
-      <Stack row wrap gap="xs" justify="space-between">
+      <Spread>
         <Text variant="control">
           {limit.title}
-          <Text tabular variant="caption" color="inkSoft">{` · ${value}`}</Text>
+          <Text tabular variant="caption" color="inkSoft">
+            {DOT + value}
+          </Text>
         </Text>
-        <Text tabular variant="controlStrong">{`${left} left`}</Text>
-      </Stack>
+        <Text tabular variant="controlStrong">{`${left} left${why}`}</Text>
+      </Spread>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${used * 100}%` }]} />
       </View>

@@ -10,6 +10,7 @@ export function OpenFigures() {
   const { used, limits, day } = useSession(({ today }) => today);
   const cramped = useCramped(formatAmount(day.tally.net, useRegion()));
   const end = cramped ? 'stretch' : 'flex-end';
+  const bar = <SegmentBar label="Trades used" value={used} total={limits.maxTradesPerDay} />;
 
   return (
     <Stack gap="md">
@@ -20,6 +21,8 @@ export function OpenFigures() {
             trades used
           </Text>
         </Stack>
+        {/* Beneath the net, it would read as progress in money. */}
+        {cramped && bar}
         {day.tally.trades > 0 && (
           <Stack accessible align={end}>
             <AmountText amount={day.tally.net} variant={cramped ? 'bodyStrong' : 'heading'} />
@@ -29,7 +32,7 @@ export function OpenFigures() {
           </Stack>
         )}
       </Stack>
-      <SegmentBar label="Trades used" value={used} total={limits.maxTradesPerDay} />
+      {!cramped && bar}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { LeadingIcon } from '@/components/LeadingIcon';
 import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -21,7 +21,7 @@ export function TodaysRules() {
       <SectionLabel label="Today’s rules" />
       {rules.map((rule, position) => (
         <Stack key={position} row gap="sm" align="flex-start">
-          <Icon name="check" color="brand" size={20} />
+          <LeadingIcon beside="control" name="check" color="brand" size={20} />
           <Text variant="control">{rule}</Text>
         </Stack>
       ))}

@@ -4,7 +4,7 @@ import { limitsOn } from '@/domain/lock/limits';
 import type { Region, Reminder } from '@/domain/model';
 import { describeTiming } from '@/domain/reminders/words';
 
-/** "3 trades, first loss, 3 of your own" */
+/** "3 trades, first loss, 3 checklist rules" */
 export function summariseRules(calendar: Calendar): string {
   const limits = limitsInForce(calendar);
   const others = limitsOn(limits).filter(({ required, unit }) => !required && unit !== 'switch');
@@ -12,11 +12,11 @@ export function summariseRules(calendar: Calendar): string {
   const inForce = [
     counted(limits.maxTradesPerDay, 'trade'),
     limits.firstLossEndsDay && 'first loss',
-    others.length > 0 && counted(others.length, 'more limit'),
-    own.length > 0 && `${own.length} of your own`,
+    others.length > 0 && counted(others.length, 'other limit'),
+    own.length > 0 && counted(own.length, 'checklist rule'),
     calendar.profile.strict && 'strict mode',
   ];
-  const waiting = calendar.pending ? '\nChanges wait for tomorrow' : '';
+  const waiting = calendar.pending ? '.\nChanges wait for tomorrow.' : '';
   return inForce.filter(Boolean).join(', ') + waiting;
 }
 

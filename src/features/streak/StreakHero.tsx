@@ -4,6 +4,7 @@ import { Text } from '@/components/Text';
 import type { Verdict } from '@/domain/model';
 import { counted } from '@/domain/counted';
 import { useSession } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 const TODAY_WORDS: Record<Verdict, string> = {
   neutral: 'Today’s checklist adds one.',
@@ -15,12 +16,14 @@ const TODAY_WORDS: Record<Verdict, string> = {
 export function StreakHero() {
   const { current, best } = useSession(({ today }) => today.streak);
   const verdict = useSession(({ today }) => today.verdict);
+  const cramped = useCramped();
+  const end = cramped ? 'stretch' : 'flex-end';
 
   return (
     <HeroCard tone="caution" icon="fire" eyebrow="Current streak">
-      <Stack row gap="md" align="flex-end" justify="space-between">
+      <Stack row={!cramped} gap="md" align={end} justify="space-between">
         <Stack
-          fill
+          fill={!cramped}
           accessible
           role="group"
           aria-label={`Current streak: ${counted(current, 'day')}`}
@@ -34,7 +37,7 @@ export function StreakHero() {
           accessible
           role="group"
           aria-label={`Best streak: ${counted(best, 'day')}`}
-          align="flex-end"
+          align={end}
         >
           <Text variant="title" color="caution">
             {best}

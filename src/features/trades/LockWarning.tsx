@@ -21,12 +21,18 @@ export function LockWarning({ cause, today }: { cause: string; today: Today }) {
   if (!isTyping && !cramped)
     return <Notice icon="lock-clock" lead={cause} message={lockConsequence(today, occasion)} />;
   const sentences = [
-    !cramped && cause,
+    !(cramped && isTyping) && cause,
     `Locks until ${formatTimeAndDay(today.endsAt, occasion)}.`,
     !isTyping && 'Close open positions or set stops first.',
   ];
   return (
-    <Text variant="captionStrong" color="caution" align="center" accessibilityLiveRegion="polite">
+    <Text
+      variant="captionStrong"
+      color="caution"
+      align="center"
+      maxFontSizeMultiplier={1.25}
+      accessibilityLiveRegion="polite"
+    >
       {sentences.filter(Boolean).join(' ')}
     </Text>
   );

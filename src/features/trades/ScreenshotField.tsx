@@ -66,6 +66,8 @@ const useStyles = themedStyles(({ colors }) => ({
     end: space.xs,
     padding: space.xxs,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
 }));

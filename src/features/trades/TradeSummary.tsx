@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { DOT } from '@/domain/lineBreaks';
 import type { Trade } from '@/domain/model';
 import { dayHeading } from '@/domain/review/journalWords';
 import { formatTime } from '@/domain/time/words';
@@ -40,7 +41,7 @@ export function TradeSummary({ trade }: { trade: Trade }) {
       <Stack row gap="sm" style={styles.when}>
         <Icon name="clock-outline" size={18} />
         <Text variant="caption" color="inkSoft">
-          {`${dayHeading(trade.sessionDate, today)} · ${formatTime(trade.loggedAt, region)}`}
+          {dayHeading(trade.sessionDate, today) + DOT + formatTime(trade.loggedAt, region)}
         </Text>
       </Stack>
     </Card>

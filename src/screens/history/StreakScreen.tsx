@@ -35,7 +35,11 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
           </Text>
           <Text>
             Opening a locked app, or switching the blocker off after the close, sets the streak back
-            to 0; days off and unguarded days leave it as it is.
+            to 0.
+          </Text>
+          <Text>
+            A day is unguarded when the blocker stops after the close for any other reason. Like a
+            day off, it leaves the streak as it is.
           </Text>
         </Card>
       </BelowTheFold>

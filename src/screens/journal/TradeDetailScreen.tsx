@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -32,8 +32,7 @@ export function TradeDetailScreen({ navigation, route }: StackProps<'TradeDetail
     <Screen
       {...header}
       trailing={
-        <IconButton
-          variant="outlined"
+        <HeaderButton
           icon="trash-can-outline"
           color="loss"
           label="Delete trade"

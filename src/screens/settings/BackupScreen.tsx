@@ -32,7 +32,8 @@ export function BackupScreen({ navigation }: StackProps<'Backup'>) {
       </Section>
       <ExportSection isEmpty={holdings?.trades === 0} />
       <Text variant="caption" color="inkSoft">
-        Files go only to the folder you choose, such as Documents. Anyone who has one can read it.
+        Files go only to the folder you choose, such as Documents. Backups and exports are not
+        encrypted, so anyone who has one can read it.
       </Text>
     </Screen>
   );

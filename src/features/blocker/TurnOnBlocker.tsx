@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { usePreference } from '@/store/useView';
+import { useNarrow } from '@/theme/useCramped';
+
+import { Disclosure } from './Disclosure';
+import { useTurnOnBlocker } from './useTurnOnBlocker';
+
+const OPEN = 'Open accessibility settings';
+const AGREE = 'Agree and open settings';
+
+function AskInDialog({ onAgree }: { onAgree: () => void }) {
+  const [isAsking, setAsking] = useState(false);
+
+  function agree() {
+    setAsking(false);
+    onAgree();
+  }
+
+  return (
+    <>
+      <Button variant="outline" label={OPEN} onPress={() => setAsking(true)} />
+      <Dialog
+        visible={isAsking}
+        title="Turn on the blocker"
+        dismissLabel="Not now"
+        onDismiss={() => setAsking(false)}
+        action={{ label: AGREE, onPress: agree }}
+      >
+        <Disclosure compact />
+      </Dialog>
+    </>
+  );
+}
+
+/** The way to accessibility settings, which leads through the disclosure until it is agreed to. */
+export function TurnOnBlocker() {
+  const [hasAgreed] = usePreference('disclosureAgreed');
+  const turnOn = useTurnOnBlocker();
+  const narrow = useNarrow();
+
+  if (hasAgreed) return <Button variant="outline" label={OPEN} onPress={turnOn} />;
+  // In place, the disclosure would push the rest of the screen out of sight.
+  if (narrow) return <AskInDialog onAgree={turnOn} />;
+  return (
+    <>
+      <Disclosure compact />
+      <Button variant="outline" label={AGREE} onPress={turnOn} />
+    </>
+  );
+}
