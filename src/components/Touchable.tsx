@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import {
+  type AccessibilityProps,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from '@/theme/useTheme';
 
@@ -11,28 +16,20 @@ interface Props extends AccessibilityProps {
   children: ReactNode;
 }
 
-/** The base of every control: one role, and a ripple clipped to its corners. */
-export function Touchable({
-  role = 'button',
-  disabled = false,
-  onPress,
-  children,
-  ...rest
-}: Props) {
-  // Left to itself, Paper works both colours out on every render.
+/** The base of every control: one role, and Android's ripple, clipped to its corners. */
+export function Touchable({ role = 'button', disabled = false, onPress, style, ...rest }: Props) {
   const { ripple } = useTheme().colors;
 
   return (
-    <TouchableRipple
-      borderless
-      rippleColor={ripple}
-      underlayColor={ripple}
+    <Pressable
       role={role}
       disabled={disabled}
+      android_ripple={{ color: ripple, borderless: true, foreground: true }}
       onPress={() => onPress()}
+      style={[styles.clipped, style]}
       {...rest}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
+
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -1,6 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { afterLull } from './afterLull';
+
+// By default a result waits for a timer, and so misses a frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 /** The `active` reads are those of the screen in front. */
 export function renewOutdated(reads: QueryClient, type: 'active' | 'all'): void {

@@ -1,17 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import type { Theme } from './themes';
+import { darkTheme, lightTheme, type Theme } from './themes';
 import { useTheme } from './useTheme';
 
 /** Makes a hook whose style sheet is built once a scheme, and shared by every instance. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ) {
-  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
+  const sheets = {
+    light: StyleSheet.create(build(lightTheme)),
+    dark: StyleSheet.create(build(darkTheme)),
+  };
 
   return function useStyles(): Styles {
-    const theme = useTheme();
-    return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+    return sheets[useTheme().scheme];
   };
 }
 

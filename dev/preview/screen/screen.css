@@ -24,6 +24,10 @@ body > [style*='safe-area-inset'] {
   isolation: isolate;
   border: 0 solid #000;
 }
+/* In place of Android's ripple. */
+#app :is(button, [role='tab'], [aria-checked]):active:not([aria-disabled='true']) {
+  opacity: 0.7;
+}
 /* In the background the app keeps its layout and scroll positions. */
 .window[inert] {
   visibility: hidden;

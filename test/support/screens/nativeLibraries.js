@@ -1,6 +1,12 @@
 // The preset's mock is always light. The real hook follows the simulated phone.
 jest.unmock('react-native/Libraries/Utilities/useColorScheme');
 
+// The preset's mock lacks the commands that start Android's ripple.
+require('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate() {},
+  setPressed() {},
+};
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
