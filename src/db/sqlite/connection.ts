@@ -4,7 +4,10 @@ export type SqlValue = string | number | boolean | null;
 export type Statement = [sql: string, params: SqlValue[]];
 
 export interface Connection {
-  /** Android binds a query's values as text and null as "", so compare them only with columns. */
+  /**
+   * Queries that are waiting together cross to native code in one call.
+   * Android binds their values as text and null as "", so compare them only with columns.
+   */
   query<Row>(sql: string, params?: (string | number)[]): Promise<Row[]>;
   /** All or nothing. The library's transaction() is not: an await inside it commits early. */
   batch(statements: Statement[]): Promise<void>;
@@ -15,22 +18,48 @@ interface Database extends SQLiteDatabase {
   sqlBatch(statements: Statement[], done: () => void, fail: (error: Error) => void): void;
 }
 
+interface Query {
+  sql: string;
+  params: SqlValue[];
+  resolve(rows: unknown[]): void;
+  reject(error: unknown): void;
+}
+
 export async function connect(name: string): Promise<Connection> {
   const database = await new Promise<Database>((resolve, reject) => {
     SQLite.openDatabase({ name }, (opened) => resolve(opened as Database), reject);
   });
+  let waiting: Query[] | null = null;
+
+  function send(queries: Query[]) {
+    database.readTransaction(
+      (transaction) => {
+        if (waiting === queries) waiting = null;
+        for (const { sql, params } of queries) {
+          transaction.executeSql(sql, params, (_, { rows }) =>
+            queries.shift()?.resolve(rows.raw()),
+          );
+        }
+      },
+      // They are answered in order, and a failure stops the rest.
+      (error) => {
+        queries.shift()?.reject(error);
+        if (queries.length > 0) send(queries);
+      },
+    );
+  }
+
   return {
     query: <Row>(sql: string, params: (string | number)[] = []) =>
       new Promise<Row[]>((resolve, reject) => {
-        database.executeSql(
-          sql,
-          params,
-          // Outside a transaction the result comes first, whatever the published types say.
-          (result) => resolve((result as unknown as SQLite.ResultSet).rows.raw() as Row[]),
-          reject,
-        );
+        const query: Query = { sql, params, resolve: (rows) => resolve(rows as Row[]), reject };
+        if (waiting) waiting.push(query);
+        else send((waiting = [query]));
       }),
-    batch: (statements) =>
-      new Promise((resolve, reject) => database.sqlBatch(statements, resolve, reject)),
+    batch(statements) {
+      // A later query must see what this writes.
+      waiting = null;
+      return new Promise((resolve, reject) => database.sqlBatch(statements, resolve, reject));
+    },
   };
 }

@@ -23,7 +23,10 @@ export async function loadLedger(
   occasion: Occasion,
   tradeId?: string,
 ): Promise<Loaded> {
-  const storedCursor = await repository.readLogCursor();
+  const [storedCursor, trade] = await Promise.all([
+    repository.readLogCursor(),
+    tradeId ? repository.readTrade(tradeId) : null,
+  ]);
   const entries = news?.entries.filter((entry) => entry.number > storedCursor) ?? [];
   const logCursor = entries.at(-1)?.number ?? storedCursor;
 
@@ -36,7 +39,7 @@ export async function loadLedger(
     };
   }
 
-  const tradeDate = tradeId ? (await repository.readTrade(tradeId))?.sessionDate : undefined;
+  const tradeDate = trade?.sessionDate;
   const calendar = await including(repository, around, tradeDate);
   const caughtUp = catchUp(calendar, news && { ...news, entries }, occasion);
 
