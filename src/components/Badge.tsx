@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { tones, type Tone } from '@/theme/themes';
@@ -17,7 +18,7 @@ interface Props {
   onPress?: () => void;
 }
 
-export function Badge({ label, tone = 'brand', icon, small, onPress }: Props) {
+export const Badge = memo(function Badge({ label, tone = 'brand', icon, small, onPress }: Props) {
   const { fill, text } = tones[tone];
   const backgroundColor = useTheme().colors[fill];
   const pill = (
@@ -40,7 +41,7 @@ export function Badge({ label, tone = 'brand', icon, small, onPress }: Props) {
   ) : (
     pill
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { maxWidth: '100%', borderRadius: radius.pill, paddingHorizontal: 10, paddingVertical: 5 },

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { Modal, ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,7 +24,15 @@ interface Props {
   action?: Omit<ComponentProps<typeof Button>, 'style'>;
   /** Gives the content the dialog's whole width. */
   flush?: boolean;
+  /** Stays above the keyboard. */
+  hasFields?: boolean;
 }
+
+const AboveKeyboard = ({ style, children }: ViewProps) => (
+  <KeyboardAvoidingView behavior="padding" style={style}>
+    <Stack fill>{children}</Stack>
+  </KeyboardAvoidingView>
+);
 
 // A native modal, unlike Paper's portal, holds TalkBack's focus and keeps the form's context.
 export function Dialog({
@@ -36,10 +44,12 @@ export function Dialog({
   dismissLabel = 'Cancel',
   action,
   flush,
+  hasFields,
 }: Props) {
   const styles = useStyles();
   const animation = useReducedMotion() ? 'none' : 'fade';
   if (!visible) return null;
+  const Scrim = hasFields ? AboveKeyboard : View;
 
   return (
     <Modal
@@ -50,40 +60,38 @@ export function Dialog({
       animationType={animation}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Stack fill>
-          <PaperDialog
-            visible
-            onDismiss={onDismiss}
-            theme={withoutBackdrop}
-            style={[styles.dialog, flush && styles.flush]}
-            testID="dialog"
+      <Scrim style={styles.scrim}>
+        <PaperDialog
+          visible
+          onDismiss={onDismiss}
+          theme={withoutBackdrop}
+          style={[styles.dialog, flush && styles.flush]}
+          testID="dialog"
+        >
+          <Stack row gap="sm" justify="space-between" style={styles.inset}>
+            <Text header variant="heading" maxFontSizeMultiplier={largestScale.title}>
+              {title}
+            </Text>
+            {trailing}
+          </Stack>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={[styles.content, !flush && styles.inset]}
           >
-            <Stack row gap="sm" justify="space-between" style={styles.inset}>
-              <Text header variant="heading" maxFontSizeMultiplier={largestScale.title}>
-                {title}
-              </Text>
-              {trailing}
-            </Stack>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-              contentContainerStyle={[styles.content, !flush && styles.inset]}
-            >
-              {children}
-            </ScrollView>
-            <Stack row gap="sm" style={[styles.inset, styles.buttons]}>
-              <Button
-                variant="quiet"
-                label={dismissLabel}
-                onPress={onDismiss}
-                style={styles.button}
-              />
-              {action && <Button {...action} style={styles.button} />}
-            </Stack>
-          </PaperDialog>
-        </Stack>
-      </KeyboardAvoidingView>
+            {children}
+          </ScrollView>
+          <Stack row gap="sm" style={[styles.inset, styles.buttons]}>
+            <Button
+              variant="quiet"
+              label={dismissLabel}
+              onPress={onDismiss}
+              style={styles.button}
+            />
+            {action && <Button {...action} style={styles.button} />}
+          </Stack>
+        </PaperDialog>
+      </Scrim>
     </Modal>
   );
 }

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { tones, type Tone } from '@/theme/themes';
 import { radius } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -11,7 +13,7 @@ interface Props {
   size?: number;
 }
 
-export function IconBadge({ icon, tone = 'brand', size = 40 }: Props) {
+export const IconBadge = memo(function IconBadge({ icon, tone = 'brand', size = 40 }: Props) {
   const backgroundColor = useTheme().colors[tones[tone].fill];
 
   return (
@@ -23,4 +25,4 @@ export function IconBadge({ icon, tone = 'brand', size = 40 }: Props) {
       <Icon name={icon} color={tones[tone].text} size={Math.round(size * 0.55)} />
     </Stack>
   );
-}
+});

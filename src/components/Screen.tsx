@@ -1,16 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { createContext, useContext, type ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/theme/themedStyles';
 import { size, space } from '@/theme/tokens';
 
+import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { hideTooltip } from './Tooltip';
 
@@ -21,6 +18,8 @@ interface Props extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Off when the content is a `ScreenList`, which scrolls by itself. */
   scroll?: boolean;
+  /** Follows the keyboard, which is too much work for a screen that never opens it. */
+  hasFields?: boolean;
   children: ReactNode;
 }
 
@@ -32,23 +31,52 @@ function noticeTouch() {
   return false;
 }
 
-export function Screen({ pinned, footer, scroll = true, children, ...header }: Props) {
+export function Screen({ pinned, footer, scroll = true, hasFields, children, ...header }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomBars = useContext(BottomTabBarHeightContext) ?? insets.bottom + space.xs;
-  const [footerHeight, setFooterHeight] = useState(0);
   const clearance = space.lg + (footer ? 0 : bottomBars);
 
   const footerBar = !!footer && (
-    <View style={[styles.ground, { paddingBottom: bottomBars }]}>
-      <View
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={styles.footer}
-      >
-        {footer}
-      </View>
-    </View>
+    <View style={[styles.footer, { paddingBottom: bottomBars + space.md }]}>{footer}</View>
   );
+
+  function drawBody() {
+    if (scroll) {
+      const scroller = {
+        keyboardShouldPersistTaps: 'handled',
+        tabIndex: 0,
+        style: styles.fill,
+        contentContainerStyle: [styles.content, { paddingBottom: clearance }],
+        children,
+      } satisfies ScrollViewProps;
+      if (hasFields) return <FormScroll {...scroller} footer={footerBar} bottomBars={bottomBars} />;
+      return (
+        <>
+          <ScrollView {...scroller} />
+          {footerBar}
+        </>
+      );
+    }
+    const list = (
+      <>
+        <View style={styles.fill}>
+          <EndClearance value={clearance}>{children}</EndClearance>
+        </View>
+        {footerBar}
+      </>
+    );
+    if (!hasFields) return list;
+    return (
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomBars}
+        style={styles.fill}
+      >
+        {list}
+      </KeyboardAvoidingView>
+    );
+  }
 
   return (
     <View
@@ -65,34 +93,7 @@ export function Screen({ pinned, footer, scroll = true, children, ...header }: P
         </View>
       )}
       {!!pinned && <View style={styles.pinned}>{pinned}</View>}
-      {scroll ? (
-        <>
-          <KeyboardAwareScrollView
-            // Keeps the focused field, and the message beneath it, above the footer.
-            bottomOffset={(footer ? footerHeight : 0) + size.control}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            style={styles.fill}
-            contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-          {footerBar && (
-            <KeyboardStickyView offset={{ opened: bottomBars }}>{footerBar}</KeyboardStickyView>
-          )}
-        </>
-      ) : (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottomBars}
-          style={styles.fill}
-        >
-          <View style={styles.fill}>
-            <EndClearance value={clearance}>{children}</EndClearance>
-          </View>
-          {footerBar}
-        </KeyboardAvoidingView>
-      )}
+      {drawBody()}
       {!footer && <View style={[styles.ground, styles.systemBar, { height: insets.bottom }]} />}
     </View>
   );
@@ -111,7 +112,7 @@ const useStyles = themedStyles(({ colors }) => ({
     ...gutters,
     gap: space.md,
     paddingTop: space.sm,
-    paddingBottom: space.md,
+    backgroundColor: colors.canvas,
     // Content fades out as it scrolls beneath.
     boxShadow: `0 -8px 8px ${colors.canvas}`,
   },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { styleEach, themedStyles } from '@/theme/themedStyles';
@@ -23,7 +24,7 @@ interface Props extends TextProps {
 /** Such an amount would break across lines on a small phone, if its sentence grew any more. */
 const BILLIONS = { pattern: /(?:\D\d{3}){3}/, largestScale: 1.15 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   align,
@@ -50,7 +51,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,

@@ -50,6 +50,7 @@ function OpenPicker({ title, value, uses24Hour, onConfirm, onDismiss }: Props) {
   return (
     <Dialog
       visible
+      hasFields
       flush={!typing}
       title={title}
       trailing={

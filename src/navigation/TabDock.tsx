@@ -5,18 +5,10 @@ import {
 import { useContext } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
 
-const icons: Record<string, { active: IconName; idle: IconName }> = {
-  Home: { active: 'home-variant', idle: 'home-variant-outline' },
-  Journal: { active: 'notebook', idle: 'notebook-outline' },
-  History: { active: 'chart-box', idle: 'chart-box-outline' },
-  Settings: { active: 'cog', idle: 'cog-outline' },
-};
+import { DockTab } from './DockTab';
 
 /** Floats over the screens, and reports its height so that they scroll clear of it. */
 export function TabDock({ state, navigation, insets }: BottomTabBarProps) {
@@ -33,40 +25,15 @@ export function TabDock({ state, navigation, insets }: BottomTabBarProps) {
     >
       <View style={styles.ground} />
       <View role="tablist" style={styles.pill}>
-        {state.routes.map(({ key, name, params }, index) => {
-          const active = index === state.index;
-          const color = active ? 'brand' : 'inkSoft';
-          const icon = icons[name]?.[active ? 'active' : 'idle'];
-
-          function open() {
-            const press = navigation.emit({
-              type: 'tabPress',
-              target: key,
-              canPreventDefault: true,
-            });
-            if (!active && !press.defaultPrevented) navigation.navigate(name, params);
-          }
-
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={active}
-              onPress={open}
-              style={[styles.tab, active && styles.active]}
-            >
-              {icon && <Icon name={icon} color={color} />}
-              <Text
-                variant={active ? 'microStrong' : 'micro'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <DockTab
+            key={key}
+            routeKey={key}
+            name={name}
+            active={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
@@ -97,14 +64,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: 50,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-    borderRadius: radius.pill,
-  },
-  active: { backgroundColor: colors.brandSoft },
 }));

@@ -2,18 +2,18 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { DateRange } from '@/domain/review/journalFilter';
+import type { SetUpDraft } from '@/domain/forms/setUpDraft';
 
 export type TabRoutes = {
   Home: undefined;
-  Journal: { range: DateRange | null } | undefined;
+  Journal: undefined;
   History: undefined;
   Settings: undefined;
 };
 
 export type StackRoutes = {
   Welcome: undefined;
-  SetUp: undefined;
+  SetUp: { draft: SetUpDraft };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Checklist: undefined;
   LogTrade: undefined;

@@ -1,8 +1,9 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { Refusal } from '@/domain/refusal';
 import type { Runner } from '@/services/runner';
 
+import { afterLull } from './afterLull';
 import { useAppStore } from './appStore';
 
 export const failureMessage = (error: unknown): string =>
@@ -12,34 +13,34 @@ export const failureMessage = (error: unknown): string =>
 
 /**
  * Runs a service for a button. `run` gives the service's result, or null if it failed (see
- * `error`) or if the last tap is still being dealt with.
+ * `error`) or if the last tap is still being dealt with. Only a slow one becomes `busy`, so that
+ * no spinner flashes.
  */
 export function useCommand<Args extends unknown[], Result>(
   service: (runner: Runner, ...args: Args) => Promise<Result>,
 ) {
   const { runner, outdateReads } = useAppStore();
-  const [status, setStatus] = useState({ busy: false, error: null as string | null });
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string | null>(null);
   const isRunning = useRef(false);
 
-  const run = useCallback(
-    async (...args: Args): Promise<Result | null> => {
-      if (isRunning.current) return null;
-      isRunning.current = true;
-      setStatus({ busy: true, error: null });
-      try {
-        const result = await service(runner, ...args);
-        setStatus({ busy: false, error: null });
-        return result;
-      } catch (error) {
-        setStatus({ busy: false, error: failureMessage(error) });
-        return null;
-      } finally {
-        isRunning.current = false;
-        outdateReads();
-      }
-    },
-    [service, runner, outdateReads],
-  );
+  async function run(...args: Args): Promise<Result | null> {
+    if (isRunning.current) return null;
+    isRunning.current = true;
+    setError(null);
+    const callOff = afterLull(() => setBusy(true));
+    let result: Result | null = null;
+    try {
+      result = await service(runner, ...args);
+    } catch (failure) {
+      setError(failureMessage(failure));
+    }
+    callOff();
+    setBusy(false);
+    isRunning.current = false;
+    outdateReads();
+    return result;
+  }
 
-  return { run, ...status };
+  return { run, busy, error };
 }

@@ -3,8 +3,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { addDays } from '@/domain/time/dates';
 
 import { at, attempt, day, group, loss, renderHistory, rows, win } from './historySteps';
-import { button } from './journalSteps';
-import { expectNoText, expectText } from './sessionSteps';
+import { button, openDay } from './journalSteps';
+import { expectNoText, expectText, renderSession } from './sessionSteps';
 
 const TWO_WEEKS = [
   day('2026-12-28', win('0.10'), win('0.20')),
@@ -113,11 +113,11 @@ test('older rows load as the list is scrolled, and the chart keeps to the latest
 });
 
 test('a failed read says so, and can be tried again', async () => {
-  const app = await renderHistory(TWO_WEEKS);
+  const app = await renderSession({ steps: openDay() });
   app.phone.faults.inject({ kind: 'read', effect: 'fail' });
-  await app.choose('Week');
+  await app.press('History', 'tab');
   expectText(/Your history could not be read/);
 
   await app.press('Try again');
-  expect(rows()).toHaveLength(2);
+  expect(rows()).toHaveLength(1);
 });

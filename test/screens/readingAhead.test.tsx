@@ -29,6 +29,8 @@ test('the tabs, Log trade, the calendar and a listed trade open without waiting 
   await app.back();
   await app.press('History', 'tab');
   expect(rows()).toEqual([expect.stringContaining('1 trade')]);
+  await app.choose('Week');
+  expect(rows()).toEqual([expect.stringContaining('4 – 10 Jan')]);
   await app.press('1-day streak');
   expect(button('Thursday 7 January: Clean')).toBeOnTheScreen();
   await app.back();
@@ -68,4 +70,17 @@ test('a read that failed while its tab was hidden is tried again as the tab open
 
   await app.press('Journal', 'tab');
   expect(listed()).toEqual(['ES']);
+});
+
+test('only a slow save shows a busy button, and a second tap never saves twice', async () => {
+  const app = await renderAtRest();
+  app.phone.faults.inject({ kind: 'write', effect: 'hang' });
+  await app.logWin();
+  expect(button('Save')).not.toBeBusy();
+  await app.press('Save');
+  await app.wait(SECOND);
+  expect(button('Save')).toBeBusy();
+
+  await app.onPhone((phone) => phone.faults.release());
+  expect(listed().sort()).toEqual(['CL', 'ES']);
 });

@@ -48,6 +48,19 @@ test('acceptance check 11: a reminder for 08:30 on weekdays fires at 08:30 on th
   expect(titlesInShade(phone)).toEqual(['Morning checklist']);
 });
 
+test('a switch moves before it is saved, and moves back if that fails', async () => {
+  const app = await openReminders({ prepare: withMorningReminder });
+  const toggle = () => screen.getByRole('switch', { name: /Weekdays at/ });
+  app.phone.faults.inject({ kind: 'write', effect: 'hang' });
+  app.phone.faults.inject({ name: 'COMMIT', effect: 'fail' });
+  await app.press(/Weekdays at/, 'switch');
+  expect(toggle()).not.toBeChecked();
+
+  await app.onPhone((phone) => phone.faults.release());
+  expect(toggle()).toBeChecked();
+  expect(screen.getByText(/That was not saved/)).toBeOnTheScreen();
+});
+
 test('a reminder that fires moves on in the list, and a tap on it opens Home', async () => {
   const app = await openReminders({ prepare: withMorningReminder });
 

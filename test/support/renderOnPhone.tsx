@@ -5,6 +5,7 @@ import { Modal, View } from 'react-native';
 import { DAWNLATCH } from '../phone/apps';
 import type { Phone } from '../phone/phone';
 import { connectSystem } from './connectSystem';
+import { checkFieldsFollowKeyboard } from './keyboardCheck';
 import { testPhone, type TestPhoneOptions } from './testPhone';
 import { usePhone } from './usePhone';
 
@@ -15,7 +16,7 @@ export interface RenderOptions extends TestPhoneOptions {
   prepare?(phone: Phone): unknown;
 }
 
-// A query's result reaches the screen through a zero-delay timer, and may start another query.
+// A query's result may start another query, or a short timer.
 const SETTLING_ROUNDS = 4;
 
 function AppWindow({ phone, draw }: { phone: Phone; draw: Draw }) {
@@ -31,6 +32,7 @@ async function settle() {
   for (let round = 0; round < SETTLING_ROUNDS; round++) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }
+  checkFieldsFollowKeyboard();
 }
 
 /** Fires each timer that falls due once, where Jest's own advance would fire every tick of a day. */

@@ -2,9 +2,13 @@ import { Row } from '@/components/Row';
 import { formatBackupDate } from '@/domain/backup/words';
 import { usePreference, useRegion } from '@/store/useView';
 
+import { useHoldings } from './useHoldings';
+
 export function BackupRow({ onPress }: { onPress: () => void }) {
   const [at] = usePreference('lastBackupAt');
   const region = useRegion();
+  // Held here, so that the screen opens with its figures.
+  useHoldings();
 
   return (
     <Row

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -15,7 +16,7 @@ interface Props {
   isToday: boolean;
 }
 
-export function DayMark({ verdict, isToday }: Props) {
+export const DayMark = memo(function DayMark({ verdict, isToday }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon, tone } = VERDICT_LOOKS[verdict];
@@ -34,7 +35,7 @@ export function DayMark({ verdict, isToday }: Props) {
       {!isBlank && <Icon name={icon} color={text} size={18} />}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   mark: {

@@ -2,15 +2,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { InPlaceOfList } from '@/components/ScreenList';
-import type { DayDate } from '@/domain/model';
 import type { DateRange } from '@/domain/review/journalFilter';
-import type { Period, PeriodUnit } from '@/domain/review/periods';
-import { type HistoryPage, readDayPage, readWeekPage } from '@/services/history';
-import { usePagedRead } from '@/store/useRead';
+import type { PeriodUnit } from '@/domain/review/periods';
 
 import { PeriodList } from './PeriodList';
-
-const READERS = { day: readDayPage, week: readWeekPage };
+import { usePeriods } from './periodReads';
 
 interface Props {
   unit: PeriodUnit;
@@ -19,10 +15,7 @@ interface Props {
 }
 
 export function HistoryList({ unit, onOpen, onStart }: Props) {
-  const { read, readMore } = usePagedRead<DayDate, HistoryPage<Period>>(
-    ['history', unit],
-    READERS[unit],
-  );
+  const { read, readMore } = usePeriods(unit);
 
   if (read.isError) {
     return (

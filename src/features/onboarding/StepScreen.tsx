@@ -24,7 +24,7 @@ export function StepScreen({ step, intro, children, ...screen }: Props) {
   useSystemBack(screen.onBack);
 
   return (
-    <Screen {...screen} pinned={<StepProgress step={step} />}>
+    <Screen {...screen} hasFields pinned={<StepProgress step={step} />}>
       <Text color="inkSoft">{intro}</Text>
       {children}
     </Screen>

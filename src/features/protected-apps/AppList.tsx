@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/ScreenList';
@@ -40,7 +40,8 @@ function useToggle(choice: AppChoiceProps) {
 const packageOf = (app: AppChoice) => app.packageId;
 
 export const AppList = memo(function AppList({ installed, query, ...choice }: Props) {
-  const saved = useView((view) => view.session?.ledger.apps);
+  // As of opening, so that a save does not reorder the list as it slides away.
+  const [saved] = useState(useView((view) => view.session?.ledger.apps));
   const listed = useMemo(() => listApps(installed, saved ?? []), [installed, saved]);
   const found = useMemo(() => searchApps(listed, query), [listed, query]);
   const chosenIds = new Set(choice.chosen.map(packageOf));

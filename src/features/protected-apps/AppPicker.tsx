@@ -51,6 +51,7 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
 
   return (
     <Screen
+      hasFields
       scroll={false}
       title="Protected apps"
       onBack={onBack}

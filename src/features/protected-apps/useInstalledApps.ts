@@ -14,3 +14,9 @@ export function useInstalledApps() {
     reads,
   );
 }
+
+/** Lists them while the trader is on the earlier steps of set-up. */
+export function ReadAppsAhead() {
+  useInstalledApps();
+  return null;
+}

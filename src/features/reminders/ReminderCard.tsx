@@ -1,3 +1,4 @@
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -21,10 +22,10 @@ import { WeekdayDots } from './WeekdayDots';
 interface Props {
   reminder: ListedReminder;
   hindrance: Hindrance | null | undefined;
-  onPress: () => void;
+  onOpen: (reminderId: string) => void;
 }
 
-export function ReminderCard({ reminder, hindrance, onPress }: Props) {
+export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, onOpen }: Props) {
   const region = useRegion();
   const save = useCommand(saveReminder);
   const { time, weekdays, enabled, nextDay } = reminder;
@@ -33,12 +34,20 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
   const willFire = !hindrance || hindrance.onlyDelays;
   const status = enabled ? willFire && unbroken(`Next: ${nextDay}`) : 'Off';
 
+  // The switch moves at once, and stays there until the reminder has been read again.
+  const [flipped, setFlipped] = useState<ListedReminder | null>(null);
+
+  async function turn(on: boolean) {
+    setFlipped(on === enabled ? null : reminder);
+    if (!(await save.run({ ...reminder, enabled: on }))) setFlipped(null);
+  }
+
   return (
     <Card padding="none">
       <Touchable
         role="button"
         aria-label={[name, status, hindrance?.flag].filter(Boolean).join(', ')}
-        onPress={onPress}
+        onPress={() => onOpen(reminder.id)}
         style={styles.body}
       >
         <Stack gap="xs">
@@ -59,8 +68,8 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
       <View style={styles.switch}>
         <Switch
           label={name}
-          value={enabled}
-          onChange={(on) => void save.run({ ...reminder, enabled: on })}
+          value={flipped === reminder ? !enabled : enabled}
+          onChange={(on) => void turn(on)}
         />
       </View>
       {!!save.error && (
@@ -70,7 +79,7 @@ export function ReminderCard({ reminder, hindrance, onPress }: Props) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { padding: space.lg, gap: space.md },

@@ -60,6 +60,7 @@ export function ReminderForm({ reminder, onBack }: Props) {
 
   return (
     <Screen
+      hasFields
       title={opened ? 'Edit reminder' : 'New reminder'}
       onBack={onBack}
       trailing={opened && <DeleteReminder reminder={opened} onDeleted={() => guard.leave()} />}

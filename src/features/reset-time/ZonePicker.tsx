@@ -61,6 +61,7 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
 
   return (
     <Screen
+      hasFields
       title="Time zone"
       scroll={false}
       onBack={onBack}

@@ -1,3 +1,4 @@
+import type { FormikHelpers } from 'formik';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,19 +21,25 @@ const SWITCHED: Record<Limit['unit'], { on: LimitValue; off: LimitValue }> = {
   money: { on: '', off: null },
 };
 
-interface Props {
+interface Props extends Pick<FormikHelpers<unknown>, 'setFieldValue' | 'setFieldTouched'> {
   limit: Limit;
   value: LimitValue;
   outlook: RulesOutlook;
   error: string | undefined;
   /** An amount is not called wrong while it is first being typed. */
   showError: boolean;
-  onChange: (value: LimitValue) => void;
-  onBlur: () => void;
 }
 
 /** Any limit of the table, drawn by its unit. */
-export function LimitControl({ limit, value, outlook, error, showError, onChange, onBlur }: Props) {
+export function LimitControl({
+  limit,
+  value,
+  outlook,
+  error,
+  showError,
+  setFieldValue,
+  setFieldTouched,
+}: Props) {
   const region = useRegion();
   const { on, off } = SWITCHED[limit.unit];
   const [lastOn, setLastOn] = useState(on);
@@ -43,6 +50,9 @@ export function LimitControl({ limit, value, outlook, error, showError, onChange
     error || today === tomorrow
       ? limit.hint
       : `${today.charAt(0).toUpperCase()}${today.slice(1)} today, ${tomorrow} from tomorrow`;
+
+  const field = `limits.${limit.key}`;
+  const onChange = (next: LimitValue) => void setFieldValue(field, next);
 
   function turn(isOn: boolean) {
     if (!isOn) setLastOn(value);
@@ -76,7 +86,7 @@ export function LimitControl({ limit, value, outlook, error, showError, onChange
               error ? undefined : `Saves as ${tomorrow}. Each win or loss will need its amount.`
             }
             onChangeText={onChange}
-            onBlur={onBlur}
+            onBlur={() => void setFieldTouched(field)}
           />
         </Stack>
       )}

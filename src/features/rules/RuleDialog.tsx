@@ -56,6 +56,7 @@ export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }:
   return (
     <Dialog
       visible
+      hasFields
       title={onDelete ? 'Edit rule' : 'New rule'}
       trailing={
         onDelete && (

@@ -12,6 +12,8 @@ import { tones } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+export const DAY_WIDTH = `${100 / 7}%` as const;
+
 interface Props {
   date: DayDate;
   verdict: Verdict;
@@ -25,6 +27,24 @@ export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, o
   const { name, icon, tone } = VERDICT_LOOKS[verdict];
   const { text } = tones[tone];
   const isMarked = verdict !== 'neutral';
+  const day = Number(date.slice(-2));
+
+  if (!isMarked && !isToday) {
+    return (
+      <Text
+        aria-hidden
+        tabular
+        numberOfLines={1}
+        variant="caption"
+        color={text}
+        align="center"
+        style={styles.bare}
+      >
+        {day}
+      </Text>
+    );
+  }
+
   const tile = (
     <View
       style={[
@@ -34,13 +54,8 @@ export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, o
         isToday && [styles.today, { borderColor: colors[isMarked ? text : 'brand'] }],
       ]}
     >
-      <Text
-        tabular
-        numberOfLines={1}
-        variant={isMarked || isToday ? 'captionStrong' : 'caption'}
-        color={text}
-      >
-        {Number(date.slice(-2))}
+      <Text tabular numberOfLines={1} variant="captionStrong" color={text}>
+        {day}
       </Text>
       {isMarked && <Icon name={icon} color={text} size={16} />}
     </View>
@@ -68,7 +83,9 @@ const useFills = themedStyles(({ colors }) => ({
 }));
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minHeight: size.touch, padding: space.xxs, borderRadius: radius.sm },
+  cell: { width: DAY_WIDTH, minHeight: size.touch, padding: space.xxs, borderRadius: radius.sm },
+  // Level with the number on a tile.
+  bare: { width: DAY_WIDTH, minHeight: size.touch, paddingVertical: space.xxs + space.xs + 1 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

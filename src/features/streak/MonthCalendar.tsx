@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +14,7 @@ import { useSession } from '@/store/useView';
 import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, DAY_WIDTH } from './CalendarDay';
 import { useMonth } from './streakReads';
 
 const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
@@ -64,27 +64,26 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
       </Stack>
       <Stack row aria-hidden style={styles.weekdays}>
         {thisWeek.map(({ date }) => (
-          <Stack key={date} fill>
-            <Text variant="micro" color="inkSoft" align="center">
-              {weekdayName(date).charAt(0)}
-            </Text>
-          </Stack>
+          <Text key={date} variant="micro" color="inkSoft" align="center" style={styles.column}>
+            {weekdayName(date).charAt(0)}
+          </Text>
         ))}
       </Stack>
       {monthGrid(month).map((week, row) => (
         <Stack key={row} row align="stretch">
-          {week.map((date, column) => (
-            <Stack key={column} fill>
-              {date && (
-                <CalendarDay
-                  date={date}
-                  verdict={verdicts.get(date) ?? 'neutral'}
-                  isToday={date === today}
-                  onPress={onOpenDay}
-                />
-              )}
-            </Stack>
-          ))}
+          {week.map((date, column) =>
+            date ? (
+              <CalendarDay
+                key={column}
+                date={date}
+                verdict={verdicts.get(date) ?? 'neutral'}
+                isToday={date === today}
+                onPress={onOpenDay}
+              />
+            ) : (
+              <View key={column} style={styles.column} />
+            ),
+          )}
         </Stack>
       ))}
       <Stack row wrap aria-hidden justify="center" style={styles.key}>
@@ -104,6 +103,7 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
 const styles = StyleSheet.create({
   // Lines up the tiles, not their larger touch targets, with the gutters.
   calendar: { marginHorizontal: -space.xxs },
+  column: { width: DAY_WIDTH },
   weekdays: { paddingVertical: space.xs },
   key: { columnGap: space.lg, rowGap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
 });

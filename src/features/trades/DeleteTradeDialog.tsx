@@ -34,7 +34,7 @@ export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
     confirmLabel: limit ? 'Delete and lock' : 'Delete',
   };
   // The deletion changes the session a moment before the dialog closes.
-  const [agreedTo, setAgreedTo] = useState(words);
+  const [agreedTo, setAgreedTo] = useState<typeof words | null>(null);
 
   async function confirm() {
     setAgreedTo(words);
@@ -45,7 +45,7 @@ export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
 
   return (
     <ConfirmDialog
-      {...(command.busy ? agreedTo : words)}
+      {...(agreedTo && !command.error ? agreedTo : words)}
       visible
       danger
       title="Delete this trade?"

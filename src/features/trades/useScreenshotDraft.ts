@@ -13,10 +13,11 @@ const PROBLEMS = {
   unreadable: 'A picture could not be read. Check your free storage. You can still save the trade.',
   tooMany: `A trade holds ${MAX_SCREENSHOTS} screenshots, so the rest were left out.`,
 };
+const NONE: Screenshot[] = [];
 const UNREADABLE: PickOutcome = { pictures: [], problem: 'unreadable' };
 
 /** A form's screenshots. No file is copied or deleted until the trade has been saved. */
-export function useScreenshotDraft(stored: Screenshot[] = []) {
+export function useScreenshotDraft(stored = NONE) {
   const { runner } = useAppStore();
   const { gallery, screenshots } = runner.device;
   const [picked, setPicked] = useState<PickedPicture[]>([]);

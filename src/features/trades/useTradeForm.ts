@@ -112,7 +112,7 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     inputs,
     // The ledger holds only today's trades, and would take an earlier one for a new one.
     limitAhead: isTodays ? limitAhead(ledger, values, region) : null,
-    busy: beforeSave !== null,
+    busy: command.busy,
     failure: hasFailed ? command.error : null,
     forgetFailure: () => setFailed(false),
     submit() {

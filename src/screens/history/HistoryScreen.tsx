@@ -1,11 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import type { DateRange } from '@/domain/review/journalFilter';
 import type { PeriodUnit } from '@/domain/review/periods';
 import { HistoryList } from '@/features/history/HistoryList';
+import { ReadPeriodsAhead } from '@/features/history/periodReads';
 import { StreakButton } from '@/features/history/StreakButton';
+import { useFilterByDates } from '@/features/journal/useJournalFilter';
 import { ReadStreakAhead } from '@/features/streak/streakReads';
 
 import type { TabProps } from '../routes';
@@ -17,10 +19,12 @@ const UNITS = [
 
 export function HistoryScreen({ navigation }: TabProps<'History'>) {
   const [unit, setUnit] = useState<PeriodUnit>('day');
-  const openJournal = useCallback(
-    (range: DateRange) => navigation.navigate('Journal', { range }),
-    [navigation],
-  );
+  const filterByDates = useFilterByDates();
+
+  function openJournal(range: DateRange) {
+    filterByDates(range);
+    navigation.navigate('Journal');
+  }
 
   return (
     <Screen
@@ -34,6 +38,7 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
         onOpen={openJournal}
         onStart={() => navigation.navigate('Checklist')}
       />
+      <ReadPeriodsAhead />
       <ReadStreakAhead />
     </Screen>
   );

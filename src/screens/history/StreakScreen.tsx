@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
+import { useFilterByDates } from '@/features/journal/useJournalFilter';
 import { AverageDays } from '@/features/streak/AverageDays';
 import { DayDialog } from '@/features/streak/DayDialog';
 import { MonthCalendar } from '@/features/streak/MonthCalendar';
@@ -15,10 +16,12 @@ import type { StackProps } from '../routes';
 
 export function StreakScreen({ navigation }: StackProps<'Streak'>) {
   const [openDay, setOpenDay] = useState<DayDate | null>(null);
+  const filterByDates = useFilterByDates();
 
   function openJournal(date: DayDate) {
     setOpenDay(null);
-    navigation.popTo('Tabs', { screen: 'Journal', params: { range: { from: date, to: date } } });
+    filterByDates({ from: date, to: date });
+    navigation.popTo('Tabs', { screen: 'Journal' });
   }
 
   return (

@@ -25,7 +25,7 @@ function StoredTrade({ trade, ...header }: Props) {
   });
 
   return (
-    <Screen {...header} footer={<SaveTrade form={form} />}>
+    <Screen {...header} hasFields footer={<SaveTrade form={form} />}>
       <ChangeCaveat trade={trade} today={form.today} />
       <TradeFields form={form} />
     </Screen>

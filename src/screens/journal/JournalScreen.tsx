@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { NO_FILTER } from '@/domain/review/journalFilter';
@@ -8,9 +8,8 @@ import { useJournalFilter } from '@/features/journal/useJournalFilter';
 
 import type { TabProps } from '../routes';
 
-export function JournalScreen({ navigation, route }: TabProps<'Journal'>) {
+export function JournalScreen({ navigation }: TabProps<'Journal'>) {
   const [filter, changeFilter] = useJournalFilter();
-  const range = route.params?.range;
 
   const clearFilter = useCallback(() => changeFilter(NO_FILTER), [changeFilter]);
   const openTrade = useCallback(
@@ -18,18 +17,12 @@ export function JournalScreen({ navigation, route }: TabProps<'Journal'>) {
     [navigation],
   );
 
-  // Dates from History replace the whole filter, so that an old search hides none of their trades.
-  useLayoutEffect(() => {
-    if (!range) return;
-    changeFilter({ ...NO_FILTER, range });
-    navigation.setParams({ range: null });
-  }, [range, changeFilter, navigation]);
-
   // The tabs unmount only when all data is deleted, and the filter goes with it.
   useEffect(() => clearFilter, [clearFilter]);
 
   return (
     <Screen
+      hasFields
       title="Journal"
       scroll={false}
       pinned={<JournalFilters filter={filter} onChange={changeFilter} />}

@@ -10,6 +10,7 @@ import { useTradeForm } from '@/features/trades/useTradeForm';
 import type { Habits } from '@/services/journal';
 import { newId } from '@/services/newId';
 
+import { closeToHome } from '../closeToHome';
 import type { StackProps } from '../routes';
 
 const TITLE = 'Log trade';
@@ -27,11 +28,7 @@ function NewTrade({ navigation, habits }: Props & { habits: Habits }) {
       pnl: '',
       note: '',
     },
-    onSaved() {
-      // A changed form beneath can refuse the way to Home, and this one must close all the same.
-      if (navigation.isFocused()) navigation.goBack();
-      navigation.popTo('Tabs', { screen: 'Home' });
-    },
+    onSaved: () => closeToHome(navigation),
   });
   const { day, used, limits } = form.today;
 
@@ -53,6 +50,7 @@ function NewTrade({ navigation, habits }: Props & { habits: Habits }) {
 
   return (
     <Screen
+      hasFields
       title={TITLE}
       onBack={navigation.goBack}
       trailing={

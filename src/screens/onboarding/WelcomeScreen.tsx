@@ -6,8 +6,10 @@ import { Wordmark } from '@/components/Mark';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { FIRST_DRAFT } from '@/domain/forms/setUpDraft';
 import { RestoreButton } from '@/features/backup/RestoreButton';
 import { LockCycleCard } from '@/features/onboarding/LockCycleCard';
+import { ReadAppsAhead } from '@/features/protected-apps/useInstalledApps';
 import { QuietLine } from '@/features/session/QuietLine';
 import type { StackProps } from '@/screens/routes';
 import { readDraft } from '@/services/setUpDraft';
@@ -20,15 +22,19 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
 
   // A set-up that was cut short carries on where it was.
   useEffect(() => {
-    void readDraft(runner).then((draft) => draft && navigation.navigate('SetUp'));
+    void readDraft(runner).then((draft) => draft && navigation.navigate('SetUp', { draft }));
   }, [runner, navigation]);
+
+  async function start() {
+    navigation.navigate('SetUp', { draft: (await readDraft(runner)) ?? FIRST_DRAFT });
+  }
 
   return (
     <Screen
       leading={<Wordmark />}
       footer={
         <Stack gap="xs">
-          <Button label="Set my rules" onPress={() => navigation.navigate('SetUp')} />
+          <Button label="Set my rules" onPress={() => void start()} />
           <RestoreButton />
         </Stack>
       }
@@ -56,6 +62,7 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
           />
         </Stack>
       </Stack>
+      <ReadAppsAhead />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -19,6 +21,11 @@ export function RemindersScreen({ navigation }: StackProps<'Reminders'>) {
   const hindrance =
     delivery &&
     (hindranceTo(reminders ?? [], delivery) ?? (wantsNotice && hindranceToSessionNotice(delivery)));
+
+  const open = useCallback(
+    (reminderId: string) => navigation.navigate('EditReminder', { reminderId }),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -49,7 +56,7 @@ export function RemindersScreen({ navigation }: StackProps<'Reminders'>) {
           key={reminder.id}
           reminder={reminder}
           hindrance={delivery && hindranceTo([reminder], delivery)}
-          onPress={() => navigation.navigate('EditReminder', { reminderId: reminder.id })}
+          onOpen={open}
         />
       ))}
       <SessionNoticeSwitch />

@@ -10,6 +10,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { ChecklistCard } from '@/features/checklist/ChecklistCard';
 import { useTicks } from '@/features/checklist/useTicks';
+import { closeToHome } from '../closeToHome';
 import type { StackProps } from '@/screens/routes';
 import { submitChecklist } from '@/services/session';
 import { useDevice } from '@/store/appStore';
@@ -30,9 +31,8 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
     useCallback(() => {
       if (isDue) return;
       const tradeIsWaiting = navigation.getState().routes.at(-2)?.name === 'LogTrade';
-      // A changed form beneath can refuse the way to Home, so this screen closes first.
-      navigation.goBack();
-      if (!tradeIsWaiting) navigation.popTo('Tabs', { screen: 'Home' });
+      if (tradeIsWaiting) navigation.goBack();
+      else closeToHome(navigation);
     }, [isDue, navigation]),
   );
 

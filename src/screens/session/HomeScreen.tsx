@@ -9,6 +9,7 @@ import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { WarningCard } from '@/features/blocker/WarningCard';
 import { StreakButton } from '@/features/history/StreakButton';
 import { WeekStrip } from '@/features/history/WeekStrip';
+import { useFilterByDates } from '@/features/journal/useJournalFilter';
 import { AppsCard } from '@/features/protected-apps/AppsCard';
 import { isGuarding } from '@/features/session/isGuarding';
 import { LimitsLeft } from '@/features/session/LimitsLeft';
@@ -40,6 +41,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const guarding = useView(isGuarding);
   const cramped = useCramped();
   const narrow = useNarrow();
+  const filterByDates = useFilterByDates();
   useAnnounceClose();
   useBackToLauncher(state !== 'open');
 
@@ -50,6 +52,12 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
     [navigation],
   );
+
+  function openJournal() {
+    filterByDates({ from: date, to: date });
+    navigation.navigate('Journal');
+  }
+
   // Its key lets it move up at the close without being drawn afresh.
   const week = <WeekStrip key="week" onPress={openStreak} />;
 
@@ -77,10 +85,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
         </>
       )}
       {state === 'closed' && week}
-      <TodaysTrades
-        onOpen={openTrade}
-        onSeeAll={() => navigation.navigate('Journal', { range: { from: date, to: date } })}
-      />
+      <TodaysTrades onOpen={openTrade} onSeeAll={openJournal} />
       {guarding && <AppsCard onPress={openApps} />}
       {state !== 'closed' && week}
     </Screen>

@@ -46,7 +46,7 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
   );
 
   return (
-    <Screen title="Rules" onBack={navigation.goBack} footer={footer}>
+    <Screen hasFields title="Rules" onBack={navigation.goBack} footer={footer}>
       <RulesNotice />
       <RowGroup>
         {LISTED_LIMITS.map((limit) => (
@@ -57,8 +57,8 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
             outlook={outlook}
             error={limitErrors[limit.key]}
             showError={submitCount > 0 || !!touched.limits?.[limit.key]}
-            onChange={(value) => void setFieldValue(`limits.${limit.key}`, value)}
-            onBlur={() => void setFieldTouched(`limits.${limit.key}`)}
+            setFieldValue={setFieldValue}
+            setFieldTouched={setFieldTouched}
           />
         ))}
         <TraderTypeRow
