@@ -18,7 +18,8 @@ const searchKey = (name: string) =>
     .replace(/[ ._']|-(?=[a-z])/g, '')
     .replace(/^(?:gmt|utc)?([+-])0?(\d*?)(?::?00)?$/, 'utc$1$2');
 
-const listNames = memoizeOne(() => {
+/** Slow the first time only. */
+export const listZoneNames = memoizeOne(() => {
   const places = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
   const offsets = moment.tz.names().filter((zone) => FIXED_OFFSET.test(zone));
   const own = [...new Set([...places, 'UTC', ...offsets])]
@@ -35,7 +36,7 @@ export function searchZones(typed: string): ZoneMatch[] {
   // Of "Europe/London" or "London, UK", only the city is wanted.
   const wanted = searchKey(zoneCity(typed.trim()).replace(/,.*/, ''));
   const rank = (key: string) => Number(key !== wanted) + Number(!key.startsWith(wanted));
-  const found = listNames()
+  const found = listZoneNames()
     .filter(({ key }) => key.includes(wanted))
     .sort((a, b) => rank(a.key) - rank(b.key));
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -10,7 +10,8 @@ import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { formatTime } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
-import { formatOffset, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
+import { formatOffset, listZoneNames, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
+import { afterLull } from '@/store/afterLull';
 import { useOccasion } from '@/store/useView';
 import { space } from '@/theme/tokens';
 
@@ -45,6 +46,7 @@ export function ZonePicker({ value, onChoose, onBack }: Props) {
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed.trim());
   const choices = useMemo(() => listZones(search, value), [search, value]);
+  useEffect(() => afterLull(listZoneNames), []);
 
   function words({ zone, foundAs }: ZoneChoice) {
     if (zone === null) {

@@ -15,7 +15,7 @@ import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
 import { CalendarDay, DAY_WIDTH } from './CalendarDay';
-import { useMonth } from './streakReads';
+import { ReadMonthAhead, useMonth } from './streakReads';
 
 const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
 
@@ -96,6 +96,7 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
           </Stack>
         ))}
       </Stack>
+      {hasEarlier && <ReadMonthAhead month={monthOf(wanted, -1)} />}
     </Stack>
   );
 });

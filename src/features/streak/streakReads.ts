@@ -17,3 +17,8 @@ export function ReadStreakAhead() {
   useAverageDays(today);
   return null;
 }
+
+export function ReadMonthAhead({ month }: { month: DayDate }) {
+  useMonth(month);
+  return null;
+}
