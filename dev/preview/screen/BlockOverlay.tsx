@@ -32,7 +32,7 @@ function Countdown({ phone, cover, until }: { phone: Phone; cover: Cover; until:
       </svg>
       <h2>{countdownLabel}</h2>
       <div role="timer">{digits}</div>
-      <small className="full-only">{`${day}, ${end.format(timeFormat(phone))}`}</small>
+      {cover.form !== 'short' && <small>{`${day}, ${end.format(timeFormat(phone))}`}</small>}
     </div>
   );
 }
@@ -71,8 +71,8 @@ export function BlockOverlay({
         </h1>
         <p>{cover.reason}</p>
         {cover.until !== null && <Countdown phone={phone} cover={cover} until={cover.until} />}
-        <p className="overlay-note full-only">{cover.note}</p>
         {form !== 'full' && help}
+        <small className="overlay-note">{cover.note}</small>
       </div>
       {form === 'full' && help}
       <button onClick={phone.pressOverlayButton}>Back to the app</button>

@@ -54,7 +54,7 @@
 .overlay button {
   flex: none;
   min-height: 52px;
-  margin-bottom: 4px;
+  margin-block: 8px 4px;
   border-radius: 26px;
   background: #f4a62a;
   color: #241a05;
@@ -72,12 +72,15 @@
 .overlay-body .overlay-help {
   margin-top: 16px;
 }
+.overlay-note {
+  margin-top: 8px;
+}
 
 .overlay-countdown {
   position: relative;
   display: grid;
   place-content: center;
-  margin-top: 24px;
+  margin-top: 16px;
   color: #b2bfda;
 }
 .overlay-countdown svg {
@@ -122,6 +125,7 @@
   .overlay-countdown {
     width: 256px;
     height: 256px;
+    margin-top: 24px;
   }
   [role='timer'] {
     color: #f4f7f3;
@@ -129,10 +133,15 @@
   }
   .overlay-note {
     margin-top: 24px;
+    font-size: calc(15 * var(--sp));
   }
   button {
     margin-block: 12px 8px;
   }
+}
+
+.overlay[data-form='compact'] h1 {
+  font-size: 28px;
 }
 
 .overlay[data-form='short'] {

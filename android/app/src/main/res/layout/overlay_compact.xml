@@ -17,11 +17,13 @@
                 android:layout_height="40dp"
                 android:importantForAccessibility="no" />
 
+            <!-- In dp: it is already large, and a long name must leave room for its last words. -->
             <TextView
                 android:id="@+id/overlay_title"
                 style="@style/overlay_heading"
                 android:layout_marginTop="8dp"
-                android:text="@string/overlay_title_unnamed" />
+                android:text="@string/overlay_title_unnamed"
+                android:textSize="28dp" />
 
             <TextView
                 android:id="@+id/overlay_reason"
@@ -32,7 +34,7 @@
             <LinearLayout
                 android:id="@+id/overlay_clock"
                 style="@style/overlay_column"
-                android:layout_marginTop="24dp">
+                android:layout_marginTop="16dp">
 
                 <TextView
                     android:id="@+id/overlay_label"
@@ -42,18 +44,28 @@
                     android:id="@+id/overlay_countdown"
                     style="@style/overlay_figure"
                     android:textColor="@color/on_night_soft" />
+
+                <TextView
+                    android:id="@+id/overlay_until"
+                    style="@style/overlay_caption" />
             </LinearLayout>
 
             <TextView
                 style="@style/overlay_caption"
                 android:layout_marginTop="16dp"
                 android:text="@string/overlay_help" />
+
+            <TextView
+                android:id="@+id/overlay_note"
+                style="@style/overlay_caption"
+                android:layout_marginTop="8dp" />
         </LinearLayout>
     </ScrollView>
 
     <Button
         android:id="@+id/overlay_back"
-        style="@style/overlay_action" />
+        style="@style/overlay_action"
+        android:layout_marginTop="8dp" />
 
     <TextView
         style="@style/overlay_caption"

@@ -42,12 +42,18 @@
                 style="@style/overlay_caption"
                 android:layout_marginTop="8dp"
                 android:text="@string/overlay_help" />
+
+            <TextView
+                android:id="@+id/overlay_note"
+                style="@style/overlay_caption"
+                android:layout_marginTop="8dp" />
         </LinearLayout>
     </ScrollView>
 
     <Button
         android:id="@+id/overlay_back"
-        style="@style/overlay_action" />
+        style="@style/overlay_action"
+        android:layout_marginTop="8dp" />
 
     <TextView
         style="@style/overlay_caption"
