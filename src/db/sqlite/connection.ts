@@ -32,9 +32,12 @@ export async function connect(name: string): Promise<Connection> {
   let waiting: Query[] | null = null;
 
   function send(queries: Query[]) {
+    function admitNoMore() {
+      if (waiting === queries) waiting = null;
+    }
     database.readTransaction(
       (transaction) => {
-        if (waiting === queries) waiting = null;
+        admitNoMore();
         for (const { sql, params } of queries) {
           transaction.executeSql(sql, params, (_, { rows }) =>
             queries.shift()?.resolve(rows.raw()),
@@ -43,6 +46,7 @@ export async function connect(name: string): Promise<Connection> {
       },
       // They are answered in order, and a failure stops the rest.
       (error) => {
+        admitNoMore();
         queries.shift()?.reject(error);
         if (queries.length > 0) send(queries);
       },

@@ -15,6 +15,7 @@ import { type ListedReminder, saveReminder } from '@/services/reminders';
 import { useCommand } from '@/store/useCommand';
 import { useRegion } from '@/store/useView';
 import { size, space } from '@/theme/tokens';
+import { useCramped } from '@/theme/useCramped';
 
 import type { Hindrance } from './hindrance';
 import { WeekdayDots } from './WeekdayDots';
@@ -27,6 +28,7 @@ interface Props {
 
 export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, onOpen }: Props) {
   const region = useRegion();
+  const separator = useCramped() ? '\n' : DOT;
   const save = useCommand(saveReminder);
   const { time, weekdays, enabled, nextDay } = reminder;
   const title = reminderTitle(reminder);
@@ -36,10 +38,12 @@ export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, on
 
   // The switch moves at once, and stays there until the reminder has been read again.
   const [flipped, setFlipped] = useState<ListedReminder | null>(null);
+  const isFlipped = flipped === reminder;
 
-  async function turn(on: boolean) {
-    setFlipped(on === enabled ? null : reminder);
-    if (!(await save.run({ ...reminder, enabled: on }))) setFlipped(null);
+  async function flip() {
+    if (isFlipped) return;
+    setFlipped(reminder);
+    if (!(await save.run({ ...reminder, enabled: !enabled }))) setFlipped(null);
   }
 
   return (
@@ -55,7 +59,7 @@ export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, on
             {formatTimeOfDay(time, region)}
           </Text>
           <Text variant="caption" color="inkSoft">
-            {status ? title + DOT + status : title}
+            {status ? title + separator + status : title}
           </Text>
         </Stack>
         <WeekdayDots weekdays={weekdays} enabled={enabled} />
@@ -66,11 +70,7 @@ export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, on
         )}
       </Touchable>
       <View style={styles.switch}>
-        <Switch
-          label={name}
-          value={flipped === reminder ? !enabled : enabled}
-          onChange={(on) => void turn(on)}
-        />
+        <Switch label={name} value={enabled !== isFlipped} onChange={() => void flip()} />
       </View>
       {!!save.error && (
         <View style={styles.error}>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
@@ -12,7 +14,14 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
   const visit = useSession(({ ledger }) => ledger.watch.unloggedVisit);
   const region = useRegion();
   const dismiss = useCommand(dismissNudge);
-  if (!visit || dismiss.busy) return null;
+  const [isDismissing, setDismissing] = useState(false);
+  if (!visit || isDismissing) return null;
+
+  async function hide() {
+    setDismissing(true);
+    await dismiss.run();
+    setDismissing(false);
+  }
 
   return (
     <>
@@ -23,9 +32,7 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
           title="Anything to log?"
           subtitle={`${visit.appLabel}, opened ${formatTime(visit.at, region)}`}
           onPress={onLog}
-          control={
-            <IconButton icon="close" label="Nothing to log" onPress={() => void dismiss.run()} />
-          }
+          control={<IconButton icon="close" label="Nothing to log" onPress={() => void hide()} />}
         />
       </RowGroup>
       {!!dismiss.error && <Notice kind="error" message={dismiss.error} />}

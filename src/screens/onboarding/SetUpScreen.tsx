@@ -1,6 +1,12 @@
 import { SetUpSteps } from '@/features/onboarding/SetUpSteps';
+import { ReadAppsAhead } from '@/features/protected-apps/useInstalledApps';
 import type { StackProps } from '@/screens/routes';
 
 export function SetUpScreen({ navigation, route }: StackProps<'SetUp'>) {
-  return <SetUpSteps startFrom={route.params.draft} onLeave={navigation.goBack} />;
+  return (
+    <>
+      <SetUpSteps startFrom={route.params.draft} onLeave={navigation.goBack} />
+      <ReadAppsAhead />
+    </>
+  );
 }

@@ -9,7 +9,6 @@ import { Text } from '@/components/Text';
 import { FIRST_DRAFT } from '@/domain/forms/setUpDraft';
 import { RestoreButton } from '@/features/backup/RestoreButton';
 import { LockCycleCard } from '@/features/onboarding/LockCycleCard';
-import { ReadAppsAhead } from '@/features/protected-apps/useInstalledApps';
 import { QuietLine } from '@/features/session/QuietLine';
 import type { StackProps } from '@/screens/routes';
 import { readDraft } from '@/services/setUpDraft';
@@ -62,7 +61,6 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
           />
         </Stack>
       </Stack>
-      <ReadAppsAhead />
     </Screen>
   );
 }
