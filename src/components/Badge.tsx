@@ -16,9 +16,17 @@ interface Props {
   icon?: IconName | undefined;
   small?: boolean;
   onPress?: () => void;
+  'aria-label'?: string;
 }
 
-export const Badge = memo(function Badge({ label, tone = 'brand', icon, small, onPress }: Props) {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'brand',
+  icon,
+  small,
+  onPress,
+  ...name
+}: Props) {
   const { fill, text } = tones[tone];
   const backgroundColor = useTheme().colors[fill];
   const pill = (
@@ -35,7 +43,7 @@ export const Badge = memo(function Badge({ label, tone = 'brand', icon, small, o
   );
 
   return onPress ? (
-    <Touchable role="button" onPress={onPress} style={styles.target}>
+    <Touchable {...name} onPress={onPress} style={styles.target}>
       {pill}
     </Touchable>
   ) : (

@@ -77,11 +77,11 @@ export function Dialog({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
-            contentContainerStyle={[styles.content, !flush && styles.inset]}
+            contentContainerStyle={flush ? styles.flushContent : [styles.content, styles.inset]}
           >
             {children}
           </ScrollView>
-          <Stack row gap="sm" style={[styles.inset, styles.buttons]}>
+          <Stack row gap="sm" style={styles.buttons}>
             <Button
               variant="quiet"
               label={dismissLabel}
@@ -114,7 +114,17 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   flush: { minWidth: 304 },
   inset: { paddingHorizontal: space.xl },
-  content: { gap: space.md, paddingVertical: space.md },
-  buttons: { flexWrap: 'wrap-reverse', paddingTop: space.sm, paddingBottom: space.xl },
+  content: { gap: space.md, paddingTop: space.md, paddingBottom: space.lg },
+  flushContent: { paddingBottom: space.md },
+  buttons: {
+    flexWrap: 'wrap-reverse',
+    marginBottom: space.lg,
+    marginHorizontal: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.surface,
+    // Content fades out as it scrolls beneath.
+    boxShadow: `0 -8px 8px ${colors.surface}`,
+  },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

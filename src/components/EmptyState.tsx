@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/theme/themes';
 import { size, space } from '@/theme/tokens';
-import { useCramped } from '@/theme/useCramped';
+import { largestScale } from '@/theme/typography';
+import { useShort } from '@/theme/useCramped';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -19,13 +20,13 @@ interface Props {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: Props) {
-  const cramped = useCramped();
+  const short = useShort();
 
   return (
-    <Stack gap="lg" align="center" style={[styles.state, cramped && styles.cramped]}>
-      {!cramped && <IconBadge icon={icon} tone={tone} size={64} />}
+    <Stack gap="lg" align="center" style={[styles.state, short && styles.short]}>
+      {!short && <IconBadge icon={icon} tone={tone} size={64} />}
       <Stack gap="sm" style={styles.words}>
-        <Text header variant="heading" align="center">
+        <Text header variant="heading" maxFontSizeMultiplier={largestScale.title} align="center">
           {title}
         </Text>
         <Text color="inkSoft" align="center">
@@ -40,7 +41,7 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
 const styles = StyleSheet.create({
   // Near the top, so that it stands in one place on every screen, and above the keyboard.
   state: { flexGrow: 1, paddingTop: size.touch, paddingBottom: space.xl },
-  cramped: { paddingTop: space.sm },
+  short: { paddingTop: space.lg },
   words: { maxWidth: 272 },
   action: { maxWidth: 272, paddingHorizontal: space.xl },
 });

@@ -8,3 +8,6 @@ export const withPlainSpaces = (words: string): string => words.replaceAll(NO_BR
 
 /** Goes between two facts, and never starts a line. */
 export const DOT = `${NO_BREAK_SPACE}· `;
+
+/** Keeps each number with the word after it. */
+export const withWholeCounts = (words: string): string => words.replace(/\d /g, unbroken);

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
+import { useWindow } from '@/theme/useWindow';
 
 const icons: Record<string, { active: IconName; idle: IconName }> = {
   Home: { active: 'home-variant', idle: 'home-variant-outline' },
@@ -22,6 +23,7 @@ interface Props extends Pick<BottomTabBarProps, 'navigation'> {
 
 export const DockTab = memo(function DockTab({ navigation, routeKey, name, active }: Props) {
   const styles = useStyles();
+  const largestInPill = useWindow().width < 360 ? 1.1 : 1.3;
   const color = active ? 'brand' : 'inkSoft';
   const icon = icons[name]?.[active ? 'active' : 'idle'];
 
@@ -42,7 +44,7 @@ export const DockTab = memo(function DockTab({ navigation, routeKey, name, activ
         variant={active ? 'microStrong' : 'micro'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={largestInPill}
       >
         {name}
       </Text>

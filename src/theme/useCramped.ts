@@ -4,6 +4,7 @@ const USUAL_PHONE = 370;
 const NARROWEST_FOR_ROWS = 280;
 const ROW_WITHOUT_FIGURE = 235;
 const DIGIT = 9;
+const FEW_LINES = 480;
 
 /** The screen's width, as it would be if its text were of the usual size. */
 function useRoom() {
@@ -20,3 +21,9 @@ export const useNarrow = () => useRoom() < USUAL_PHONE;
  */
 export const useCramped = (figure = '') =>
   useRoom() < Math.max(NARROWEST_FOR_ROWS, ROW_WITHOUT_FIGURE + figure.length * DIGIT);
+
+/** True when few lines fit: large text on a small phone, or the largest on any. */
+export function useShort() {
+  const { height, fontScale } = useWindow();
+  return height / fontScale < FEW_LINES;
+}

@@ -55,7 +55,8 @@ test('a win widens what is left of the loss limit', async () => {
   await renderSession({
     steps: [...openDay({ lossLimit: '500' }), trade('NQ', 'win', { pnl: '120' })],
   });
-  expectText('620.00 left, including today’s profit');
+  expectText('620.00 left');
+  expectText('Includes today’s profit');
 });
 
 test('a loss widens what is left to the profit target', async () => {
@@ -65,7 +66,8 @@ test('a loss widens what is left to the profit target', async () => {
       trade('NQ', 'loss', { pnl: '120' }),
     ],
   });
-  expectText('620.00 left, including today’s loss');
+  expectText('620.00 left');
+  expectText('Includes today’s loss');
 });
 
 test('today’s rules follow a tighter limit, but not a rule added after the checklist', async () => {

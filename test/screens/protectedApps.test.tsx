@@ -92,6 +92,7 @@ test('an uninstalled app is kept and marked, and is covered when it comes back',
 
 test('it warns when the service is off', async () => {
   const app = await openPicker({ steps: openDay(), serviceOn: false });
+  await app.press('Turn it on');
   await app.press('Agree and open settings');
   expect(app.phone.settingsPage()).toBe('accessibility');
 });

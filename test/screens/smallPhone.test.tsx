@@ -12,14 +12,14 @@ test('the blocker’s banner asks for agreement in a dialog, once, before the sy
   const app = await renderSession({ steps: openDay(), serviceOn: false });
   expectNoText(DISCLOSURE);
   for (const decline of [() => app.press('Not now'), app.back]) {
-    await app.press('Open accessibility settings');
+    await app.press('Turn it on');
     expect(dialog().getByText(DISCLOSURE)).toBeOnTheScreen();
     await decline();
     expectNoText(DISCLOSURE);
     expect(app.phone.showing(SETTINGS)).toBe(false);
   }
 
-  await app.press('Open accessibility settings');
+  await app.press('Turn it on');
   await app.press('Agree and open settings');
   expect(app.phone.settingsPage()).toBe('accessibility');
 

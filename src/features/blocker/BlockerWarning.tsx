@@ -25,13 +25,13 @@ function CheckAgain() {
 }
 
 /** Nothing while the blocker is running; otherwise what is wrong, and its remedy. */
-export function BlockerWarning() {
+export function BlockerWarning({ brief = false }: { brief?: boolean }) {
   const health = useView((view) => view.health);
   if (health === 'running') return null;
 
   return (
     <WarningCard {...WORDS[health]}>
-      {health === 'unreachable' ? <CheckAgain /> : <TurnOnBlocker />}
+      {health === 'unreachable' ? <CheckAgain /> : <TurnOnBlocker brief={brief} />}
     </WarningCard>
   );
 }

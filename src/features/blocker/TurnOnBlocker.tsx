@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { usePreference } from '@/store/useView';
-import { useNarrow } from '@/theme/useCramped';
+import { useCramped } from '@/theme/useCramped';
 
 import { Disclosure } from './Disclosure';
 import { useTurnOnBlocker } from './useTurnOnBlocker';
 
-const OPEN = 'Open accessibility settings';
 const AGREE = 'Agree and open settings';
 
 function AskInDialog({ onAgree }: { onAgree: () => void }) {
@@ -21,7 +20,7 @@ function AskInDialog({ onAgree }: { onAgree: () => void }) {
 
   return (
     <>
-      <Button variant="outline" label={OPEN} onPress={() => setAsking(true)} />
+      <Button variant="outline" label="Turn it on" onPress={() => setAsking(true)} />
       <Dialog
         visible={isAsking}
         title="Turn on the blocker"
@@ -36,14 +35,15 @@ function AskInDialog({ onAgree }: { onAgree: () => void }) {
 }
 
 /** The way to accessibility settings, which leads through the disclosure until it is agreed to. */
-export function TurnOnBlocker() {
+export function TurnOnBlocker({ brief }: { brief: boolean }) {
   const [hasAgreed] = usePreference('disclosureAgreed');
   const turnOn = useTurnOnBlocker();
-  const narrow = useNarrow();
+  const cramped = useCramped();
 
-  if (hasAgreed) return <Button variant="outline" label={OPEN} onPress={turnOn} />;
+  if (hasAgreed)
+    return <Button variant="outline" label="Open accessibility settings" onPress={turnOn} />;
   // In place, the disclosure would push the rest of the screen out of sight.
-  if (narrow) return <AskInDialog onAgree={turnOn} />;
+  if (brief || cramped) return <AskInDialog onAgree={turnOn} />;
   return (
     <>
       <Disclosure compact />

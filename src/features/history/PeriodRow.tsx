@@ -18,6 +18,8 @@ import { useRegion, useSession } from '@/store/useView';
 
 import { VERDICT_LOOKS } from './verdictLooks';
 
+/** In characters. On the smallest phones, it moves every amount beneath the row's many words. */
+const LEAST_FIGURE_ROOM = 10;
 const CLEAN_WEEK = { name: null, icon: 'check-all', tone: 'brand' } as const;
 const MIXED_WEEK = { name: null, icon: 'calendar-week-outline', tone: 'neutral' } as const;
 
@@ -53,7 +55,7 @@ export const PeriodRow = memo(function PeriodRow({ period, onOpen }: Props) {
       title={title}
       subtitle={[shortTally(tally), ...remarks].join('\n')}
       trailing={<AmountText amount={tally.net} />}
-      figure={formatAmount(tally.net, region)}
+      figure={formatAmount(tally.net, region).padStart(LEAST_FIGURE_ROOM)}
       chevron={false}
       onPress={() => onOpen(rangeOf(period))}
     />

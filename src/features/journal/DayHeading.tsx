@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '@/components/Section';
 import type { Amount, DayDate } from '@/domain/model';
 import { formatAmount } from '@/domain/money/amount';
+import { formatDay } from '@/domain/review/dateWords';
 import { dayHeading } from '@/domain/review/journalWords';
 import { useRegion, useSession } from '@/store/useView';
 import { space } from '@/theme/tokens';
+import { useNarrow } from '@/theme/useCramped';
 
 interface Props {
   date: DayDate;
@@ -16,10 +18,11 @@ interface Props {
 
 export const DayHeading = memo(function DayHeading({ date, net, first }: Props) {
   const today = useSession((session) => session.today.day.date);
+  const nameOf = useNarrow() && date !== today ? formatDay : dayHeading;
 
   return (
     <View style={!first && styles.apart}>
-      <SectionLabel label={dayHeading(date, today)} trailing={formatAmount(net, useRegion())} />
+      <SectionLabel label={nameOf(date, today)} trailing={formatAmount(net, useRegion())} />
     </View>
   );
 });

@@ -3,6 +3,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useSystemBack } from '@/components/useSystemBack';
 import { AppPicker } from '@/features/protected-apps/AppPicker';
+import { useShort } from '@/theme/useCramped';
 
 import type { StepProps } from './step';
 import { StepProgress } from './StepScreen';
@@ -15,6 +16,7 @@ interface Props extends StepProps {
 
 export function AppsStep({ draft, busy, error, onChange, onBack, onSave }: Props) {
   useSystemBack(onBack);
+  const short = useShort();
 
   return (
     <AppPicker
@@ -27,11 +29,13 @@ export function AppsStep({ draft, busy, error, onChange, onBack, onSave }: Props
           {error ? (
             <Notice kind="error" message={error} />
           ) : (
-            <Text variant="caption" color="inkSoft" align="center">
-              {draft.apps.length > 0
-                ? 'Opening a locked app ends your streak.'
-                : 'With no app ticked, nothing is locked.'}
-            </Text>
+            !short && (
+              <Text variant="caption" color="inkSoft" align="center">
+                {draft.apps.length > 0
+                  ? 'Opening a locked app ends your streak.'
+                  : 'With no app ticked, nothing is locked.'}
+              </Text>
+            )
           )}
           <Button label="Save" busy={busy} onPress={onSave} />
         </>

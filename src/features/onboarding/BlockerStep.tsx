@@ -24,8 +24,8 @@ export function BlockerStep({ onNext, onBack }: StepProps) {
     </>
   ) : (
     <>
-      <Text variant="captionMedium" color="brand" align="center">
-        Next, choose Dawnlatch, switch it on and come back.
+      <Text variant="caption" color="inkSoft" align="center">
+        In Settings, switch on Dawnlatch, then come back.
       </Text>
       <Stack gap="xs">
         <Button label="Agree and turn on" onPress={turnOn} />

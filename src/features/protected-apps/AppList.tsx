@@ -51,15 +51,21 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
 
   function drawApp({ item: app, index }: ListRenderItemInfo<ListedApp>) {
     const checked = chosenIds.has(app.packageId);
+    const last = found[index + 1]?.group !== app.group;
+    const endsFirstGroup = last && app.group === found[0]?.group;
     return (
-      <AppRow
-        app={app}
-        first={found[index - 1]?.group !== app.group}
-        last={found[index + 1]?.group !== app.group}
-        checked={checked}
-        onToggle={toggle}
-        {...termsOf(app.packageId, checked)}
-      />
+      <>
+        {' '}
+        <AppRow
+          app={app}
+          first={found[index - 1]?.group !== app.group}
+          last={last}
+          checked={checked}
+          onToggle={toggle}
+          {...termsOf(app.packageId, checked)}
+        />
+        {cramped && !query && endsFirstGroup && <PickerFootnote />}
+      </>
     );
   }
 
@@ -71,7 +77,6 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
       renderItem={drawApp}
       // Results need the room above the keyboard.
       ListHeaderComponent={query ? null : PickerNotices}
-      ListFooterComponent={cramped && !query ? PickerFootnote : null}
       ListEmptyComponent={
         <EmptyState
           icon="magnify"

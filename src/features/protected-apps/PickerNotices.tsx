@@ -9,7 +9,6 @@ import { useOccasion, useView } from '@/store/useView';
 import { space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 
-const INSTRUCTION = 'Tick the apps to lock.';
 const LOGINS =
   'Some broker apps also approve desktop logins, and cannot do that while they are locked.';
 
@@ -21,7 +20,7 @@ export function PickerNotices() {
 
   return (
     <Stack gap="md" style={styles.notices}>
-      <BlockerWarning />
+      <BlockerWarning brief />
       {isClosed && (
         <Notice
           icon="lock-outline"
@@ -35,16 +34,16 @@ export function PickerNotices() {
           message="In strict mode, an app that you untick stays protected for 24 hours."
         />
       )}
-      {!(cramped && session) && (
+      {!cramped && (
         <Text variant="caption" color="inkSoft">
-          {cramped ? INSTRUCTION : `${INSTRUCTION} ${LOGINS}`}
+          {`Tick the apps to lock. ${LOGINS}`}
         </Text>
       )}
     </Stack>
   );
 }
 
-/** Ends a cramped list, with the note that would leave no room for an app above it. */
+/** Follows a cramped list's first group. Above it, the note would leave no room for an app. */
 export function PickerFootnote() {
   return (
     <Text variant="caption" color="inkSoft" style={styles.footnote}>

@@ -83,7 +83,9 @@ export function LimitControl({
             value={value}
             error={showError ? error : undefined}
             hint={
-              error ? undefined : `Saves as ${tomorrow}. Each win or loss will need its amount.`
+              error
+                ? undefined
+                : `Saves as ${tomorrow}. You will need to enter the P&L of each win or loss.`
             }
             onChangeText={onChange}
             onBlur={() => void setFieldTouched(field)}

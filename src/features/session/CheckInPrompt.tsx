@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import type { Today } from '@/domain/lock/today';
 import { useSession, useView } from '@/store/useView';
+import { useCramped } from '@/theme/useCramped';
 
 import { isGuarding } from './isGuarding';
 
@@ -19,10 +20,11 @@ function promptFor({ checklist: { length }, blockedAttempts }: Today, guarding: 
 export function CheckInPrompt() {
   const guarding = useView(isGuarding);
   const prompt = useSession(({ today }) => promptFor(today, guarding));
+  const cramped = useCramped();
 
   return (
     <>
-      <Text header variant="title" style={styles.title}>
+      <Text header variant="title" style={!cramped && styles.title}>
         Check in before you trade
       </Text>
       <Text>{prompt}</Text>

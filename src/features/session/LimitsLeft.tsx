@@ -17,7 +17,6 @@ export const hasGauge = ({ limit }: Headroom): boolean =>
 
 function Gauge({ limit, value, left, isWidened, used }: Headroom) {
   const styles = useStyles();
-  const why = isWidened ? `, including today’s ${limit.negative ? 'profit' : 'loss'}` : '';
 
   return (
     <Stack accessible gap="sm">
@@ -28,8 +27,14 @@ function Gauge({ limit, value, left, isWidened, used }: Headroom) {
             {DOT + value}
           </Text>
         </Text>
-        <Text tabular variant="controlStrong">{`${left} left${why}`}</Text>
+        <Text tabular variant="controlStrong">{`${left} left`}</Text>
       </Spread>
+      {isWidened && (
+        <Text
+          variant="caption"
+          color="inkSoft"
+        >{`Includes today’s ${limit.negative ? 'profit' : 'loss'}`}</Text>
+      )}
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${used * 100}%` }]} />
       </View>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
+import { LeadingIcon } from '@/components/LeadingIcon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { TextColor } from '@/theme/themes';
@@ -13,8 +14,8 @@ interface Props {
 
 export function QuietLine({ icon, color, text }: Props) {
   return (
-    <Stack row gap="sm" style={styles.line}>
-      <Icon name={icon} color={color} size={18} />
+    <Stack row gap="sm" align="flex-start" style={styles.line}>
+      <LeadingIcon beside="caption" name={icon} color={color} size={18} />
       <Text variant="caption" color={color}>
         {text}
       </Text>

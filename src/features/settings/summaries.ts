@@ -1,4 +1,5 @@
 import { counted } from '@/domain/counted';
+import { withWholeCounts } from '@/domain/lineBreaks';
 import { type Calendar, limitsInForce } from '@/domain/lock/ledger';
 import { limitsOn } from '@/domain/lock/limits';
 import type { Region, Reminder } from '@/domain/model';
@@ -17,7 +18,7 @@ export function summariseRules(calendar: Calendar): string {
     calendar.profile.strict && 'strict mode',
   ];
   const waiting = calendar.pending ? '.\nChanges wait for tomorrow.' : '';
-  return inForce.filter(Boolean).join(', ') + waiting;
+  return withWholeCounts(inForce.filter(Boolean).join(', ')) + waiting;
 }
 
 export const summariseApps = ({ apps }: Calendar): string =>

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import type { Today } from '@/domain/lock/today';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useOccasion } from '@/store/useView';
-import { useCramped } from '@/theme/useCramped';
+import { useCramped, useShort } from '@/theme/useCramped';
 
 import { lockConsequence } from './lockWords';
 
@@ -16,23 +16,18 @@ import { lockConsequence } from './lockWords';
 export function LockWarning({ cause, today }: { cause: string; today: Today }) {
   const occasion = useOccasion();
   const cramped = useCramped();
+  const short = useShort();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   if (!isTyping && !cramped)
     return <Notice icon="lock-clock" lead={cause} message={lockConsequence(today, occasion)} />;
   const sentences = [
-    !(cramped && isTyping) && cause,
+    !(isTyping ? cramped : short) && cause,
     `Locks until ${formatTimeAndDay(today.endsAt, occasion)}.`,
     !isTyping && 'Close open positions or set stops first.',
   ];
   return (
-    <Text
-      variant="captionStrong"
-      color="caution"
-      align="center"
-      maxFontSizeMultiplier={1.25}
-      accessibilityLiveRegion="polite"
-    >
+    <Text variant="captionStrong" color="caution" align="center" accessibilityLiveRegion="polite">
       {sentences.filter(Boolean).join(' ')}
     </Text>
   );

@@ -1,6 +1,6 @@
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { LeadingIcon } from '@/components/LeadingIcon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { DOT } from '@/domain/lineBreaks';
@@ -38,8 +38,8 @@ export function TradeSummary({ trade }: { trade: Trade }) {
         <Badge label={direction.label} icon={direction.icon} tone="neutral" />
         {trade.afterClose && <Badge label="After close" icon="weather-night" tone="caution" />}
       </Stack>
-      <Stack row gap="sm" style={styles.when}>
-        <Icon name="clock-outline" size={18} />
+      <Stack row gap="sm" align="flex-start" style={styles.when}>
+        <LeadingIcon beside="caption" name="clock-outline" size={18} />
         <Text variant="caption" color="inkSoft">
           {dayHeading(trade.sessionDate, today) + DOT + formatTime(trade.loggedAt, region)}
         </Text>
