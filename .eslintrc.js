@@ -34,7 +34,7 @@ module.exports = {
             'JSXText[value=/\\S/]',
             'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
           ].map((text) => ({
-            selector: `JSXElement[openingElement.name.name!='Text'] > ${text}`,
+            selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > ${text}`,
             message: 'React Native draws text only inside <Text>.',
           })),
         ],

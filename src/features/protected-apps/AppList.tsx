@@ -55,7 +55,6 @@ export const AppList = memo(function AppList({ installed, query, ...choice }: Pr
     const endsFirstGroup = last && app.group === found[0]?.group;
     return (
       <>
-        {' '}
         <AppRow
           app={app}
           first={found[index - 1]?.group !== app.group}
