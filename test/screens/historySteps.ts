@@ -1,6 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
-
-import { withPlainSpaces } from '@/domain/lineBreaks';
+import { getDefaultNormalizer, screen, within } from '@testing-library/react-native';
 
 import type { Step } from '../../dev/replay/caseFile';
 import { METATRADER, TRADINGVIEW } from '../phone/apps';
@@ -26,7 +24,7 @@ export const rows = () =>
   screen
     .queryAllByRole('button', { name: /\. (No trades|\d+ trades?:)/ })
     .sort((a, b) => topOf(a) - topOf(b))
-    .map(({ props }) => withPlainSpaces(props.accessibilityLabel));
+    .map(({ props }) => getDefaultNormalizer()(props.accessibilityLabel));
 
 /** A trader who set up on 1 December 2026 and then took these steps, looking at History. */
 export async function renderHistory(steps: (Step | Step[])[], settings = {}) {

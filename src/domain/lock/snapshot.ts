@@ -1,7 +1,6 @@
 import memoizeOne from 'memoize-one';
 
 import type { Snapshot } from '../blocker';
-import { withPlainSpaces } from '../lineBreaks';
 import type { DayDate, Instant, Occasion, TimeOfDay } from '../model';
 import { addDays } from '../time/dates';
 import { dateAt, endOfDate, resetOf } from '../time/reset';
@@ -43,7 +42,7 @@ export function snapshotOf(
   return {
     packages: calendar?.apps.map((app) => app.packageId).sort() ?? [],
     state: day?.state ?? 'pre_checklist',
-    reason: day ? withPlainSpaces(closeSentence(day, region)) : '',
+    reason: day ? closeSentence(day, region) : '',
     validFrom: span.startsAt,
     validUntil: span.endsAt,
     ringFrom: calendar ? ringStart(calendar) : now,

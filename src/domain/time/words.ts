@@ -35,7 +35,7 @@ export function formatWhen(at: Instant, occasion: Occasion): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-/** "12:00 AM tomorrow" can be read as any of three times, so twelve o'clock goes by its name. */
+/** "12:00 AM tomorrow" is easily misread, so twelve o'clock goes by its name. */
 function nameTwelveOClock(at: Instant, occasion: Occasion): string | null {
   const { now, region } = occasion;
   const local = moment.tz(at, region.zone);
