@@ -1,4 +1,4 @@
-import { clear, createStore, getMany, setMany } from 'idb-keyval';
+import { clear, createStore, getMany } from 'idb-keyval';
 
 import type { Phone } from '../../test/phone/phone';
 
@@ -34,7 +34,11 @@ export function keepSaving(phone: Phone) {
       savedWrites = phone.database.writeCount();
       entries.push(['database', phone.database.export()]);
     }
-    setMany(entries, store);
+    store('readwrite', (records) => {
+      for (const [key, value] of entries) records.put(value, key);
+      // Left to commit by itself, it is lost if the page unloads first.
+      records.transaction.commit();
+    });
   }
 
   const schedule = () => void (timer ??= window.setTimeout(save, SAVE_DELAY_MS));
