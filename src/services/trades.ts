@@ -9,7 +9,6 @@ import {
 import type { Occasion, Screenshot } from '@/domain/model';
 
 import { onceSetUp } from './command';
-import { readTrade } from './journal';
 import type { Runner } from './runner';
 import { removeFiles } from './screenshots';
 
@@ -37,11 +36,13 @@ export async function editTrade(runner: Runner, entry: TradeEntry, dropped: Scre
 }
 
 export async function deleteTrade(runner: Runner, tradeId: string) {
-  // The read waits its turn too, so that no later command overtakes the deletion.
-  const { trade, view } = await runner.exclusively(async (run) => ({
-    trade: await readTrade(runner, tradeId),
-    view: await run(onTrade(tradeId, (ledger, occasion) => removeTrade(ledger, tradeId, occasion))),
-  }));
-  await removeFiles(runner, namesOf(trade?.screenshots ?? []));
+  let screenshots: Screenshot[] = [];
+  const view = await runner.run(
+    onTrade(tradeId, (ledger, occasion) => {
+      screenshots = ledger.trades.find(({ id }) => id === tradeId)?.screenshots ?? [];
+      return removeTrade(ledger, tradeId, occasion);
+    }),
+  );
+  await removeFiles(runner, namesOf(screenshots));
   return view;
 }
