@@ -4,6 +4,7 @@ export const foldForSearch = (text: string): string =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, ' ')
+    // SQLite can take a NUL for the end of the text.
+    .replace(/[\s\0]+/g, ' ')
     .trim()
     .toLowerCase();

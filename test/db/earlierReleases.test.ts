@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { NO_FILTER } from '@/domain/review/journalFilter';
+
 import { everyRecord } from '../../dev/replay/fillEveryTable';
 import { checklist, home, launch, loss, traderAfter } from '../lock/trader';
 import { METATRADER, TRADINGVIEW } from '../phone/apps';
@@ -23,6 +25,12 @@ describe.each(versions)('a database written by %s', (version) => {
   it('opens with every record', async () => {
     const { openApp } = await upgrade();
     expect(await everyRecord(await openApp().repository())).toMatchObject(records);
+  });
+
+  it('finds its trades by their notes', async () => {
+    const { readJournal } = await (await upgrade()).openApp().repository();
+    const found = await readJournal({ ...NO_FILTER, search: 'held target' }, null, 10);
+    expect(found).toMatchObject([{ note: `It's "A+";\nheld to target` }]);
   });
 
   it('shows its history', async () => {

@@ -8,6 +8,7 @@ import { journalReader } from './journalReader';
 import { DELETE_EVERY_RECORD } from './ledgerStore';
 import { insertInto, type RowOf, type Table } from './table';
 import { checklistTable, dayTable, toChecklistItem } from './tables/days';
+import { FILL_DAY_SEARCH } from './tables/daySearch';
 import {
   appTable,
   pendingTable,
@@ -85,6 +86,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
         ...DELETE_EVERY_RECORD,
         ...COPY_STAGED,
         ...DROP_STAGED,
+        FILL_DAY_SEARCH,
         ...insertInto(profileTable, profile),
         ...insertAll(pendingTable, pending ? [pending] : []),
         ...insertAll(ruleTable, rules),

@@ -10,16 +10,24 @@ type JoinedRow = TradeRow & { shotId: string | null; fileUri: string; createdAt:
 
 const NO_LIMIT = -1;
 
+const EVERY_DAY = { from: 'trades', date: 'sessionDate' };
+// CROSS JOIN makes SQLite go by the days, so it skips whole ones and stops when the page is full.
+const SEARCHED_DAYS = {
+  from: 'day_search CROSS JOIN trades USING (sessionDate)',
+  date: 'day_search.sessionDate',
+};
+
 async function selectTrades(
   { query }: Connection,
   conditions: Condition[],
   limit: number,
+  { from, date } = EVERY_DAY,
 ): Promise<Trade[]> {
   const where = conditions.map(([sql]) => sql).join(' AND ') || '1';
   const rows = await query<JoinedRow>(
     `SELECT page.*, shot.id AS shotId, shot.fileUri, shot.createdAt
-     FROM (SELECT * FROM trades WHERE ${where}
-       ORDER BY sessionDate DESC, position DESC LIMIT ?) AS page
+     FROM (SELECT trades.* FROM ${from} WHERE ${where}
+       ORDER BY ${date} DESC, position DESC LIMIT ?) AS page
      LEFT JOIN screenshots AS shot ON shot.tradeId = page.id
      ORDER BY page.sessionDate DESC, page.position DESC, shot.position`,
     [...conditions.flatMap(([, ...params]) => params), limit],
@@ -43,7 +51,10 @@ export const journalReader = (connection: Connection): JournalReader => ({
   readJournal({ search, result, range }, after, limit) {
     const words = foldForSearch(search).split(' ').filter(Boolean);
     // instr() has no wildcards, so % and _ are plain text.
-    const conditions = words.map((word): Condition => ['instr(searchText, ?)', word]);
+    const conditions = words.flatMap((word): Condition[] => [
+      ['instr(dayText, ?)', word],
+      ['instr(searchText, ?)', word],
+    ]);
     if (result) conditions.unshift(['result = ?', result]);
     if (range) conditions.push(['sessionDate >= ?', range.from]);
     if (after) {
@@ -53,7 +64,7 @@ export const journalReader = (connection: Connection): JournalReader => ({
     } else if (range) {
       conditions.push(['sessionDate <= ?', range.to]);
     }
-    return selectTrades(connection, conditions, limit);
+    return selectTrades(connection, conditions, limit, words.length ? SEARCHED_DAYS : EVERY_DAY);
   },
 
   readLatestTrades: (limit) =>

@@ -1,10 +1,11 @@
 import type { Ledger } from '@/domain/lock/ledger';
-import type { ChecklistItem, ProtectedApp, Rule } from '@/domain/model';
+import type { ChecklistItem, ProtectedApp, Rule, Trade } from '@/domain/model';
 
 import type { LedgerStore } from '../repository';
 import type { Connection, Statement } from './connection';
-import { changesTo, type RowOf, type Table } from './table';
+import { changesTo, missingFrom, type RowOf, type Table } from './table';
 import { checklistTable, type DayRow, dayTable, toChecklistItem, toDay } from './tables/days';
+import { CLEAR_DAY_SEARCH, renewDaySearch } from './tables/daySearch';
 import { withLimits } from './tables/limitColumns';
 import {
   appTable,
@@ -40,10 +41,20 @@ const LEDGER_PARTS = [
   part(screenshotTable, ({ trades }) => trades),
 ];
 
-export const DELETE_EVERY_RECORD = [...LEDGER_PARTS, reminderTable].map(({ name }): Statement => [
-  `DELETE FROM ${name}`,
-  [],
-]);
+export const DELETE_EVERY_RECORD = [
+  ...[...LEDGER_PARTS, reminderTable].map(({ name }): Statement => [`DELETE FROM ${name}`, []]),
+  CLEAR_DAY_SEARCH,
+];
+
+function searchChanges(before: Trade[], after: Trade[]) {
+  const changed = [...missingFrom(after, before), ...missingFrom(before, after)];
+  return [...new Set(changed.map((trade) => trade.sessionDate))].flatMap(renewDaySearch);
+}
+
+const ledgerChanges = (before: Ledger | null, after: Ledger) => [
+  ...LEDGER_PARTS.flatMap(({ changes }) => changes(before, after)),
+  ...searchChanges(before?.trades ?? [], after.trades),
+];
 
 // The days that the instants fall in, and two more on each side: moving a day's start can put an
 // instant in its neighbour, which must then fit beside its own.
@@ -90,7 +101,7 @@ export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
 
   async save(before, { ledger, logCursor }) {
     const statements: Statement[] = [];
-    if (ledger) statements.push(...LEDGER_PARTS.flatMap((p) => p.changes(before.ledger, ledger)));
+    if (ledger) statements.push(...ledgerChanges(before.ledger, ledger));
     else if (before.ledger) statements.push(...DELETE_EVERY_RECORD);
     if (logCursor !== before.logCursor) {
       statements.push(['UPDATE blocker_log SET cursor = ?', [logCursor]]);

@@ -1,8 +1,9 @@
 import type { Connection } from './connection';
 import { firstRelease } from './migrations/001-first-release';
+import { daySearch } from './migrations/002-day-search';
 
 /** Append only: a migration's place in this list is the format version that it makes. */
-const MIGRATIONS = [firstRelease];
+const MIGRATIONS = [firstRelease, daySearch];
 
 export async function migrate(connection: Connection): Promise<void> {
   const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');

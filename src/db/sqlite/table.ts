@@ -26,18 +26,22 @@ export const deleteFrom = <T>(table: Table<T>, key: SqlValue): Statement => [
   [key],
 ];
 
+/** Those of `records` that `others` does not hold as they are. */
+export const missingFrom = <T>(others: readonly T[], records: readonly T[]): T[] =>
+  records.filter(
+    (record) => !others.includes(record) && !others.some((other) => isEqual(other, record)),
+  );
+
 /** The statements that turn the records `before` into the records `after`. */
 export function changesTo<T>(
   table: Table<T>,
   before: readonly T[],
   after: readonly T[],
 ): Statement[] {
-  const missingFrom = (others: readonly T[]) => (record: T) =>
-    !others.includes(record) && !others.some((other) => isEqual(other, record));
-  const gone = before.filter(missingFrom(after)).flatMap((record) => table.toRows(record));
+  const gone = missingFrom(after, before).flatMap((record) => table.toRows(record));
   const keys = new Set(gone.map((row) => row[table.key] ?? null));
   return [
     ...[...keys].map((key) => deleteFrom(table, key)),
-    ...after.filter(missingFrom(before)).flatMap((record) => insertInto(table, record)),
+    ...missingFrom(before, after).flatMap((record) => insertInto(table, record)),
   ];
 }
