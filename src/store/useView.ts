@@ -1,9 +1,11 @@
+import memoizeOne from 'memoize-one';
 import { useStore } from 'zustand';
 
-import type { Occasion } from '@/domain/model';
+import type { Occasion, Region } from '@/domain/model';
+import type { Runner } from '@/services/runner';
 import type { Session, View } from '@/services/view';
 
-import { useAppStore, useDevice } from './appStore';
+import { useAppStore } from './appStore';
 import type { Preferences } from './preferences';
 
 /** Select a part of the view, not a new object: the component renders when that part changes. */
@@ -24,11 +26,25 @@ export function useSession<T>(select: (session: Session) => T): T {
 
 export const useRegion = () => useView((view) => view.region);
 
-/** The time as of this render. */
+const MINUTE_MS = 60_000;
+
+const firstOccasionOf = memoizeOne(
+  ({ device }: Runner, region: Region, _view: View | null, _minute: number): Occasion => ({
+    now: device.clock.now(),
+    region,
+  }),
+);
+
+/**
+ * The time as of this render, to the minute, and never before the view's. It is one object until
+ * either changes, so that what is worked out from it is not worked out on every render.
+ */
 export function useOccasion(): Occasion {
   // The React Compiler would keep the first reading of the clock.
   'use no memo';
-  return { now: useDevice().clock.now(), region: useRegion() };
+  const { runner, shown } = useAppStore();
+  const minute = Math.floor(runner.device.clock.now() / MINUTE_MS);
+  return firstOccasionOf(runner, useRegion(), shown.getState().view, minute);
 }
 
 export function usePreference<K extends keyof Preferences>(key: K) {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Calendar } from '../lock/ledger';
 import { LIMIT_TABLE } from '../lock/limitTable';
@@ -6,7 +6,6 @@ import type { RuleEntry } from '../lock/settings';
 import type { Limits } from '../model';
 import type { NumberMarks } from '../money/amount';
 import { foldForSearch } from '../searchText';
-import { fieldErrors } from './fieldErrors';
 import type { LimitsFormValues } from './limitsForm';
 import {
   ruleTextSchema,
@@ -24,15 +23,20 @@ export function rulesFormValues(calendar: Calendar, marks: NumberMarks): RulesFo
   return { traderType, limits, rules, strict };
 }
 
-/** Reads limits that are still being typed. One that cannot be read yet stays as it was saved. */
+export const limitField = (key: keyof Limits) => `limits.${key}`;
+
+/** Reads limits that are still being typed. One with an error stays as it was saved. */
 export function readLimits(
   schema: z.ZodType<Limits>,
   typed: LimitsFormValues,
   saved: LimitsFormValues,
-) {
-  const errors: Partial<Record<keyof Limits, string>> = fieldErrors(schema, typed);
-  const readable = LIMIT_TABLE.map(({ key }) => [key, errors[key] ? saved[key] : typed[key]]);
-  return { errors, limits: schema.parse(Object.fromEntries(readable)) };
+  errors: Record<string, string>,
+): Limits {
+  const readable = LIMIT_TABLE.map(({ key }) => [
+    key,
+    (errors[limitField(key)] ? saved : typed)[key],
+  ]);
+  return schema.parse(Object.fromEntries(readable));
 }
 
 export const isSameRule = (a: string, b: string): boolean => foldForSearch(a) === foldForSearch(b);
@@ -43,3 +47,6 @@ export const hasRule = (rules: readonly RuleEntry[], text: string): boolean =>
 /** The text of a rule that is to stand beside `others`. */
 export const newRuleSchema = (others: readonly RuleEntry[]) =>
   ruleTextSchema.refine((text) => !hasRule(others, text), 'That rule is already on your list.');
+
+export const placedRuleSchema = (others: readonly RuleEntry[]) =>
+  z.object({ text: newRuleSchema(others), index: z.number() });

@@ -1,6 +1,6 @@
-import { useFormik } from 'formik';
 import { useMemo } from 'react';
 
+import { useForm } from '@/components/useForm';
 import { SET_UP_STEPS, type SetUpDraft, setUpDraftSchema } from '@/domain/forms/setUpDraft';
 import { finishSetUp, keepDraft } from '@/services/setUpDraft';
 import { useAppStore } from '@/store/appStore';
@@ -24,16 +24,11 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
   const region = useRegion();
   const schema = useMemo(() => setUpDraftSchema(region), [region]);
   const { run, ...saving } = useCommand(finishSetUp);
-  const form = useFormik({
-    initialValues: startFrom,
-    validateOnChange: false,
-    onSubmit: (values) => run(schema.parse(values)),
-  });
-  const draft = form.values;
+  const { values: draft, errors, setValues, submitForm } = useForm(schema, startFrom, run);
 
   function change(part: Partial<SetUpDraft>) {
     const changed = { ...draft, ...part };
-    void form.setValues(changed);
+    void setValues(changed);
     if (schema.safeParse(changed).success) void keepDraft(runner, changed);
   }
 
@@ -49,12 +44,12 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
 
   switch (draft.step) {
     case 'limits':
-      return <LimitsStep {...step} isValid={schema.safeParse(draft).success} />;
+      return <LimitsStep {...step} isValid={Object.keys(errors).length === 0} />;
     case 'rules':
       return <RulesStep {...step} />;
     case 'blocker':
       return <BlockerStep {...step} />;
     case 'apps':
-      return <AppsStep {...step} {...saving} onSave={form.submitForm} />;
+      return <AppsStep {...step} {...saving} onSave={submitForm} />;
   }
 }

@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,8 +7,8 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
+import { useForm } from '@/components/useForm';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
-import { fieldErrors } from '@/domain/forms/fieldErrors';
 import {
   MAX_LABEL_LENGTH,
   NEW_REMINDER,
@@ -41,20 +40,23 @@ export function ReminderForm({ reminder, onBack }: Props) {
   const [id] = useState(() => opened?.id ?? newId());
   const save = useCommand(saveReminder);
   const askPermission = useAskPermission();
+  // It stays open after the save while Android asks about notifications.
+  const [isSaved, setSaved] = useState(false);
+  const { values, dirty, errors, setValues, submitForm } = useForm(
+    reminderSchema,
+    opened ?? NEW_REMINDER,
+    keep,
+  );
+  const guard = useLeaveGuard(dirty && !isSaved);
 
-  const form = useFormik<ReminderFormValues>({
-    initialValues: opened ?? NEW_REMINDER,
-    validate: (values) => fieldErrors(reminderSchema, values),
-    async onSubmit(values, { resetForm }) {
-      // As with an alarm clock, one that is edited is wanted.
-      if (!(await save.run({ ...values, id, enabled: true }))) return;
-      resetForm({ values, isSubmitting: true });
-      await askPermission();
-      guard.leave();
-    },
-  });
-  const guard = useLeaveGuard(form.dirty);
-  const { values, setValues } = form;
+  async function keep(entry: ReminderFormValues): Promise<void> {
+    // As with an alarm clock, one that is edited is wanted.
+    if (isSaved || !(await save.run({ ...entry, id, enabled: true }))) return;
+    setSaved(true);
+    await askPermission();
+    guard.leave();
+  }
+
   const set = (change: Partial<ReminderFormValues>) =>
     void setValues((typed) => ({ ...typed, ...change }));
 
@@ -69,8 +71,8 @@ export function ReminderForm({ reminder, onBack }: Props) {
           {!!save.error && <Notice kind="error" message={save.error} />}
           <Button
             label={opened?.enabled === false ? 'Save and switch on' : 'Save'}
-            busy={form.isSubmitting}
-            onPress={() => void form.submitForm()}
+            busy={save.busy}
+            onPress={() => void submitForm()}
           />
         </>
       }
@@ -78,7 +80,7 @@ export function ReminderForm({ reminder, onBack }: Props) {
       <ReminderTime timing={values} onChange={(time) => set({ time })} />
       <WeekdayChips
         value={values.weekdays}
-        error={form.getFieldMeta('weekdays').error}
+        error={errors.weekdays}
         onChange={(weekdays) => set({ weekdays })}
       />
       <Stack gap="sm">
@@ -87,7 +89,7 @@ export function ReminderForm({ reminder, onBack }: Props) {
           placeholder={reminderTitle(NEW_REMINDER)}
           value={values.label}
           limit={MAX_LABEL_LENGTH}
-          error={form.errors.label}
+          error={errors.label}
           returnKeyType="done"
           onChangeText={(label) => set({ label })}
         />

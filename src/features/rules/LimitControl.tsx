@@ -7,6 +7,7 @@ import { Stepper } from '@/components/Stepper';
 import { SwitchRow } from '@/components/Switch';
 import { TextField } from '@/components/TextField';
 import { COUNT_RANGE, type LimitsFormValues } from '@/domain/forms/limitsForm';
+import { limitField } from '@/domain/forms/rulesForm';
 import { formatLimit } from '@/domain/lock/limits';
 import type { Limit } from '@/domain/lock/limitTable';
 import type { RulesOutlook } from '@/domain/lock/rulesOutlook';
@@ -51,7 +52,7 @@ export function LimitControl({
       ? limit.hint
       : `${today.charAt(0).toUpperCase()}${today.slice(1)} today, ${tomorrow} from tomorrow`;
 
-  const field = `limits.${limit.key}`;
+  const field = limitField(limit.key);
   const onChange = (next: LimitValue) => void setFieldValue(field, next);
 
   function turn(isOn: boolean) {

@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useFormik } from 'formik';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -7,7 +6,8 @@ import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { newRuleSchema } from '@/domain/forms/rulesForm';
+import { useForm } from '@/components/useForm';
+import { placedRuleSchema } from '@/domain/forms/rulesForm';
 import type { RuleEntry } from '@/domain/lock/settings';
 
 import { RuleField } from './RuleField';
@@ -24,16 +24,11 @@ interface Props {
 
 export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }: Props) {
   const [isAsking, setAsking] = useState(false);
-  const schema = newRuleSchema(others);
-  const { values, dirty, submitCount, setFieldValue, submitForm } = useFormik({
-    initialValues: { text, index },
-    validateOnChange: false,
-    async onSubmit(entered) {
-      const { success, data } = schema.safeParse(entered.text);
-      if (success) onDone(data, entered.index);
-    },
-  });
-  const problem = schema.safeParse(values.text).error?.issues[0]?.message;
+  const { values, dirty, shownErrors, setFieldValue, submitForm } = useForm(
+    placedRuleSchema(others),
+    { text, index },
+    (rule) => onDone(rule.text, rule.index),
+  );
   const moveBy = (places: number) => void setFieldValue('index', values.index + places);
   // A notification or the overlay's button can lead to Home while the dialog is open.
   usePreventRemove(dirty, () => setAsking(true));
@@ -76,7 +71,7 @@ export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }:
         autoFocus={!onDelete}
         label="Rule"
         value={values.text}
-        error={submitCount > 0 ? problem : undefined}
+        error={shownErrors.text}
         onChangeText={(typed) => void setFieldValue('text', typed)}
         onSubmitEditing={submitForm}
       />

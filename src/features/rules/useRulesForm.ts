@@ -1,7 +1,6 @@
-import { useFormik } from 'formik';
 import { useMemo } from 'react';
 
-import { fieldErrors } from '@/domain/forms/fieldErrors';
+import { useForm } from '@/components/useForm';
 import { readLimits, rulesFormValues, rulesSchema } from '@/domain/forms/rulesForm';
 import { rulesOutlook } from '@/domain/lock/rulesOutlook';
 import type { Settings } from '@/domain/lock/settings';
@@ -12,17 +11,10 @@ export function useRulesForm(onSubmit: (change: Omit<Settings, 'reset'>) => Prom
   const ledger = useSession((session) => session.ledger);
   const occasion = useOccasion();
   const schema = useMemo(() => rulesSchema(occasion.region), [occasion.region]);
+  const form = useForm(schema, rulesFormValues(ledger, occasion.region), onSubmit);
 
-  const form = useFormik({
-    initialValues: rulesFormValues(ledger, occasion.region),
-    validateOnChange: false,
-    validateOnBlur: false,
-    validate: (values) => fieldErrors(schema, values),
-    onSubmit: (values) => onSubmit(schema.parse(values)),
-  });
-
-  const { values, initialValues } = form;
-  const { limits, errors } = readLimits(schema.shape.limits, values.limits, initialValues.limits);
+  const { values, initialValues, errors } = form;
+  const limits = readLimits(schema.shape.limits, values.limits, initialValues.limits, errors);
   const outlook = rulesOutlook(ledger, { limits, strict: values.strict }, occasion);
-  return { form, limitErrors: errors, outlook };
+  return { form, outlook };
 }

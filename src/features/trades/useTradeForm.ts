@@ -1,14 +1,14 @@
-import { type FormikHelpers, useFormik } from 'formik';
+import type { FormikHelpers } from 'formik';
 import { useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { showToast } from '@/components/Toast';
+import { useForm } from '@/components/useForm';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
-import { fieldErrors } from '@/domain/forms/fieldErrors';
 import { readPnl, type TradeFormValues, tradeSchema } from '@/domain/forms/tradeForm';
 import type { Ledger } from '@/domain/lock/ledger';
 import { needsAmounts } from '@/domain/lock/limits';
-import { limitMetBySaving } from '@/domain/lock/trades';
+import { limitMetBySaving, type TradeEntry } from '@/domain/lock/trades';
 import type { Region, Trade } from '@/domain/model';
 import { editTrade, logTrade } from '@/services/trades';
 import type { Session } from '@/services/view';
@@ -19,6 +19,7 @@ import { useScreenshotDraft } from './useScreenshotDraft';
 
 const TYPED_FIELDS = ['instrument', 'pnl', 'note'] as const;
 type TypedField = (typeof TYPED_FIELDS)[number];
+type FieldSetters = Pick<FormikHelpers<unknown>, 'setFieldValue' | 'setFieldTouched'>;
 
 interface Options {
   initialValues: TradeFormValues;
@@ -39,10 +40,7 @@ function limitAhead(ledger: Ledger, { result, ...values }: TradeFormValues, regi
 }
 
 /** A field's handlers. They stay the same, so that typing in one field draws no other. */
-function useInput(
-  { setFieldValue, setFieldTouched }: FormikHelpers<TradeFormValues>,
-  name: TypedField,
-) {
+function useInput({ setFieldValue, setFieldTouched }: FieldSetters, name: TypedField) {
   const ref = useRef<TextInput>(null);
   return {
     ref,
@@ -50,6 +48,12 @@ function useInput(
     onBlur: () => void setFieldTouched(name),
   };
 }
+
+const useInputs = (form: FieldSetters) => ({
+  instrument: useInput(form, 'instrument'),
+  pnl: useInput(form, 'pnl'),
+  note: useInput(form, 'note'),
+});
 
 export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   const region = useRegion();
@@ -65,42 +69,27 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   const schema = useMemo(() => tradeSchema(region, amountNeeded), [region, amountNeeded]);
   const command = useCommand(stored ? editTrade : logTrade);
   const screenshots = useScreenshotDraft(stored?.screenshots);
-  const [firstValues] = useState(initialValues);
-  const formik = useFormik({
-    initialValues: firstValues,
-    validate: (entered) => fieldErrors(schema, entered),
-    validateOnChange: false,
-    validateOnBlur: false,
-    onSubmit: save,
-  });
-  const { values, touched, submitCount, setValues, submitForm } = formik;
-  const inputs = {
-    instrument: useInput(formik, 'instrument'),
-    pnl: useInput(formik, 'pnl'),
-    note: useInput(formik, 'note'),
-  };
-  const guard = useLeaveGuard(formik.dirty || screenshots.changed);
+  const form = useForm(schema, initialValues, save);
+  const { values, errors, shownErrors, setValues, submitForm } = form;
+  const inputs = useInputs(form);
+  const guard = useLeaveGuard(form.dirty || screenshots.changed);
 
-  async function save(entered: TradeFormValues): Promise<void> {
+  async function save(entry: TradeEntry): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     setBeforeSave(live);
-    const view = await command.run(schema.parse(entered), screenshots.dropped);
+    const view = await command.run(entry, screenshots.dropped);
     if (!view) {
       isSaving.current = false;
       setBeforeSave(null);
       setFailed(true);
       return;
     }
-    void screenshots.attachTo(entered.id);
+    void screenshots.attachTo(entry.id);
     const closedTheDay = today.day.state === 'open' && view.session?.today.day.state === 'closed';
     if (!closedTheDay) showToast({ title: stored ? 'Trade updated' : 'Trade logged' });
     guard.leave(onSaved);
   }
-
-  const errors = fieldErrors(schema, values);
-  const errorOf = (name: keyof TradeFormValues) =>
-    submitCount > 0 || touched[name] ? errors[name] : undefined;
 
   return {
     today,
@@ -108,7 +97,7 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     screenshots,
     values,
     change: (next: (values: TradeFormValues) => TradeFormValues) => void setValues(next),
-    errorOf,
+    errorOf: (name: keyof TradeFormValues) => shownErrors[name],
     inputs,
     // The ledger holds only today's trades, and would take an earlier one for a new one.
     limitAhead: isTodays ? limitAhead(ledger, values, region) : null,

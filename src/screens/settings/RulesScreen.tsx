@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
+import { limitField } from '@/domain/forms/rulesForm';
 import { LISTED_LIMITS } from '@/domain/lock/limitTable';
 import type { RuleEntry, Settings } from '@/domain/lock/settings';
 import { LimitControl } from '@/features/rules/LimitControl';
@@ -21,8 +22,8 @@ import { useCommand } from '@/store/useCommand';
 
 export function RulesScreen({ navigation }: StackProps<'Rules'>) {
   const { run, ...saving } = useCommand(changeSettings);
-  const { form, limitErrors, outlook } = useRulesForm(save);
-  const { values, touched, submitCount, setFieldValue, setFieldTouched } = form;
+  const { form, outlook } = useRulesForm(save);
+  const { values, errors, shownErrors, wasRefused, setFieldValue, setFieldTouched } = form;
   const { dialog, leave } = useLeaveGuard(form.dirty);
   const setRules = useCallback(
     (rules: RuleEntry[]) => void setFieldValue('rules', rules),
@@ -40,7 +41,7 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
     }
   }
 
-  const atFault = LISTED_LIMITS.find(({ key }) => submitCount > 0 && limitErrors[key]);
+  const atFault = LISTED_LIMITS.find(({ key }) => wasRefused && errors[limitField(key)]);
   const footer = (
     <SaveRules {...saving} limitMet={outlook.limitMet} atFault={atFault} onSave={form.submitForm} />
   );
@@ -55,8 +56,8 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
             limit={limit}
             value={values.limits[limit.key]}
             outlook={outlook}
-            error={limitErrors[limit.key]}
-            showError={submitCount > 0 || !!touched.limits?.[limit.key]}
+            error={errors[limitField(limit.key)]}
+            showError={limitField(limit.key) in shownErrors}
             setFieldValue={setFieldValue}
             setFieldTouched={setFieldTouched}
           />

@@ -1,0 +1,48 @@
+import { type FormikValues, getIn, useFormik } from 'formik';
+import { useMemo, useState } from 'react';
+import type { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
+
+import { fieldErrors } from '@/domain/forms/fieldErrors';
+
+type Errors = ReturnType<typeof fieldErrors>;
+
+/**
+ * Formik, checked by a schema. Formik renders at each stage of a submission. What this returns stays
+ * the same through a valid one, so that the form is not drawn again on its way out.
+ */
+export function useForm<Values extends FormikValues, Entry>(
+  schema: z.ZodType<Entry>,
+  startFrom: Values,
+  onSubmit: (entry: Entry) => unknown,
+) {
+  const [initialValues] = useState(startFrom);
+  const { values, dirty, touched, submitCount, ...formik } = useFormik({
+    initialValues,
+    validate: (entered) => fieldErrors(schema, entered),
+    validateOnChange: false,
+    validateOnBlur: false,
+    onSubmit: async (entered) => onSubmit(schema.parse(entered)),
+  });
+  const { setValues, setFieldValue, setFieldTouched, submitForm } = formik;
+
+  const errors = useMemo(() => fieldErrors(schema, values), [schema, values]);
+  const isDue = ([field]: [string, string]) => submitCount > 0 || !!getIn(touched, field);
+  const pickDue = useShallow((all: Errors) =>
+    Object.fromEntries(Object.entries(all).filter(isDue)),
+  );
+
+  return {
+    initialValues,
+    values,
+    dirty,
+    errors,
+    /** A field is not called wrong until it has been left, or the form submitted. */
+    shownErrors: pickDue(errors),
+    wasRefused: submitCount > 0 && Object.keys(errors).length > 0,
+    setValues,
+    setFieldValue,
+    setFieldTouched,
+    submitForm,
+  };
+}
