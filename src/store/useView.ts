@@ -1,8 +1,7 @@
 import memoizeOne from 'memoize-one';
 import { useStore } from 'zustand';
 
-import type { Occasion, Region } from '@/domain/model';
-import type { Runner } from '@/services/runner';
+import type { Occasion } from '@/domain/model';
 import type { Session, View } from '@/services/view';
 
 import { useAppStore } from './appStore';
@@ -26,13 +25,11 @@ export function useSession<T>(select: (session: Session) => T): T {
 
 export const useRegion = () => useView((view) => view.region);
 
-const MINUTE_MS = 60_000;
+const minuteOf = ({ now }: Occasion) => Math.floor(now / 60_000);
 
-const firstOccasionOf = memoizeOne(
-  ({ device }: Runner, region: Region, _view: View | null, _minute: number): Occasion => ({
-    now: device.clock.now(),
-    region,
-  }),
+const keepOccasion = memoizeOne(
+  ({ now, region }: Occasion & { view: View | null }): Occasion => ({ now, region }),
+  ([next], [last]) => next.view === last.view && minuteOf(next) === minuteOf(last),
 );
 
 /**
@@ -43,8 +40,8 @@ export function useOccasion(): Occasion {
   // The React Compiler would keep the first reading of the clock.
   'use no memo';
   const { runner, shown } = useAppStore();
-  const minute = Math.floor(runner.device.clock.now() / MINUTE_MS);
-  return firstOccasionOf(runner, useRegion(), shown.getState().view, minute);
+  const { view } = shown.getState();
+  return keepOccasion({ now: runner.device.clock.now(), region: useRegion(), view });
 }
 
 export function usePreference<K extends keyof Preferences>(key: K) {
