@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
   CancelledError,
+  infiniteQueryOptions,
   keepPreviousData,
   type QueryKey,
   type QueryStatus,
@@ -13,6 +14,31 @@ import type { Runner } from '@/services/runner';
 
 import { useAppStore } from './appStore';
 import { renewOutdated } from './reads';
+
+export type Read<T> = (runner: Runner) => Promise<T>;
+
+/** Each page says where the `next` one starts; the first starts at null. */
+export interface Paged<Cursor> {
+  next: Cursor | null;
+}
+
+export type ReadPage<Cursor, Page> = (runner: Runner, cursor: Cursor | null) => Promise<Page>;
+
+export const pagedOptions = <Cursor, Page extends Paged<Cursor>>(
+  runner: Runner,
+  queryKey: QueryKey,
+  readPage: ReadPage<Cursor, Page>,
+) =>
+  infiniteQueryOptions({
+    queryKey,
+    // Only a query that takes its signal is stopped between pages when a newer one replaces it.
+    queryFn: ({ pageParam, signal }) =>
+      signal.aborted
+        ? Promise.reject(new CancelledError())
+        : readPage(runner, pageParam as Cursor | null),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.next,
+  });
 
 /** A screen behind another makes its first read, and leaves the later ones to `createReads`. */
 function useReadOptions() {
@@ -28,29 +54,18 @@ function useReadOptions() {
   };
 }
 
-export function useRead<T>(queryKey: QueryKey, read: (runner: Runner) => Promise<T>) {
+export function useRead<T>(queryKey: QueryKey, read: Read<T>) {
   const { runner, reads } = useAppStore();
   return useQuery({ ...useReadOptions(), queryKey, queryFn: () => read(runner) }, reads);
 }
 
-/** Each page says where the `next` one starts; the first starts at null. */
-export function usePagedRead<Cursor, Page extends { next: Cursor | null }>(
+export function usePagedRead<Cursor, Page extends Paged<Cursor>>(
   queryKey: QueryKey,
-  readPage: (runner: Runner, cursor: Cursor | null) => Promise<Page>,
+  readPage: ReadPage<Cursor, Page>,
 ) {
   const { runner, reads } = useAppStore();
   const read = useInfiniteQuery(
-    {
-      ...useReadOptions(),
-      queryKey,
-      // Only a query that takes its signal is stopped between pages when a newer one replaces it.
-      queryFn: ({ pageParam, signal }) =>
-        signal.aborted
-          ? Promise.reject(new CancelledError())
-          : readPage(runner, pageParam as Cursor | null),
-      initialPageParam: null as Cursor | null,
-      getNextPageParam: (page) => page.next,
-    },
+    { ...pagedOptions(runner, queryKey, readPage), ...useReadOptions() },
     reads,
   );
   const { hasNextPage, refetch, fetchNextPage } = read;

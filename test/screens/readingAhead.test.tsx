@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { SECOND } from '../support/testPhone';
 import { rows } from './historySteps';
 import { button, listed, openDay, radio, trade } from './journalSteps';
@@ -36,6 +38,37 @@ test('the tabs, Log trade, the calendar and a listed trade open without waiting 
   await app.back();
   await app.openTrade('ES');
   expect(button('Edit trade')).toBeOnTheScreen();
+});
+
+describe('a day that is opened from History', () => {
+  const journalTab = () => screen.getByRole('tab', { name: 'Journal' });
+
+  async function openToday() {
+    const app = await renderAtRest();
+    await app.press('History', 'tab');
+    app.stopReads();
+    await app.press(/^Today/);
+    return { ...app, answer: () => app.onPhone((phone) => phone.faults.release()) };
+  }
+
+  test('shows only once its story and trades are read', async () => {
+    const app = await openToday();
+    expect(journalTab()).not.toBeSelected();
+
+    await app.answer();
+    expect(screen.getByText('Checklist done')).toBeOnTheScreen();
+    expect(listed()).toEqual(['ES']);
+  });
+
+  test('does not wait long for a slow read', async () => {
+    const app = await openToday();
+    await app.wait(SECOND);
+    expect(journalTab()).toBeSelected();
+    expect(screen.queryByText('Checklist done')).toBeNull();
+
+    await app.answer();
+    expect(screen.getByText('Checklist done')).toBeOnTheScreen();
+  });
 });
 
 test('hidden tabs catch up soon after a save', async () => {

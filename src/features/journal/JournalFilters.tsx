@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -23,6 +24,9 @@ interface Props {
 export function JournalFilters({ filter, onChange }: Props) {
   const today = useSession((session) => session.today.day.date);
   const dates = filter.range && rangeLabel(filter.range, today);
+  const chips = useRef<ScrollView>(null);
+  // Brings the chip of new dates into sight.
+  useLayoutEffect(() => chips.current?.scrollTo({ x: 0, animated: false }), [dates]);
 
   return (
     <>
@@ -32,8 +36,7 @@ export function JournalFilters({ filter, onChange }: Props) {
         onChangeText={(search) => onChange({ search })}
       />
       <ScrollView
-        // New dates start the row afresh, so that their chip is in sight.
-        key={dates}
+        ref={chips}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenList } from '@/components/ScreenList';
-import type { JournalFilter, TradeKey } from '@/domain/review/journalFilter';
+import { type JournalFilter, storyDateOf } from '@/domain/review/journalFilter';
 import { type JournalRow, journalRows } from '@/domain/review/journalRows';
 import { DayStory } from '@/features/history/DayStory';
 import { TradeCard } from '@/features/trades/TradeCard';
-import { readJournalPage } from '@/services/journal';
 import { usePagedRead } from '@/store/useRead';
 import { space } from '@/theme/tokens';
 
 import { DayHeading } from './DayHeading';
 import { type EmptyActions, JournalEmpty } from './JournalEmpty';
+import { journalPages } from './journalPages';
 
 interface Props extends EmptyActions {
   filter: JournalFilter;
@@ -25,15 +25,11 @@ const keyOf = (row: JournalRow) => row.key;
 const kindOf = (row: JournalRow) => row.kind;
 
 export const JournalList = memo(function JournalList({ filter, onOpen, ...actions }: Props) {
-  const { read, readMore } = usePagedRead(['journal', filter], (runner, after: TradeKey | null) =>
-    readJournalPage(runner, filter, after),
-  );
+  const { read, readMore } = usePagedRead(...journalPages(filter));
   // Rows that could not be brought up to date may show a trade that has since changed.
   const pages = read.isRefetchError ? undefined : read.data?.pages;
   const rows = useMemo(() => journalRows(pages ?? []), [pages]);
-  const { range, search } = filter;
-  // During a search the day's story would push the matches under the keyboard.
-  const storyDate = range && range.from === range.to && !search ? range.from : null;
+  const storyDate = storyDateOf(filter);
 
   const drawRow = useCallback(
     ({ item, index }: ListRenderItemInfo<JournalRow>) => (

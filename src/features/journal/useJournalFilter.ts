@@ -1,8 +1,17 @@
 import { createStore, useStore } from 'zustand';
 
-import { type DateRange, type JournalFilter, NO_FILTER } from '@/domain/review/journalFilter';
+import {
+  type DateRange,
+  type JournalFilter,
+  NO_FILTER,
+  storyDateOf,
+} from '@/domain/review/journalFilter';
+import { dayRecord } from '@/features/history/dayRecord';
 import { perRun } from '@/services/perRun';
 import { useAppStore } from '@/store/appStore';
+import { readFirst, startPagedRead, startRead } from '@/store/readFirst';
+
+import { journalPages } from './journalPages';
 
 const storeOf = perRun(() => createStore<JournalFilter>(() => NO_FILTER));
 
@@ -13,7 +22,17 @@ export function useJournalFilter(): [JournalFilter, (change: Partial<JournalFilt
 }
 
 /** Dates replace the whole filter, so that an old search hides none of their trades. */
-export function useFilterByDates() {
-  const store = storeOf(useAppStore().runner);
-  return (range: DateRange) => store.setState({ ...NO_FILTER, range });
+export function useOpenDates(openJournal: () => void) {
+  const store = useAppStore();
+
+  return async (range: DateRange) => {
+    const filter = { ...NO_FILTER, range };
+    const storyDate = storyDateOf(filter);
+    await readFirst(
+      startPagedRead(store, ...journalPages(filter)),
+      storyDate ? startRead(store, ...dayRecord(storyDate)) : null,
+    );
+    storeOf(store.runner).setState(filter);
+    openJournal();
+  };
 }

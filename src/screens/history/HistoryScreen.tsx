@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
-import type { DateRange } from '@/domain/review/journalFilter';
 import type { PeriodUnit } from '@/domain/review/periods';
 import { HistoryList } from '@/features/history/HistoryList';
 import { ReadPeriodsAhead } from '@/features/history/periodReads';
 import { StreakButton } from '@/features/history/StreakButton';
-import { useFilterByDates } from '@/features/journal/useJournalFilter';
+import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { ReadStreakAhead } from '@/features/streak/streakReads';
 
 import type { TabProps } from '../routes';
@@ -19,12 +18,7 @@ const UNITS = [
 
 export function HistoryScreen({ navigation }: TabProps<'History'>) {
   const [unit, setUnit] = useState<PeriodUnit>('day');
-  const filterByDates = useFilterByDates();
-
-  function openJournal(range: DateRange) {
-    filterByDates(range);
-    navigation.navigate('Journal');
-  }
+  const openDates = useOpenDates(() => navigation.navigate('Journal'));
 
   return (
     <Screen
@@ -35,7 +29,7 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
     >
       <HistoryList
         unit={unit}
-        onOpen={openJournal}
+        onOpen={openDates}
         onStart={() => navigation.navigate('Checklist')}
       />
       <ReadPeriodsAhead />

@@ -6,28 +6,34 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
-import { useFilterByDates } from '@/features/journal/useJournalFilter';
+import { dayRecord } from '@/features/history/dayRecord';
+import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { AverageDays } from '@/features/streak/AverageDays';
 import { DayDialog } from '@/features/streak/DayDialog';
 import { MonthCalendar } from '@/features/streak/MonthCalendar';
 import { StreakHero } from '@/features/streak/StreakHero';
+import { useAppStore } from '@/store/appStore';
+import { readFirst, startRead } from '@/store/readFirst';
 
 import type { StackProps } from '../routes';
 
 export function StreakScreen({ navigation }: StackProps<'Streak'>) {
   const [openDay, setOpenDay] = useState<DayDate | null>(null);
-  const filterByDates = useFilterByDates();
-
-  function openJournal(date: DayDate) {
+  const store = useAppStore();
+  const openDates = useOpenDates(() => {
     setOpenDay(null);
-    filterByDates({ from: date, to: date });
     navigation.popTo('Tabs', { screen: 'Journal' });
+  });
+
+  async function showDay(date: DayDate) {
+    await readFirst(startRead(store, ...dayRecord(date)));
+    setOpenDay(date);
   }
 
   return (
     <Screen title="Streak" onBack={navigation.goBack}>
       <StreakHero />
-      <MonthCalendar onOpenDay={setOpenDay} />
+      <MonthCalendar onOpenDay={showDay} />
       <AverageDays />
       <BelowTheFold>
         <Card>
@@ -49,7 +55,7 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
       {openDay && (
         <DayDialog
           date={openDay}
-          onOpenJournal={() => openJournal(openDay)}
+          onOpenJournal={() => void openDates({ from: openDay, to: openDay })}
           onDismiss={() => setOpenDay(null)}
         />
       )}

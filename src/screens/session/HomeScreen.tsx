@@ -9,7 +9,7 @@ import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { WarningCard } from '@/features/blocker/WarningCard';
 import { StreakButton } from '@/features/history/StreakButton';
 import { WeekStrip } from '@/features/history/WeekStrip';
-import { useFilterByDates } from '@/features/journal/useJournalFilter';
+import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { AppsCard } from '@/features/protected-apps/AppsCard';
 import { isGuarding } from '@/features/session/isGuarding';
 import { LimitsLeft } from '@/features/session/LimitsLeft';
@@ -41,7 +41,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const guarding = useView(isGuarding);
   const cramped = useCramped();
   const narrow = useNarrow();
-  const filterByDates = useFilterByDates();
+  const openDates = useOpenDates(() => navigation.navigate('Journal'));
   useAnnounceClose();
   useBackToLauncher(state !== 'open');
 
@@ -52,11 +52,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
     (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
     [navigation],
   );
-
-  function openJournal() {
-    filterByDates({ from: date, to: date });
-    navigation.navigate('Journal');
-  }
+  const openJournal = () => void openDates({ from: date, to: date });
 
   // Its key lets it move up at the close without being drawn afresh.
   const week = <WeekStrip key="week" onPress={openStreak} />;
