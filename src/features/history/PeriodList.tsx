@@ -1,11 +1,11 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowGroupSlice } from '@/components/RowGroup';
 import { ScreenList } from '@/components/ScreenList';
 import type { DateRange } from '@/domain/review/journalFilter';
 import type { Period } from '@/domain/review/periods';
-import { resultsOf } from '@/domain/review/results';
+import { type Results, resultsOf } from '@/domain/review/results';
 import type { HistoryPage } from '@/services/history';
 import { space } from '@/theme/tokens';
 
@@ -18,6 +18,9 @@ interface Props {
   onEndReached: () => void;
 }
 
+const keyOf = (item: Results | Period) => ('date' in item ? item.date : 'results');
+const kindOf = (item: Results | Period) => ('date' in item ? 'period' : 'results');
+
 export const PeriodList = memo(function PeriodList({ pages, onOpen, onEndReached }: Props) {
   const periods = pages.flatMap((page) => page.rows);
   const [latest] = pages;
@@ -26,18 +29,24 @@ export const PeriodList = memo(function PeriodList({ pages, onOpen, onEndReached
   return (
     <ScreenList
       subject={results.unit}
-      data={periods}
-      keyExtractor={(period) => period.date}
-      ListHeaderComponent={<ResultsCard results={results} />}
-      ListHeaderComponentStyle={styles.header}
-      renderItem={({ item, index }) => (
-        <RowGroupSlice first={index === 0} last={index === periods.length - 1}>
-          <PeriodRow period={item} onOpen={onOpen} />
-        </RowGroupSlice>
-      )}
+      // Beneath a header, FlashList would draw a whole screen of rows, most of them out of sight.
+      data={[results, ...periods]}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item, index }) =>
+        'date' in item ? (
+          <RowGroupSlice first={index === 1} last={index === periods.length}>
+            <PeriodRow period={item} onOpen={onOpen} />
+          </RowGroupSlice>
+        ) : (
+          <View style={styles.results}>
+            <ResultsCard results={item} />
+          </View>
+        )
+      }
       onEndReached={onEndReached}
     />
   );
 });
 
-const styles = StyleSheet.create({ header: { paddingBottom: space.lg } });
+const styles = StyleSheet.create({ results: { paddingBottom: space.lg } });
