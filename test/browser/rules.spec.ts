@@ -27,8 +27,20 @@ test('a rule is dragged by its handle, past rows of any height', async ({ page, 
   await drag(0, 70);
   await expect(rows).toHaveText(['News', 'Size', TALL]);
 
+  await page.getByRole('button', { name: 'Add a rule' }).click();
+  await page.getByRole('textbox', { name: 'Rule' }).fill('Noon');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await drag(2, 70);
+  await expect(rows).toHaveText(['News', 'Size', 'Noon', TALL]);
+
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByRole('button', { name: 'Complete checklist to unlock' }).click();
-  await expect(page.getByRole('checkbox')).toContainText(['max trades', 'News', 'Size', TALL]);
+  await expect(page.getByRole('checkbox')).toContainText([
+    'max trades',
+    'News',
+    'Size',
+    'Noon',
+    TALL,
+  ]);
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -112,8 +112,13 @@ function RowsInOrder({ rows, onMove }: Props) {
 
 /** Rows that are dragged by a handle. Offer a way to move them without dragging as well. */
 export function SortableRows(props: Props) {
-  // A new order mounts afresh, so that no frame shows it with the offsets of the drag.
-  return <RowsInOrder key={props.rows.map(({ id }) => id).join()} {...props} />;
+  const order = props.rows.map(({ id }) => `${id},`).join('');
+  const [last, setLast] = useState({ order, mounts: 0 });
+  // A new order mounts afresh, so that no frame shows it with the offsets of the drag. A row that
+  // is added at the end moves no other.
+  const mounts = last.mounts + Number(!order.startsWith(last.order));
+  if (order !== last.order) setLast({ order, mounts });
+  return <RowsInOrder key={mounts} {...props} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
