@@ -11,21 +11,20 @@ interface Props {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...text }: Props) {
+export function SearchField({ label, value, onChangeText }: Props) {
+  const clear = <IconButton icon="close" label="Clear search" onPress={() => onChangeText('')} />;
+
   return (
     <InputBox
-      {...text}
+      value={value}
+      onChangeText={onChangeText}
       name={label}
       placeholder={useCramped() ? 'Search' : label}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="magnify" />}
-      trailing={
-        text.value !== '' && (
-          <IconButton icon="close" label="Clear search" onPress={() => text.onChangeText('')} />
-        )
-      }
+      trailing={value !== '' && clear}
     />
   );
 }

@@ -3,6 +3,7 @@ import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'r
 
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/ScreenList';
+import { useSearch } from '@/components/SearchScope';
 import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
@@ -20,7 +21,6 @@ export interface AppChoiceProps {
 
 interface Props extends AppChoiceProps {
   installed: InstalledApp[];
-  query: string;
 }
 
 /** The same function on every render, so that a tick draws one row again and not all of them. */
@@ -39,7 +39,8 @@ function useToggle(choice: AppChoiceProps) {
 
 const packageOf = (app: AppChoice) => app.packageId;
 
-export const AppList = memo(function AppList({ installed, query, ...choice }: Props) {
+export const AppList = memo(function AppList({ installed, ...choice }: Props) {
+  const query = useSearch();
   // As of opening, so that a save does not reorder the list as it slides away.
   const [saved] = useState(useView((view) => view.session?.ledger.apps));
   const listed = useMemo(() => listApps(installed, saved ?? []), [installed, saved]);

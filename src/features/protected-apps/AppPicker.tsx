@@ -1,11 +1,11 @@
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { InPlaceOfList } from '@/components/ScreenList';
-import { SearchField } from '@/components/SearchField';
+import { ScopeSearchField, SearchScope } from '@/components/SearchScope';
 import { useOnScreen } from '@/components/useOnScreen';
 import { useNarrow } from '@/theme/useCramped';
 
@@ -19,21 +19,8 @@ interface Props extends AppChoiceProps {
   footer: ReactNode;
 }
 
-/** A keystroke draws only the field. The list follows, and gives way to the next keystroke. */
-function AppSearch({ onSearch }: { onSearch: (query: string) => void }) {
-  const [typed, setTyped] = useState('');
-
-  function type(text: string) {
-    setTyped(text);
-    startTransition(() => onSearch(text.trim()));
-  }
-
-  return <SearchField label="Search apps" value={typed} onChangeText={type} />;
-}
-
 /** A whole screen. It needs no session, since onboarding ends with it. */
 export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
-  const [query, setQuery] = useState('');
   const { data: installed, isError, refetch } = useInstalledApps();
 
   // The trader may have left to install their broker's app.
@@ -50,30 +37,32 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
   const hasFooter = !!(installed || progress);
 
   return (
-    <Screen
-      hasFields
-      scroll={false}
-      title="Protected apps"
-      onBack={onBack}
-      subtitle={narrow ? selected : undefined}
-      trailing={!narrow && <Badge tone={count ? 'brand' : 'neutral'} label={selected} />}
-      pinned={
-        <>
-          {progress}
-          <AppSearch onSearch={setQuery} />
-        </>
-      }
-      footer={hasFooter && footer}
-    >
-      {installed ? (
-        <AppList {...choice} installed={installed} query={query} />
-      ) : isError ? (
-        <InPlaceOfList>
-          <ErrorState title="Your apps could not be listed" onRetry={() => void refetch()} />
-        </InPlaceOfList>
-      ) : (
-        <LoadingState label="Finding your apps" />
-      )}
-    </Screen>
+    <SearchScope>
+      <Screen
+        hasFields
+        scroll={false}
+        title="Protected apps"
+        onBack={onBack}
+        subtitle={narrow ? selected : undefined}
+        trailing={!narrow && <Badge tone={count ? 'brand' : 'neutral'} label={selected} />}
+        pinned={
+          <>
+            {progress}
+            <ScopeSearchField label="Search apps" />
+          </>
+        }
+        footer={hasFooter && footer}
+      >
+        {installed ? (
+          <AppList {...choice} installed={installed} />
+        ) : isError ? (
+          <InPlaceOfList>
+            <ErrorState title="Your apps could not be listed" onRetry={() => void refetch()} />
+          </InPlaceOfList>
+        ) : (
+          <LoadingState label="Finding your apps" />
+        )}
+      </Screen>
+    </SearchScope>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HeroCard } from '@/components/HeroCard';
 import { RadioGroup, RadioRow } from '@/components/RadioRow';
@@ -47,17 +47,7 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
     closePicker();
   }
 
-  if (picking === 'zone') {
-    return (
-      <ZonePicker
-        value={value.resetZone}
-        onChoose={(resetZone) => pick({ resetZone })}
-        onBack={closePicker}
-      />
-    );
-  }
-
-  return (
+  const editor = (
     <Screen title="Reset time" onBack={onBack} footer={footer}>
       <HeroCard tone="brand" icon="weather-sunset-up" eyebrow="Each day starts at">
         <Stack gap="xs" aria-live="polite">
@@ -103,6 +93,29 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
       />
     </Screen>
   );
+
+  return (
+    <>
+      {/* It stays mounted, so that it comes back at once. */}
+      <View
+        aria-hidden={picking === 'zone'}
+        style={picking === 'zone' ? styles.hidden : styles.fill}
+      >
+        {editor}
+      </View>
+      {picking === 'zone' && (
+        <ZonePicker
+          value={value.resetZone}
+          onChoose={(resetZone) => pick({ resetZone })}
+          onBack={closePicker}
+        />
+      )}
+    </>
+  );
 }
 
-const styles = StyleSheet.create({ time: { columnGap: space.sm } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  time: { columnGap: space.sm },
+});
