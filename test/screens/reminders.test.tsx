@@ -117,6 +117,17 @@ describe('permission', () => {
     expect(button(/^Reminders/)).toHaveTextContent(/Notifications are off/);
   });
 
+  test('a second tap on Save before the prompt is answered leaves only the form', async () => {
+    const app = await openReminders();
+    await app.press('Add reminder');
+    await app.press('Save');
+    await app.press('Save');
+    expect(button('Save')).toBeOnTheScreen();
+
+    await app.onPhone(({ notifications }) => notifications.answer(false));
+    expect(screen.getAllByRole('switch', { name: /Weekdays at/ })).toHaveLength(1);
+  });
+
   test('a kill while the prompt is up loses nothing', async () => {
     const app = await openReminders();
     await app.press('Add reminder');
