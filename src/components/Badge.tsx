@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { styleEach, themedStyles } from '@/theme/themedStyles';
 import { tones, type Tone } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -27,19 +27,20 @@ export const Badge = memo(function Badge({
   onPress,
   ...name
 }: Props) {
-  const { fill, text } = tones[tone];
-  const backgroundColor = useTheme().colors[fill];
-  const pill = (
-    <Stack
-      row
-      gap="xs"
-      style={[styles.pill, small && styles.small, onPress && styles.large, { backgroundColor }]}
-    >
-      {icon && <Icon name={icon} color={text} size={15} />}
-      <Text variant="badge" color={text}>
-        {label}
-      </Text>
+  const { text } = tones[tone];
+  const shape = [styles.pill, small && styles.small, onPress && styles.large, useToneFills()[tone]];
+  const words = (
+    <Text variant="badge" color={text} style={!icon && shape}>
+      {label}
+    </Text>
+  );
+  const pill = icon ? (
+    <Stack row gap="xs" style={shape}>
+      <Icon name={icon} color={text} size={15} />
+      {words}
     </Stack>
+  ) : (
+    words
   );
 
   return onPress ? (
@@ -51,8 +52,18 @@ export const Badge = memo(function Badge({
   );
 });
 
+const useToneFills = themedStyles(({ colors }) =>
+  styleEach(tones, ({ fill }) => ({ backgroundColor: colors[fill] })),
+);
+
 const styles = StyleSheet.create({
-  pill: { maxWidth: '100%', borderRadius: radius.pill, paddingHorizontal: 10, paddingVertical: 5 },
+  pill: {
+    flexShrink: 0,
+    maxWidth: '100%',
+    borderRadius: radius.pill,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+  },
   small: { paddingVertical: space.xxs },
   large: { paddingHorizontal: space.md, paddingVertical: space.sm },
   target: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.pill },

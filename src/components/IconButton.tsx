@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
@@ -18,20 +18,34 @@ interface Props {
   color?: TextColor;
   large?: boolean;
   disabled?: boolean | undefined;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, variant = 'plain', color, large, ...rest }: Props) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  color,
+  large,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
+  const glyph = <Icon name={icon} color={color ?? iconColors[variant]} />;
 
   return (
     <Touchable
       {...rest}
       aria-label={label}
-      style={[styles.round, styles.target, rest.disabled && styles.disabled]}
+      style={[styles.round, styles.target, rest.disabled && styles.disabled, style]}
     >
-      <View style={[styles.round, large ? styles.largeFace : styles.face, styles[variant]]}>
-        <Icon name={icon} color={color ?? iconColors[variant]} />
-      </View>
+      {variant === 'plain' ? (
+        glyph
+      ) : (
+        <View style={[styles.round, large ? styles.largeFace : styles.face, styles[variant]]}>
+          {glyph}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -41,7 +55,6 @@ const useStyles = themedStyles(({ colors }) => ({
   target: { minWidth: size.touch, minHeight: size.touch },
   face: { width: 40, height: 40 },
   largeFace: { width: size.control, height: size.control },
-  plain: {},
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.line },
   tinted: { backgroundColor: colors.brandSoft },
   disabled: { opacity: 0.4 },

@@ -33,8 +33,9 @@ export function RowContent({
   children,
 }: PropsWithChildren<RowContentProps>) {
   const cramped = useCramped();
+  const isAlone = !value && !subtitle && !children;
   const name = (
-    <Text variant="bodyMedium" color={titleColor}>
+    <Text variant="bodyMedium" color={titleColor} style={isAlone && rowStyles.alone}>
       {title}
     </Text>
   );
@@ -42,22 +43,26 @@ export function RowContent({
   return (
     <>
       {icon ? !cramped && <IconBadge icon={icon} tone={iconTone} /> : leading}
-      <Stack fill>
-        {value ? (
-          <View style={rowStyles.titleLine}>
-            {name}
-            <Text color="inkSoft">{value}</Text>
-          </View>
-        ) : (
-          name
-        )}
-        {!!subtitle && (
-          <Text variant="caption" color="inkSoft">
-            {subtitle}
-          </Text>
-        )}
-        {!!children && <View style={rowStyles.beneath}>{children}</View>}
-      </Stack>
+      {isAlone ? (
+        name
+      ) : (
+        <Stack fill>
+          {value ? (
+            <View style={rowStyles.titleLine}>
+              {name}
+              <Text color="inkSoft">{value}</Text>
+            </View>
+          ) : (
+            name
+          )}
+          {!!subtitle && (
+            <Text variant="caption" color="inkSoft">
+              {subtitle}
+            </Text>
+          )}
+          {!!children && <View style={rowStyles.beneath}>{children}</View>}
+        </Stack>
+      )}
     </>
   );
 }
@@ -71,6 +76,7 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.row,
   },
+  alone: { flex: 1 },
   beneath: { alignItems: 'flex-start', paddingTop: space.xs },
   titleLine: {
     flexDirection: 'row',

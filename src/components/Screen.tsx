@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/theme/themedStyles';
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -87,11 +87,7 @@ export function Screen({ pinned, footer, scroll = true, hasFields, children, ...
         { paddingTop: insets.top + space.md, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {!!(header.title || header.onBack || header.leading) && (
-        <View style={styles.header}>
-          <ScreenHeader {...header} />
-        </View>
-      )}
+      {!!(header.title || header.onBack || header.leading) && <ScreenHeader {...header} />}
       {!!pinned && <View style={styles.pinned}>{pinned}</View>}
       {drawBody()}
       {!footer && <View style={[styles.ground, styles.systemBar, { height: insets.bottom }]} />}
@@ -105,7 +101,6 @@ const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   ground: { backgroundColor: colors.canvas },
   systemBar: { position: 'absolute', bottom: 0, left: 0, right: 0 },
-  header: { ...gutters, minHeight: size.touch, marginBottom: space.sm, justifyContent: 'center' },
   pinned: { ...gutters, gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   content: { ...gutters, flexGrow: 1, gap: space.lg, paddingTop: space.xs },
   footer: {

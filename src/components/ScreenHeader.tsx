@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { size, space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 import { useCramped } from '@/theme/useCramped';
 
@@ -19,7 +20,13 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  trailing,
+}: ScreenHeaderProps) {
   const cramped = useCramped();
   const heading = (
     <>
@@ -44,7 +51,7 @@ export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: Scr
   );
 
   return (
-    <Stack row gap="md">
+    <Stack row gap="md" style={styles.header}>
       {onBack ? <HeaderButton icon="arrow-left" label="Back" onPress={onBack} /> : leading}
       {cramped ? (
         <Stack fill>
@@ -55,6 +62,10 @@ export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: Scr
       )}
     </Stack>
   );
-}
+});
 
-const styles = StyleSheet.create({ wrapping: { flexShrink: 1 }, filling: { flex: 1 } });
+const styles = StyleSheet.create({
+  header: { minHeight: size.touch, paddingHorizontal: space.gutter, marginBottom: space.sm },
+  wrapping: { flexShrink: 1 },
+  filling: { flex: 1 },
+});

@@ -10,16 +10,19 @@ interface Props {
 }
 
 export function SectionLabel({ label, trailing }: Props) {
+  const heading = (
+    <Text header variant="eyebrow" color="inkSoft">
+      {label}
+    </Text>
+  );
+  if (!trailing) return heading;
+
   return (
     <Spread>
-      <Text header variant="eyebrow" color="inkSoft">
-        {label}
+      {heading}
+      <Text tabular variant="caption" color="inkSoft">
+        {trailing}
       </Text>
-      {!!trailing && (
-        <Text tabular variant="caption" color="inkSoft">
-          {trailing}
-        </Text>
-      )}
     </Spread>
   );
 }

@@ -10,18 +10,17 @@ import { useInstalledApps } from './useInstalledApps';
 export function AppIcon({ uri }: { uri: string | null }) {
   const styles = useStyles();
 
-  return (
-    <View aria-hidden style={[styles.tile, !uri && styles.blank]}>
-      {uri ? (
-        <Image
-          accessibilityIgnoresInvertColors
-          source={{ uri }}
-          recyclingKey={uri}
-          style={styles.tile}
-        />
-      ) : (
-        <Icon name="apps" />
-      )}
+  return uri ? (
+    <Image
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      source={{ uri }}
+      recyclingKey={uri}
+      style={styles.tile}
+    />
+  ) : (
+    <View style={[styles.tile, styles.blank]}>
+      <Icon name="apps" />
     </View>
   );
 }
