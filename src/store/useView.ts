@@ -25,11 +25,15 @@ export function useSession<T>(select: (session: Session) => T): T {
 
 export const useRegion = () => useView((view) => view.region);
 
-const minuteOf = ({ now }: Occasion) => Math.floor(now / 60_000);
+interface Reading extends Occasion {
+  view: View | null;
+  minute: number;
+}
 
 const keepOccasion = memoizeOne(
-  ({ now, region }: Occasion & { view: View | null }): Occasion => ({ now, region }),
-  ([next], [last]) => next.view === last.view && minuteOf(next) === minuteOf(last),
+  ({ now, region }: Reading): Occasion => ({ now, region }),
+  ([next]: Reading[], [last]: Reading[]) =>
+    next?.view === last?.view && next?.minute === last?.minute,
 );
 
 /**
@@ -41,7 +45,8 @@ export function useOccasion(): Occasion {
   'use no memo';
   const { runner, shown } = useAppStore();
   const { view } = shown.getState();
-  return keepOccasion({ now: runner.device.clock.now(), region: useRegion(), view });
+  const now = runner.device.clock.now();
+  return keepOccasion({ now, region: useRegion(), view, minute: Math.floor(now / 60_000) });
 }
 
 export function usePreference<K extends keyof Preferences>(key: K) {
