@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -82,17 +82,21 @@ function SortableRow({ index, held, dragged, heights, onMove, children }: RowPro
       return all;
     });
 
+  // Attaching a gesture is slow and shows nothing, so it follows the first frame.
+  const isDraggable = useDeferredValue(true, false);
+  const handle = (
+    <View collapsable={false} testID="drag-handle" style={styles.handle}>
+      <Icon name="drag-vertical" />
+    </View>
+  );
+
   return (
     <Animated.View
       style={place}
       onLayout={({ nativeEvent }) => noteHeight(nativeEvent.layout.height)}
     >
       <Stack style={styles.content}>{children}</Stack>
-      <GestureDetector gesture={drag}>
-        <View collapsable={false} testID="drag-handle" style={styles.handle}>
-          <Icon name="drag-vertical" />
-        </View>
-      </GestureDetector>
+      {isDraggable ? <GestureDetector gesture={drag}>{handle}</GestureDetector> : handle}
       <View style={styles.divider} />
     </Animated.View>
   );
