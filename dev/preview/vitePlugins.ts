@@ -47,7 +47,11 @@ const withBabel = (plugin: PluginItem) => async (source: string, filename: strin
 export const reactCompiler = (folder: string): Plugin => ({
   name: 'react-compiler',
   enforce: 'pre',
-  transform: { filter: { id: `${folder}/**/*.{ts,tsx}` }, handler: withBabel('react-compiler') },
+  transform: {
+    filter: { id: `${folder}/**/*.{ts,tsx}` },
+    // Elsewhere it skips a component that it cannot compile, and says nothing.
+    handler: withBabel(['react-compiler', { panicThreshold: 'all_errors' }]),
+  },
 });
 
 /** Reanimated learns what an animated style depends on from its Babel plugin. */

@@ -22,9 +22,9 @@ export function useKeepCurrent({ catchUp, shown, runner }: AppStore): void {
     let looks = 0;
 
     async function look() {
-      looks++;
+      looks += 1;
       await catchUp();
-      looks--;
+      looks -= 1;
       lookedAt = clock.now();
     }
 

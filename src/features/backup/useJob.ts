@@ -21,6 +21,8 @@ class Cancelled extends Error {}
 
 /** A long job with progress, which stops if the trader cancels it or leaves the screen. */
 export function useJob(words: JobWords) {
+  // The React Compiler cannot compile `finally`.
+  'use no memo';
   const [stage, setStage] = useState<Stage>('idle');
   const [percent, setPercent] = useState(0);
   const [failure, setFailure] = useState<string | null>(null);

@@ -28,9 +28,8 @@ export function useTicks() {
         await tickItem(runner, key, checked);
       } catch (failure) {
         setError(failureMessage(failure));
-      } finally {
-        setUnsaved((ticks) => ticks.filter((other) => other !== tapped));
       }
+      setUnsaved((ticks) => ticks.filter((other) => other !== tapped));
     },
     [runner],
   );

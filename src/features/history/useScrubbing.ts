@@ -21,7 +21,7 @@ export function useScrubbing<T>(
     },
     onResponderMove({ nativeEvent }) {
       const touched = at(nativeEvent.locationX);
-      isLettingGo.current &&= touched === picked;
+      if (touched !== picked) isLettingGo.current = false;
       pick(touched);
     },
     onResponderRelease() {

@@ -9,12 +9,11 @@ import { type JournalFilter, storyDateOf } from '@/domain/review/journalFilter';
 import { type JournalRow, journalRows } from '@/domain/review/journalRows';
 import { DayStory } from '@/features/history/DayStory';
 import { TradeCard } from '@/features/trades/TradeCard';
-import { usePagedRead } from '@/store/useRead';
 import { space } from '@/theme/tokens';
 
 import { DayHeading } from './DayHeading';
 import { type EmptyActions, JournalEmpty } from './JournalEmpty';
-import { journalPages } from './journalPages';
+import { useJournalPages } from './journalPages';
 
 interface Props extends EmptyActions {
   filter: JournalFilter;
@@ -25,7 +24,7 @@ const keyOf = (row: JournalRow) => row.key;
 const kindOf = (row: JournalRow) => row.kind;
 
 export const JournalList = memo(function JournalList({ filter, onOpen, ...actions }: Props) {
-  const { read, readMore } = usePagedRead(...journalPages(filter));
+  const { read, readMore } = useJournalPages(filter);
   // Rows that could not be brought up to date may show a trade that has since changed.
   const pages = read.isRefetchError ? undefined : read.data?.pages;
   const rows = useMemo(() => journalRows(pages ?? []), [pages]);

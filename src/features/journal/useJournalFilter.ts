@@ -6,12 +6,12 @@ import {
   NO_FILTER,
   storyDateOf,
 } from '@/domain/review/journalFilter';
-import { dayRecord } from '@/features/history/dayRecord';
+import { startDayRecord } from '@/features/history/dayRecord';
 import { perRun } from '@/services/perRun';
 import { useAppStore } from '@/store/appStore';
-import { readFirst, startPagedRead, startRead } from '@/store/readFirst';
+import { readFirst } from '@/store/readFirst';
 
-import { journalPages } from './journalPages';
+import { startJournalPages } from './journalPages';
 
 const storeOf = perRun(() => createStore<JournalFilter>(() => NO_FILTER));
 
@@ -29,8 +29,8 @@ export function useOpenDates(openJournal: () => void) {
     const filter = { ...NO_FILTER, range };
     const storyDate = storyDateOf(filter);
     await readFirst(
-      startPagedRead(store, ...journalPages(filter)),
-      storyDate ? startRead(store, ...dayRecord(storyDate)) : null,
+      startJournalPages(store, filter),
+      storyDate ? startDayRecord(store, storyDate) : null,
     );
     storeOf(store.runner).setState(filter);
     openJournal();

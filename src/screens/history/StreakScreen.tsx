@@ -6,14 +6,14 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
-import { dayRecord } from '@/features/history/dayRecord';
+import { startDayRecord } from '@/features/history/dayRecord';
 import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { AverageDays } from '@/features/streak/AverageDays';
 import { DayDialog } from '@/features/streak/DayDialog';
 import { MonthCalendar } from '@/features/streak/MonthCalendar';
 import { StreakHero } from '@/features/streak/StreakHero';
 import { useAppStore } from '@/store/appStore';
-import { readFirst, startRead } from '@/store/readFirst';
+import { readFirst } from '@/store/readFirst';
 
 import type { StackProps } from '../routes';
 
@@ -26,7 +26,7 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
   });
 
   async function showDay(date: DayDate) {
-    await readFirst(startRead(store, ...dayRecord(date)));
+    await readFirst(startDayRecord(store, date));
     setOpenDay(date);
   }
 
