@@ -1,6 +1,7 @@
 import { Database } from 'sql.js-legacy';
 
 import { daySearch } from '@/db/sqlite/migrations/002-day-search';
+import { renewDaySearch } from '@/db/sqlite/tables/daySearch';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 import { foldForSearch } from '@/domain/searchText';
 
@@ -60,8 +61,12 @@ describe('a NUL in a pasted note', () => {
   test('hides no other trade when an old SQLite gathers the days of an earlier release', () => {
     const old = new Database();
     old.run('CREATE TABLE trades (sessionDate, searchText)');
-    old.run("INSERT INTO trades VALUES (1, 'nq' || char(0) || 'x'), (1, 'es')");
+    old.run("INSERT INTO trades VALUES ('day', 'nq' || char(0) || 'x'), ('day', 'es')");
     for (const sql of daySearch) old.run(sql);
-    expect(old.exec('SELECT dayText FROM day_search')[0].values).toEqual([['nq es']]);
+    const dayTexts = () => old.exec('SELECT dayText FROM day_search')[0].values;
+    expect(dayTexts()).toEqual([['nq es']]);
+
+    for (const [sql, params] of renewDaySearch('day')) old.run(sql, params);
+    expect(dayTexts()).toEqual([['nq es']]);
   });
 });
