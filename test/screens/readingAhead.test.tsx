@@ -60,6 +60,13 @@ describe('a day that is opened from History', () => {
     expect(listed()).toEqual(['ES']);
   });
 
+  test('stays shut if the trader has gone elsewhere by then', async () => {
+    const app = await openToday();
+    await app.press('1-day streak');
+    await app.answer();
+    expect(button('Thursday 7 January: Clean')).toBeOnTheScreen();
+  });
+
   test('does not wait long for a slow read', async () => {
     const app = await openToday();
     await app.wait(SECOND);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { createStore, useStore } from 'zustand';
 
 import {
@@ -24,6 +25,7 @@ export function useJournalFilter(): [JournalFilter, (change: Partial<JournalFilt
 /** Dates replace the whole filter, so that an old search hides none of their trades. */
 export function useOpenDates(openJournal: () => void) {
   const store = useAppStore();
+  const navigation = useNavigation();
 
   return async (range: DateRange) => {
     const filter = { ...NO_FILTER, range };
@@ -32,6 +34,7 @@ export function useOpenDates(openJournal: () => void) {
       startJournalPages(store, filter),
       storyDate ? startDayRecord(store, storyDate) : null,
     );
+    if (!navigation.isFocused()) return;
     storeOf(store.runner).setState(filter);
     openJournal();
   };

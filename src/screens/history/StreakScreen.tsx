@@ -20,10 +20,12 @@ import type { StackProps } from '../routes';
 export function StreakScreen({ navigation }: StackProps<'Streak'>) {
   const [openDay, setOpenDay] = useState<DayDate | null>(null);
   const store = useAppStore();
-  const openDates = useOpenDates(() => {
+  const openDates = useOpenDates(() => navigation.popTo('Tabs', { screen: 'Journal' }));
+
+  function openJournal(date: DayDate) {
     setOpenDay(null);
-    navigation.popTo('Tabs', { screen: 'Journal' });
-  });
+    void openDates({ from: date, to: date });
+  }
 
   async function showDay(date: DayDate) {
     await readFirst(startDayRecord(store, date));
@@ -55,7 +57,7 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
       {openDay && (
         <DayDialog
           date={openDay}
-          onOpenJournal={() => void openDates({ from: openDay, to: openDay })}
+          onOpenJournal={() => openJournal(openDay)}
           onDismiss={() => setOpenDay(null)}
         />
       )}
