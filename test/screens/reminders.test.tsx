@@ -128,6 +128,18 @@ describe('permission', () => {
     expect(screen.getAllByRole('switch', { name: /Weekdays at/ })).toHaveLength(1);
   });
 
+  test('until the prompt is answered, Save is busy and a further edit is guarded', async () => {
+    const app = await openReminders();
+    await app.press('Add reminder');
+    await app.press('Save');
+    await app.wait(MINUTE);
+    expect(button('Save')).toBeBusy();
+
+    await app.press('Plan the week');
+    await app.press('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('a kill while the prompt is up loses nothing', async () => {
     const app = await openReminders();
     await app.press('Add reminder');

@@ -39,21 +39,21 @@ export function ReminderForm({ reminder, onBack }: Props) {
   const [opened] = useState(reminder);
   const [id] = useState(() => opened?.id ?? newId());
   const save = useCommand(saveReminder);
-  const askPermission = useAskPermission();
+  const ask = useAskPermission();
   // It stays open after the save while Android asks about notifications.
-  const [isSaved, setSaved] = useState(false);
+  const [saved, setSaved] = useState<ReminderFormValues | null>(null);
   const { values, dirty, errors, setValues, submitForm } = useForm(
     reminderSchema,
     opened ?? NEW_REMINDER,
     keep,
   );
-  const guard = useLeaveGuard(dirty && !isSaved);
+  const guard = useLeaveGuard(saved ? values !== saved : dirty);
 
   async function keep(entry: ReminderFormValues): Promise<void> {
     // As with an alarm clock, one that is edited is wanted.
-    if (isSaved || !(await save.run({ ...entry, id, enabled: true }))) return;
-    setSaved(true);
-    await askPermission();
+    if (saved || !(await save.run({ ...entry, id, enabled: true }))) return;
+    setSaved(values);
+    await ask.run();
     guard.leave();
   }
 
@@ -71,7 +71,7 @@ export function ReminderForm({ reminder, onBack }: Props) {
           {!!save.error && <Notice kind="error" message={save.error} />}
           <Button
             label={opened?.enabled === false ? 'Save and switch on' : 'Save'}
-            busy={save.busy}
+            busy={save.busy || ask.busy}
             onPress={() => void submitForm()}
           />
         </>
