@@ -117,27 +117,25 @@ describe('permission', () => {
     expect(button(/^Reminders/)).toHaveTextContent(/Notifications are off/);
   });
 
-  test('a second tap on Save before the prompt is answered leaves only the form', async () => {
+  test('the form has closed by the time Android asks, so no later edit can be lost', async () => {
     const app = await openReminders();
     await app.press('Add reminder');
     await app.press('Save');
-    await app.press('Save');
-    expect(button('Save')).toBeOnTheScreen();
+
+    expect(app.phone.notifications.isAsking()).toBe(true);
+    expect(screen.queryByLabelText('Label')).toBeNull();
+  });
+
+  test('a double tap on Save adds one reminder, and leaves only the form', async () => {
+    const app = await openReminders();
+    await app.press('Add reminder');
+    const save = button('Save');
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await app.wait(MINUTE);
 
     await app.onPhone(({ notifications }) => notifications.answer(false));
     expect(screen.getAllByRole('switch', { name: /Weekdays at/ })).toHaveLength(1);
-  });
-
-  test('until the prompt is answered, Save is busy and a further edit is guarded', async () => {
-    const app = await openReminders();
-    await app.press('Add reminder');
-    await app.press('Save');
-    await app.wait(MINUTE);
-    expect(button('Save')).toBeBusy();
-
-    await app.press('Plan the week');
-    await app.press('Back');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a kill while the prompt is up loses nothing', async () => {

@@ -39,22 +39,19 @@ export function ReminderForm({ reminder, onBack }: Props) {
   const [opened] = useState(reminder);
   const [id] = useState(() => opened?.id ?? newId());
   const save = useCommand(saveReminder);
-  const ask = useAskPermission();
-  // It stays open after the save while Android asks about notifications.
-  const [saved, setSaved] = useState<ReminderFormValues | null>(null);
+  const askPermission = useAskPermission();
   const { values, dirty, errors, setValues, submitForm } = useForm(
     reminderSchema,
     opened ?? NEW_REMINDER,
     keep,
   );
-  const guard = useLeaveGuard(saved ? values !== saved : dirty);
+  const guard = useLeaveGuard(dirty);
 
   async function keep(entry: ReminderFormValues): Promise<void> {
     // As with an alarm clock, one that is edited is wanted.
-    if (saved || !(await save.run({ ...entry, id, enabled: true }))) return;
-    setSaved(values);
-    await ask.run();
+    if (!(await save.run({ ...entry, id, enabled: true }))) return;
     guard.leave();
+    await askPermission();
   }
 
   const set = (change: Partial<ReminderFormValues>) =>
@@ -71,7 +68,7 @@ export function ReminderForm({ reminder, onBack }: Props) {
           {!!save.error && <Notice kind="error" message={save.error} />}
           <Button
             label={opened?.enabled === false ? 'Save and switch on' : 'Save'}
-            busy={save.busy || ask.busy}
+            busy={save.busy}
             onPress={() => void submitForm()}
           />
         </>

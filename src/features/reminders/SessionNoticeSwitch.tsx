@@ -8,7 +8,7 @@ import { useAskPermission } from './useReminders';
 
 export function SessionNoticeSwitch() {
   const [isOn, setOn] = usePreference('sessionNotice');
-  const askPermission = useAskPermission().run;
+  const askPermission = useAskPermission();
 
   async function change(on: boolean) {
     // Android drops a notification that is posted before the trader has answered.

@@ -10,4 +10,4 @@ export const useDelivery = () => useRead(['delivery'], readDelivery);
 const askPermission = ({ device }: Runner) => device.notificationAccess.ask();
 
 /** Settles whatever the answer, which `useDelivery` then gives. */
-export const useAskPermission = () => useCommand(askPermission);
+export const useAskPermission = () => useCommand(askPermission).run;
