@@ -27,6 +27,7 @@ export function useForm<Values extends FormikValues, Entry>(
   const { setValues, setFieldValue, setFieldTouched, submitForm } = formik;
 
   const errors = useMemo(() => fieldErrors(schema, values), [schema, values]);
+  const isValid = Object.keys(errors).length === 0;
   const isDue = ([field]: [string, string]) => submitCount > 0 || !!getIn(touched, field);
   const pickDue = useShallow((all: Errors) =>
     Object.fromEntries(Object.entries(all).filter(isDue)),
@@ -37,9 +38,10 @@ export function useForm<Values extends FormikValues, Entry>(
     values,
     dirty,
     errors,
+    isValid,
     /** A field is not called wrong until it has been left, or the form submitted. */
     shownErrors: pickDue(errors),
-    wasRefused: submitCount > 0 && Object.keys(errors).length > 0,
+    wasRefused: submitCount > 0 && !isValid,
     setValues,
     setFieldValue,
     setFieldTouched,

@@ -14,7 +14,7 @@ import {
   settingsSchema,
 } from './settingsForm';
 
-export type RulesFormValues = Omit<SettingsFormValues, 'reset'>;
+type RulesFormValues = Omit<SettingsFormValues, 'reset'>;
 
 export const rulesSchema = (marks: NumberMarks) => settingsSchema(marks).omit({ reset: true });
 

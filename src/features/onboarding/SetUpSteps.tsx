@@ -24,7 +24,7 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
   const region = useRegion();
   const schema = useMemo(() => setUpDraftSchema(region), [region]);
   const { run, ...saving } = useCommand(finishSetUp);
-  const { values: draft, errors, setValues, submitForm } = useForm(schema, startFrom, run);
+  const { values: draft, isValid, setValues, submitForm } = useForm(schema, startFrom, run);
 
   function change(part: Partial<SetUpDraft>) {
     const changed = { ...draft, ...part };
@@ -44,7 +44,7 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
 
   switch (draft.step) {
     case 'limits':
-      return <LimitsStep {...step} isValid={Object.keys(errors).length === 0} />;
+      return <LimitsStep {...step} isValid={isValid} />;
     case 'rules':
       return <RulesStep {...step} />;
     case 'blocker':

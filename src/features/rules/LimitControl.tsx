@@ -14,7 +14,7 @@ import type { RulesOutlook } from '@/domain/lock/rulesOutlook';
 import { useRegion } from '@/store/useView';
 import { space } from '@/theme/tokens';
 
-export type LimitValue = LimitsFormValues[keyof LimitsFormValues];
+type LimitValue = LimitsFormValues[keyof LimitsFormValues];
 
 const SWITCHED: Record<Limit['unit'], { on: LimitValue; off: LimitValue }> = {
   switch: { on: true, off: false },
