@@ -13,24 +13,26 @@ import { StartingScreen } from '@/screens/StartingScreen';
 import type { Host } from '@/services/runner';
 import { AppStoreContext, createAppStore, useAppStore } from '@/store/appStore';
 import { useKeepCurrent } from '@/store/useKeepCurrent';
-import { usePreference } from '@/store/useView';
+import { usePreference } from '@/store/useOverview';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function Contents() {
   const store = useAppStore();
   useKeepCurrent(store);
   const [appearance] = usePreference('appearance');
-  const hasView = useStore(store.shown, ({ view }) => view !== null);
+  const hasOverview = useStore(store.shown, ({ overview }) => overview !== null);
   const fault = useStore(store.shown, (shown) => shown.fault);
 
   return (
     <ThemeProvider appearance={appearance}>
       {/* A fault hides the screens without unmounting them, so that what was typed stays. */}
       <View style={fault === null ? styles.fill : styles.hidden}>
-        {hasView ? <Navigation /> : <StartingScreen />}
+        {hasOverview ? <Navigation /> : <StartingScreen />}
       </View>
-      {fault !== null && <DataErrorScreen fault={fault} onRetry={() => void store.catchUp()} />}
-      {hasView && <ScreenshotUpkeep />}
+      {fault !== null && (
+        <DataErrorScreen fault={fault} onRetry={() => void store.catchUpOrShowFault()} />
+      )}
+      {hasOverview && <ScreenshotUpkeep />}
       <ToastHost />
     </ThemeProvider>
   );

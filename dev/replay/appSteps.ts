@@ -61,34 +61,35 @@ async function nthTrade({ runner, tradeIds }, n) {
   return trade;
 }
 
-function settings({ runner, view }, step) {
-  const form = settingsFormValues(sessionOf(view).ledger, view.region);
-  return changeSettings(runner, enterSettings(form, step, view.region));
+function settings({ runner, overview }, step) {
+  const form = settingsFormValues(sessionOf(overview).ledger, overview.region);
+  return changeSettings(runner, enterSettings(form, step, overview.region));
 }
 
 /** What the trader does in the app. Each throws a Refusal where the app would show one. */
 export const appSteps = {
-  onboard: ({ runner, view, phone }, step) =>
+  onboard: ({ runner, overview, phone }, step) =>
     completeOnboarding(runner, {
-      ...enterSettings(DEFAULT_SETTINGS, step, view.region),
+      ...enterSettings(DEFAULT_SETTINGS, step, overview.region),
       apps: choices(phone, step.apps),
     }),
 
-  async checklist({ runner, view }) {
-    for (const item of sessionOf(view).today.checklist) await tickItem(runner, itemKey(item), true);
+  async checklist({ runner, overview }) {
+    for (const item of sessionOf(overview).today.checklist)
+      await tickItem(runner, itemKey(item), true);
     await submitChecklist(runner);
   },
 
-  async trade({ runner, view, tradeIds }, step) {
+  async trade({ runner, overview, tradeIds }, step) {
     const id = newId();
     const form = { id, instrument: 'NQ', direction: 'long', result: null, pnl: '', note: '' };
-    await logTrade(runner, enterTrade(form, step, view.region));
+    await logTrade(runner, enterTrade(form, step, overview.region));
     tradeIds.push(id);
   },
 
   async editTrade(app, step) {
-    const form = tradeFormValues(await nthTrade(app, step.n), app.view.region);
-    await editTrade(app.runner, enterTrade(form, step, app.view.region));
+    const form = tradeFormValues(await nthTrade(app, step.n), app.overview.region);
+    await editTrade(app.runner, enterTrade(form, step, app.overview.region));
   },
 
   deleteTrade: async (app, { n }) => deleteTrade(app.runner, (await nthTrade(app, n)).id),

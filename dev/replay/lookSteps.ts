@@ -19,7 +19,7 @@ async function everyRow(runner, readPage) {
 
 /** What the trader sees in the app. */
 export const lookSteps = {
-  home({ phone, view: { session, health } }) {
+  home({ phone, overview: { session, health } }) {
     if (!session) return { state: 'onboarding' };
     const { today, ledger } = session;
     return {

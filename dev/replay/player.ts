@@ -1,6 +1,6 @@
 import { Refusal } from '@/domain/refusal';
 import { createRunner } from '@/services/runner';
-import { refresh } from '@/services/session';
+import { catchUp } from '@/services/session';
 
 import { createPhone } from '../../test/phone/phone';
 import { appSteps } from './appSteps';
@@ -13,18 +13,18 @@ import { phoneSteps } from './phoneSteps';
 export function createPlayer(phone) {
   const runners = new WeakMap();
   const tradeIds: string[] = [];
-  let view;
+  let overview;
 
   function openApp() {
     const host = phone.openApp();
-    const show = (next) => (view = next);
+    const show = (next) => (overview = next);
     if (!runners.has(host)) runners.set(host, createRunner(host, show));
     return runners.get(host);
   }
 
   /** A step in the app as it stands on screen, with no catching up first. */
   async function act(step: Step) {
-    const app = { phone, runner: openApp(), tradeIds, view };
+    const app = { phone, runner: openApp(), tradeIds, overview };
     if (step.do in lookSteps) return lookSteps[step.do](app, step);
     try {
       await appSteps[step.do](app, step);
@@ -40,7 +40,7 @@ export function createPlayer(phone) {
       phone.goHome();
       return phoneSteps[step.do](phone, step) ?? {};
     }
-    await refresh(openApp());
+    await catchUp(openApp());
     return act(step);
   }
 

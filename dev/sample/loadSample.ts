@@ -2,7 +2,7 @@ import type { Repository } from '@/db/repository';
 import type { Ledger } from '@/domain/lock/ledger';
 import { applySettings } from '@/domain/lock/settings';
 import { startLedger } from '@/domain/lock/setUp';
-import type { Occasion } from '@/domain/model';
+import type { LocalTime } from '@/domain/model';
 import { dateAt, resetOf, startOfDate } from '@/domain/time/reset';
 import { CATCH_UP, onceSetUp } from '@/services/command';
 import { createRunner } from '@/services/runner';
@@ -35,7 +35,7 @@ const lastDaysOf = (ledger: Ledger): Ledger => ({
 
 async function writeHistory(
   save: (before: Ledger | null, after: Ledger) => Promise<void>,
-  { now, region }: Occasion,
+  { now, region }: LocalTime,
   { days = 154, trades = Math.round((days / 7) * USUAL_TRADES_A_WEEK), seed = 1 }: SampleOptions,
 ) {
   const dice = createDice(seed);
@@ -74,7 +74,7 @@ export async function loadSample(phone: Phone, options: SampleOptions = {}) {
     await writeHistory(save, { now: phone.now(), region }, options);
     for (const reminder of REMINDERS) await repository.saveReminder(reminder);
     const { limits } = SET_UP;
-    await run(onceSetUp((ledger, occasion) => applySettings(ledger, { limits }, occasion)));
+    await run(onceSetUp((ledger, localTime) => applySettings(ledger, { limits }, localTime)));
   });
   await addSampleCharts(phone, runner);
   return runner;

@@ -39,7 +39,7 @@ function trade(session: SampleSession, dice: Dice, plan: DayPlan, wanted: number
     if (isBehind && entry.result === 'loss') entry = draw();
     while (isOffForm && entry.result === 'win') entry = draw();
     session.wait((TRADING_MINUTES / Math.max(wanted, 3)) * (dice.between(20, 100) / 100));
-    session.act((ledger, occasion) => recordTrade(ledger, entry, occasion));
+    session.act((ledger, localTime) => recordTrade(ledger, entry, localTime));
   }
 }
 
@@ -50,7 +50,7 @@ export function playDay(session: SampleSession, dice: Dice, plan: DayPlan, logge
   if (mishap === 'early' || mishap === 'peek') attempt(session, dice);
   if (mishap === 'peek') return;
 
-  session.act((ledger, occasion) => applySettings(ledger, { limits }, occasion));
+  session.act((ledger, localTime) => applySettings(ledger, { limits }, localTime));
   session.act(doChecklist);
   session.wait(40);
   trade(session, dice, plan, plan.tradesBy - logged);

@@ -2,34 +2,34 @@ import type { BlockerHealth, LogEntry } from '@/domain/blocker';
 import { catchUp, settle } from '@/domain/lock/catchUp';
 import { checklistOf, itemKey, markItem, openSession } from '@/domain/lock/checklist';
 import { dayInForce, type Ledger } from '@/domain/lock/ledger';
-import type { Occasion } from '@/domain/model';
+import type { LocalTime } from '@/domain/model';
 
 const MINUTE = 60_000;
 
-type Decide = (ledger: Ledger, occasion: Occasion) => Ledger;
+type Decide = (ledger: Ledger, localTime: LocalTime) => Ledger;
 
-export const doChecklist: Decide = (ledger, occasion) =>
+export const doChecklist: Decide = (ledger, localTime) =>
   openSession(
-    checklistOf(ledger, occasion.region).reduce(
+    checklistOf(ledger, localTime.region).reduce(
       (ticked, item) => markItem(ticked, itemKey(item), true),
       ledger,
     ),
-    occasion,
+    localTime,
   );
 
 /** A day in the past, put through the same rules as the runner's commands, with no I/O. */
-export function createSession(stored: Ledger, { now, region }: Occasion) {
+export function createSession(stored: Ledger, { now, region }: LocalTime) {
   let ledger = stored;
   // A boot before any of the simulated phone's own.
   const sighting = () => ({ wall: now, elapsed: now - stored.profile.createdAt, boot: 0 });
 
   function command(decide: Decide, entries: LogEntry[] = [], health: BlockerHealth = 'running') {
-    const [occasion, news] = [
+    const [localTime, news] = [
       { now, region },
       { entries, sighting: sighting() },
     ];
-    const current = { ...ledger, ...catchUp(ledger, news, occasion) };
-    ledger = settle(decide(current, occasion), { health, news }, occasion);
+    const current = { ...ledger, ...catchUp(ledger, news, localTime) };
+    ledger = settle(decide(current, localTime), { health, news }, localTime);
   }
 
   const look: Decide = (current) => current;

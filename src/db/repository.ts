@@ -1,4 +1,4 @@
-import type { DayRecord } from '@/domain/backup/records';
+import type { BackupDay } from '@/domain/backup/records';
 import type { Calendar, Ledger } from '@/domain/lock/ledger';
 import type {
   Amount,
@@ -11,7 +11,7 @@ import type {
   Verdict,
 } from '@/domain/model';
 import type { DateRange, JournalFilter, TradeKey } from '@/domain/review/journalFilter';
-import type { Mark } from '@/domain/review/streak';
+import type { DayVerdict } from '@/domain/review/streak';
 
 /** The ledger is null before onboarding. The log's cursor outlives it. */
 export interface Stored {
@@ -48,7 +48,7 @@ export interface HistoryReader {
   /** The days that History lists, newest first. */
   readListedDays(before: DayDate | null, limit: number): Promise<DaySession[]>;
   /** Every day that is not neutral. */
-  readMarks(): Promise<Mark[]>;
+  readVerdicts(): Promise<DayVerdict[]>;
   /** The net of each day with this verdict that has one. */
   readNets(verdict: Verdict, upTo: DayDate): Promise<Amount[]>;
 }
@@ -63,10 +63,10 @@ export interface ReminderStore {
 export interface ArchiveStore {
   /** The days that History lists, and every trade. */
   countJournal(): Promise<{ days: number; trades: number }>;
-  readDayRecords(range: DateRange): Promise<DayRecord[]>;
+  readBackupDays(range: DateRange): Promise<BackupDay[]>;
   startStaging(): Promise<void>;
   /** Their checklists, trades and screenshots. The days themselves come with the calendar. */
-  stage(records: DayRecord[]): Promise<void>;
+  stage(records: BackupDay[]): Promise<void>;
   /** Replaces every record and ends the staging, all or nothing. */
   swapInStaged(calendar: Calendar, reminders: Reminder[]): Promise<void>;
   isStaging(): Promise<boolean>;

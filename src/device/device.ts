@@ -1,4 +1,4 @@
-import type { Instant, Occasion, Region } from '@/domain/model';
+import type { Instant, LocalTime, Region } from '@/domain/model';
 
 import type { Blocker } from './blocker/blocker';
 import type { Documents } from './documents/documentDevice';
@@ -33,7 +33,7 @@ export interface Device extends PictureDevice, NotificationDevice {
   haptics: Haptics;
 }
 
-export const occasionOn = ({ clock }: Device): Occasion => ({
+export const localTimeOn = ({ clock }: Device): LocalTime => ({
   now: clock.now(),
   region: clock.region(),
 });

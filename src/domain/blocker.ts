@@ -1,11 +1,11 @@
-import type { Instant, SessionState, Sighting } from './model';
+import type { Instant, SessionState, ClockReading } from './model';
 
 /** `stalled` is enabled but not running; `unreachable` is a bridge that failed or hung. */
 export type BlockerHealth = 'running' | 'stalled' | 'off' | 'unreachable';
 
 export const LOG_KINDS = ['attempt', 'visit', 'clock_changed', 'started', 'switched_off'] as const;
 
-export interface LogEntry extends Sighting {
+export interface LogEntry extends ClockReading {
   number: number;
   kind: (typeof LOG_KINDS)[number];
   packageId: string;

@@ -24,7 +24,7 @@ export type CloseReason =
   'loss' | 'loss_limit' | 'max_losses' | 'profit_target' | 'max_trades' | 'manual';
 
 /** The phone's three clocks, read together. */
-export interface Sighting {
+export interface ClockReading {
   wall: Instant;
   /** Milliseconds since the phone started, sleep included. */
   elapsed: number;
@@ -40,7 +40,7 @@ export interface Region {
 }
 
 /** When and where a command runs. */
-export interface Occasion {
+export interface LocalTime {
   now: Instant;
   region: Region;
 }

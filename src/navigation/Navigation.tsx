@@ -18,13 +18,14 @@ export function Navigation() {
   const [isReady, setReady] = useState(false);
 
   const openHome = useCallback(() => {
-    if (shown.getState().view?.session) {
+    if (shown.getState().overview?.session) {
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     }
   }, [navigation, shown]);
 
   const openLogTrade = useCallback(() => {
-    if (shown.getState().view?.session) navigation.navigate('LogTrade', undefined, { pop: true });
+    if (shown.getState().overview?.session)
+      navigation.navigate('LogTrade', undefined, { pop: true });
   }, [navigation, shown]);
 
   useEffect(() => {

@@ -20,14 +20,14 @@ import { LicencesScreen } from '@/screens/settings/LicencesScreen';
 import { ProtectedAppsScreen } from '@/screens/settings/ProtectedAppsScreen';
 import { ResetTimeScreen } from '@/screens/settings/ResetTimeScreen';
 import { RulesScreen } from '@/screens/settings/RulesScreen';
-import { useView } from '@/store/useView';
+import { useOverview } from '@/store/useOverview';
 
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack() {
-  const isSetUp = useView((view) => view.session !== null);
+  const isSetUp = useOverview((overview) => overview.session !== null);
 
   return (
     <Navigator screenOptions={{ headerShown: false }}>

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { Mark } from '@/components/Mark';
+import { Logo } from '@/components/Logo';
 import { themedStyles } from '@/theme/themedStyles';
 
 /** Carries on from the system's splash until the database has been read. */
 export function StartingScreen() {
   return (
     <View role="progressbar" aria-label="Starting Dawnlatch" style={useStyles().ground}>
-      <Mark size={128} />
+      <Logo size={128} />
     </View>
   );
 }

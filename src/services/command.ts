@@ -1,5 +1,5 @@
 import type { Ledger } from '@/domain/lock/ledger';
-import type { Occasion } from '@/domain/model';
+import type { LocalTime } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 
 import type { Command } from './runner';
@@ -7,9 +7,9 @@ import type { Command } from './runner';
 export const CATCH_UP: Command = { decide: (ledger) => ledger };
 
 /** A command that needs a profile. */
-export const onceSetUp = (decide: (ledger: Ledger, occasion: Occasion) => Ledger): Command => ({
-  decide(ledger, occasion) {
+export const onceSetUp = (decide: (ledger: Ledger, localTime: LocalTime) => Ledger): Command => ({
+  decide(ledger, localTime) {
     if (!ledger) throw new Refusal('Set up Dawnlatch first.');
-    return decide(ledger, occasion);
+    return decide(ledger, localTime);
   },
 });

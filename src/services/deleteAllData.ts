@@ -6,7 +6,7 @@ import { syncReminders } from './reminders';
 import type { Command, Runner } from './runner';
 import { sweepScreenshots } from './screenshots';
 import { syncSessionNotice } from './sessionNotice';
-import type { View } from './view';
+import type { Overview } from './overview';
 
 const ERASE: Command = {
   decide(ledger) {
@@ -16,20 +16,20 @@ const ERASE: Command = {
   },
 };
 
-async function eraseRows(runner: Runner): Promise<View> {
+async function eraseRows(runner: Runner): Promise<Overview> {
   try {
     return await runner.run(ERASE);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     // A command can fail after it has saved.
-    const view = await runner.run(CATCH_UP);
-    if (view.session) throw error;
-    return view;
+    const overview = await runner.run(CATCH_UP);
+    if (overview.session) throw error;
+    return overview;
   }
 }
 
-export async function deleteAllData(runner: Runner): Promise<View> {
-  const view = await eraseRows(runner);
+export async function deleteAllData(runner: Runner): Promise<Overview> {
+  const overview = await eraseRows(runner);
   const { device } = runner;
   // The records are gone by now, so a failure here must not read as "nothing was deleted".
   await Promise.allSettled([
@@ -39,5 +39,5 @@ export async function deleteAllData(runner: Runner): Promise<View> {
     syncReminders(runner),
     syncSessionNotice(device, null),
   ]);
-  return view;
+  return overview;
 }

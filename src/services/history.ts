@@ -2,7 +2,7 @@ import type { Amount, ChecklistItem, DayDate, DaySession, Verdict } from '@/doma
 import { averageOf, sumAmounts } from '@/domain/money/amount';
 import { monthRange } from '@/domain/review/month';
 import { type Week, weeksOf } from '@/domain/review/periods';
-import type { Mark } from '@/domain/review/streak';
+import type { DayVerdict } from '@/domain/review/streak';
 import { verdictOf } from '@/domain/review/verdict';
 
 import type { Runner } from './runner';
@@ -40,13 +40,13 @@ export async function readWeekPage(
   return pageOf(weeksOf(days), WEEKS_A_PAGE);
 }
 
-export interface DayRecord {
+export interface DayDetails {
   /** Null for a date on which Dawnlatch saw nothing. */
   day: DaySession | null;
   checklist: ChecklistItem[];
 }
 
-export async function readDayRecord(runner: Runner, date: DayDate): Promise<DayRecord> {
+export async function readDayDetails(runner: Runner, date: DayDate): Promise<DayDetails> {
   const repository = await runner.repository();
   const [[day = null], checklist] = await Promise.all([
     repository.readDays({ from: date, to: date }),
@@ -58,7 +58,7 @@ export async function readDayRecord(runner: Runner, date: DayDate): Promise<DayR
 export interface MonthRecord {
   /** Its first day. */
   month: DayDate;
-  marks: Mark[];
+  verdicts: DayVerdict[];
   hasEarlier: boolean;
 }
 
@@ -68,8 +68,8 @@ export async function readMonth(runner: Runner, month: DayDate): Promise<MonthRe
     repository.readDays(monthRange(month)),
     repository.readListedDays(month, 1),
   ]);
-  const marks = days.map((day) => ({ date: day.date, verdict: verdictOf(day) }));
-  return { month, marks, hasEarlier: earlier.length > 0 };
+  const verdicts = days.map((day) => ({ date: day.date, verdict: verdictOf(day) }));
+  return { month, verdicts, hasEarlier: earlier.length > 0 };
 }
 
 export interface AverageDay {

@@ -1,4 +1,4 @@
-import { occasionOn } from '@/device/device';
+import { localTimeOn } from '@/device/device';
 import { reminderSchema } from '@/domain/forms/reminderForm';
 import type { Reminder } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
@@ -27,10 +27,10 @@ const readReminders = async (runner: Runner) => (await runner.repository()).read
 
 export async function listReminders(runner: Runner): Promise<ListedReminder[]> {
   const reminders = await readReminders(runner);
-  const occasion = occasionOn(runner.device);
+  const localTime = localTimeOn(runner.device);
   return reminders.map((reminder) => ({
     ...reminder,
-    nextDay: describeNextDay(reminder, occasion),
+    nextDay: describeNextDay(reminder, localTime),
   }));
 }
 
@@ -46,8 +46,8 @@ export function syncReminders(runner: Runner, justShown?: string): Promise<void>
       readReminders(runner),
       shade.waitingTriggers(),
     ]);
-    const occasion = occasionOn(runner.device);
-    const { strayIds, toSchedule } = planTriggers(reminders, { waiting, justShown }, occasion);
+    const localTime = localTimeOn(runner.device);
+    const { strayIds, toSchedule } = planTriggers(reminders, { waiting, justShown }, localTime);
     try {
       if (strayIds.length > 0) await scheduler.cancel(strayIds);
     } finally {

@@ -6,14 +6,14 @@ import type { Device } from '@/device/device';
 import { settle } from '@/domain/lock/catchUp';
 import type { Ledger } from '@/domain/lock/ledger';
 import { todayOf } from '@/domain/lock/today';
-import type { Occasion } from '@/domain/model';
+import type { LocalTime } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
-import { type Mark, remark } from '@/domain/review/streak';
+import { type DayVerdict, replaceVerdicts } from '@/domain/review/streak';
 
 import { askBlocker } from './runner/askBlocker';
 import { commit, commitWithoutBridge, republish } from './runner/commit';
 import { loadLedger } from './runner/loadLedger';
-import type { View } from './view';
+import type { Overview } from './overview';
 
 export interface Host {
   device: Device;
@@ -22,12 +22,12 @@ export interface Host {
 
 export interface Command {
   /** Pure. Throws a Refusal to change nothing. The ledger is null before onboarding. */
-  decide(ledger: Ledger | null, occasion: Occasion): Ledger | null;
+  decide(ledger: Ledger | null, localTime: LocalTime): Ledger | null;
   /** Brings this trade's day into the ledger. */
   tradeId?: string;
 }
 
-type Run = (command: Command) => Promise<View>;
+type Run = (command: Command) => Promise<Overview>;
 
 export interface Runner {
   device: Device;
@@ -39,9 +39,9 @@ export interface Runner {
 }
 
 /** A refusal still leaves the catching up to be saved. */
-function tryDeciding(command: Command, ledger: Ledger | null, occasion: Occasion) {
+function tryDeciding(command: Command, ledger: Ledger | null, localTime: LocalTime) {
   try {
-    return { decided: command.decide(ledger, occasion), refusal: null };
+    return { decided: command.decide(ledger, localTime), refusal: null };
   } catch (error) {
     if (error instanceof Refusal) return { decided: ledger, refusal: error };
     throw error;
@@ -50,12 +50,12 @@ function tryDeciding(command: Command, ledger: Ledger | null, occasion: Occasion
 
 export function createRunner(
   { device, databaseName }: Host,
-  onView?: (view: View) => void,
+  onOverview?: (overview: Overview) => void,
 ): Runner {
   const { blocker, clock } = device;
   const mutex = new Mutex();
   let opening: Promise<Repository> | null = null;
-  let marks: Mark[] | null = null;
+  let verdicts: DayVerdict[] | null = null;
 
   const repository = () =>
     (opening ??= openRepository(databaseName).catch((error: unknown) => {
@@ -66,37 +66,39 @@ export function createRunner(
   async function execute(command: Command) {
     const { health, news } = await askBlocker(blocker);
     const region = clock.region();
-    const occasion = { now: news?.sighting.wall ?? clock.now(), region };
+    const localTime = { now: news?.sighting.wall ?? clock.now(), region };
     try {
       const store = await repository();
-      const { stored, current } = await loadLedger(store, news, occasion, command.tradeId);
-      const storedMarks = marks ?? (await store.readMarks());
-      const { decided, refusal } = tryDeciding(command, current.ledger, occasion);
-      const ledger = decided && settle(decided, { health, news }, occasion);
+      const { stored, current } = await loadLedger(store, news, localTime, command.tradeId);
+      const storedVerdicts = verdicts ?? (await store.readVerdicts());
+      const { decided, refusal } = tryDeciding(command, current.ledger, localTime);
+      const ledger = decided && settle(decided, { health, news }, localTime);
 
-      const change = { before: stored, after: { ...current, ledger }, occasion };
+      const change = { before: stored, after: { ...current, ledger }, localTime };
       const isPublished = await (news ? commit : commitWithoutBridge)(store, blocker, change);
 
-      marks = ledger ? remark(storedMarks, stored.ledger?.days ?? [], ledger.days) : [];
-      const session = ledger && { ledger, today: todayOf(ledger, marks, region) };
-      const view: View = { region, health: isPublished ? health : 'unreachable', session };
-      return { view, refusal };
+      verdicts = ledger
+        ? replaceVerdicts(storedVerdicts, stored.ledger?.days ?? [], ledger.days)
+        : [];
+      const session = ledger && { ledger, today: todayOf(ledger, verdicts, region) };
+      const overview: Overview = { region, health: isPublished ? health : 'unreachable', session };
+      return { overview, refusal };
     } catch (error) {
-      marks = null;
-      await republish(repository, blocker, occasion);
+      verdicts = null;
+      await republish(repository, blocker, localTime);
       throw error;
     }
   }
 
-  async function run(command: Command): Promise<View> {
-    const { view, refusal } = await execute(command);
-    onView?.(view);
+  async function run(command: Command): Promise<Overview> {
+    const { overview, refusal } = await execute(command);
+    onOverview?.(overview);
     if (refusal) throw refusal;
-    return view;
+    return overview;
   }
 
-  function runAfresh(command: Command): Promise<View> {
-    marks = null;
+  function runAfresh(command: Command): Promise<Overview> {
+    verdicts = null;
     return run(command);
   }
 

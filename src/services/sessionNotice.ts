@@ -1,4 +1,4 @@
-import { type Device, occasionOn } from '@/device/device';
+import { type Device, localTimeOn } from '@/device/device';
 import type { Today } from '@/domain/lock/today';
 import { sessionNoticeOf } from '@/domain/reminders/sessionNotice';
 
@@ -11,7 +11,7 @@ import { inNotificationQueue } from './notificationQueue';
 export function syncSessionNotice(device: Device, today: Today | null): Promise<void> {
   const { sessionNotifier } = device;
   return inNotificationQueue(device, () => {
-    const notice = today && sessionNoticeOf(today, occasionOn(device));
+    const notice = today && sessionNoticeOf(today, localTimeOn(device));
     return notice ? sessionNotifier.show(notice) : sessionNotifier.hide();
   }).catch(() => undefined);
 }

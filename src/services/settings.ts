@@ -9,14 +9,14 @@ import type { Runner } from './runner';
 
 export const completeOnboarding = (runner: Runner, setUp: SetUp) =>
   runner.run({
-    decide(ledger, occasion) {
+    decide(ledger, localTime) {
       if (ledger) throw new Refusal('Dawnlatch is already set up.');
-      return startLedger(newId(), setUp, occasion);
+      return startLedger(newId(), setUp, localTime);
     },
   });
 
 export const changeSettings = (runner: Runner, change: Partial<Settings>) =>
-  runner.run(onceSetUp((ledger, occasion) => applySettings(ledger, change, occasion)));
+  runner.run(onceSetUp((ledger, localTime) => applySettings(ledger, change, localTime)));
 
 /** `apps` is the whole new list. */
 export const protectApps = (runner: Runner, apps: AppChoice[]) =>

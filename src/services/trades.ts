@@ -6,13 +6,13 @@ import {
   reviseTrade,
   type TradeEntry,
 } from '@/domain/lock/trades';
-import type { Occasion, Screenshot } from '@/domain/model';
+import type { LocalTime, Screenshot } from '@/domain/model';
 
 import { onceSetUp } from './command';
 import type { Runner } from './runner';
 import { removeFiles } from './screenshots';
 
-const onTrade = (tradeId: string, decide: (ledger: Ledger, occasion: Occasion) => Ledger) => ({
+const onTrade = (tradeId: string, decide: (ledger: Ledger, localTime: LocalTime) => Ledger) => ({
   ...onceSetUp(decide),
   tradeId,
 });
@@ -20,29 +20,29 @@ const onTrade = (tradeId: string, decide: (ledger: Ledger, occasion: Occasion) =
 const namesOf = (screenshots: Screenshot[]) => screenshots.map(({ fileUri }) => fileUri);
 
 export const logTrade = (runner: Runner, entry: TradeEntry) =>
-  runner.run(onTrade(entry.id, (ledger, occasion) => recordTrade(ledger, entry, occasion)));
+  runner.run(onTrade(entry.id, (ledger, localTime) => recordTrade(ledger, entry, localTime)));
 
 export async function editTrade(runner: Runner, entry: TradeEntry, dropped: Screenshot[] = []) {
   const names = namesOf(dropped);
-  const view = await runner.run(
-    onTrade(entry.id, (ledger, occasion) =>
-      changeScreenshots(reviseTrade(ledger, entry, occasion), entry.id, (screenshots) =>
+  const overview = await runner.run(
+    onTrade(entry.id, (ledger, localTime) =>
+      changeScreenshots(reviseTrade(ledger, entry, localTime), entry.id, (screenshots) =>
         screenshots.filter(({ fileUri }) => !names.includes(fileUri)),
       ),
     ),
   );
   await removeFiles(runner, names);
-  return view;
+  return overview;
 }
 
 export async function deleteTrade(runner: Runner, tradeId: string) {
   let screenshots: Screenshot[] = [];
-  const view = await runner.run(
-    onTrade(tradeId, (ledger, occasion) => {
+  const overview = await runner.run(
+    onTrade(tradeId, (ledger, localTime) => {
       screenshots = ledger.trades.find(({ id }) => id === tradeId)?.screenshots ?? [];
-      return removeTrade(ledger, tradeId, occasion);
+      return removeTrade(ledger, tradeId, localTime);
     }),
   );
   await removeFiles(runner, namesOf(screenshots));
-  return view;
+  return overview;
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import type { View } from '@/services/view';
+import type { Overview } from '@/services/overview';
 
 import type { AppStore } from './appStore';
 
@@ -9,13 +9,13 @@ const LOOK_EVERY_MS = 1000;
 /** A service that was just switched on takes a few seconds to be listed as running. */
 const HEALTH_RETRY_MS = 3000;
 
-function isOutOfDate({ session, health }: View, now: number, lookedAt: number): boolean {
+function isOutOfDate({ session, health }: Overview, now: number, lookedAt: number): boolean {
   if (now < lookedAt || (session && now >= session.today.endsAt)) return true;
   return (health === 'stalled' || health === 'unreachable') && now - lookedAt >= HEALTH_RETRY_MS;
 }
 
 /** Catches up at the start, on each return to the front, and when the day ends on screen. */
-export function useKeepCurrent({ catchUp, shown, runner }: AppStore): void {
+export function useKeepCurrent({ catchUpOrShowFault, shown, runner }: AppStore): void {
   useEffect(() => {
     const { clock } = runner.device;
     let lookedAt = clock.now();
@@ -23,15 +23,15 @@ export function useKeepCurrent({ catchUp, shown, runner }: AppStore): void {
 
     async function look() {
       looks += 1;
-      await catchUp();
+      await catchUpOrShowFault();
       looks -= 1;
       lookedAt = clock.now();
     }
 
     const timer = setInterval(() => {
-      const { view, fault } = shown.getState();
-      if (looks > 0 || !view || fault || AppState.currentState === 'background') return;
-      if (isOutOfDate(view, clock.now(), lookedAt)) void look();
+      const { overview, fault } = shown.getState();
+      if (looks > 0 || !overview || fault || AppState.currentState === 'background') return;
+      if (isOutOfDate(overview, clock.now(), lookedAt)) void look();
     }, LOOK_EVERY_MS);
     const returns = AppState.addEventListener('change', (state) => {
       if (state === 'active') void look();
@@ -42,5 +42,5 @@ export function useKeepCurrent({ catchUp, shown, runner }: AppStore): void {
       clearInterval(timer);
       returns.remove();
     };
-  }, [catchUp, shown, runner]);
+  }, [catchUpOrShowFault, shown, runner]);
 }

@@ -24,7 +24,9 @@ describe.each(versions)('a database written by %s', (version) => {
 
   it('opens with every record', async () => {
     const { openApp } = await upgrade();
-    expect(await everyRecord(await openApp().repository())).toMatchObject(records);
+    // What the checkpoint held is checked by serving out its lock, below.
+    const { watch, ...kept } = records;
+    expect(await everyRecord(await openApp().repository())).toMatchObject(kept);
   });
 
   it('finds its trades by their notes', async () => {

@@ -22,7 +22,7 @@ async function useRepository() {
   await repository.readJournal(filter, trades[0], 10);
   await repository.readDayNets(['2027-01-11', '2027-01-12']);
   await repository.startStaging();
-  await repository.stage(await repository.readDayRecords(filter.range));
+  await repository.stage(await repository.readBackupDays(filter.range));
   await repository.swapInStaged(calendar, reminders);
   await repository.save({ ledger: {}, logCursor }, { ledger: null, logCursor });
   phone.dispose();

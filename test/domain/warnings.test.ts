@@ -1,7 +1,7 @@
 import { spanInForce } from '@/domain/lock/ledger';
 import { applySettings, limitMetByChanging } from '@/domain/lock/settings';
 import { limitMetByDeleting, limitMetBySaving } from '@/domain/lock/trades';
-import { refresh } from '@/services/session';
+import { catchUp } from '@/services/session';
 
 import { checklist, entry, loss, MIDNIGHT, onboard, traderAfter } from '../lock/trader';
 import { HOUR } from '../support/testPhone';
@@ -9,7 +9,7 @@ import { HOUR } from '../support/testPhone';
 const limits = { firstLoss: false, maxTrades: 4, lossLimit: 70, maxLosses: 2, profitTarget: 100 };
 
 async function viewAfter(steps) {
-  const { session, region } = await refresh((await traderAfter(steps)).openApp());
+  const { session, region } = await catchUp((await traderAfter(steps)).openApp());
   return { ...session, region };
 }
 
@@ -52,6 +52,10 @@ it('a deletion or a tighter limit that would lock is known beforehand', async ()
 it("a form that stays open on a strict closed day shows the day's true end", async () => {
   const { ledger, region } = await viewAfter([onboard({ strict: true }), checklist, loss]);
   const reset = { resetTime: '17:00', resetZone: null };
-  const asSaved = applySettings(ledger, { reset }, { now: ledger.watch.seenAt + HOUR, region });
+  const asSaved = applySettings(
+    ledger,
+    { reset },
+    { now: ledger.checkpoint.seenAt + HOUR, region },
+  );
   expect(spanInForce(asSaved).endsAt).toBe(Date.parse(MIDNIGHT));
 });

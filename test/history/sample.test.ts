@@ -7,7 +7,7 @@ import { RESULTS } from '@/domain/model';
 import { tallyOf } from '@/domain/money/tally';
 import { verdictOf } from '@/domain/review/verdict';
 import { addDays, isWithin } from '@/domain/time/dates';
-import { refresh } from '@/services/session';
+import { catchUp } from '@/services/session';
 
 import { loadSample } from '../../dev/sample/loadSample';
 import { BINANCE, METATRADER } from '../phone/apps';
@@ -28,7 +28,7 @@ async function sample(options = {}, phoneOptions = {}, before = []) {
     ]);
     days.push({ ...day, trades, checklist });
   }
-  const { session } = await refresh(runner);
+  const { session } = await catchUp(runner);
   return { phone, repository, days, trades: days.flatMap((day) => day.trades), ...session };
 }
 

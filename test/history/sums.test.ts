@@ -5,7 +5,7 @@ import { NO_FILTER } from '@/domain/review/journalFilter';
 import { resultsOf } from '@/domain/review/results';
 import { readDayPage, readWeekPage } from '@/services/history';
 import { readJournalPage } from '@/services/journal';
-import { refresh } from '@/services/session';
+import { catchUp } from '@/services/session';
 
 import { createPlayer } from '../../dev/replay/player';
 import { METATRADER } from '../phone/apps';
@@ -101,7 +101,7 @@ test('Home, Journal, Day and Week agree exactly after any logs, edits and deleti
       const rowsOf = async (read) =>
         (await allPages((at) => read(runner, at))).flatMap((page) => page.rows);
 
-      const { session } = await refresh(runner);
+      const { session } = await catchUp(runner);
       expect(shownRow(session.today.day)).toEqual(expectedRow(dates[0], on(dates[0])));
 
       const { nets } = await readJournalPage(runner, NO_FILTER, null);

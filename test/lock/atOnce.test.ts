@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DEFAULT_LIMITS } from '@/domain/lock/limits';
-import { endDay, refresh } from '@/services/session';
+import { endDay, catchUp } from '@/services/session';
 import { changeSettings, protectApps } from '@/services/settings';
 import { deleteTrade, editTrade, logTrade } from '@/services/trades';
 
@@ -19,7 +19,7 @@ const commands = {
     changeSettings(runner, { limits: { ...DEFAULT_LIMITS, maxTradesPerDay: 2 } }),
   untick: (runner) => protectApps(runner, []),
   endDay,
-  refresh,
+  catchUp,
 };
 
 async function resultOf(fire) {

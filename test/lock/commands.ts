@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/domain/forms/settingsForm';
 import { itemKey } from '@/domain/lock/checklist';
 import { deleteAllData } from '@/services/deleteAllData';
-import { dismissNudge, endDay, refresh, submitChecklist, tickItem } from '@/services/session';
+import { dismissNudge, endDay, catchUp, submitChecklist, tickItem } from '@/services/session';
 import { changeSettings, completeOnboarding, protectApps } from '@/services/settings';
 import { deleteTrade, editTrade, logTrade } from '@/services/trades';
 
@@ -43,7 +43,7 @@ export const COMMANDS = [
     (runner) => changeSettings(runner, { ...limits({ maxTradesPerDay: 9 }), strict: true }),
   ],
   ['swapping a protected app', [setUp], (runner) => protectApps(runner, apps(TRADINGVIEW))],
-  ['dismissing the nudge', [...open, launch, refresh], dismissNudge],
-  ['importing an attempt and rolling the day', [...closed, launch, waitADay], refresh],
+  ['dismissing the nudge', [...open, launch, catchUp], dismissNudge],
+  ['importing an attempt and rolling the day', [...closed, launch, waitADay], catchUp],
   ['deleting all data', [setUp, launch], deleteAllData],
 ];

@@ -1,4 +1,4 @@
-import { refresh } from '@/services/session';
+import { catchUp } from '@/services/session';
 
 import { METATRADER, TRADINGVIEW } from '../phone/apps';
 import { SECOND, testPhone } from '../support/testPhone';
@@ -24,7 +24,7 @@ async function coveredApps(phone) {
 
 async function afterRestart({ phone, openApp }) {
   phone.kill();
-  await refresh(openApp());
+  await catchUp(openApp());
   const { query } = phone.database;
   const names = query("SELECT name FROM sqlite_master WHERE type = 'table'").map((t) => t.name);
   const { blocker_log, ...tables } = Object.fromEntries(
@@ -65,7 +65,7 @@ it.each(COMMANDS)('%s is all or nothing, and fails locked', async (_name, before
       const outcome = await outcomeOf(command(trader.openApp()));
       const coveredMeanwhile = await coveredApps(trader.phone);
       const carriesOn =
-        outcome === 'unfinished' || (await outcomeOf(refresh(trader.openApp()))) === 'done';
+        outcome === 'unfinished' || (await outcomeOf(catchUp(trader.openApp()))) === 'done';
       const state = await afterRestart(trader);
 
       const isOld = outcome !== 'done' && JSON.stringify(state) === JSON.stringify(oldState);

@@ -1,4 +1,4 @@
-import { dismissNudge, refresh } from '@/services/session';
+import { dismissNudge, catchUp } from '@/services/session';
 
 import { METATRADER } from '../phone/apps';
 import { DAY, HOUR } from '../support/testPhone';
@@ -56,7 +56,7 @@ it.each([
 
 it('a visit while open waits to be logged until a trade, a dismissal or the reset', async () => {
   const { phone, play, openApp } = await traderAfter([onboard(), checklist]);
-  const visit = async () => (await refresh(openApp())).session.ledger.watch.unloggedVisit;
+  const visit = async () => (await catchUp(openApp())).session.ledger.checkpoint.unloggedVisit;
   const endings = [
     () => play({ do: 'trade', result: 'win' }),
     () => dismissNudge(openApp()),

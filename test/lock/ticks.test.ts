@@ -1,6 +1,6 @@
 import { itemKey } from '@/domain/lock/checklist';
 import { DEFAULT_LIMITS } from '@/domain/lock/limits';
-import { refresh, submitChecklist, tickItem } from '@/services/session';
+import { catchUp, submitChecklist, tickItem } from '@/services/session';
 import { changeSettings } from '@/services/settings';
 
 import { DAY } from '../support/testPhone';
@@ -17,7 +17,7 @@ async function withEveryItemTicked(rules = [news, size]) {
   const keys = session.today.checklist.map(itemKey);
   for (const key of keys) await tickItem(trader.openApp(), key, true);
   async function items() {
-    const { today } = (await refresh(trader.openApp())).session;
+    const { today } = (await catchUp(trader.openApp())).session;
     return today.checklist.map(({ label, checked }) => (checked ? label : `unticked: ${label}`));
   }
   return { ...trader, keys, items };

@@ -15,7 +15,7 @@ import {
   profileTable,
   reminderTable,
   ruleTable,
-  watchTable,
+  checkpointTable,
 } from './tables/settings';
 import { screenshotTable, tradeTable } from './tables/trades';
 
@@ -54,7 +54,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
       return counts ?? { days: 0, trades: 0 };
     },
 
-    async readDayRecords(range) {
+    async readBackupDays(range) {
       const [days, trades, items] = await Promise.all([
         readDays(range),
         readJournal({ ...NO_FILTER, range }, null, NO_LIMIT),
@@ -81,7 +81,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
         ]),
       ),
 
-    swapInStaged: ({ profile, pending, rules, apps, days, watch }, reminders) =>
+    swapInStaged: ({ profile, pending, rules, apps, days, checkpoint }, reminders) =>
       batch([
         ...DELETE_EVERY_RECORD,
         ...COPY_STAGED,
@@ -92,7 +92,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
         ...insertAll(ruleTable, rules),
         ...insertAll(appTable, apps),
         ...insertAll(dayTable, days),
-        ...insertInto(watchTable, watch),
+        ...insertInto(checkpointTable, checkpoint),
         ...insertAll(reminderTable, reminders),
       ]),
 

@@ -20,7 +20,7 @@ export const historyReader = ({ query }: Connection): HistoryReader => ({
     return (await query<DayRow>(sql, [before ?? AFTER_EVERY_DATE, limit])).map(toDay);
   },
 
-  async readMarks() {
+  async readVerdicts() {
     // One row a verdict: ten years of single rows would be slow to cross the bridge.
     const groups = await query<{ verdict: Verdict; dates: string }>(
       `SELECT verdict, group_concat(date) AS dates FROM day_sessions

@@ -17,9 +17,9 @@ import {
   ruleTable,
   toProfile,
   toRule,
-  toWatch,
-  type WatchRow,
-  watchTable,
+  toCheckpoint,
+  type CheckpointRow,
+  checkpointTable,
 } from './tables/settings';
 import { screenshotTable, tradeTable } from './tables/trades';
 
@@ -35,7 +35,7 @@ const LEDGER_PARTS = [
   part(ruleTable, ({ rules }) => rules),
   part(appTable, ({ apps }) => apps),
   part(dayTable, ({ days }) => days),
-  part(watchTable, ({ watch }) => [watch]),
+  part(checkpointTable, ({ checkpoint }) => [checkpoint]),
   part(checklistTable, ({ submitted }) => [submitted]),
   part(tradeTable, ({ trades }) => trades),
   part(screenshotTable, ({ trades }) => trades),
@@ -74,19 +74,19 @@ export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
   },
 
   async readCalendar(from, to) {
-    const [[profile], [watch], [pending], rules, apps, days] = await Promise.all([
+    const [[profile], [checkpoint], [pending], rules, apps, days] = await Promise.all([
       query<ProfileRow>('SELECT * FROM profile'),
-      query<WatchRow>('SELECT * FROM watch'),
+      query<CheckpointRow>('SELECT * FROM watch'),
       query<PendingRow>('SELECT * FROM pending_settings'),
       query<RowOf<Rule>>('SELECT * FROM rules ORDER BY sortOrder'),
       query<ProtectedApp>('SELECT * FROM protected_apps ORDER BY label COLLATE NOCASE, packageId'),
       query<DayRow>(DAYS_AROUND, [from, to]),
     ]);
-    if (!profile && !watch) return null;
-    if (!profile || !watch) throw new Error('The stored profile is incomplete.');
+    if (!profile && !checkpoint) return null;
+    if (!profile || !checkpoint) throw new Error('The stored profile is incomplete.');
     return {
       profile: toProfile(profile),
-      watch: toWatch(watch),
+      checkpoint: toCheckpoint(checkpoint),
       pending: pending ? withLimits(pending) : null,
       rules: rules.map(toRule),
       apps,

@@ -8,7 +8,7 @@ import {
   type LogEntry,
   type Snapshot,
 } from '@/domain/blocker';
-import type { Sighting } from '@/domain/model';
+import type { ClockReading } from '@/domain/model';
 
 import type { Spec } from './NativeBlocker';
 
@@ -21,7 +21,7 @@ export interface Blocker {
   eraseRecords(): Promise<void>;
   listApps(): Promise<InstalledApp[]>;
   health(): Promise<BlockerHealth>;
-  readClocks(): Promise<Sighting>;
+  readClocks(): Promise<ClockReading>;
   openAccessibilitySettings(): Promise<void>;
   openAppInfo(): Promise<void>;
   openLauncher(): Promise<void>;

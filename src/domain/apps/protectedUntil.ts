@@ -10,7 +10,7 @@ export function protectedUntil(
   now: Instant,
 ): Instant | null {
   if (app.leavesAt === null && !calendar.profile.strict) return null;
-  const due = wallTimeOf(calendar.watch, app.leavesAt ?? afterCoolingOff(calendar, now));
+  const due = wallTimeOf(calendar.checkpoint, app.leavesAt ?? afterCoolingOff(calendar, now));
   // The list never shrinks during a closed day.
   const isClosed = dayInForce(calendar).state === 'closed';
   return isClosed ? Math.max(due, spanInForce(calendar).endsAt) : due;

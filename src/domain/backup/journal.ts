@@ -3,7 +3,7 @@ import { tallyOf } from '../money/tally';
 import type { DateRange } from '../review/journalFilter';
 import { verdictOf } from '../review/verdict';
 import { damaged } from './problems';
-import type { DayRecord } from './records';
+import type { BackupDay } from './records';
 
 /** Days and trades together. A part is read, checked and written in one go. */
 const RECORDS_A_PART = 250;
@@ -36,7 +36,7 @@ export function createJournalAudit() {
   const tradeIds = new Set<string>();
   const screenshotNames = new Set<string>();
 
-  function add({ checklist, trades, ...day }: DayRecord) {
+  function add({ checklist, trades, ...day }: BackupDay) {
     const last = days.at(-1);
     if (last && (day.date <= last.date || day.startsAt < last.endsAt)) {
       throw damaged(`its days are out of order at ${day.date}`);

@@ -17,7 +17,7 @@ import {
 import { damaged } from './problems';
 
 /** A day with all that belongs to it. Its tally and verdict are worked out again on restoring. */
-export interface DayRecord extends Omit<DaySession, 'tally'> {
+export interface BackupDay extends Omit<DaySession, 'tally'> {
   checklist: ChecklistItem[];
   /** In the order saved. */
   trades: Trade[];
@@ -93,7 +93,7 @@ const day = z
     path: ['trades'],
   });
 
-export const journalPartSchema: z.ZodType<DayRecord[]> = z.array(day);
+export const journalPartSchema: z.ZodType<BackupDay[]> = z.array(day);
 
 export const backupSettingsSchema = z.object({
   profile: resetSchema.extend({

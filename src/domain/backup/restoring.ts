@@ -1,7 +1,7 @@
-import { type Calendar, dayInForce, spanInForce, type Watch } from '../lock/ledger';
+import { type Calendar, dayInForce, spanInForce, type Checkpoint } from '../lock/ledger';
 import { whyNotErase } from '../lock/erasing';
 import { firstLook } from '../lock/setUp';
-import type { DaySession, Instant, Occasion, Reminder } from '../model';
+import type { DaySession, Instant, LocalTime, Reminder } from '../model';
 import { triggerIdsOf } from '../reminders/triggers';
 import { isWithin } from '../time/dates';
 import { damaged } from './problems';
@@ -19,10 +19,10 @@ export function whyNotRestore(calendar: Calendar): string | null {
 }
 
 export function settingsToBackUp(calendar: Calendar, reminders: Reminder[]): BackupSettings {
-  const { profile, pending, rules, apps, watch } = calendar;
+  const { profile, pending, rules, apps, checkpoint } = calendar;
   const { date, state } = dayInForce(calendar);
-  const millisecondsLeft = spanInForce(calendar).endsAt - watch.seenAt;
-  const clocks = { wall: watch.seenAt, steady: watch.steady };
+  const millisecondsLeft = spanInForce(calendar).endsAt - checkpoint.seenAt;
+  const clocks = { wall: checkpoint.seenAt, steady: checkpoint.steady };
   const lock = state === 'closed' ? { date, millisecondsLeft } : null;
   return { profile, pending, rules, apps, reminders, clocks, lock };
 }
@@ -32,7 +32,7 @@ function remainingLock(
   { lock, clocks }: BackupSettings,
   days: DaySession[],
   now: Instant,
-): Partial<Watch> | null {
+): Partial<Checkpoint> | null {
   if (!lock) return null;
   const day = days.find(({ date, state }) => date === lock.date && state === 'closed');
   if (!day) throw damaged(`the closed day of ${lock.date} is missing`);
@@ -52,14 +52,14 @@ function remainingLock(
 export function restoredCalendar(
   settings: BackupSettings,
   days: DaySession[],
-  occasion: Occasion,
+  localTime: LocalTime,
 ): Calendar {
   const { profile, pending, rules, apps, clocks } = settings;
-  const look = firstLook(days, profile, occasion);
-  const lock = remainingLock(settings, days, occasion.now);
+  const look = firstLook(days, profile, localTime);
+  const lock = remainingLock(settings, days, localTime.now);
   // Steady time goes on from the backup, so each cooling-off still has the time that it had left.
-  const watch = { ...look.watch, steady: clocks.steady, ...lock };
-  return { profile, pending, rules, apps, days: lock ? days : look.days, watch };
+  const checkpoint = { ...look.checkpoint, steady: clocks.steady, ...lock };
+  return { profile, pending, rules, apps, days: lock ? days : look.days, checkpoint };
 }
 
 export const restoredReminders = ({ reminders }: BackupSettings): Reminder[] =>

@@ -1,17 +1,17 @@
 import moment from 'moment-timezone';
 
 import { counted } from '../counted';
-import type { DayDate, Instant, Occasion, Region } from '../model';
+import type { DayDate, Instant, LocalTime, Region } from '../model';
 import { formatSize } from '../money/amount';
 import type { JournalFilter } from '../review/journalFilter';
 import { rangeLabel } from '../review/journalWords';
 
-const stamp = ({ now, region }: Occasion) =>
+const stamp = ({ now, region }: LocalTime) =>
   moment.tz(now, region.zone).format('YYYY-MM-DD-HHmmss');
 
-export const backupFileName = (occasion: Occasion) => `dawnlatch-backup-${stamp(occasion)}.zip`;
+export const backupFileName = (localTime: LocalTime) => `dawnlatch-backup-${stamp(localTime)}.zip`;
 
-export const csvFileName = (occasion: Occasion) => `dawnlatch-trades-${stamp(occasion)}.csv`;
+export const csvFileName = (localTime: LocalTime) => `dawnlatch-trades-${stamp(localTime)}.csv`;
 
 /** "7 January 2027" */
 export const formatBackupDate = (at: Instant, region: Region): string =>
@@ -27,7 +27,7 @@ export const countedInFull = (count: number, one: string, region: Region): strin
 
 const OLD_AFTER_DAYS = 30;
 
-export function backupAge(at: Instant, { now, region }: Occasion) {
+export function backupAge(at: Instant, { now, region }: LocalTime) {
   const dayOf = (instant: Instant) => moment.tz(instant, region.zone).startOf('day');
   const days = dayOf(now).diff(dayOf(at), 'days');
   const words = days > 1 ? `${formatCount(days, region)} days ago` : ['Today', 'Yesterday'][days];

@@ -1,9 +1,9 @@
 import type { BlockerHealth, LogEntry } from '../blocker';
-import type { Occasion, Sighting } from '../model';
+import type { LocalTime, ClockReading } from '../model';
 import { dropStaleTicks } from './checklist';
 import { importLog, noteEvent } from './importLog';
 import { hasLapsed } from './lapse';
-import { type Calendar, dayInForce, type Ledger, withDay, withWatch } from './ledger';
+import { type Calendar, dayInForce, type Ledger, withDay, withCheckpoint } from './ledger';
 import { rollDay } from './rollDay';
 import { advance } from './steadyTime';
 import { capDeadlines, endStrictIfDue } from './strictMode';
@@ -11,7 +11,7 @@ import { capDeadlines, endStrictIfDue } from './strictMode';
 /** What the blocker has to tell: its new log entries, and the clocks as read after them. */
 export interface BlockerNews {
   entries: LogEntry[];
-  sighting: Sighting;
+  sighting: ClockReading;
 }
 
 export interface BlockerReport {
@@ -21,14 +21,18 @@ export interface BlockerReport {
 }
 
 /** Runs before every command. */
-export function catchUp(stored: Calendar, news: BlockerNews | null, occasion: Occasion): Calendar {
-  if (!news) return rollDay(withWatch(stored, { missedLog: true }), occasion);
-  const imported = importLog(stored, news.entries, occasion.region.zone);
-  const timed = withWatch(imported, {
-    ...advance(imported.watch, news.sighting),
+export function catchUpCalendar(
+  stored: Calendar,
+  news: BlockerNews | null,
+  localTime: LocalTime,
+): Calendar {
+  if (!news) return rollDay(withCheckpoint(stored, { missedLog: true }), localTime);
+  const imported = importLog(stored, news.entries, localTime.region.zone);
+  const timed = withCheckpoint(imported, {
+    ...advance(imported.checkpoint, news.sighting),
     missedLog: false,
   });
-  const calendar = rollDay(endStrictIfDue(capDeadlines(timed)), occasion);
+  const calendar = rollDay(endStrictIfDue(capDeadlines(timed)), localTime);
 
   // A day that was left open needs its checklist again, even if the app never saw it end.
   const { date, state } = dayInForce(calendar);
@@ -40,13 +44,15 @@ export function catchUp(stored: Calendar, news: BlockerNews | null, occasion: Oc
 export function settle(
   decided: Ledger,
   { health, news }: BlockerReport,
-  occasion: Occasion,
+  localTime: LocalTime,
 ): Ledger {
   // Changes nothing but a ledger that this command began, which has seen no clocks yet.
-  const timed = news ? withWatch(decided, advance(decided.watch, news.sighting)) : decided;
-  const ledger = dropStaleTicks(rollDay(timed, occasion), occasion.region);
+  const timed = news
+    ? withCheckpoint(decided, advance(decided.checkpoint, news.sighting))
+    : decided;
+  const ledger = dropStaleTicks(rollDay(timed, localTime), localTime.region);
   const { date, state } = dayInForce(ledger);
   const isUnguarded = state === 'closed' && (health === 'off' || health === 'stalled');
   if (!isUnguarded) return ledger;
-  return noteEvent(ledger, date, { kind: 'found_off', at: occasion.now, appLabel: null });
+  return noteEvent(ledger, date, { kind: 'found_off', at: localTime.now, appLabel: null });
 }

@@ -1,7 +1,7 @@
-import type { ChecklistItem, Occasion, Region } from '../model';
+import type { ChecklistItem, LocalTime, Region } from '../model';
 import { Refusal } from '../refusal';
 import { closeIfLimitMet } from './closing';
-import { dayInForce, type Ledger, limitsInForce, withDay, withWatch } from './ledger';
+import { dayInForce, type Ledger, limitsInForce, withDay, withCheckpoint } from './ledger';
 import { formatLimit, limitsOn } from './limits';
 
 /** Holds the text, so that an item whose text changes loses its tick. */
@@ -21,13 +21,15 @@ export function checklistOf(ledger: Ledger, region: Region): ChecklistItem[] {
     .map((rule) => ({ label: rule.text, ruleId: rule.id }));
   return [...fixed, ...own].map((item) => ({
     ...item,
-    checked: ledger.watch.ticks.includes(itemKey(item)),
+    checked: ledger.checkpoint.ticks.includes(itemKey(item)),
   }));
 }
 
 export function dropStaleTicks(ledger: Ledger, region: Region): Ledger {
   const keys = checklistOf(ledger, region).map(itemKey);
-  return withWatch(ledger, { ticks: ledger.watch.ticks.filter((key) => keys.includes(key)) });
+  return withCheckpoint(ledger, {
+    ticks: ledger.checkpoint.ticks.filter((key) => keys.includes(key)),
+  });
 }
 
 function refuseUnlessDue(ledger: Ledger): void {
@@ -38,11 +40,11 @@ function refuseUnlessDue(ledger: Ledger): void {
 
 export function markItem(ledger: Ledger, key: string, checked: boolean): Ledger {
   refuseUnlessDue(ledger);
-  const others = ledger.watch.ticks.filter((ticked) => ticked !== key);
-  return withWatch(ledger, { ticks: checked ? [...others, key] : others });
+  const others = ledger.checkpoint.ticks.filter((ticked) => ticked !== key);
+  return withCheckpoint(ledger, { ticks: checked ? [...others, key] : others });
 }
 
-export function openSession(ledger: Ledger, { now, region }: Occasion): Ledger {
+export function openSession(ledger: Ledger, { now, region }: LocalTime): Ledger {
   refuseUnlessDue(ledger);
   const items = checklistOf(ledger, region);
   if (items.some((item) => !item.checked)) throw new Refusal('Tick every item first.');
@@ -54,5 +56,5 @@ export function openSession(ledger: Ledger, { now, region }: Occasion): Ledger {
     limitsSnapshot: limitsInForce(ledger),
   });
   // A day that the clock came back to keeps its trades, and they may already meet a limit.
-  return closeIfLimitMet(withWatch(opened, { ticks: [] }), now);
+  return closeIfLimitMet(withCheckpoint(opened, { ticks: [] }), now);
 }

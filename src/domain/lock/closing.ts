@@ -1,18 +1,18 @@
-import type { CloseReason, DaySession, Instant, Occasion, Region } from '../model';
+import type { CloseReason, DaySession, Instant, LocalTime, Region } from '../model';
 import { Refusal } from '../refusal';
 import { formatTime } from '../time/words';
 import { dayInForce, type Ledger, limitsInForce, withDay } from './ledger';
 import { firstLimitMet } from './limits';
 import { closeWords, type Limit } from './limitTable';
-import { standingOf } from './standing';
+import { limitUsageOf } from './limitUsage';
 
 const close = (ledger: Ledger, closeReason: CloseReason, closedAt: Instant) =>
-  withDay(ledger, ledger.watch.date, { state: 'closed', closeReason, closedAt });
+  withDay(ledger, ledger.checkpoint.date, { state: 'closed', closeReason, closedAt });
 
 /** The limit that closes the open day as the ledger stands. */
 export const limitMet = (ledger: Ledger): Limit | null =>
   dayInForce(ledger).state === 'open'
-    ? firstLimitMet(limitsInForce(ledger), standingOf(ledger))
+    ? firstLimitMet(limitsInForce(ledger), limitUsageOf(ledger))
     : null;
 
 export function closeIfLimitMet(ledger: Ledger, now: Instant): Ledger {
@@ -20,7 +20,7 @@ export function closeIfLimitMet(ledger: Ledger, now: Instant): Ledger {
   return limit ? close(ledger, limit.reason, now) : ledger;
 }
 
-export function closeByHand(ledger: Ledger, { now }: Occasion): Ledger {
+export function closeByHand(ledger: Ledger, { now }: LocalTime): Ledger {
   if (dayInForce(ledger).state !== 'open') throw new Refusal('Only an open session can be ended.');
   return close(ledger, 'manual', now);
 }

@@ -1,7 +1,7 @@
 import type { DayDate, DaySession, Instant, Span, SteadyTime } from '../model';
 import { addDays, isWithin } from '../time/dates';
 import { resetOf } from '../time/reset';
-import { type Calendar, dayInForce, spanInForce, withDay, withWatch } from './ledger';
+import { type Calendar, dayInForce, spanInForce, withDay, withCheckpoint } from './ledger';
 import { placeDay } from './placeDay';
 
 /** The two clocks are read a moment apart; less than this is not a move. */
@@ -15,14 +15,14 @@ export interface Whereabouts<T> {
 
 const held = <T extends Calendar>(calendar: T, hold: Span | null): Whereabouts<T> => ({
   calendar,
-  date: calendar.watch.date,
+  date: calendar.checkpoint.date,
   hold,
 });
 
 /** From `at`, for the time that the day had left when the app last saw it. */
 const resumedAt = (calendar: Calendar, at: Instant): Span => ({
   startsAt: at,
-  endsAt: at + spanInForce(calendar).endsAt - calendar.watch.seenAt,
+  endsAt: at + spanInForce(calendar).endsAt - calendar.checkpoint.seenAt,
 });
 
 /** The closed date must not reopen, so the next one starts early. */
@@ -34,13 +34,13 @@ function endEarly<T extends Calendar>(calendar: T, day: DaySession, at: Instant)
 function byTheClock<T extends Calendar>(calendar: T, at: Instant, zone: string): Whereabouts<T> {
   const { days, date } = placeDay(calendar.days, at, resetOf(calendar.profile, zone));
   const placed = { ...calendar, days };
-  const wasRenamed = !days.some((day) => day.date === calendar.watch.date);
-  return { calendar: wasRenamed ? withWatch(placed, { date }) : placed, date, hold: null };
+  const wasRenamed = !days.some((day) => day.date === calendar.checkpoint.date);
+  return { calendar: wasRenamed ? withCheckpoint(placed, { date }) : placed, date, hold: null };
 }
 
 /** A clock set back to before the closed day leaves it closed for the time it had left. */
 function unlessSetBack<T extends Calendar>(calendar: T, at: Instant, zone: string) {
-  const { hold, seenAt } = calendar.watch;
+  const { hold, seenAt } = calendar.checkpoint;
   const span = at < seenAt ? resumedAt(calendar, at) : hold;
   const isBefore = at < dayInForce(calendar).startsAt;
   const isInClosedDay = calendar.days.some((day) => day.state === 'closed' && isWithin(day, at));
@@ -50,7 +50,7 @@ function unlessSetBack<T extends Calendar>(calendar: T, at: Instant, zone: strin
 
 /** In strict mode real time ends the closed day, whatever the clock says. */
 function byRealTime<T extends Calendar>(calendar: T, end: SteadyTime, at: Instant, zone: string) {
-  const { hold, seenAt, sighting, steady } = calendar.watch;
+  const { hold, seenAt, sighting, steady } = calendar.checkpoint;
   if (at !== sighting?.wall) {
     // With no reading of real time the clock may run the countdown, but not end it.
     const isRunning = at >= seenAt && isWithin(spanInForce(calendar), at);
@@ -69,8 +69,8 @@ function byRealTime<T extends Calendar>(calendar: T, end: SteadyTime, at: Instan
 /** Which day governs an instant: the closed day in force while it holds, or else the clock's. */
 export function dayAt<T extends Calendar>(calendar: T, at: Instant, zone: string): Whereabouts<T> {
   if (dayInForce(calendar).state !== 'closed') return byTheClock(calendar, at, zone);
-  const { profile, watch } = calendar;
-  return profile.strict && watch.lockEndsAt !== null
-    ? byRealTime(calendar, watch.lockEndsAt, at, zone)
+  const { profile, checkpoint } = calendar;
+  return profile.strict && checkpoint.lockEndsAt !== null
+    ? byRealTime(calendar, checkpoint.lockEndsAt, at, zone)
     : unlessSetBack(calendar, at, zone);
 }

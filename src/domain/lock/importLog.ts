@@ -2,7 +2,7 @@ import type { LogEntry } from '../blocker';
 import type { DayDate, DayEvent, Instant, ProtectedApp, SessionState } from '../model';
 import { isKnownZone } from '../time/zones';
 import { dayAt } from './dayAt';
-import { type Calendar, dayOn, withDay, withWatch } from './ledger';
+import { type Calendar, dayOn, withDay, withCheckpoint } from './ledger';
 import { advance, isAlreadyPast } from './steadyTime';
 import { endStrictIfDue, hasLeft } from './strictMode';
 
@@ -17,11 +17,11 @@ export function noteEvent<T extends Calendar>(calendar: T, date: DayDate, event:
 
 function stateAt(calendar: Calendar, date: DayDate, at: Instant): SessionState {
   const { state, checklistCompletedAt, closedAt } = dayOn(calendar, date);
-  if (calendar.watch.missedLog) {
+  if (calendar.checkpoint.missedLog) {
     if (checklistCompletedAt !== null && at < checklistCompletedAt) return 'pre_checklist';
     if (closedAt !== null && at < closedAt) return 'open';
   }
-  return state === 'open' && date !== calendar.watch.date ? 'pre_checklist' : state;
+  return state === 'open' && date !== calendar.checkpoint.date ? 'pre_checklist' : state;
 }
 
 function importArrival(stored: Calendar, entry: LogEntry, app: ProtectedApp): Calendar {
@@ -30,7 +30,7 @@ function importArrival(stored: Calendar, entry: LogEntry, app: ProtectedApp): Ca
   const apps = stored.apps.map((other) => (other === app ? { ...app, lastSeenAt: at } : other));
   const seen = { ...stored, apps };
   if (hasLeft(seen, app)) return seen;
-  if (entry.kind === 'visit') return withWatch(seen, { unloggedVisit: { appLabel, at } });
+  if (entry.kind === 'visit') return withCheckpoint(seen, { unloggedVisit: { appLabel, at } });
 
   const { calendar, date } = dayAt(seen, at, entry.zone);
   // The service can be a step behind the database, and that is not the trader's fault.
@@ -45,10 +45,10 @@ function importOutage(stored: Calendar, entry: LogEntry, kind: DayEvent['kind'])
 }
 
 function importEntry(stored: Calendar, entry: LogEntry): Calendar {
-  const { watch } = stored;
-  const calendar = isAlreadyPast(watch, entry)
+  const { checkpoint } = stored;
+  const calendar = isAlreadyPast(checkpoint, entry)
     ? stored
-    : endStrictIfDue(withWatch(stored, advance(watch, entry)));
+    : endStrictIfDue(withCheckpoint(stored, advance(checkpoint, entry)));
 
   switch (entry.kind) {
     case 'attempt':
@@ -60,7 +60,7 @@ function importEntry(stored: Calendar, entry: LogEntry): Calendar {
       return importOutage(calendar, entry, 'switched_off');
     case 'started':
       // A start that follows a boot is no outage: the phone was off.
-      return entry.boot === watch.sighting?.boot
+      return entry.boot === checkpoint.sighting?.boot
         ? importOutage(calendar, entry, 'restarted')
         : calendar;
     case 'clock_changed':

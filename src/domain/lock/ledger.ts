@@ -8,21 +8,21 @@ import type {
   Profile,
   ProtectedApp,
   Rule,
-  Sighting,
+  ClockReading,
   Span,
   SteadyTime,
   Trade,
 } from '../model';
 
 /** What the app remembers of its last look at the phone. */
-export interface Watch {
+export interface Checkpoint {
   /** The day in force. */
   date: DayDate;
   seenAt: Instant;
   /** Stands in for a closed day's own interval once the clock has been moved. */
   hold: Span | null;
   /** The latest reading of the phone's clocks, and the steady time at that reading. */
-  sighting: Sighting | null;
+  sighting: ClockReading | null;
   steady: SteadyTime;
   /** When the closed day ends in real time. Strict mode goes by this. */
   lockEndsAt: SteadyTime | null;
@@ -41,7 +41,7 @@ export interface Calendar {
   apps: ProtectedApp[];
   /** In date order: the day in force, and the stored days around each instant in play. */
   days: DaySession[];
-  watch: Watch;
+  checkpoint: Checkpoint;
 }
 
 /** Everything that a command may read or change. Commands return a changed copy. */
@@ -58,10 +58,11 @@ export function dayOn(calendar: Calendar, date: DayDate): DaySession {
   return day;
 }
 
-export const dayInForce = (calendar: Calendar): DaySession => dayOn(calendar, calendar.watch.date);
+export const dayInForce = (calendar: Calendar): DaySession =>
+  dayOn(calendar, calendar.checkpoint.date);
 
 export const spanInForce = (calendar: Calendar): Span =>
-  calendar.watch.hold ?? dayInForce(calendar);
+  calendar.checkpoint.hold ?? dayInForce(calendar);
 
 export const limitsInForce = (calendar: Calendar): Limits =>
   dayInForce(calendar).limitsSnapshot ?? calendar.profile.limits;
@@ -82,7 +83,10 @@ export const withDay = <T extends Calendar>(
   days: calendar.days.map((day) => (day.date === date ? { ...day, ...change } : day)),
 });
 
-export const withWatch = <T extends Calendar>(calendar: T, change: Partial<Watch>): T => ({
+export const withCheckpoint = <T extends Calendar>(
+  calendar: T,
+  change: Partial<Checkpoint>,
+): T => ({
   ...calendar,
-  watch: { ...calendar.watch, ...change },
+  checkpoint: { ...calendar.checkpoint, ...change },
 });

@@ -1,7 +1,7 @@
 import type { BigSource } from 'big.js';
 
 import type { CloseReason, Limits } from '../model';
-import type { Standing } from './standing';
+import type { LimitUsage } from './limitUsage';
 
 export interface CloseWords {
   /** Followed by the time, on Home and the overlay. */
@@ -21,7 +21,7 @@ export interface Limit extends CloseWords {
   negative?: true;
   title: string;
   hint: string;
-  measure(standing: Standing): BigSource;
+  measure(usage: LimitUsage): BigSource;
   /** Its checklist item. */
   pledge(value: string): string;
   /** Above the button of a save that would lock. */

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { Limits } from '../model';
 import { formatSize, type NumberMarks, toAmount } from '../money/amount';
 import { type Limit, LIMIT_TABLE, LISTED_LIMITS } from './limitTable';
-import type { Standing } from './standing';
+import type { LimitUsage } from './limitUsage';
 
 export const DEFAULT_LIMITS: Limits = {
   maxTradesPerDay: 3,
@@ -36,8 +36,8 @@ export function formatLimit(limit: Limit, limits: Limits, marks: NumberMarks): s
 export const needsAmounts = (limits: Limits): boolean =>
   limitsOn(limits).some((limit) => limit.unit === 'money');
 
-export const firstLimitMet = (limits: Limits, standing: Standing): Limit | null =>
-  LIMIT_TABLE.find((limit) => thresholdOf(limit, limits)?.lte(limit.measure(standing))) ?? null;
+export const firstLimitMet = (limits: Limits, usage: LimitUsage): Limit | null =>
+  LIMIT_TABLE.find((limit) => thresholdOf(limit, limits)?.lte(limit.measure(usage))) ?? null;
 
 /** Judges each limit alone, and takes the new value only where it is tighter. */
 export const tighterOf = (current: Limits, next: Limits): Limits =>
@@ -61,11 +61,11 @@ export interface Headroom {
 }
 
 /** What is left of each limit that is on. */
-export const headroomOf = (limits: Limits, standing: Standing, marks: NumberMarks): Headroom[] =>
+export const headroomOf = (limits: Limits, usage: LimitUsage, marks: NumberMarks): Headroom[] =>
   LISTED_LIMITS.flatMap((limit) => {
     const threshold = thresholdOf(limit, limits);
     if (!threshold) return [];
-    const measured = Big(limit.measure(standing));
+    const measured = Big(limit.measure(usage));
     const reached = measured.gt(threshold) ? threshold : measured;
     return {
       limit,

@@ -1,11 +1,11 @@
-import type { Instant, Occasion, ResetSetting } from '../model';
+import type { Instant, LocalTime, ResetSetting } from '../model';
 import { dateAt, endOfDate, resetOf } from '../time/reset';
 import { dayInForce, dayOn, type Ledger, spanInForce } from './ledger';
 import { placeDay } from './placeDay';
 import { applySettings } from './settings';
 
 /** By the clock alone, as for a trader with no days yet. */
-export function nextReset(setting: ResetSetting, { now, region }: Occasion): Instant {
+export function nextReset(setting: ResetSetting, { now, region }: LocalTime): Instant {
   const reset = resetOf(setting, region.zone);
   return endOfDate(dateAt(now, reset), reset);
 }
@@ -19,13 +19,13 @@ export type ResetOutlook =
 export function resetOutlook(
   ledger: Ledger,
   reset: ResetSetting,
-  occasion: Occasion,
+  localTime: LocalTime,
 ): ResetOutlook {
-  const saved = applySettings(ledger, { reset }, occasion);
+  const saved = applySettings(ledger, { reset }, localTime);
   const { endsAt } = spanInForce(saved);
-  if (saved.watch.date > ledger.watch.date) return { effect: 'ends_today', endsAt };
+  if (saved.checkpoint.date > ledger.checkpoint.date) return { effect: 'ends_today', endsAt };
   if (!dayInForce(saved).limitsSnapshot) return { effect: 'at_once', endsAt };
 
-  const { days, date } = placeDay(saved.days, endsAt, resetOf(reset, occasion.region.zone));
+  const { days, date } = placeDay(saved.days, endsAt, resetOf(reset, localTime.region.zone));
   return { effect: 'next_day', endsAt, nextEndsAt: dayOn({ ...saved, days }, date).endsAt };
 }

@@ -1,11 +1,16 @@
-import type { DayDate, Instant, Occasion } from '../model';
+import type { DayDate, Instant, LocalTime } from '../model';
 import { dayAt } from './dayAt';
-import { type Calendar, dayInForce, dayOn, spanInForce, withDay, withWatch } from './ledger';
+import { type Calendar, dayInForce, dayOn, spanInForce, withDay, withCheckpoint } from './ledger';
 import { deadlineAfter } from './steadyTime';
 import { hasLeft } from './strictMode';
 
 function enterDay<T extends Calendar>(calendar: T, date: DayDate): T {
-  const entered = withWatch(calendar, { date, ticks: [], unloggedVisit: null, lockEndsAt: null });
+  const entered = withCheckpoint(calendar, {
+    date,
+    ticks: [],
+    unloggedVisit: null,
+    lockEndsAt: null,
+  });
   const wasLeftOpen = dayOn(calendar, date).state === 'open';
   return wasLeftOpen ? withDay(entered, date, { state: 'pre_checklist' }) : entered;
 }
@@ -23,17 +28,17 @@ function releaseApps<T extends Calendar>(calendar: T): T {
 
 /** Kept up to date outside strict mode too, so that it can be switched on while closed. */
 function timeLock<T extends Calendar>(calendar: T, now: Instant): T {
-  const { profile, watch } = calendar;
+  const { profile, checkpoint } = calendar;
   if (dayInForce(calendar).state !== 'closed') return calendar;
-  if (profile.strict && watch.lockEndsAt !== null) return calendar;
+  if (profile.strict && checkpoint.lockEndsAt !== null) return calendar;
   const left = spanInForce(calendar).endsAt - now;
-  return withWatch(calendar, { lockEndsAt: deadlineAfter(watch, now, left) });
+  return withCheckpoint(calendar, { lockEndsAt: deadlineAfter(checkpoint, now, left) });
 }
 
 /** Makes the day that governs `now` the day in force. */
-export function rollDay<T extends Calendar>(stored: T, { now, region }: Occasion): T {
+export function rollDay<T extends Calendar>(stored: T, { now, region }: LocalTime): T {
   const { calendar, date, hold } = dayAt(stored, now, region.zone);
-  const seen = withWatch(calendar, { hold, seenAt: now });
-  const current = date === seen.watch.date ? seen : enterDay(seen, date);
+  const seen = withCheckpoint(calendar, { hold, seenAt: now });
+  const current = date === seen.checkpoint.date ? seen : enterDay(seen, date);
   return timeLock(releaseApps(applyPending(current)), now);
 }

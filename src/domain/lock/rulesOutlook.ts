@@ -1,4 +1,4 @@
-import type { Instant, Limits, Occasion } from '../model';
+import type { Instant, Limits, LocalTime } from '../model';
 import { type Ledger, limitsInForce } from './ledger';
 import type { Limit } from './limitTable';
 import { applySettings, limitMetByChanging, type Settings } from './settings';
@@ -17,15 +17,15 @@ export interface RulesOutlook {
 export function rulesOutlook(
   ledger: Ledger,
   change: Pick<Settings, 'limits' | 'strict'>,
-  occasion: Occasion,
+  localTime: LocalTime,
 ): RulesOutlook {
-  const saved = applySettings(ledger, change, occasion);
+  const saved = applySettings(ledger, change, localTime);
   const deadline = saved.profile.strictEndsAt;
-  const strictEndsAt = deadline === null ? null : wallTimeOf(saved.watch, deadline);
+  const strictEndsAt = deadline === null ? null : wallTimeOf(saved.checkpoint, deadline);
   return {
     today: limitsInForce(saved),
     tomorrow: change.limits,
     limitMet: limitMetByChanging(ledger, change.limits),
-    strictEndsAt: strictEndsAt !== null && strictEndsAt > occasion.now ? strictEndsAt : null,
+    strictEndsAt: strictEndsAt !== null && strictEndsAt > localTime.now ? strictEndsAt : null,
   };
 }

@@ -1,6 +1,6 @@
-import type { DaySession, Occasion, ResetSetting } from '../model';
+import type { DaySession, LocalTime, ResetSetting } from '../model';
 import { resetOf } from '../time/reset';
-import type { Calendar, Ledger, Watch } from './ledger';
+import type { Calendar, Ledger, Checkpoint } from './ledger';
 import { placeDay } from './placeDay';
 import { type AppChoice, chooseApps } from './protectedApps';
 import { applySettings, type Settings } from './settings';
@@ -13,10 +13,10 @@ export interface SetUp extends Settings {
 export function firstLook(
   stored: readonly DaySession[],
   reset: ResetSetting,
-  { now, region }: Occasion,
-): Pick<Calendar, 'days' | 'watch'> {
+  { now, region }: LocalTime,
+): Pick<Calendar, 'days' | 'checkpoint'> {
   const { days, date } = placeDay(stored, now, resetOf(reset, region.zone));
-  const watch: Watch = {
+  const checkpoint: Checkpoint = {
     date,
     seenAt: now,
     hold: null,
@@ -30,16 +30,16 @@ export function firstLook(
   const isLeftOpen = (day: DaySession) => day.date === date && day.state === 'open';
   return {
     days: days.map((day) => (isLeftOpen(day) ? { ...day, state: 'pre_checklist' } : day)),
-    watch,
+    checkpoint,
   };
 }
 
-export function startLedger(profileId: string, setUp: SetUp, occasion: Occasion): Ledger {
+export function startLedger(profileId: string, setUp: SetUp, localTime: LocalTime): Ledger {
   const { traderType, limits, strict, reset, rules, apps } = setUp;
-  const { days, watch } = firstLook([], reset, occasion);
+  const { days, checkpoint } = firstLook([], reset, localTime);
   const empty: Ledger = {
     days,
-    watch,
+    checkpoint,
     profile: {
       id: profileId,
       traderType,
@@ -47,13 +47,13 @@ export function startLedger(profileId: string, setUp: SetUp, occasion: Occasion)
       ...reset,
       strict,
       strictEndsAt: null,
-      createdAt: occasion.now,
+      createdAt: localTime.now,
     },
     pending: null,
     rules: [],
     apps: [],
     trades: [],
-    submitted: { sessionDate: watch.date, items: [] },
+    submitted: { sessionDate: checkpoint.date, items: [] },
   };
-  return chooseApps(applySettings(empty, { rules }, occasion), apps, occasion.now);
+  return chooseApps(applySettings(empty, { rules }, localTime), apps, localTime.now);
 }

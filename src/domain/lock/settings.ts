@@ -1,4 +1,4 @@
-import type { Instant, Limits, Occasion, ResetSetting, Rule, TraderType } from '../model';
+import type { Instant, Limits, LocalTime, ResetSetting, Rule, TraderType } from '../model';
 import { addDays } from '../time/dates';
 import { closeIfLimitMet, limitMet } from './closing';
 import { dayInForce, type Ledger, withDay } from './ledger';
@@ -47,12 +47,12 @@ export const limitMetByChanging = (ledger: Ledger, limits: Limits): Limit | null
 export function applySettings(
   stored: Ledger,
   { traderType = stored.profile.traderType, limits, rules, strict, reset }: Partial<Settings>,
-  occasion: Occasion,
+  localTime: LocalTime,
 ): Ledger {
-  const { now } = occasion;
+  const { now } = localTime;
   let ledger = { ...stored, profile: { ...stored.profile, ...reset, traderType } };
   if (rules) ledger = { ...ledger, rules: toRules(ledger, rules, now) };
   if (strict !== undefined) ledger = chooseStrict(ledger, strict, now);
   if (limits) ledger = withLimits(ledger, limits);
-  return rollDay(closeIfLimitMet(ledger, now), occasion);
+  return rollDay(closeIfLimitMet(ledger, now), localTime);
 }

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 
 import type { Snapshot } from '../blocker';
-import type { DayDate, Instant, Occasion, TimeOfDay } from '../model';
+import type { DayDate, Instant, LocalTime, TimeOfDay } from '../model';
 import { addDays } from '../time/dates';
 import { dateAt, endOfDate, resetOf } from '../time/reset';
 import { closeSentence } from './closing';
@@ -20,7 +20,7 @@ const resetsAfter = memoizeOne((end: Instant, date: DayDate, time: TimeOfDay, zo
 /** The ends of the days that follow the day in force. */
 function comingResets(calendar: Calendar, phoneZone: string): Instant[] {
   const { time, zone } = resetOf(calendar.profile, phoneZone);
-  const { hold, date } = calendar.watch;
+  const { hold, date } = calendar.checkpoint;
   // What follows a hold is up to the clock alone, which may be far from the held date.
   return resetsAfter(spanInForce(calendar).endsAt, hold ? '' : date, time, zone);
 }
@@ -35,7 +35,7 @@ export function ringStart(calendar: Calendar): Instant {
 export function snapshotOf(
   calendar: Calendar | null,
   logCursor: number,
-  { now, region }: Occasion,
+  { now, region }: LocalTime,
 ): Snapshot {
   const day = calendar && dayInForce(calendar);
   const span = calendar ? spanInForce(calendar) : { startsAt: now, endsAt: now + 1 };

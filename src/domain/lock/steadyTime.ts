@@ -1,12 +1,15 @@
-import type { Instant, Sighting, SteadyTime } from '../model';
-import type { Watch } from './ledger';
+import type { Instant, ClockReading, SteadyTime } from '../model';
+import type { Checkpoint } from './ledger';
 
 /**
  * Moves steady time on to a new reading. While the phone stays on, elapsed time counts. Across a
  * restart only the wall clock can say how long it was off, measured from the last reading so that
  * a jump seen before it is left out.
  */
-export function advance({ sighting: last, steady }: Watch, { wall, elapsed, boot }: Sighting) {
+export function advance(
+  { sighting: last, steady }: Checkpoint,
+  { wall, elapsed, boot }: ClockReading,
+) {
   const sighting = { wall, elapsed, boot };
   if (!last) return { sighting, steady };
   const stayedOn = boot === last.boot && elapsed >= last.elapsed;
@@ -14,13 +17,13 @@ export function advance({ sighting: last, steady }: Watch, { wall, elapsed, boot
   return { sighting, steady: steady + passed };
 }
 
-export const isAlreadyPast = ({ sighting: last }: Watch, seen: Sighting): boolean =>
+export const isAlreadyPast = ({ sighting: last }: Checkpoint, seen: ClockReading): boolean =>
   last !== null && seen.boot === last.boot && seen.elapsed < last.elapsed;
 
 /** When the clocks could not be read, time since the last reading only pushes a deadline later. */
-export const deadlineAfter = (watch: Watch, now: Instant, duration: number): SteadyTime =>
-  watch.steady + Math.max(0, now - (watch.sighting?.wall ?? now)) + duration;
+export const deadlineAfter = (checkpoint: Checkpoint, now: Instant, duration: number): SteadyTime =>
+  checkpoint.steady + Math.max(0, now - (checkpoint.sighting?.wall ?? now)) + duration;
 
 /** What the phone's clock will show at a deadline, if nobody moves it. */
-export const wallTimeOf = (watch: Watch, deadline: SteadyTime): Instant =>
-  (watch.sighting?.wall ?? watch.seenAt) + deadline - watch.steady;
+export const wallTimeOf = (checkpoint: Checkpoint, deadline: SteadyTime): Instant =>
+  (checkpoint.sighting?.wall ?? checkpoint.seenAt) + deadline - checkpoint.steady;

@@ -6,10 +6,10 @@ const COOLING_OFF_MS = 24 * 60 * 60 * 1000;
 
 /** When something loosened now in strict mode takes effect. */
 export const afterCoolingOff = (calendar: Calendar, now: Instant): SteadyTime =>
-  deadlineAfter(calendar.watch, now, COOLING_OFF_MS);
+  deadlineAfter(calendar.checkpoint, now, COOLING_OFF_MS);
 
-const isDue = ({ watch }: Calendar, deadline: SteadyTime | null) =>
-  deadline !== null && deadline <= watch.steady;
+const isDue = ({ checkpoint }: Calendar, deadline: SteadyTime | null) =>
+  deadline !== null && deadline <= checkpoint.steady;
 
 export const hasLeft = (calendar: Calendar, app: ProtectedApp): boolean =>
   isDue(calendar, app.leavesAt);
@@ -31,14 +31,14 @@ export const endStrictIfDue = <T extends Calendar>(calendar: T): T =>
 
 /** A deadline set while the clocks could not be read is late by any jump, which can be years. */
 export function capDeadlines(calendar: Calendar): Calendar {
-  const { profile, apps, watch } = calendar;
+  const { profile, apps, checkpoint } = calendar;
   const { startsAt, endsAt } = dayInForce(calendar);
   const cap = (deadline: SteadyTime | null, longest: number) =>
-    deadline === null ? null : Math.min(deadline, watch.steady + longest);
+    deadline === null ? null : Math.min(deadline, checkpoint.steady + longest);
   return {
     ...calendar,
     profile: { ...profile, strictEndsAt: cap(profile.strictEndsAt, COOLING_OFF_MS) },
     apps: apps.map((app) => ({ ...app, leavesAt: cap(app.leavesAt, COOLING_OFF_MS) })),
-    watch: { ...watch, lockEndsAt: cap(watch.lockEndsAt, endsAt - startsAt) },
+    checkpoint: { ...checkpoint, lockEndsAt: cap(checkpoint.lockEndsAt, endsAt - startsAt) },
   };
 }

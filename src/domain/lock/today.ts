@@ -1,11 +1,11 @@
 import type { ChecklistItem, DaySession, Instant, Limits, Region, Trade, Verdict } from '../model';
-import { type Mark, type Streak, streakOf, weekMarks } from '../review/streak';
+import { type DayVerdict, type Streak, streakOf, weekVerdicts } from '../review/streak';
 import { blockedAttempts, verdictOf } from '../review/verdict';
 import { checklistOf } from './checklist';
 import { dayInForce, type Ledger, limitsInForce, spanInForce, tradesOn } from './ledger';
 import { type Headroom, headroomOf } from './limits';
 import { ringStart } from './snapshot';
-import { standingOf } from './standing';
+import { limitUsageOf } from './limitUsage';
 
 /** The day in force, as the screens show it. */
 export interface Today {
@@ -23,25 +23,25 @@ export interface Today {
   blockedAttempts: number;
   verdict: Verdict;
   streak: Streak;
-  week: Mark[];
+  week: DayVerdict[];
 }
 
-export function todayOf(ledger: Ledger, marks: readonly Mark[], region: Region): Today {
+export function todayOf(ledger: Ledger, verdicts: readonly DayVerdict[], region: Region): Today {
   const day = dayInForce(ledger);
   const limits = limitsInForce(ledger);
-  const standing = standingOf(ledger);
+  const usage = limitUsageOf(ledger);
   return {
     day,
     endsAt: spanInForce(ledger).endsAt,
     ringFrom: ringStart(ledger),
     limits,
-    used: standing.trades,
-    headroom: headroomOf(limits, standing, region),
+    used: usage.trades,
+    headroom: headroomOf(limits, usage, region),
     trades: tradesOn(ledger, day.date).reverse(),
     checklist: checklistOf(ledger, region),
     blockedAttempts: blockedAttempts(day),
     verdict: verdictOf(day),
-    streak: streakOf(marks, day.date),
-    week: weekMarks(marks, day.date),
+    streak: streakOf(verdicts, day.date),
+    week: weekVerdicts(verdicts, day.date),
   };
 }

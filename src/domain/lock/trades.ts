@@ -1,8 +1,15 @@
-import type { DayDate, Occasion, Screenshot, Trade } from '../model';
+import type { DayDate, LocalTime, Screenshot, Trade } from '../model';
 import { tallyOf } from '../money/tally';
 import { Refusal } from '../refusal';
 import { closeIfLimitMet, limitMet } from './closing';
-import { dayInForce, type Ledger, limitsInForce, tradesOn, withDay, withWatch } from './ledger';
+import {
+  dayInForce,
+  type Ledger,
+  limitsInForce,
+  tradesOn,
+  withDay,
+  withCheckpoint,
+} from './ledger';
 import { needsAmounts } from './limits';
 import type { Limit } from './limitTable';
 
@@ -53,10 +60,13 @@ function withEntry(ledger: Ledger, entry: TradeEntry, now: number): Ledger {
     updatedAt: now,
     screenshots: [],
   };
-  return withTrades(withWatch(ledger, { unloggedVisit: null }), date, [...ledger.trades, trade]);
+  return withTrades(withCheckpoint(ledger, { unloggedVisit: null }), date, [
+    ...ledger.trades,
+    trade,
+  ]);
 }
 
-export function recordTrade(ledger: Ledger, entry: TradeEntry, { now }: Occasion): Ledger {
+export function recordTrade(ledger: Ledger, entry: TradeEntry, { now }: LocalTime): Ledger {
   const { date, state } = dayInForce(ledger);
   const stored = findTrade(ledger, entry.id);
   if (!stored && state === 'pre_checklist') {
@@ -69,12 +79,12 @@ export function recordTrade(ledger: Ledger, entry: TradeEntry, { now }: Occasion
   return closeIfLimitMet(withEntry(ledger, entry, now), now);
 }
 
-export const reviseTrade = (ledger: Ledger, entry: TradeEntry, occasion: Occasion): Ledger =>
-  recordTrade(ledger, { ...entry, id: storedTrade(ledger, entry.id).id }, occasion);
+export const reviseTrade = (ledger: Ledger, entry: TradeEntry, localTime: LocalTime): Ledger =>
+  recordTrade(ledger, { ...entry, id: storedTrade(ledger, entry.id).id }, localTime);
 
 /** The limit that saving this entry, new or edited, would close the day on. */
 export const limitMetBySaving = (ledger: Ledger, entry: TradeEntry): Limit | null =>
-  limitMet(withEntry(ledger, entry, ledger.watch.seenAt));
+  limitMet(withEntry(ledger, entry, ledger.checkpoint.seenAt));
 
 function without(ledger: Ledger, trade: Trade): Ledger {
   const others = ledger.trades.filter(({ id }) => id !== trade.id);
@@ -85,7 +95,7 @@ function without(ledger: Ledger, trade: Trade): Ledger {
 export const limitMetByDeleting = (ledger: Ledger, trade: Trade): Limit | null =>
   limitMet(without(ledger, trade));
 
-export const removeTrade = (ledger: Ledger, id: string, { now }: Occasion): Ledger =>
+export const removeTrade = (ledger: Ledger, id: string, { now }: LocalTime): Ledger =>
   closeIfLimitMet(without(ledger, storedTrade(ledger, id)), now);
 
 export function changeScreenshots(

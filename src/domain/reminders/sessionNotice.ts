@@ -1,5 +1,5 @@
 import type { Today } from '../lock/today';
-import type { Instant, Occasion } from '../model';
+import type { Instant, LocalTime } from '../model';
 import { formatTime } from '../time/words';
 
 const WARNING_LEAD_MS = 10 * 60 * 1000;
@@ -16,7 +16,7 @@ export interface SessionNotice extends Message {
 }
 
 /** Null unless the session is open. */
-export function sessionNoticeOf(today: Today, { now, region }: Occasion): SessionNotice | null {
+export function sessionNoticeOf(today: Today, { now, region }: LocalTime): SessionNotice | null {
   const { day, endsAt, used, limits } = today;
   if (day.state !== 'open' || now >= endsAt) return null;
   return {

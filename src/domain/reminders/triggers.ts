@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import type { Instant, Occasion, Reminder, TimeOfDay } from '../model';
+import type { Instant, LocalTime, Reminder, TimeOfDay } from '../model';
 import { addDays, DATE_FORMAT } from '../time/dates';
 
 /** An alarm for one weekday of a reminder, and when it next goes off. */
@@ -29,7 +29,7 @@ export const triggerIdsOf = ({ id, weekdays }: Pick<Reminder, 'id' | 'weekdays'>
 
 export const isReminderTrigger = (id: string): boolean => id.startsWith(ID_PREFIX);
 
-function nextOn(weekday: number, time: TimeOfDay, { now, region }: Occasion): Instant {
+function nextOn(weekday: number, time: TimeOfDay, { now, region }: LocalTime): Instant {
   const today = moment.tz(now, region.zone);
   const inDays = (days: number) =>
     moment.tz(`${addDays(today.format(DATE_FORMAT), days)}T${time}`, region.zone).valueOf();
@@ -38,11 +38,11 @@ function nextOn(weekday: number, time: TimeOfDay, { now, region }: Occasion): In
   return soonest > now ? soonest : inDays(daysAway + 7);
 }
 
-export const triggersOf = ({ id, time, weekdays }: Reminder, occasion: Occasion): Trigger[] =>
-  weekdays.map((weekday) => ({ id: triggerId(id, weekday), at: nextOn(weekday, time, occasion) }));
+export const triggersOf = ({ id, time, weekdays }: Reminder, localTime: LocalTime): Trigger[] =>
+  weekdays.map((weekday) => ({ id: triggerId(id, weekday), at: nextOn(weekday, time, localTime) }));
 
-export const nextFiring = ({ time, weekdays }: Timing, occasion: Occasion): Instant =>
-  Math.min(...weekdays.map((weekday) => nextOn(weekday, time, occasion)));
+export const nextFiring = ({ time, weekdays }: Timing, localTime: LocalTime): Instant =>
+  Math.min(...weekdays.map((weekday) => nextOn(weekday, time, localTime)));
 
 /**
  * What to cancel and schedule so that the phone's triggers are those of `reminders`. A trigger
@@ -51,14 +51,14 @@ export const nextFiring = ({ time, weekdays }: Timing, occasion: Occasion): Inst
 export function planTriggers(
   reminders: Reminder[],
   { waiting, justShown }: PhoneTriggers,
-  occasion: Occasion,
+  localTime: LocalTime,
 ) {
   const enabled = reminders.filter((reminder) => reminder.enabled);
   const wanted = new Set(enabled.flatMap(triggerIdsOf));
   const overdue = waiting.filter(
-    ({ id, at }) => wanted.has(id) && id !== justShown && at <= occasion.now,
+    ({ id, at }) => wanted.has(id) && id !== justShown && at <= localTime.now,
   );
-  const earlier = { ...occasion, now: occasion.now - LONGEST_DELAY_MS };
+  const earlier = { ...localTime, now: localTime.now - LONGEST_DELAY_MS };
 
   // Setting this one again would move it to next week before it has been shown.
   const isRunningLate = ({ id, time }: Reminder, weekday: number) =>

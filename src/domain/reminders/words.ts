@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import type { Occasion, Region, Reminder } from '../model';
+import type { LocalTime, Region, Reminder } from '../model';
 import { formatTimeOfDay } from '../time/words';
 import { nextFiring, type Timing } from './triggers';
 
@@ -36,9 +36,9 @@ export const describeTiming = ({ time, weekdays }: Timing, region: Region): stri
   `${describeWeekdays(weekdays)} at ${formatTimeOfDay(time, region)}`;
 
 /** "today", "tomorrow", "Sunday", or "Thu 14 Jan" when it is a whole week away. */
-export function describeNextDay(timing: Timing, occasion: Occasion): string {
-  const { zone } = occasion.region;
-  return moment.tz(nextFiring(timing, occasion), zone).calendar(moment.tz(occasion.now, zone), {
+export function describeNextDay(timing: Timing, localTime: LocalTime): string {
+  const { zone } = localTime.region;
+  return moment.tz(nextFiring(timing, localTime), zone).calendar(moment.tz(localTime.now, zone), {
     sameDay: '[today]',
     nextDay: '[tomorrow]',
     nextWeek: 'dddd',

@@ -15,7 +15,7 @@ export const formatShortDate = dated(unbroken('D MMM'));
 /** "Wed 6 Jan" */
 export const formatDay = dated('ddd D MMM');
 
-export const weekdayName = (date: DayDate): string => calendarDate(date).format('dddd');
+export const weekdayOfDate = (date: DayDate): string => calendarDate(date).format('dddd');
 
 export const monthName = (date: DayDate): string => calendarDate(date).format('MMMM YYYY');
 

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import { unbroken } from '../lineBreaks';
-import type { DayDate, Instant, Occasion, Region, TimeOfDay } from '../model';
+import type { DayDate, Instant, LocalTime, Region, TimeOfDay } from '../model';
 import { calendarDate } from './dates';
 
 const TWELVE_HOUR = unbroken('h:mm A');
@@ -17,7 +17,7 @@ export const formatTimeOfDay = (time: TimeOfDay, region: Region): string =>
 /** "Thursday 7 January" */
 export const formatLongDate = (date: DayDate): string => calendarDate(date).format('dddd D MMMM');
 
-function formatNear(at: Instant, { now, region }: Occasion, word: (day: string) => string) {
+function formatNear(at: Instant, { now, region }: LocalTime, word: (day: string) => string) {
   const dated = word('ddd D MMM');
   return moment.tz(at, region.zone).calendar(moment.tz(now, region.zone), {
     sameDay: word('[today]'),
@@ -30,17 +30,17 @@ function formatNear(at: Instant, { now, region }: Occasion, word: (day: string) 
 }
 
 /** For a caption: "Tomorrow, 00:00". */
-export function formatWhen(at: Instant, occasion: Occasion): string {
-  const words = formatNear(at, occasion, (day) => `${day}, ${timeFormat(occasion.region)}`);
+export function formatWhen(at: Instant, localTime: LocalTime): string {
+  const words = formatNear(at, localTime, (day) => `${day}, ${timeFormat(localTime.region)}`);
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 /** "12:00 AM tomorrow" is easily misread, so twelve o'clock goes by its name. */
-function nameTwelveOClock(at: Instant, occasion: Occasion): string | null {
-  const { now, region } = occasion;
+function nameTwelveOClock(at: Instant, localTime: LocalTime): string | null {
+  const { now, region } = localTime;
   const local = moment.tz(at, region.zone);
   const time = local.format('HH:mm');
-  if (time === '12:00') return formatNear(at, occasion, (day) => `[noon] ${day}`);
+  if (time === '12:00') return formatNear(at, localTime, (day) => `[noon] ${day}`);
   if (time !== '00:00') return null;
 
   const endsDayIn = (days: number) =>
@@ -53,9 +53,9 @@ function nameTwelveOClock(at: Instant, occasion: Occasion): string | null {
 }
 
 /** For a sentence, after "until" or "at": "00:00 tomorrow", or "midnight tonight". */
-export function formatTimeAndDay(at: Instant, occasion: Occasion): string {
-  const named = occasion.region.uses24Hour ? null : nameTwelveOClock(at, occasion);
-  return named ?? formatNear(at, occasion, (day) => `${timeFormat(occasion.region)} ${day}`);
+export function formatTimeAndDay(at: Instant, localTime: LocalTime): string {
+  const named = localTime.region.uses24Hour ? null : nameTwelveOClock(at, localTime);
+  return named ?? formatNear(at, localTime, (day) => `${timeFormat(localTime.region)} ${day}`);
 }
 
 /** HH:MM:SS, rounded up so that it reads zero only when the time has come. */

@@ -3,7 +3,7 @@ import { showToast } from '@/components/Toast';
 import { countedInFull } from '@/domain/backup/words';
 import { backUp } from '@/services/backup/backUp';
 import { useAppStore } from '@/store/appStore';
-import { usePreference, useRegion } from '@/store/useView';
+import { usePreference, useRegion } from '@/store/useOverview';
 
 import { JobDialog } from './JobDialog';
 import { BACKING_UP } from './jobWords';

@@ -1,14 +1,14 @@
 import { Row } from '@/components/Row';
 import { formatBackupDate } from '@/domain/backup/words';
-import { usePreference, useRegion } from '@/store/useView';
+import { usePreference, useRegion } from '@/store/useOverview';
 
-import { useHoldings } from './useHoldings';
+import { useJournalSize } from './useJournalSize';
 
 export function BackupRow({ onPress }: { onPress: () => void }) {
   const [at] = usePreference('lastBackupAt');
   const region = useRegion();
   // Held here, so that the screen opens with its figures.
-  useHoldings();
+  useJournalSize();
 
   return (
     <Row

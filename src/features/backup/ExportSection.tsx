@@ -7,7 +7,7 @@ import { type JournalFilter, NO_FILTER } from '@/domain/review/journalFilter';
 import { useJournalFilter } from '@/features/journal/useJournalFilter';
 import { exportCsv } from '@/services/backup/exportCsv';
 import { useAppStore } from '@/store/appStore';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 
 import { JobDialog } from './JobDialog';
 import { EXPORTING } from './jobWords';

@@ -2,11 +2,11 @@ import { HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import { backupAge, formatBackupDate } from '@/domain/backup/words';
 import { formatTime } from '@/domain/time/words';
-import { useOccasion, usePreference } from '@/store/useView';
+import { useLocalTime, usePreference } from '@/store/useOverview';
 
 export function LastBackupCard() {
   const [at] = usePreference('lastBackupAt');
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
 
   if (at === null) {
     return (
@@ -17,7 +17,7 @@ export function LastBackupCard() {
     );
   }
 
-  const { words, isOld } = backupAge(at, occasion);
+  const { words, isOld } = backupAge(at, localTime);
   const advice = isOld
     ? 'Anything you have logged since is only on this phone.'
     : 'Keep a copy of the file away from this phone.';
@@ -29,8 +29,8 @@ export function LastBackupCard() {
       eyebrow="Last backup"
       trailing={words}
     >
-      <Text variant="title">{formatBackupDate(at, occasion.region)}</Text>
-      <Text>{`Made at ${formatTime(at, occasion.region)}. ${advice}`}</Text>
+      <Text variant="title">{formatBackupDate(at, localTime.region)}</Text>
+      <Text>{`Made at ${formatTime(at, localTime.region)}. ${advice}`}</Text>
     </HeroCard>
   );
 }

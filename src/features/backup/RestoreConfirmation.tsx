@@ -6,10 +6,10 @@ import { countedInFull, formatBackupDate } from '@/domain/backup/words';
 import { counted } from '@/domain/counted';
 import { formatTime } from '@/domain/time/words';
 import type { BackupSummary } from '@/services/backup/restore';
-import { useRegion, useView } from '@/store/useView';
+import { useRegion, useOverview } from '@/store/useOverview';
 
-import { HoldingsFigures } from './HoldingsFigures';
-import { useHoldings } from './useHoldings';
+import { JournalSizeFigures } from './JournalSizeFigures';
+import { useJournalSize } from './useJournalSize';
 
 interface Props {
   summary: BackupSummary;
@@ -18,8 +18,8 @@ interface Props {
 
 export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer }: Props) {
   const region = useRegion();
-  const replaces = useView(({ session }) => session !== null);
-  const trades = useHoldings()?.trades;
+  const replaces = useOverview(({ session }) => session !== null);
+  const trades = useJournalSize()?.trades;
   const { createdAt } = manifest;
   const { rules, apps, reminders, profile } = settings;
   const included = trades ? `, including its ${countedInFull(trades, 'trade', region)}` : '';
@@ -46,7 +46,7 @@ export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer 
       )}
       <Card>
         <Text variant="bodyStrong">{`${formatBackupDate(createdAt, region)}, ${formatTime(createdAt, region)}`}</Text>
-        <HoldingsFigures holdings={manifest} />
+        <JournalSizeFigures journalSize={manifest} />
         <Text variant="caption" color="inkSoft">
           {`With your limits, ${counted(rules.length, 'rule')}, ${counted(apps.length, 'protected app')} and ${counted(reminders.length, 'reminder')}.`}
         </Text>

@@ -1,6 +1,6 @@
 import { Row } from '@/components/Row';
 import { whyNotRestore } from '@/domain/backup/restoring';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 import { useRestore } from './useRestore';
 

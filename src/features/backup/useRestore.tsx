@@ -4,7 +4,7 @@ import { showToast } from '@/components/Toast';
 import { formatBackupDate } from '@/domain/backup/words';
 import { type BackupSummary, restore } from '@/services/backup/restore';
 import { useAppStore } from '@/store/appStore';
-import { usePreference, useRegion } from '@/store/useView';
+import { usePreference, useRegion } from '@/store/useOverview';
 
 import { JobDialog } from './JobDialog';
 import { RESTORING } from './jobWords';

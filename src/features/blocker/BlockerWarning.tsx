@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button';
-import { refresh } from '@/services/session';
+import { catchUp } from '@/services/session';
 import { useCommand } from '@/store/useCommand';
-import { useView } from '@/store/useView';
+import { useOverview } from '@/store/useOverview';
 
 import { TurnOnBlocker } from './TurnOnBlocker';
 import { WarningCard } from './WarningCard';
@@ -20,13 +20,13 @@ const WORDS = {
 };
 
 function CheckAgain() {
-  const { run, busy } = useCommand(refresh);
+  const { run, busy } = useCommand(catchUp);
   return <Button variant="outline" label="Check again" busy={busy} onPress={() => void run()} />;
 }
 
 /** Nothing while the blocker is running; otherwise what is wrong, and its remedy. */
 export function BlockerWarning({ brief = false }: { brief?: boolean }) {
-  const health = useView((view) => view.health);
+  const health = useOverview((overview) => overview.health);
   if (health === 'running') return null;
 
   return (

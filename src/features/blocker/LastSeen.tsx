@@ -5,12 +5,12 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { ProtectedAppIcon } from '@/features/protected-apps/AppIcon';
-import { useOccasion, useSession } from '@/store/useView';
+import { useLocalTime, useSession } from '@/store/useOverview';
 
 /** Lets a trader tell that the service recognises their broker's app. */
 export function LastSeen({ onChooseApps }: { onChooseApps: () => void }) {
   const apps = useSession(({ ledger }) => ledger.apps);
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
 
   return (
     <Section label="Apps it watches">
@@ -23,7 +23,7 @@ export function LastSeen({ onChooseApps }: { onChooseApps: () => void }) {
             subtitle={
               lastSeenAt === null
                 ? 'Not seen yet'
-                : `Last seen at ${formatTimeAndDay(lastSeenAt, occasion)}`
+                : `Last seen at ${formatTimeAndDay(lastSeenAt, localTime)}`
             }
           />
         ))}

@@ -1,5 +1,5 @@
 import { useDevice } from '@/store/appStore';
-import { usePreference } from '@/store/useView';
+import { usePreference } from '@/store/useOverview';
 
 import { sayTheWay } from './sayTheWay';
 

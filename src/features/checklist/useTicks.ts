@@ -4,7 +4,7 @@ import { itemKey } from '@/domain/lock/checklist';
 import { tickItem } from '@/services/session';
 import { useAppStore } from '@/store/appStore';
 import { failureMessage } from '@/store/useCommand';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 interface Tick {
   key: string;

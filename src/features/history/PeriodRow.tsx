@@ -14,7 +14,7 @@ import type { DateRange } from '@/domain/review/journalFilter';
 import { isWeek, type Period, rangeOf } from '@/domain/review/periods';
 import { verdictOf } from '@/domain/review/verdict';
 import { AmountText } from '@/features/trades/AmountText';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 
 import { VERDICT_LOOKS } from './verdictLooks';
 

@@ -11,7 +11,7 @@ import { counted } from '@/domain/counted';
 import { chartSummary, periodName, spanEnds, spanName } from '@/domain/review/historyWords';
 import type { ResultPoint, Results } from '@/domain/review/results';
 import { AmountText } from '@/features/trades/AmountText';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';

@@ -4,16 +4,16 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
 import { storyOf } from '@/domain/review/story';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
-import { useDayRecord } from './dayRecord';
+import { useDayDetails } from './dayDetails';
 import { ReadFailure } from './ReadFailure';
 import { Timeline } from './Timeline';
 import { VERDICT_LOOKS } from './verdictLooks';
 
 export function StoryContent({ date }: { date: DayDate }) {
   const isToday = useSession(({ today }) => today.day.date === date);
-  const record = useDayRecord(date);
+  const record = useDayDetails(date);
   if (record.isError) return <ReadFailure subject="This day" onRetry={record.refetch} />;
   if (!record.data || record.isPlaceholderData) return <LoadingState />;
 

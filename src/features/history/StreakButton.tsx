@@ -1,5 +1,5 @@
 import { Badge } from '@/components/Badge';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 export function StreakButton({ onPress }: { onPress: () => void }) {

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import type { ChecklistItem, DayDate } from '@/domain/model';
 import { formatTimeIn } from '@/domain/review/dateWords';
 import type { Happening } from '@/domain/review/story';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
 import { space } from '@/theme/tokens';

@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { formatAmount, NO_AMOUNT } from '@/domain/money/amount';
 import type { Results } from '@/domain/review/results';
 import { AmountText } from '@/features/trades/AmountText';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';

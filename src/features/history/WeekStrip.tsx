@@ -4,8 +4,8 @@ import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { weekdayName } from '@/domain/review/dateWords';
-import { useSession } from '@/store/useView';
+import { weekdayOfDate } from '@/domain/review/dateWords';
+import { useSession } from '@/store/useOverview';
 
 import { DayMark } from './DayMark';
 import { VERDICT_LOOKS } from './verdictLooks';
@@ -16,7 +16,7 @@ export function WeekStrip({ onPress }: { onPress: () => void }) {
   const best = `Best streak ${useSession(({ today }) => today.streak.best)}`;
   const soFar = week
     .filter(({ date }) => date <= todaysDate)
-    .map(({ date, verdict }) => `${weekdayName(date)}: ${VERDICT_LOOKS[verdict].name}`);
+    .map(({ date, verdict }) => `${weekdayOfDate(date)}: ${VERDICT_LOOKS[verdict].name}`);
 
   return (
     <Card onPress={onPress} aria-label={['This week', ...soFar, best].join('. ')}>
@@ -31,7 +31,7 @@ export function WeekStrip({ onPress }: { onPress: () => void }) {
                 variant={isToday ? 'captionStrong' : 'caption'}
                 color={isToday ? 'ink' : 'inkSoft'}
               >
-                {weekdayName(date).charAt(0)}
+                {weekdayOfDate(date).charAt(0)}
               </Text>
             </Stack>
           );

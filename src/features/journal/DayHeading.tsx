@@ -6,7 +6,7 @@ import type { Amount, DayDate } from '@/domain/model';
 import { formatAmount } from '@/domain/money/amount';
 import { formatDay } from '@/domain/review/dateWords';
 import { dayHeading } from '@/domain/review/journalWords';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { useNarrow } from '@/theme/useCramped';
 

@@ -1,6 +1,6 @@
 import { EmptyState } from '@/components/EmptyState';
 import type { JournalFilter } from '@/domain/review/journalFilter';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 export interface EmptyActions {
   onClearFilter: () => void;

@@ -6,7 +6,7 @@ import { SearchField } from '@/components/SearchField';
 import { Stack } from '@/components/Stack';
 import type { JournalFilter } from '@/domain/review/journalFilter';
 import { rangeLabel } from '@/domain/review/journalWords';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
 const RESULT_FILTERS = [

@@ -7,7 +7,7 @@ import {
   NO_FILTER,
   storyDateOf,
 } from '@/domain/review/journalFilter';
-import { startDayRecord } from '@/features/history/dayRecord';
+import { startDayDetails } from '@/features/history/dayDetails';
 import { perRun } from '@/services/perRun';
 import { useAppStore } from '@/store/appStore';
 import { readFirst } from '@/store/readFirst';
@@ -32,7 +32,7 @@ export function useOpenDates(openJournal: () => void) {
     const storyDate = storyDateOf(filter);
     await readFirst(
       startJournalPages(store, filter),
-      storyDate ? startDayRecord(store, storyDate) : null,
+      storyDate ? startDayDetails(store, storyDate) : null,
     );
     if (!navigation.isFocused()) return;
     storeOf(store.runner).setState(filter);

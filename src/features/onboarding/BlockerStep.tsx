@@ -5,13 +5,13 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Disclosure } from '@/features/blocker/Disclosure';
 import { useTurnOnBlocker } from '@/features/blocker/useTurnOnBlocker';
-import { useView } from '@/store/useView';
+import { useOverview } from '@/store/useOverview';
 
 import type { StepProps } from './step';
 import { StepScreen } from './StepScreen';
 
 export function BlockerStep({ onNext, onBack }: StepProps) {
-  const health = useView((view) => view.health);
+  const health = useOverview((overview) => overview.health);
   const turnOn = useTurnOnBlocker();
 
   // Android lists a service as running only a few seconds after it is switched on.

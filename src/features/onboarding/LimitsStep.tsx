@@ -15,7 +15,7 @@ import { describeReset } from '@/features/reset-time/describeReset';
 import { dayEndSentence } from '@/features/reset-time/outlookWords';
 import { ResetEditor } from '@/features/reset-time/ResetEditor';
 import { StrictModeCard } from '@/features/rules/StrictModeCard';
-import { useOccasion } from '@/store/useView';
+import { useLocalTime } from '@/store/useOverview';
 
 import type { StepProps } from './step';
 import { StepScreen } from './StepScreen';
@@ -33,7 +33,7 @@ export function LimitsStep({
   onBack,
 }: StepProps & { isValid: boolean }) {
   const { limits, reset } = draft;
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
   const [isEditingReset, setEditingReset] = useState(false);
 
   if (isEditingReset) {
@@ -41,7 +41,7 @@ export function LimitsStep({
     return (
       <ResetEditor
         value={reset}
-        summary={dayEndSentence(nextReset(reset, occasion), occasion)}
+        summary={dayEndSentence(nextReset(reset, localTime), localTime)}
         onChange={(chosen) => onChange({ reset: chosen })}
         onBack={close}
         footer={<Button label="Done" onPress={close} />}
@@ -83,7 +83,7 @@ export function LimitsStep({
         <Row
           icon="clock-outline"
           title="Day reset time"
-          subtitle={describeReset(reset, occasion.region)}
+          subtitle={describeReset(reset, localTime.region)}
           onPress={() => setEditingReset(true)}
         />
       </RowGroup>

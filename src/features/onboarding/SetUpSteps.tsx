@@ -5,7 +5,7 @@ import { SET_UP_STEPS, type SetUpDraft, setUpDraftSchema } from '@/domain/forms/
 import { finishSetUp, keepDraft } from '@/services/setUpDraft';
 import { useAppStore } from '@/store/appStore';
 import { useCommand } from '@/store/useCommand';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 
 import { AppsStep } from './AppsStep';
 import { BlockerStep } from './BlockerStep';

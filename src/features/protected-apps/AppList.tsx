@@ -7,7 +7,7 @@ import { useSearch } from '@/components/SearchScope';
 import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
-import { useView } from '@/store/useView';
+import { useOverview } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 import { AppRow } from './AppRow';
@@ -42,7 +42,7 @@ const packageOf = (app: AppChoice) => app.packageId;
 export const AppList = memo(function AppList({ installed, ...choice }: Props) {
   const query = useSearch();
   // As of opening, so that a save does not reorder the list as it slides away.
-  const [saved] = useState(useView((view) => view.session?.ledger.apps));
+  const [saved] = useState(useOverview((overview) => overview.session?.ledger.apps));
   const listed = useMemo(() => listApps(installed, saved ?? []), [installed, saved]);
   const found = useMemo(() => searchApps(listed, query), [listed, query]);
   const chosenIds = new Set(choice.chosen.map(packageOf));

@@ -4,7 +4,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Stack } from '@/components/Stack';
 import { counted } from '@/domain/counted';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { useCramped, useNarrow } from '@/theme/useCramped';
 

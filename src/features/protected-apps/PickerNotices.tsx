@@ -5,7 +5,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
-import { useOccasion, useView } from '@/store/useView';
+import { useLocalTime, useOverview } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 
@@ -13,8 +13,8 @@ const LOGINS =
   'Some broker apps also approve desktop logins, and cannot do that while they are locked.';
 
 export function PickerNotices() {
-  const session = useView((view) => view.session);
-  const occasion = useOccasion();
+  const session = useOverview((overview) => overview.session);
+  const localTime = useLocalTime();
   const cramped = useCramped();
   const isClosed = session?.today.day.state === 'closed';
 
@@ -24,7 +24,7 @@ export function PickerNotices() {
       {isClosed && (
         <Notice
           icon="lock-outline"
-          message={`Your session is closed. You can add apps now, and remove them after ${formatTimeAndDay(session.today.endsAt, occasion)}.`}
+          message={`Your session is closed. You can add apps now, and remove them after ${formatTimeAndDay(session.today.endsAt, localTime)}.`}
         />
       )}
       {!isClosed && session?.ledger.profile.strict && (

@@ -1,6 +1,6 @@
 import { protectedUntil } from '@/domain/apps/protectedUntil';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useOccasion, useView } from '@/store/useView';
+import { useLocalTime, useOverview } from '@/store/useOverview';
 
 interface Terms {
   /** Why it cannot be unticked. */
@@ -11,8 +11,8 @@ interface Terms {
 
 /** What stands between a saved app and leaving the list. Nothing does during onboarding. */
 export function useRemovalTerms() {
-  const session = useView((view) => view.session);
-  const occasion = useOccasion();
+  const session = useOverview((overview) => overview.session);
+  const localTime = useLocalTime();
 
   return (packageId: string, checked: boolean): Terms => {
     const saved = session?.ledger.apps.find((app) => app.packageId === packageId);
@@ -21,10 +21,10 @@ export function useRemovalTerms() {
 
     if (checked) {
       if (today.day.state !== 'closed' || saved.leavesAt !== null) return {};
-      const reopens = formatTimeAndDay(today.endsAt, occasion);
+      const reopens = formatTimeAndDay(today.endsAt, localTime);
       return { lockedReason: `Your session is closed. You can remove this app after ${reopens}.` };
     }
-    const until = protectedUntil(ledger, saved, occasion.now);
-    return until === null ? {} : { note: `Protected until ${formatTimeAndDay(until, occasion)}` };
+    const until = protectedUntil(ledger, saved, localTime.now);
+    return until === null ? {} : { note: `Protected until ${formatTimeAndDay(until, localTime)}` };
   };
 }

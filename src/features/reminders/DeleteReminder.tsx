@@ -6,7 +6,7 @@ import type { Reminder } from '@/domain/model';
 import { describeTiming, reminderTitle } from '@/domain/reminders/words';
 import { deleteReminder } from '@/services/reminders';
 import { useCommand } from '@/store/useCommand';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 
 interface Props {
   reminder: Reminder;

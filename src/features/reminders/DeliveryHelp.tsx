@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { useCommand } from '@/store/useCommand';
-import { usePreference } from '@/store/useView';
+import { usePreference } from '@/store/useOverview';
 
 import { type Hindrance, INEXACT } from './hindrance';
 

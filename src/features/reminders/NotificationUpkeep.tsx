@@ -5,7 +5,7 @@ import type { Destination } from '@/device/notifications/notificationDevice';
 import { syncReminders } from '@/services/reminders';
 import { syncSessionNotice } from '@/services/sessionNotice';
 import { useAppStore } from '@/store/appStore';
-import { usePreference, useView } from '@/store/useView';
+import { usePreference, useOverview } from '@/store/useOverview';
 
 interface Props {
   onOpenHome: () => void;
@@ -27,7 +27,7 @@ function useSync(sync: () => Promise<void>) {
 export function NotificationUpkeep({ onOpenHome, onLogTrade }: Props) {
   const { runner, shown, reads } = useAppStore();
   const [wantsNotice] = usePreference('sessionNotice');
-  const today = useView(({ session }) => (wantsNotice && session ? session.today : null));
+  const today = useOverview(({ session }) => (wantsNotice && session ? session.today : null));
 
   useSync(useCallback(() => syncSessionNotice(runner.device, today), [runner, today]));
   useSync(useCallback(() => syncReminders(runner), [runner]));
@@ -37,7 +37,7 @@ export function NotificationUpkeep({ onOpenHome, onLogTrade }: Props) {
 
     function onTap(destination: Destination | null) {
       // Android hands an old tap over again when it restores the app from Recents.
-      const isOpen = shown.getState().view?.session?.today.day.state === 'open';
+      const isOpen = shown.getState().overview?.session?.today.day.state === 'open';
       if (destination === 'logTrade' && isOpen) onLogTrade();
       else if (destination) onOpenHome();
     }

@@ -13,7 +13,7 @@ import { describeTiming, reminderTitle } from '@/domain/reminders/words';
 import { formatTimeOfDay } from '@/domain/time/words';
 import { type ListedReminder, saveReminder } from '@/services/reminders';
 import { useCommand } from '@/store/useCommand';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 import { size, space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 

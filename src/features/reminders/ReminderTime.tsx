@@ -10,7 +10,7 @@ import type { TimeOfDay } from '@/domain/model';
 import type { Timing } from '@/domain/reminders/triggers';
 import { describeNextDay } from '@/domain/reminders/words';
 import { formatTimeOfDay } from '@/domain/time/words';
-import { useOccasion } from '@/store/useView';
+import { useLocalTime } from '@/store/useOverview';
 import { useCramped, useNarrow } from '@/theme/useCramped';
 
 interface Props {
@@ -19,11 +19,11 @@ interface Props {
 }
 
 export function ReminderTime({ timing, onChange }: Props) {
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
   const cramped = useCramped();
   const narrow = useNarrow();
   const [isPicking, setPicking] = useState(false);
-  const time = formatTimeOfDay(timing.time, occasion.region);
+  const time = formatTimeOfDay(timing.time, localTime.region);
 
   return (
     <Field label="Time">
@@ -33,7 +33,7 @@ export function ReminderTime({ timing, onChange }: Props) {
             <Text variant={cramped ? 'title' : narrow ? 'display' : 'figure'}>{time}</Text>
             <Text variant="caption" color="inkSoft">
               {timing.weekdays.length > 0
-                ? `Next: ${describeNextDay(timing, occasion)}`
+                ? `Next: ${describeNextDay(timing, localTime)}`
                 : 'No day chosen'}
             </Text>
           </Stack>
@@ -44,7 +44,7 @@ export function ReminderTime({ timing, onChange }: Props) {
         visible={isPicking}
         title="Reminder time"
         value={timing.time}
-        uses24Hour={occasion.region.uses24Hour}
+        uses24Hour={localTime.region.uses24Hour}
         onDismiss={() => setPicking(false)}
         onConfirm={(picked) => {
           setPicking(false);

@@ -2,7 +2,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/Switch';
 import { Text } from '@/components/Text';
-import { usePreference } from '@/store/useView';
+import { usePreference } from '@/store/useOverview';
 
 import { useAskPermission } from './useReminders';
 

@@ -16,7 +16,7 @@ import type { ResetSetting } from '@/domain/model';
 import { RESET_PRESETS, sameReset } from '@/domain/time/resetPresets';
 import { formatTime, formatTimeOfDay } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
-import { useOccasion } from '@/store/useView';
+import { useLocalTime } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { useNarrow } from '@/theme/useCramped';
 
@@ -34,8 +34,8 @@ interface Props {
 
 /** A whole screen, for onboarding and Settings alike. */
 export function ResetEditor({ value, onChange, onBack, summary, footer }: Props) {
-  const occasion = useOccasion();
-  const { region } = occasion;
+  const localTime = useLocalTime();
+  const { region } = localTime;
   // Where some presets would not fit on one line, all of them take two.
   const timeSlot = useNarrow() ? 'subtitle' : 'value';
   const [picking, setPicking] = useState<'time' | 'zone' | null>(null);
@@ -52,7 +52,7 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
       <HeroCard tone="brand" icon="weather-sunset-up" eyebrow="Each day starts at">
         <Stack gap="xs" aria-live="polite">
           <Stack row wrap align="baseline" style={styles.time}>
-            <Text variant="display">{formatTime(nextReset(value, occasion), region)}</Text>
+            <Text variant="display">{formatTime(nextReset(value, localTime), region)}</Text>
             <Text color="inkSoft">local time</Text>
           </Stack>
           <Text>{summary}</Text>

@@ -11,7 +11,7 @@ import { formatTime } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
 import { formatOffset, listZoneNames, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
 import { afterLull } from '@/store/afterLull';
-import { useOccasion } from '@/store/useView';
+import { useLocalTime } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -39,7 +39,7 @@ function listZones(search: string, chosen: string | null): ZoneChoice[] {
 }
 
 export function ZoneList({ value, onChoose }: Props) {
-  const { now, region } = useOccasion();
+  const { now, region } = useLocalTime();
   const search = useSearch();
   const choices = useMemo(() => listZones(search, value), [search, value]);
   useEffect(() => afterLull(listZoneNames), []);

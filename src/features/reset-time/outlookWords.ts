@@ -1,13 +1,13 @@
 import type { ResetOutlook } from '@/domain/lock/resetOutlook';
-import type { Instant, Occasion } from '@/domain/model';
+import type { Instant, LocalTime } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 
-export const dayEndSentence = (endsAt: Instant, occasion: Occasion): string =>
-  `This trading day ends at ${formatTimeAndDay(endsAt, occasion)}.`;
+export const dayEndSentence = (endsAt: Instant, localTime: LocalTime): string =>
+  `This trading day ends at ${formatTimeAndDay(endsAt, localTime)}.`;
 
 /** `summary` says when today will end; `lead` and `message`, when the change takes effect. */
-export function outlookWords(outlook: ResetOutlook, occasion: Occasion) {
-  const summary = dayEndSentence(outlook.endsAt, occasion);
+export function outlookWords(outlook: ResetOutlook, localTime: LocalTime) {
+  const summary = dayEndSentence(outlook.endsAt, localTime);
 
   switch (outlook.effect) {
     case 'at_once':
@@ -16,13 +16,13 @@ export function outlookWords(outlook: ResetOutlook, occasion: Occasion) {
       return {
         summary: 'That time has already passed today.',
         lead: 'Saving ends today at once.',
-        message: `A new day starts now, and runs until ${formatTimeAndDay(outlook.endsAt, occasion)}.`,
+        message: `A new day starts now, and runs until ${formatTimeAndDay(outlook.endsAt, localTime)}.`,
       };
     case 'next_day':
       return {
         summary,
         lead: 'Takes effect from the next day,',
-        message: `which will run until ${formatTimeAndDay(outlook.nextEndsAt, occasion)}.`,
+        message: `which will run until ${formatTimeAndDay(outlook.nextEndsAt, localTime)}.`,
       };
   }
 }

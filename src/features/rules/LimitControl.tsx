@@ -11,7 +11,7 @@ import { limitField } from '@/domain/forms/rulesForm';
 import { formatLimit } from '@/domain/lock/limits';
 import type { Limit } from '@/domain/lock/limitTable';
 import type { RulesOutlook } from '@/domain/lock/rulesOutlook';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
 type LimitValue = LimitsFormValues[keyof LimitsFormValues];

@@ -1,5 +1,5 @@
 import { Notice } from '@/components/Notice';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 const ONCE_FIXED =
   'Tighter limits apply at once. Looser limits wait until tomorrow. Rule changes start with your next checklist.';

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Limit } from '@/domain/lock/limitTable';
 import { LockWarning } from '@/features/trades/LockWarning';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 interface Props {
   limitMet: Limit | null;

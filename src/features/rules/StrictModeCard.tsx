@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/Switch';
 import { Text } from '@/components/Text';
 import type { Instant } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useOccasion } from '@/store/useView';
+import { useLocalTime } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
 const EFFECTS: { icon: IconName; text: string }[] = [
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function StrictModeCard({ value, onChange, endsAt = null }: Props) {
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
 
   return (
     <RowGroup>
@@ -37,7 +37,7 @@ export function StrictModeCard({ value, onChange, endsAt = null }: Props) {
         subtitle={
           endsAt === null
             ? 'Starts at once, and takes 24 hours to turn off'
-            : `Stays on until ${formatTimeAndDay(endsAt, occasion)}`
+            : `Stays on until ${formatTimeAndDay(endsAt, localTime)}`
         }
         value={value}
         onChange={onChange}

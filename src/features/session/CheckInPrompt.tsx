@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { Today } from '@/domain/lock/today';
-import { useSession, useView } from '@/store/useView';
+import { useSession, useOverview } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 import { isGuarding } from './isGuarding';
@@ -18,7 +18,7 @@ function promptFor({ checklist: { length }, blockedAttempts }: Today, guarding: 
 }
 
 export function CheckInPrompt() {
-  const guarding = useView(isGuarding);
+  const guarding = useOverview(isGuarding);
   const prompt = useSession(({ today }) => promptFor(today, guarding));
   const cramped = useCramped();
 

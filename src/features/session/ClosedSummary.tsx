@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
 import { closeSentence } from '@/domain/lock/closing';
 import type { Today } from '@/domain/lock/today';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 import { Countdown } from './Countdown';
@@ -45,7 +45,7 @@ function remarksOn(today: Today, missedLog: boolean): Remark[] {
 
 export function ClosedSummary() {
   const today = useSession((session) => session.today);
-  const missedLog = useSession(({ ledger }) => ledger.watch.missedLog);
+  const missedLog = useSession(({ ledger }) => ledger.checkpoint.missedLog);
   const region = useRegion();
   const cramped = useCramped();
 

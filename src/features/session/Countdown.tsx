@@ -7,7 +7,7 @@ import { useOnScreen } from '@/components/useOnScreen';
 import type { Instant } from '@/domain/model';
 import { formatCountdown, formatWhen } from '@/domain/time/words';
 import { useDevice } from '@/store/appStore';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 const SECOND = 1000;

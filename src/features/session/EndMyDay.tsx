@@ -4,20 +4,20 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { lockConsequence } from '@/features/trades/lockWords';
 import { endDay } from '@/services/session';
 import { useCommand } from '@/store/useCommand';
-import { useOccasion, useSession } from '@/store/useView';
+import { useLocalTime, useSession } from '@/store/useOverview';
 
 import { HeroLink } from './HeroLink';
 
 function Confirmation({ onDismiss }: { onDismiss: () => void }) {
   const today = useSession((session) => session.today);
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
   const { run, busy, error } = useCommand(endDay);
 
   return (
     <ConfirmDialog
       visible
       title="End your day?"
-      message={`${lockConsequence(today, occasion)} This cannot be undone.`}
+      message={`${lockConsequence(today, localTime)} This cannot be undone.`}
       confirmLabel="End and lock"
       dismissLabel="Not yet"
       busy={busy}

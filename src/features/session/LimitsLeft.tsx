@@ -7,7 +7,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { DOT } from '@/domain/lineBreaks';
 import type { Headroom } from '@/domain/lock/limits';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius } from '@/theme/tokens';
 

@@ -7,11 +7,11 @@ import { RowGroup } from '@/components/RowGroup';
 import { formatTime } from '@/domain/time/words';
 import { dismissNudge } from '@/services/session';
 import { useCommand } from '@/store/useCommand';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 
 /** Asks once the blocker has seen a visit to a protected app since the last trade. */
 export function LogNudge({ onLog }: { onLog: () => void }) {
-  const visit = useSession(({ ledger }) => ledger.watch.unloggedVisit);
+  const visit = useSession(({ ledger }) => ledger.checkpoint.unloggedVisit);
   const region = useRegion();
   const dismiss = useCommand(dismissNudge);
   const [isDismissing, setDismissing] = useState(false);

@@ -3,7 +3,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatAmount } from '@/domain/money/amount';
 import { AmountText } from '@/features/trades/AmountText';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 export function OpenFigures() {

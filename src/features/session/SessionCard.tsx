@@ -1,6 +1,6 @@
 import { HeroCard } from '@/components/HeroCard';
 import { formatTime } from '@/domain/time/words';
-import { useRegion, useSession, useView } from '@/store/useView';
+import { useRegion, useSession, useOverview } from '@/store/useOverview';
 
 import { CheckInPrompt } from './CheckInPrompt';
 import { ClosedSummary } from './ClosedSummary';
@@ -15,7 +15,7 @@ export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) 
   const endsAt = useSession(({ today }) => today.endsAt);
   const used = useSession(({ today }) => `${today.used} / ${today.limits.maxTradesPerDay} trades`);
   const region = useRegion();
-  const guarding = useView(isGuarding);
+  const guarding = useOverview(isGuarding);
 
   switch (state) {
     case 'pre_checklist':

@@ -3,7 +3,7 @@ import { LeadingIcon } from '@/components/LeadingIcon';
 import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 import { hasGauge } from './LimitsLeft';
 

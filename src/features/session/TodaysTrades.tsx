@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { TradeCard } from '@/features/trades/TradeCard';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 const MOST_SHOWN = 5;
 

@@ -12,19 +12,19 @@ export function useAnnounceClose(): void {
 
   useEffect(
     () =>
-      shown.subscribe(({ view }, previous) => {
-        const before = previous.view?.session?.today.day;
-        if (!view?.session || !before || before.state === 'closed') return;
-        const { day, endsAt } = view.session.today;
+      shown.subscribe(({ overview }, previous) => {
+        const before = previous.overview?.session?.today.day;
+        if (!overview?.session || !before || before.state === 'closed') return;
+        const { day, endsAt } = overview.session.today;
         if (day.state !== 'closed' || day.date !== before.date) return;
 
         const { clock, haptics } = runner.device;
-        const end = formatTimeAndDay(endsAt, { now: clock.now(), region: view.region });
+        const end = formatTimeAndDay(endsAt, { now: clock.now(), region: overview.region });
         haptics.firm();
         showToast({
           kind: 'locked',
           title: 'Session closed',
-          message: isGuarding(view)
+          message: isGuarding(overview)
             ? `Your apps are locked until ${end}.`
             : `The new day starts at ${end}.`,
         });

@@ -7,7 +7,7 @@ import { showToast } from '@/components/Toast';
 import { whyNotErase } from '@/domain/lock/erasing';
 import { deleteAllData } from '@/services/deleteAllData';
 import { useCommand } from '@/store/useCommand';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 export function DeleteAllData() {
   const reason = useSession(({ ledger }) => whyNotErase(ledger));

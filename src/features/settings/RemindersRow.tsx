@@ -1,6 +1,6 @@
 import { Row } from '@/components/Row';
 import { useDelivery, useReminders } from '@/features/reminders/useReminders';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 
 import { summariseReminders } from './summaries';
 

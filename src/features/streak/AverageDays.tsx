@@ -11,7 +11,7 @@ import { ReadFailure } from '@/features/history/ReadFailure';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
 import { AmountText } from '@/features/trades/AmountText';
 import type { AverageDay } from '@/services/history';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 import { useAverageDays } from './streakReads';
 

@@ -2,7 +2,7 @@ import { Dialog } from '@/components/Dialog';
 import type { DayDate } from '@/domain/model';
 import { dayHeading } from '@/domain/review/journalWords';
 import { StoryContent } from '@/features/history/StoryContent';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 interface Props {
   date: DayDate;

@@ -6,11 +6,11 @@ import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
-import { monthName, weekdayName } from '@/domain/review/dateWords';
+import { monthName, weekdayOfDate } from '@/domain/review/dateWords';
 import { monthGrid, monthOf } from '@/domain/review/month';
 import { ReadFailure } from '@/features/history/ReadFailure';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
@@ -32,8 +32,12 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
   if (read.isError) return <ReadFailure subject="The calendar" onRetry={read.refetch} />;
 
   // Until the first read ends, the dates stand without their marks.
-  const { month, marks, hasEarlier } = read.data ?? { month: wanted, marks: [], hasEarlier: false };
-  const verdicts = new Map(marks.map(({ date, verdict }) => [date, verdict]));
+  const {
+    month,
+    verdicts: days,
+    hasEarlier,
+  } = read.data ?? { month: wanted, verdicts: [], hasEarlier: false };
+  const verdicts = new Map(days.map(({ date, verdict }) => [date, verdict]));
 
   return (
     <Stack role="group" aria-label="Calendar" style={styles.calendar}>
@@ -65,7 +69,7 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
       <Stack row aria-hidden style={styles.weekdays}>
         {thisWeek.map(({ date }) => (
           <Text key={date} variant="micro" color="inkSoft" align="center" style={styles.column}>
-            {weekdayName(date).charAt(0)}
+            {weekdayOfDate(date).charAt(0)}
           </Text>
         ))}
       </Stack>

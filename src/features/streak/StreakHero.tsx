@@ -3,7 +3,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Verdict } from '@/domain/model';
 import { counted } from '@/domain/counted';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 const TODAY_WORDS: Record<Verdict, string> = {

@@ -2,7 +2,7 @@ import type { DayDate } from '@/domain/model';
 import { monthOf } from '@/domain/review/month';
 import { readAverageDays, readMonth } from '@/services/history';
 import { useRead } from '@/store/useRead';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 export const useMonth = (month: DayDate) =>
   useRead(['month', month], (runner) => readMonth(runner, month));

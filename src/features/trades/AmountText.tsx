@@ -1,7 +1,7 @@
 import { Text } from '@/components/Text';
 import type { Amount } from '@/domain/model';
 import { formatAmount, signOf } from '@/domain/money/amount';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 import type { TextVariant } from '@/theme/typography';
 import { useFigureFit } from '@/theme/useFigureFit';
 

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/Notice';
 import type { Today } from '@/domain/lock/today';
 import type { Trade } from '@/domain/model';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 import { changeCaveat } from './lockWords';
 

@@ -6,7 +6,7 @@ import { limitMetByDeleting } from '@/domain/lock/trades';
 import type { Trade } from '@/domain/model';
 import { deleteTrade } from '@/services/trades';
 import { useCommand } from '@/store/useCommand';
-import { useOccasion, useSession } from '@/store/useView';
+import { useLocalTime, useSession } from '@/store/useOverview';
 
 import { changeCaveat, lockConsequence } from './lockWords';
 
@@ -23,11 +23,11 @@ function whatGoes({ screenshots: { length } }: Trade) {
 
 export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
   const { ledger, today } = useSession((session) => session);
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
   const command = useCommand(deleteTrade);
   const limit = limitMetByDeleting(ledger, trade);
   const effect = limit
-    ? `${limit.warning} ${lockConsequence(today, occasion)}`
+    ? `${limit.warning} ${lockConsequence(today, localTime)}`
     : changeCaveat(trade, today, ledger.profile.strict);
   const words = {
     message: [whatGoes(trade), effect].filter(Boolean).join('\n\n'),

@@ -4,7 +4,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Today } from '@/domain/lock/today';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useOccasion } from '@/store/useView';
+import { useLocalTime } from '@/store/useOverview';
 import { useCramped, useShort } from '@/theme/useCramped';
 
 import { lockConsequence } from './lockWords';
@@ -14,16 +14,16 @@ import { lockConsequence } from './lockWords';
  * hide the form.
  */
 export function LockWarning({ cause, today }: { cause: string; today: Today }) {
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
   const cramped = useCramped();
   const short = useShort();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   if (!isTyping && !cramped)
-    return <Notice icon="lock-clock" lead={cause} message={lockConsequence(today, occasion)} />;
+    return <Notice icon="lock-clock" lead={cause} message={lockConsequence(today, localTime)} />;
   const sentences = [
     !(isTyping ? cramped : short) && cause,
-    `Locks until ${formatTimeAndDay(today.endsAt, occasion)}.`,
+    `Locks until ${formatTimeAndDay(today.endsAt, localTime)}.`,
     !isTyping && 'Close open positions or set stops first.',
   ];
   return (

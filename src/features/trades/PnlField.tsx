@@ -3,7 +3,7 @@ import { TextField } from '@/components/TextField';
 import { readPnl } from '@/domain/forms/tradeForm';
 import type { TradeResult } from '@/domain/model';
 import { formatAmount } from '@/domain/money/amount';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 
 const SIGNS = {
   win: { prefix: '+', prefixColor: 'brand' },

@@ -9,7 +9,7 @@ import type { Trade } from '@/domain/model';
 import { formatAmount } from '@/domain/money/amount';
 import { formatTime } from '@/domain/time/words';
 import { useDevice } from '@/store/appStore';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, size, space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';

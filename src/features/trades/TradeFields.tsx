@@ -5,7 +5,7 @@ import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { MAX_INSTRUMENT_LENGTH, MAX_NOTE_LENGTH, withResult } from '@/domain/forms/tradeForm';
 import { sameInstrument } from '@/domain/review/instruments';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 
 import { PnlField } from './PnlField';
 import { ScreenshotField } from './ScreenshotField';

@@ -7,7 +7,7 @@ import { DOT } from '@/domain/lineBreaks';
 import type { Trade } from '@/domain/model';
 import { dayHeading } from '@/domain/review/journalWords';
 import { formatTime } from '@/domain/time/words';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 

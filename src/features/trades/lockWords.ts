@@ -1,10 +1,10 @@
 import type { Today } from '@/domain/lock/today';
-import type { Occasion, Trade } from '@/domain/model';
+import type { LocalTime, Trade } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 
 /** Follows a limit's own warning. */
-export const lockConsequence = ({ endsAt }: Today, occasion: Occasion): string =>
-  `Your apps lock until ${formatTimeAndDay(endsAt, occasion)}. Close open positions or set their stops first.`;
+export const lockConsequence = ({ endsAt }: Today, localTime: LocalTime): string =>
+  `Your apps lock until ${formatTimeAndDay(endsAt, localTime)}. Close open positions or set their stops first.`;
 
 /** What editing or deleting this trade cannot undo, if anything. */
 export function changeCaveat(trade: Trade, { day }: Today, strict: boolean): string | null {

@@ -11,9 +11,9 @@ import { needsAmounts } from '@/domain/lock/limits';
 import { limitMetBySaving, type TradeEntry } from '@/domain/lock/trades';
 import type { Region, Trade } from '@/domain/model';
 import { editTrade, logTrade } from '@/services/trades';
-import type { Session } from '@/services/view';
+import type { Session } from '@/services/overview';
 import { useCommand } from '@/store/useCommand';
-import { useRegion, useSession } from '@/store/useView';
+import { useRegion, useSession } from '@/store/useOverview';
 
 import { useScreenshotDraft } from './useScreenshotDraft';
 
@@ -78,15 +78,16 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     if (isSaving.current) return;
     isSaving.current = true;
     setBeforeSave(live);
-    const view = await command.run(entry, screenshots.dropped);
-    if (!view) {
+    const overview = await command.run(entry, screenshots.dropped);
+    if (!overview) {
       isSaving.current = false;
       setBeforeSave(null);
       setFailed(true);
       return;
     }
     void screenshots.attachTo(entry.id);
-    const closedTheDay = today.day.state === 'open' && view.session?.today.day.state === 'closed';
+    const closedTheDay =
+      today.day.state === 'open' && overview.session?.today.day.state === 'closed';
     if (!closedTheDay) showToast({ title: stored ? 'Trade updated' : 'Trade logged' });
     guard.leave(onSaved);
   }

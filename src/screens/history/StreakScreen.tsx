@@ -6,7 +6,7 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
-import { startDayRecord } from '@/features/history/dayRecord';
+import { startDayDetails } from '@/features/history/dayDetails';
 import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { AverageDays } from '@/features/streak/AverageDays';
 import { DayDialog } from '@/features/streak/DayDialog';
@@ -28,7 +28,7 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
   }
 
   async function showDay(date: DayDate) {
-    await readFirst(startDayRecord(store, date));
+    await readFirst(startDayDetails(store, date));
     setOpenDay(date);
   }
 

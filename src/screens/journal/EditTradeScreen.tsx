@@ -7,7 +7,7 @@ import { TradeFields } from '@/features/trades/TradeFields';
 import { TradeUnavailable } from '@/features/trades/TradeUnavailable';
 import { useTrade } from '@/features/trades/useTrade';
 import { useTradeForm } from '@/features/trades/useTradeForm';
-import { useRegion } from '@/store/useView';
+import { useRegion } from '@/store/useOverview';
 
 import type { StackProps } from '../routes';
 

@@ -13,7 +13,7 @@ import { ScreenshotGrid } from '@/features/trades/ScreenshotGrid';
 import { TradeSummary } from '@/features/trades/TradeSummary';
 import { TradeUnavailable } from '@/features/trades/TradeUnavailable';
 import { useTrade } from '@/features/trades/useTrade';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 import type { StackProps } from '../routes';
 

@@ -10,7 +10,7 @@ import { hindranceTo, hindranceToSessionNotice } from '@/features/reminders/hind
 import { ReminderCard } from '@/features/reminders/ReminderCard';
 import { SessionNoticeSwitch } from '@/features/reminders/SessionNoticeSwitch';
 import { useDelivery, useReminders } from '@/features/reminders/useReminders';
-import { usePreference } from '@/store/useView';
+import { usePreference } from '@/store/useOverview';
 
 import type { StackProps } from '../routes';
 

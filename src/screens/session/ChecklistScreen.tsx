@@ -15,7 +15,7 @@ import type { StackProps } from '@/screens/routes';
 import { submitChecklist } from '@/services/session';
 import { useDevice } from '@/store/appStore';
 import { useCommand } from '@/store/useCommand';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
   const { haptics } = useDevice();
@@ -37,8 +37,8 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
   );
 
   async function unlock() {
-    const view = await submit.run();
-    if (view?.session?.today.day.state === 'open') haptics.firm();
+    const overview = await submit.run();
+    if (overview?.session?.today.day.state === 'open') haptics.firm();
   }
 
   return (

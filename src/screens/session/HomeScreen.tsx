@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { Button } from '@/components/Button';
-import { Mark } from '@/components/Mark';
+import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { formatDay } from '@/domain/review/dateWords';
 import { formatLongDate } from '@/domain/time/words';
@@ -21,7 +21,7 @@ import { TodaysTrades } from '@/features/session/TodaysTrades';
 import { useAnnounceClose } from '@/features/session/useAnnounceClose';
 import { useBackToLauncher } from '@/features/session/useBackToLauncher';
 import type { TabProps } from '@/screens/routes';
-import { useSession, useView } from '@/store/useView';
+import { useSession, useOverview } from '@/store/useOverview';
 import { useCramped, useNarrow } from '@/theme/useCramped';
 
 const MAIN_ACTIONS = {
@@ -38,7 +38,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const state = useSession(({ today }) => today.day.state);
   const date = useSession(({ today }) => today.day.date);
   const hasApps = useSession(({ ledger }) => ledger.apps.length > 0);
-  const guarding = useView(isGuarding);
+  const guarding = useOverview(isGuarding);
   const cramped = useCramped();
   const narrow = useNarrow();
   const openDates = useOpenDates(() => navigation.navigate('Journal'));
@@ -59,7 +59,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
 
   return (
     <Screen
-      leading={!cramped && <Mark />}
+      leading={!cramped && <Logo />}
       title="Today"
       subtitle={narrow ? formatDay(date, date) : formatLongDate(date)}
       trailing={<StreakButton onPress={openStreak} />}

@@ -9,11 +9,11 @@ import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { WAYS_TO_A_POSITION } from '@/features/blocker/help';
 import type { StackProps } from '@/screens/routes';
-import { useOccasion, useSession } from '@/store/useView';
+import { useLocalTime, useSession } from '@/store/useOverview';
 
 export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
   const { day, endsAt } = useSession(({ today }) => today);
-  const end = formatTimeAndDay(endsAt, useOccasion());
+  const end = formatTimeAndDay(endsAt, useLocalTime());
   const situation = {
     pre_checklist: 'Your apps open as soon as your checklist is done.',
     open: `Your session is open until ${end}, or until you reach a limit.`,

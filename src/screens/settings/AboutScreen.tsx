@@ -1,4 +1,4 @@
-import { Mark } from '@/components/Mark';
+import { Logo } from '@/components/Logo';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -14,7 +14,7 @@ export function AboutScreen({ navigation }: StackProps<'About'>) {
   return (
     <Screen title="About" onBack={navigation.goBack}>
       <Stack align="center" gap="xxs">
-        <Mark size={64} />
+        <Logo size={64} />
         <Text variant="title">Dawnlatch</Text>
         <Text variant="caption" color="inkSoft">
           {APP_VERSION}

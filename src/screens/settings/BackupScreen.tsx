@@ -7,16 +7,16 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { BackUpButton } from '@/features/backup/BackUpButton';
 import { ExportSection } from '@/features/backup/ExportSection';
-import { HoldingsFigures } from '@/features/backup/HoldingsFigures';
+import { JournalSizeFigures } from '@/features/backup/JournalSizeFigures';
 import { LastBackupCard } from '@/features/backup/LastBackupCard';
 import { RestoreRow } from '@/features/backup/RestoreRow';
-import { useHoldings } from '@/features/backup/useHoldings';
+import { useJournalSize } from '@/features/backup/useJournalSize';
 import { space } from '@/theme/tokens';
 
 import type { StackProps } from '../routes';
 
 export function BackupScreen({ navigation }: StackProps<'Backup'>) {
-  const holdings = useHoldings();
+  const journalSize = useJournalSize();
   const showHome = () => navigation.popTo('Tabs', { screen: 'Home' });
 
   return (
@@ -25,12 +25,12 @@ export function BackupScreen({ navigation }: StackProps<'Backup'>) {
       <Section label="On this phone">
         <RowGroup>
           <Stack style={styles.figures}>
-            <HoldingsFigures holdings={holdings} />
+            <JournalSizeFigures journalSize={journalSize} />
           </Stack>
           <RestoreRow onRestored={showHome} />
         </RowGroup>
       </Section>
-      <ExportSection isEmpty={holdings?.trades === 0} />
+      <ExportSection isEmpty={journalSize?.trades === 0} />
       <Text variant="caption" color="inkSoft">
         Files go only to the folder you choose, such as Documents. Backups and exports are not
         encrypted, so anyone who has one can read it.

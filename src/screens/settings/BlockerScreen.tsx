@@ -14,11 +14,11 @@ import { LastSeen } from '@/features/blocker/LastSeen';
 import { sayTheWay } from '@/features/blocker/sayTheWay';
 import type { StackProps } from '@/screens/routes';
 import { useDevice } from '@/store/appStore';
-import { useView } from '@/store/useView';
+import { useOverview } from '@/store/useOverview';
 
 export function BlockerScreen({ navigation }: StackProps<'Blocker'>) {
   const { blocker } = useDevice();
-  const isRunning = useView((view) => view.health === 'running');
+  const isRunning = useOverview((overview) => overview.health === 'running');
   const openAppInfo = () =>
     void blocker
       .openAppInfo()

@@ -8,7 +8,7 @@ import { AppPicker } from '@/features/protected-apps/AppPicker';
 import type { StackProps } from '@/screens/routes';
 import { protectApps } from '@/services/settings';
 import { useCommand } from '@/store/useCommand';
-import { useSession } from '@/store/useView';
+import { useSession } from '@/store/useOverview';
 
 const packagesOf = (apps: AppChoice[]) =>
   apps

@@ -11,25 +11,25 @@ import { ResetEditor } from '@/features/reset-time/ResetEditor';
 import type { StackProps } from '@/screens/routes';
 import { changeSettings } from '@/services/settings';
 import { useCommand } from '@/store/useCommand';
-import { useOccasion, useSession } from '@/store/useView';
+import { useLocalTime, useSession } from '@/store/useOverview';
 
 export function ResetTimeScreen({ navigation }: StackProps<'ResetTime'>) {
   const ledger = useSession((session) => session.ledger);
-  const occasion = useOccasion();
+  const localTime = useLocalTime();
   const { resetTime, resetZone } = ledger.profile;
   const [reset, setReset] = useState({ resetTime, resetZone });
   const isChanged = !sameReset(reset, ledger.profile);
   const { dialog, leave } = useLeaveGuard(isChanged);
   const { run, busy, error } = useCommand(changeSettings);
 
-  const outlook = resetOutlook(ledger, reset, occasion);
+  const outlook = resetOutlook(ledger, reset, localTime);
   const endsToday = outlook.effect === 'ends_today';
-  const { summary, ...effect } = outlookWords(outlook, occasion);
+  const { summary, ...effect } = outlookWords(outlook, localTime);
 
   async function save() {
     const today = (await run({ reset }))?.session?.today;
     if (!today) return;
-    showToast({ title: 'Reset time saved', message: dayEndSentence(today.endsAt, occasion) });
+    showToast({ title: 'Reset time saved', message: dayEndSentence(today.endsAt, localTime) });
     leave();
   }
 

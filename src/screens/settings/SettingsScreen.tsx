@@ -11,7 +11,7 @@ import { APP_VERSION } from '@/features/settings/appVersion';
 import { DeleteAllData } from '@/features/settings/DeleteAllData';
 import { RemindersRow } from '@/features/settings/RemindersRow';
 import { summariseApps, summariseRules } from '@/features/settings/summaries';
-import { usePreference, useRegion, useSession, useView } from '@/store/useView';
+import { usePreference, useRegion, useSession, useOverview } from '@/store/useOverview';
 
 import type { TabProps } from '../routes';
 
@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const rules = useSession(({ ledger }) => summariseRules(ledger));
   const apps = useSession(({ ledger }) => summariseApps(ledger));
   const profile = useSession(({ ledger }) => ledger.profile);
-  const health = useView((view) => view.health);
+  const health = useOverview((overview) => overview.health);
   const [appearance] = usePreference('appearance');
   const blockerTone = health === 'running' ? 'brand' : 'caution';
 

@@ -20,7 +20,7 @@ import { CATCH_UP } from '../command';
 import type { Runner } from '../runner';
 import { closing, eachChunk } from './files';
 import type { Monitor } from './monitor';
-import { readEveryDay } from './holdings';
+import { readEveryDay } from './journalSize';
 import { saveDocument } from './saveDocument';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
@@ -47,7 +47,7 @@ const addRecords = (runner: Runner, zip: ZipWriter, monitor: Monitor) =>
     for (const [index, range] of parts.entries()) {
       monitor.advance(index, steps);
       const path = journalPath(index + 1);
-      const records = checked(journalPartSchema, await repository.readDayRecords(range), path);
+      const records = checked(journalPartSchema, await repository.readBackupDays(range), path);
       records.forEach(audit.add);
       await addJson(zip, path, records);
     }

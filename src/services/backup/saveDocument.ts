@@ -1,6 +1,6 @@
-import { occasionOn } from '@/device/device';
+import { localTimeOn } from '@/device/device';
 import type { FileSink } from '@/device/documents/documentDevice';
-import type { Occasion } from '@/domain/model';
+import type { LocalTime } from '@/domain/model';
 
 import type { Runner } from '../runner';
 import { closing } from './files';
@@ -11,8 +11,8 @@ import { withScratch } from './scratch';
 export async function saveDocument<T>(
   runner: Runner,
   monitor: Monitor,
-  nameFor: (occasion: Occasion) => string,
-  write: (sink: FileSink, occasion: Occasion) => Promise<T>,
+  nameFor: (localTime: LocalTime) => string,
+  write: (sink: FileSink, localTime: LocalTime) => Promise<T>,
 ): Promise<T | null> {
   const { documents } = runner.device;
   const folder = await documents.pickFolder();
@@ -20,9 +20,9 @@ export async function saveDocument<T>(
 
   monitor.advance(0, 1);
   return withScratch(runner, async () => {
-    const occasion = occasionOn(runner.device);
-    const name = nameFor(occasion);
-    const result = await closing(await documents.draft(name), (sink) => write(sink, occasion));
+    const localTime = localTimeOn(runner.device);
+    const name = nameFor(localTime);
+    const result = await closing(await documents.draft(name), (sink) => write(sink, localTime));
     monitor.finish();
     await documents.deliver(name, folder);
     return result;

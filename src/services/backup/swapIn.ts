@@ -6,13 +6,13 @@ import { Refusal } from '@/domain/refusal';
 import { CATCH_UP } from '../command';
 import type { Runner } from '../runner';
 import { commit } from '../runner/commit';
-import type { View } from '../view';
-import { readEveryDay } from './holdings';
+import type { Overview } from '../overview';
+import { readEveryDay } from './journalSize';
 
-/** Takes the view of a catching up that has just run. */
+/** Takes the overview of a catching up that has just run. */
 export async function refuseUnlessRestorable(
   runner: Runner,
-  { session, health }: View,
+  { session, health }: Overview,
 ): Promise<void> {
   const reason = session && whyNotRestore({ ...session.ledger, days: await readEveryDay(runner) });
   if (reason) throw new Refusal(`${reason}.`);
@@ -24,13 +24,13 @@ export async function refuseUnlessRestorable(
 /** Makes the staged journal the live one. The lock is judged again, as time has passed. */
 export const swapIn = (runner: Runner, settings: BackupSettings, days: DaySession[]) =>
   runner.exclusively(async (run) => {
-    const view = await run(CATCH_UP);
-    await refuseUnlessRestorable(runner, view);
+    const overview = await run(CATCH_UP);
+    await refuseUnlessRestorable(runner, overview);
 
     const { blocker, clock } = runner.device;
     const repository = await runner.repository();
-    const occasion = { now: clock.now(), region: view.region };
-    const calendar = restoredCalendar(settings, days, occasion);
+    const localTime = { now: clock.now(), region: overview.region };
+    const calendar = restoredCalendar(settings, days, localTime);
 
     async function save() {
       try {
@@ -42,11 +42,11 @@ export const swapIn = (runner: Runner, settings: BackupSettings, days: DaySessio
     }
 
     const logCursor = await repository.readLogCursor();
-    const submitted = { sessionDate: calendar.watch.date, items: [] };
-    const before = { ledger: view.session?.ledger ?? null, logCursor };
+    const submitted = { sessionDate: calendar.checkpoint.date, items: [] };
+    const before = { ledger: overview.session?.ledger ?? null, logCursor };
     const after = { ledger: { ...calendar, trades: [], submitted }, logCursor };
     try {
-      await commit({ ...repository, save }, blocker, { before, after, occasion });
+      await commit({ ...repository, save }, blocker, { before, after, localTime });
     } finally {
       // Whichever records are now live, the screens and the blocker follow them.
       await run(CATCH_UP)

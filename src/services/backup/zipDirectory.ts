@@ -32,13 +32,13 @@ type Layout = typeof LOCAL;
 const unreadable = () => damaged('its list of files cannot be read');
 
 function fieldsOf(bytes: Uint8Array) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const overview = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   function within(at: number, length: number) {
     if (at + length > bytes.length) throw unreadable();
     return at;
   }
-  const u16 = (at: number) => view.getUint16(within(at, 2), true);
-  const u32 = (at: number) => view.getUint32(within(at, 4), true);
+  const u16 = (at: number) => overview.getUint16(within(at, 2), true);
+  const u32 = (at: number) => overview.getUint32(within(at, 4), true);
   return {
     u16,
     u32,

@@ -4,7 +4,7 @@ import type { Repository, Stored } from '@/db/repository';
 import type { Blocker } from '@/device/blocker/blocker';
 import type { Snapshot } from '@/domain/blocker';
 import { snapshotOf } from '@/domain/lock/snapshot';
-import type { Occasion } from '@/domain/model';
+import type { LocalTime } from '@/domain/model';
 
 import { loadLedger } from './loadLedger';
 
@@ -38,10 +38,10 @@ function guardFor(before: Stored, next: Snapshot): Snapshot | null {
 export async function commit(
   repository: Repository,
   blocker: Blocker,
-  change: { before: Stored; after: Stored; occasion: Occasion },
+  change: { before: Stored; after: Stored; localTime: LocalTime },
 ): Promise<boolean> {
-  const { before, after, occasion } = change;
-  const next = snapshotOf(after.ledger, after.logCursor, occasion);
+  const { before, after, localTime } = change;
+  const next = snapshotOf(after.ledger, after.logCursor, localTime);
   const guard = guardFor(before, next);
   const isGuarded = guard !== null && (await publish(blocker, guard));
   await repository.save(before, after);
@@ -50,9 +50,9 @@ export async function commit(
 
 /** As `commit`, for a bridge that has just failed to answer: nothing waits for it again. */
 export async function commitWithoutBridge(
-  ...[repository, blocker, { before, after, occasion }]: Parameters<typeof commit>
+  ...[repository, blocker, { before, after, localTime }]: Parameters<typeof commit>
 ): Promise<boolean> {
-  const next = snapshotOf(after.ledger, after.logCursor, occasion);
+  const next = snapshotOf(after.ledger, after.logCursor, localTime);
   if (next.state !== 'open') await dropSnapshot(blocker);
   await repository.save(before, after);
   void publish(blocker, next);
@@ -63,11 +63,11 @@ export async function commitWithoutBridge(
 export async function republish(
   openRepository: () => Promise<Repository>,
   blocker: Blocker,
-  occasion: Occasion,
+  localTime: LocalTime,
 ): Promise<void> {
   try {
-    const { stored } = await loadLedger(await openRepository(), null, occasion);
-    await publish(blocker, snapshotOf(stored.ledger, stored.logCursor, occasion));
+    const { stored } = await loadLedger(await openRepository(), null, localTime);
+    await publish(blocker, snapshotOf(stored.ledger, stored.logCursor, localTime));
   } catch {
     await dropSnapshot(blocker);
   }

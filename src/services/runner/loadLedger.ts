@@ -1,7 +1,7 @@
 import type { Repository, Stored } from '@/db/repository';
-import { type BlockerNews, catchUp } from '@/domain/lock/catchUp';
+import { type BlockerNews, catchUpCalendar } from '@/domain/lock/catchUp';
 import type { Calendar } from '@/domain/lock/ledger';
-import type { DayDate, Occasion } from '@/domain/model';
+import type { DayDate, LocalTime } from '@/domain/model';
 import { byDate } from '@/domain/time/dates';
 
 export interface Loaded {
@@ -20,7 +20,7 @@ async function including(repository: Repository, calendar: Calendar, date: DayDa
 export async function loadLedger(
   repository: Repository,
   news: BlockerNews | null,
-  occasion: Occasion,
+  localTime: LocalTime,
   tradeId?: string,
 ): Promise<Loaded> {
   const [storedCursor, trade] = await Promise.all([
@@ -30,7 +30,7 @@ export async function loadLedger(
   const entries = news?.entries.filter((entry) => entry.number > storedCursor) ?? [];
   const logCursor = entries.at(-1)?.number ?? storedCursor;
 
-  const instants = [occasion.now, ...entries.map((entry) => entry.wall)];
+  const instants = [localTime.now, ...entries.map((entry) => entry.wall)];
   const around = await repository.readCalendar(Math.min(...instants), Math.max(...instants));
   if (!around) {
     return {
@@ -41,9 +41,9 @@ export async function loadLedger(
 
   const tradeDate = trade?.sessionDate;
   const calendar = await including(repository, around, tradeDate);
-  const caughtUp = catchUp(calendar, news && { ...news, entries }, occasion);
+  const caughtUp = catchUpCalendar(calendar, news && { ...news, entries }, localTime);
 
-  const sessionDate = caughtUp.watch.date;
+  const sessionDate = caughtUp.checkpoint.date;
   const dates = [...new Set([sessionDate, tradeDate ?? sessionDate])];
   const [items, ...trades] = await Promise.all([
     repository.readChecklist(sessionDate),

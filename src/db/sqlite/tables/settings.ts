@@ -1,4 +1,4 @@
-import type { Watch } from '@/domain/lock/ledger';
+import type { Checkpoint } from '@/domain/lock/ledger';
 import type { PendingSettings, Profile, ProtectedApp, Reminder, Rule } from '@/domain/model';
 
 import type { RowOf, Table } from '../table';
@@ -6,7 +6,7 @@ import { type LimitColumns, limitColumns, withLimits } from './limitColumns';
 
 export type ProfileRow = RowOf<Omit<Profile, 'limits'>> & LimitColumns;
 export type PendingRow = Omit<PendingSettings, 'limits'> & LimitColumns;
-export type WatchRow = { date: string; details: string };
+export type CheckpointRow = { date: string; details: string };
 export type ReminderRow = RowOf<Reminder, 'weekdays' | 'notificationIds'>;
 
 export const profileTable: Table<Profile> = {
@@ -36,15 +36,15 @@ export const appTable: Table<ProtectedApp> = {
   toRows: (app) => [{ ...app }],
 };
 
-export const watchTable: Table<Watch> = {
+export const checkpointTable: Table<Checkpoint> = {
   name: 'watch',
   key: 'date',
   toRows: ({ date, ...details }) => [{ date, details: JSON.stringify(details) }],
 };
 
-export const toWatch = ({ date, details }: WatchRow): Watch => ({
+export const toCheckpoint = ({ date, details }: CheckpointRow): Checkpoint => ({
   date,
-  ...(JSON.parse(details) as Omit<Watch, 'date'>),
+  ...(JSON.parse(details) as Omit<Checkpoint, 'date'>),
 });
 
 export const reminderTable: Table<Reminder> = {

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/domain/backup/words';
-import type { Holdings } from '@/services/backup/holdings';
-import { useRegion } from '@/store/useView';
+import type { JournalSize } from '@/services/backup/journalSize';
+import { useRegion } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
 const FIGURES = [
@@ -14,7 +14,7 @@ const FIGURES = [
 ] as const;
 
 /** Dashes hold the place of figures that are not known yet. */
-export function HoldingsFigures({ holdings }: { holdings: Holdings | undefined }) {
+export function JournalSizeFigures({ journalSize }: { journalSize: JournalSize | undefined }) {
   const region = useRegion();
 
   return (
@@ -22,10 +22,10 @@ export function HoldingsFigures({ holdings }: { holdings: Holdings | undefined }
       {FIGURES.map(([many, one]) => (
         <Stack key={many} accessible style={styles.figure}>
           <Text tabular variant="heading">
-            {holdings ? formatCount(holdings[many], region) : '—'}
+            {journalSize ? formatCount(journalSize[many], region) : '—'}
           </Text>
           <Text variant="caption" color="inkSoft">
-            {holdings?.[many] === 1 ? one : many}
+            {journalSize?.[many] === 1 ? one : many}
           </Text>
         </Stack>
       ))}

@@ -6,7 +6,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** A padlock whose shackle is the rising sun. */
-export function Mark({ size = 38 }: { size?: number }) {
+export function Logo({ size = 38 }: { size?: number }) {
   const { colors } = useTheme();
 
   return (
@@ -29,7 +29,7 @@ export function Mark({ size = 38 }: { size?: number }) {
 export function Wordmark() {
   return (
     <Stack row gap="sm">
-      <Mark />
+      <Logo />
       <Text variant="heading">Dawnlatch</Text>
     </Stack>
   );

@@ -3,13 +3,13 @@ import type { DaySession } from '@/domain/model';
 import type { Runner } from '../runner';
 
 /** How much a phone or a backup holds. */
-export interface Holdings {
+export interface JournalSize {
   days: number;
   trades: number;
   screenshots: number;
 }
 
-export async function readHoldings(runner: Runner): Promise<Holdings> {
+export async function readJournalSize(runner: Runner): Promise<JournalSize> {
   const repository = await runner.repository();
   const [journal, screenshots] = await Promise.all([
     repository.countJournal(),

@@ -10,7 +10,7 @@ export interface Session {
 }
 
 /** What the screens show after a command. */
-export interface View {
+export interface Overview {
   region: Region;
   health: BlockerHealth;
   /** Null before onboarding. */
