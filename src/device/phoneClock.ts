@@ -9,13 +9,15 @@ export const phoneClock: Clock = {
   region() {
     // Hermes caches the zone, so it is read from Android instead.
     const [{ timeZone, uses24hourClock }] = getCalendars();
-    const [{ decimalSeparator, digitGroupingSeparator }] = getLocales();
+    const [{ languageTag, decimalSeparator, digitGroupingSeparator }] = getLocales();
     const isKnown = timeZone !== null && isKnownZone(timeZone);
     return {
       zone: isKnown ? timeZone : zoneWithOffset(new Date().getTimezoneOffset(), Date.now()),
       uses24Hour: uses24hourClock ?? true,
+      locale: languageTag,
       decimalMark: decimalSeparator === ',' ? ',' : '.',
       groupMark: digitGroupingSeparator ?? '',
+      currency: null,
     };
   },
 };

@@ -1,3 +1,7 @@
+import type { Region } from './region';
+
+export type { Region };
+
 /** Milliseconds since the epoch, by the phone's clock. */
 export type Instant = number;
 /** Milliseconds of real time, on a scale that setting the clock does not move. */
@@ -29,14 +33,6 @@ export interface ClockReading {
   /** Milliseconds since the phone started, sleep included. */
   elapsed: number;
   boot: number;
-}
-
-/** How the phone is set to tell time and write numbers. */
-export interface Region {
-  zone: string;
-  uses24Hour: boolean;
-  decimalMark: '.' | ',';
-  groupMark: string;
 }
 
 /** When and where a command runs. */

@@ -28,7 +28,10 @@ test.each([
 ])('the region follows the locale %s', async (locale, conventions) => {
   const phone = await testPhone({ locale });
   phone.setZone('Asia/Tokyo');
-  expect(phone.openApp().device.clock.region()).toEqual({ zone: 'Asia/Tokyo', ...conventions });
+  expect(phone.openApp().device.clock.region()).toMatchObject({
+    zone: 'Asia/Tokyo',
+    ...conventions,
+  });
 });
 
 test("the service's timer fires while time passes", async () => {

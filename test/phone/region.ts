@@ -10,8 +10,10 @@ function readConventions(locale: string): Conventions {
   const mark = (type: string) => parts.find((part) => part.type === type)?.value;
   return {
     uses24Hour: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
+    locale,
     decimalMark: mark('decimal') === ',' ? ',' : '.',
     groupMark: mark('group') ?? '',
+    currency: null,
   };
 }
 
