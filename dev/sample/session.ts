@@ -1,5 +1,5 @@
 import type { BlockerHealth, LogEntry } from '@/domain/blocker';
-import { catchUp, settle } from '@/domain/lock/catchUp';
+import { catchUpCalendar, settle } from '@/domain/lock/catchUp';
 import { checklistOf, itemKey, markItem, openSession } from '@/domain/lock/checklist';
 import { dayInForce, type Ledger } from '@/domain/lock/ledger';
 import type { LocalTime } from '@/domain/model';
@@ -28,7 +28,7 @@ export function createSession(stored: Ledger, { now, region }: LocalTime) {
       { now, region },
       { entries, sighting: sighting() },
     ];
-    const current = { ...ledger, ...catchUp(ledger, news, localTime) };
+    const current = { ...ledger, ...catchUpCalendar(ledger, news, localTime) };
     ledger = settle(decide(current, localTime), { health, news }, localTime);
   }
 
