@@ -15,6 +15,7 @@ let lastId = 0;
 export function createProcess({ faults, kill, changed }: System) {
   let alive = true;
   const cleanUps: (() => void)[] = [];
+  const modules = new Map<string, Record<string, Method>>();
 
   const whileAlive = <T>(run: () => Promise<T>): Promise<T> =>
     alive ? run().finally(() => (alive ? undefined : never())) : never();
@@ -42,8 +43,13 @@ export function createProcess({ faults, kill, changed }: System) {
     call,
     alive: () => alive,
     /** Turns plain functions into a native module: each becomes a `call` of this kind. */
-    module: <M extends Methods<M>>(kind: string, methods: M) =>
-      wrapEach(methods, (name, run) => call(kind, name, run)),
+    module<M extends Methods<M>>(kind: string, methods: M) {
+      const made = wrapEach(methods, (name, run) => call(kind, name, run));
+      modules.set(kind, made);
+      return made;
+    },
+    /** The latest module of each kind, for the release bundle, which brings its own src/device. */
+    modules,
     /** Silences real code that has timeouts of its own, which would outlive the process. */
     confine: <M extends Methods<M>>(methods: M) =>
       wrapEach(methods, (_name, run) => whileAlive(async () => run())),
