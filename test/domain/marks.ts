@@ -1,2 +1,4 @@
-export const POINT = { decimalMark: '.', groupMark: ',' };
-export const COMMA = { decimalMark: ',', groupMark: '.' };
+import { regionOf } from '../phone/region';
+
+export const POINT = regionOf('en-US', 'UTC');
+export const COMMA = regionOf('de-DE', 'UTC');

@@ -7,7 +7,8 @@ import { regionOf } from '../phone/region';
 
 fc.configureGlobal({ seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 2000) });
 
-const LOCALES = ['en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'sv-SE', 'pt-BR', 'nl-NL', 'he-IL'];
+const LOCALES =
+  'en-US en-IN de-DE de-CH fr-FR sv-SE pt-BR nl-NL he-IL ar-EG fa-IR bn-BD mr-IN'.split(' ');
 
 const marks = fc.constantFrom(...LOCALES.map((locale) => regionOf(locale, 'UTC')));
 const amounts = fc
@@ -25,7 +26,8 @@ it('any text gives an error, or an amount in range with the digits and sign type
       expect(significant(amount ?? '')).toBe(significant(typed));
       if (amount === null) return;
       expect(amount).toMatch(/^-?(0|[1-9]\d{0,9})(\.\d{0,3}[1-9])?$/);
-      expect(amount.startsWith('-')).toBe(/[-−–(]/.test(typed) && /[1-9]/.test(typed));
+      const hasMinus = /[-−–(]/.test(typed.replace(/\d[.,][-−]{1,2}/, ''));
+      expect(amount.startsWith('-')).toBe(hasMinus && /[1-9]/.test(typed));
     }),
   );
 });

@@ -12,7 +12,8 @@ const instruments = (trades) => trades.map(({ instrument }) => instrument);
 
 test.each([
   ['%', ['ES']],
-  ['_', ['EUR_USD']],
+  ['_', []],
+  ['eur/usd', ['EUR_USD']],
   ['E_R', []],
   ['\\', ['EUR_USD']],
   ["didn't", ['NQ']],

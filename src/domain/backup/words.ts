@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 
 import { counted } from '../counted';
 import type { DayDate, Instant, LocalTime, Region } from '../model';
-import { formatSize } from '../money/amount';
+import { formatCount } from '../money/amount';
 import type { JournalFilter } from '../review/journalFilter';
 import { rangeLabel } from '../review/journalWords';
 
@@ -16,10 +16,6 @@ export const csvFileName = (localTime: LocalTime) => `dawnlatch-trades-${stamp(l
 /** "7 January 2027" */
 export const formatBackupDate = (at: Instant, region: Region): string =>
   moment.tz(at, region.zone).format('D MMMM YYYY');
-
-/** "12,500" */
-export const formatCount = (count: number, region: Region): string =>
-  formatSize(String(count), region).slice(0, -'.00'.length);
 
 /** "12,500 trades" */
 export const countedInFull = (count: number, one: string, region: Region): string =>

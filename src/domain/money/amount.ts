@@ -1,11 +1,13 @@
 import Big from 'big.js';
 
 import type { Amount, Region } from '../model';
+import { localStyle } from './localStyle';
 
 export const MAX_PLACES = 4;
 export const NO_AMOUNT = '—';
+const SIGNS = { [-1]: '−', 0: '', 1: '+' };
 
-export type NumberMarks = Pick<Region, 'decimalMark' | 'groupMark'>;
+export type NumberMarks = Pick<Region, 'locale' | 'decimalMark' | 'groupMark' | 'currency'>;
 
 export const toAmount = (value: Big): Amount => (value.eq(0) ? '0' : value.toFixed());
 
@@ -17,8 +19,13 @@ export function sumAmounts(amounts: readonly (Amount | null)[]): Amount | null {
   return given.length ? toAmount(given.reduce((sum, amount) => sum.plus(amount), Big(0))) : null;
 }
 
-export const averageOf = (sum: Amount | null, count: number): Amount | null =>
-  sum === null || count === 0 ? null : toAmount(Big(sum).div(count).round(2));
+/** To the cent, or to four places where the amounts are finer than cents or average below one. */
+export function averageOf(sum: Amount | null, count: number): Amount | null {
+  if (sum === null || count === 0) return null;
+  const average = Big(sum).div(count);
+  const isInCents = Big(sum).round(2).eq(sum) && average.abs().gte(1);
+  return toAmount(average.round(isInCents ? 2 : MAX_PLACES));
+}
 
 /** With two to four places, for files and machines: "-1250.50". */
 export function plainAmount(amount: Amount): string {
@@ -26,17 +33,26 @@ export function plainAmount(amount: Amount): string {
   return `${whole}.${places.padEnd(2, '0')}`;
 }
 
-/** Without a sign: "1,250.50". */
-export function formatSize(amount: Amount, { decimalMark, groupMark }: NumberMarks): string {
-  const [whole = '', places] = plainAmount(amount).replace('-', '').split('.');
-  return whole.replace(/\B(?=(\d{3})+$)/g, groupMark) + decimalMark + places;
+function layOut(amount: Amount, sign: string, marks: NumberMarks): string {
+  const style = localStyle(marks.locale, marks.currency);
+  const [whole = '', fraction] = amount.replace('-', '').split('.');
+  // A currency with no cents, such as the yen, still shows any that were typed.
+  const places = (fraction?.padEnd(2, '0') ?? '').padEnd(style.places, '0');
+  const figure =
+    whole.replace(style.groupGaps, marks.groupMark) + (places && marks.decimalMark + places);
+  return (sign ? style.signed.replace('-', sign) : style.unsigned).replace('#', figure);
 }
 
-/** "+1,250.50", "−85.50", "0.00", or a dash for no amount. */
-export function formatAmount(amount: Amount | null, marks: NumberMarks): string {
-  if (amount === null) return NO_AMOUNT;
-  return ['−', '', '+'][signOf(amount) + 1] + formatSize(amount, marks);
-}
+/** Without a sign: "1,250.50", or with a currency "$1,250.50". */
+export const formatSize = (amount: Amount, marks: NumberMarks): string => layOut(amount, '', marks);
+
+/** "+1,250.50", "−$85.50", "0.00", or a dash for no amount. */
+export const formatAmount = (amount: Amount | null, marks: NumberMarks): string =>
+  amount === null ? NO_AMOUNT : layOut(amount, SIGNS[signOf(amount)], marks);
+
+/** A number of things, which has no currency: "1,250". */
+export const formatCount = (count: number, { locale, groupMark }: NumberMarks): string =>
+  String(count).replace(localStyle(locale, null).groupGaps, groupMark);
 
 /** As it would be typed into a field, so that reading it back gives the same amount. */
 export const typedAmount = (amount: Amount | null, { decimalMark }: NumberMarks): string =>

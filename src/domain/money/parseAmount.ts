@@ -1,17 +1,26 @@
 import Big from 'big.js';
 
-import type { Amount } from '../model';
-import { MAX_PLACES, type NumberMarks, toAmount } from './amount';
+import { withPlainDigits } from '../digits';
+import type { Amount, Region } from '../model';
+import { MAX_PLACES, toAmount } from './amount';
+import { strayWords } from './currencySigns';
 
 export type ParsedAmount = { amount: Amount | null } | { error: string };
 
-const CEILING = 1e10;
-const CURRENCY = '[$€£¥₹₩₽₺₫₦₱฿₿]';
-const LEADING_CURRENCY = new RegExp(`^([-+( ]*)${CURRENCY}`);
-const TRAILING_CURRENCY = new RegExp(`${CURRENCY}([ )]*)$`);
-// Marks of text direction, which come along unseen with a pasted figure.
-const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const SIGNED = /^(?:\((.*)\)|-(.*)|\+?(.*))$/;
+export const AMOUNT_CEILING = 1e10;
+const LONGEST_QUOTE = 20;
+// The point of "Rs.80" belongs to the sign. The dash of "85,-" or "80/-" says "and no cents".
+const AROUND_FIGURE =
+  /^(\D*?)((?:(?<![\p{L}\p{M}/])[.,])?\d(?:.*\d)?[.,]?)(?:(?<=[.,])--?|[:/]-)?(\D*)$/u;
+const SIGN_MARKS = /[-+()]/g;
+/** The signs that can stand around a figure, and whether they make it negative. */
+const IS_NEGATIVE: Record<string, boolean> = {
+  '#': false,
+  '+#': false,
+  '-#': true,
+  '#-': true,
+  '(#)': true,
+};
 
 const IN_THOUSANDS = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
 const IN_LAKHS = /^[1-9]\d?(?:,\d{2})+,\d{3}$/;
@@ -21,12 +30,23 @@ const isWhole = (text: string) =>
   /^\d*$/.test(text) || IN_THOUSANDS.test(text) || IN_LAKHS.test(text);
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
-function withoutCurrency(text: string): string {
-  return text.replace(LEADING_CURRENCY.test(text) ? LEADING_CURRENCY : TRAILING_CURRENCY, '$1');
-}
+const signsIn = (text: string) => text.match(SIGN_MARKS)?.join('') ?? '';
+const wordsIn = (text: string) => text.replace(SIGN_MARKS, ' ').trim();
+
+/** In ASCII's digits and marks, less the marks of direction that come unseen with pasted text. */
+const plainly = (typed: string, decimalMark: string) =>
+  withPlainDigits(typed)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[！-～]/g, (fullWidth) => fullWidth.normalize('NFKC'))
+    .replace(/\p{Dash}/gu, '-')
+    .replace(/[’‘ʼ٬]/g, "'")
+    .replace(/٫/g, decimalMark)
+    .replace(/،/g, ',')
+    .replace(/。/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 function splitDigits(text: string, decimalMark: string): [whole: string, places: string] | null {
-  if (!/\d/.test(text)) return null;
   const [, whole = '', mark, places = ''] = WITH_PLACES.exec(text) ?? [];
   const couldBeDecimal = mark !== undefined && !whole.includes(mark) && isWhole(whole);
   // "1,250" reads both ways, and the phone's own decimal mark settles it.
@@ -34,23 +54,37 @@ function splitDigits(text: string, decimalMark: string): [whole: string, places:
   return isWhole(text) ? [digitsOf(text), ''] : null;
 }
 
+function readFigure(
+  text: string,
+  decimalMark: string,
+): { value: Big | null; stray: string | null } {
+  const [, before = '', figure, after = ''] = AROUND_FIGURE.exec(text) ?? [];
+  const digits = figure && splitDigits(figure, decimalMark);
+  const isNegative = IS_NEGATIVE[`${signsIn(before)}#${signsIn(after)}`];
+  const stray = strayWords(wordsIn(before), wordsIn(after));
+  if (!digits || stray || isNegative === undefined) return { value: null, stray };
+  return { value: Big(`${isNegative ? '-' : ''}0${digits.join('.')}0`), stray };
+}
+
+/** A figure of any size and any number of places, or null if the text is not one. */
+export const parseFigure = (typed: string, decimalMark: Region['decimalMark']): Big | null =>
+  readFigure(plainly(typed, decimalMark), decimalMark).value;
+
 /** Reads an amount as people type and paste it. An empty field is no amount. */
-export function parseAmount(typed: string, { decimalMark }: NumberMarks): ParsedAmount {
-  const text = typed
-    .replace(INVISIBLE, '')
-    .replace(/[−–]/g, '-')
-    .replace(/’/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+export function parseAmount(
+  typed: string,
+  { decimalMark }: Pick<Region, 'decimalMark'>,
+): ParsedAmount {
+  const text = plainly(typed, decimalMark);
   if (text === '') return { amount: null };
 
-  const [, bracketed, afterMinus, positive] = SIGNED.exec(withoutCurrency(text).trim()) ?? [];
-  const digits = splitDigits((bracketed ?? afterMinus ?? positive ?? '').trim(), decimalMark);
-  if (!digits) return { error: `That is not an amount. Type it like 85${decimalMark}50.` };
-
-  const [whole, places] = digits;
-  if (places.length > MAX_PLACES) return { error: 'Use at most four decimal places.' };
-  const size = Big(`0${whole}.${places}0`);
-  if (size.gte(CEILING)) return { error: 'The amount must be below ten billion.' };
-  return { amount: toAmount(positive === undefined ? size.neg() : size) };
+  const { value, stray } = readFigure(text, decimalMark);
+  if (!value) {
+    const canQuote = stray && stray.length <= LONGEST_QUOTE;
+    const advice = canQuote ? `Remove “${stray}” and type it in full,` : 'Type it';
+    return { error: `That is not an amount. ${advice} like 85${decimalMark}50.` };
+  }
+  if (!value.round(MAX_PLACES).eq(value)) return { error: 'Use at most four decimal places.' };
+  if (value.abs().gte(AMOUNT_CEILING)) return { error: 'The amount must be below ten billion.' };
+  return { amount: toAmount(value) };
 }

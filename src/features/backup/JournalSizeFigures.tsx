@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatCount } from '@/domain/backup/words';
+import { formatCount } from '@/domain/money/amount';
 import type { JournalSize } from '@/services/backup/journalSize';
 import { useRegion } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
