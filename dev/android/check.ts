@@ -17,11 +17,13 @@ const checks: Record<string, Check> = {
   codegen: checkCodegen,
   kotlin: checkKotlinNames,
   bundle: checkBundle,
+  // It loads the app's services and the compiled Kotlin core, which no other check should need.
+  journeys: async (project) => (await import('./checks/journeys')).checkJourneys(project),
 };
 
-function problemsOf(check: Check) {
+async function problemsOf(check: Check) {
   try {
-    return check(new Project(process.cwd()));
+    return await check(new Project(process.cwd()));
   } catch (error) {
     return [String(error)];
   }
@@ -35,9 +37,20 @@ if (unknown !== undefined) {
   process.exit(2);
 }
 
-for (const name of asked.length > 0 ? asked : all) {
-  const problems = new Set(problemsOf(checks[name]));
-  console.log(`${problems.size > 0 ? 'FAIL' : 'ok  '} ${name}`);
-  for (const problem of problems) console.log(`     ${problem}`);
-  if (problems.size > 0) process.exitCode = 1;
+async function runChecks(chosen: [string, Check][]) {
+  // Node exits quietly if a check waits for something that never comes. That must not pass.
+  process.exitCode = 1;
+  let failures = 0;
+  for (const [name, check] of chosen) {
+    const problems = new Set(await problemsOf(check));
+    console.log(`${problems.size > 0 ? 'FAIL' : 'ok  '} ${name}`);
+    for (const problem of problems) console.log(problem.replace(/^/gm, '     '));
+    failures += problems.size;
+  }
+  if (failures === 0) process.exitCode = 0;
 }
+
+// Always in the table's order, so that the journeys come after the bundle that they run.
+void runChecks(
+  Object.entries(checks).filter(([name]) => asked.length === 0 || asked.includes(name)),
+);

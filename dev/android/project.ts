@@ -5,9 +5,10 @@ import glob from 'fast-glob';
 import { type Element, parseXmlDocument } from 'slimdom';
 
 /** Returns a line for each problem that it finds. */
-export type Check = (project: Project) => string[];
+export type Check = (project: Project) => string[] | Promise<string[]>;
 
 export const APP = 'android/app/src';
+export const SCRATCH = '.cache/android';
 
 export const elementsOf = (xml: string): Element[] =>
   parseXmlDocument(xml).getElementsByTagName('*');
@@ -45,7 +46,7 @@ export class Project {
 
   /** An empty folder for a check's output. */
   scratch(name: string) {
-    const folder = `.cache/android/${name}`;
+    const folder = `${SCRATCH}/${name}`;
     rmSync(path.join(this.root, folder), { recursive: true, force: true });
     mkdirSync(path.join(this.root, folder), { recursive: true });
     return folder;

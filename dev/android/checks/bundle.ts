@@ -1,5 +1,7 @@
 import path from 'node:path';
-import type { Check, Project } from '../project';
+import { type Check, type Project, SCRATCH } from '../project';
+
+export const KEPT_BUNDLE = `${SCRATCH}/bundle/index.android.bundle`;
 
 const MAX_BYTECODE_MB = 7;
 
@@ -36,11 +38,11 @@ function compile(project: Project, source: string) {
 }
 
 export const checkBundle: Check = (project) => {
-  const output = `${project.scratch('bundle')}/index.android.bundle`;
-  const files = bundle(project, output).map((source) => path.relative(project.root, source));
+  project.scratch('bundle');
+  const files = bundle(project, KEPT_BUNDLE).map((source) => path.relative(project.root, source));
   if (!files.includes('index.js')) return ['The source map does not list the bundle’s files.'];
 
-  const megabytes = compile(project, output).length / 1e6;
+  const megabytes = compile(project, KEPT_BUNDLE).length / 1e6;
   console.log(`Hermes bytecode: ${megabytes.toFixed(2)} MB, from ${files.length} modules`);
 
   return [
