@@ -32,6 +32,17 @@ it.each([65_535, 65_536])('writes and reads %i entries', async (entries) => {
   expect(await lastEntry(sourceOf(await zipOf(entries)))).toBe(`picture ${entries}`);
 });
 
+it('gives each entry the same flags in its header and in the directory, as 7-Zip requires', async () => {
+  const zip = await zipOf(3);
+  const flags = (signature: string, field: number) =>
+    [...zip.toString('latin1').matchAll(new RegExp(signature, 'g'))].map(({ index }) =>
+      zip.readUInt16LE(index + field),
+    );
+
+  expect(flags('PK\x03\x04', 6)).toEqual([8, 8, 8]);
+  expect(flags('PK\x01\x02', 8)).toEqual([8, 8, 8]);
+});
+
 const FIVE_GB = 5e9;
 
 /** Little-endian fields, each given as [bytes, value]. */

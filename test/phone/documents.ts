@@ -1,9 +1,9 @@
-import type { Documents, PickedDocument } from '@/device/documents/documentDevice';
+import type { Documents, FileKind, PickedDocument } from '@/device/documents/documentDevice';
 
 import { sinkIn, sourceOf } from './documentsFiles';
 import type { AppProcess } from './process';
 
-type Wanted = 'folder' | 'zip';
+type Wanted = 'folder' | FileKind;
 
 /** The system's file picker, one folder of the trader's, and the app's scratch folder. */
 export function createDocuments(changed: () => void) {
@@ -11,6 +11,7 @@ export function createDocuments(changed: () => void) {
   const scratch = new Map<string, Uint8Array>();
   let picker: { wanted: Wanted; answer(isChosen: boolean): void } | null = null;
   let chosen: Uint8Array = new Uint8Array();
+  let chosenName: string | null = null;
   let answersItself = false;
 
   const ask = async (wanted: Wanted) =>
@@ -27,6 +28,12 @@ export function createDocuments(changed: () => void) {
     changed();
   }
 
+  function chooseFile(bytes: Uint8Array, name: string | null = null) {
+    chosen = bytes;
+    chosenName = name;
+    answer(true);
+  }
+
   return {
     /** The trader's folder, by file name. */
     saved,
@@ -34,23 +41,23 @@ export function createDocuments(changed: () => void) {
     /** Null unless the picker is open. */
     wanted: () => picker?.wanted ?? null,
     chooseFolder: () => answer(true),
-    chooseZip(bytes: Uint8Array) {
-      chosen = bytes;
-      answer(true);
-    },
+    chooseFile,
+    chooseZip: (bytes: Uint8Array) => chooseFile(bytes, 'backup.zip'),
     cancel: () => answer(false),
-    /** From now on the picker gives the folder, or this zip, without opening. */
-    alwaysChoose(zip = chosen) {
+    /** From now on the picker gives the folder, or this file, without opening. */
+    alwaysChoose(bytes = chosen) {
       answersItself = true;
-      chosen = zip;
+      chosen = bytes;
     },
 
     connect(process: AppProcess): Documents {
       process.onEnd(() => (picker = null));
       return process.module('documents', {
         pickFolder: async () => ((await ask('folder')) ? 'content://folder' : null),
-        pickZip: async () =>
-          (await ask('zip')) ? { uri: 'content://zip', size: chosen.length } : null,
+        pickFile: async (kind: FileKind) =>
+          (await ask(kind))
+            ? { uri: 'content://file', name: chosenName, size: chosen.length }
+            : null,
         open({ uri }: PickedDocument) {
           scratch.set(uri, chosen);
           return sourceOf(chosen, process);

@@ -15,7 +15,8 @@ function download(name: string, bytes: Uint8Array) {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
 }
 
-function Sheet({ documents, isSaving }: { documents: Phone['documents']; isSaving: boolean }) {
+function Sheet({ documents, wanted }: { documents: Phone['documents']; wanted: string }) {
+  const isSaving = wanted === 'folder';
   const upload = useRef<HTMLInputElement>(null);
 
   useEffect(() => {
@@ -27,7 +28,7 @@ function Sheet({ documents, isSaving }: { documents: Phone['documents']; isSavin
   }, [documents]);
 
   async function choose(file?: File) {
-    if (file) documents.chooseZip(new Uint8Array(await file.arrayBuffer()));
+    if (file) documents.chooseFile(new Uint8Array(await file.arrayBuffer()), file.name);
   }
 
   return (
@@ -39,7 +40,7 @@ function Sheet({ documents, isSaving }: { documents: Phone['documents']; isSavin
             <p>
               {isSaving
                 ? 'Your browser downloads the file to this computer.'
-                : 'Choose a backup from this computer. It stays in your browser.'}
+                : 'Choose a file from this computer. It stays in your browser.'}
             </p>
           </div>
         </header>
@@ -47,7 +48,7 @@ function Sheet({ documents, isSaving }: { documents: Phone['documents']; isSavin
           ref={upload}
           hidden
           type="file"
-          accept=".zip"
+          accept={wanted === 'zip' ? '.zip' : undefined}
           onChange={({ target }) => choose(target.files?.[0])}
         />
         <footer>
@@ -79,5 +80,5 @@ export function DocumentPicker({ phone }: { phone: Phone }) {
     return () => phone.events.off('change', downloadSaved);
   }, [phone, documents]);
 
-  return wanted && <Sheet documents={documents} isSaving={wanted === 'folder'} />;
+  return wanted && <Sheet documents={documents} wanted={wanted} />;
 }

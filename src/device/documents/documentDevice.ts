@@ -10,8 +10,12 @@ export interface FileSink {
   close(): Promise<void>;
 }
 
+export type FileKind = 'zip' | 'any';
+
 export interface PickedDocument {
   uri: string;
+  /** Null when its address is only an id, as in Recent and cloud storage. */
+  name: string | null;
   /** Zero when the place that keeps it does not say. */
   size: number;
 }
@@ -20,7 +24,7 @@ export interface PickedDocument {
 export interface Documents {
   /** Both pickers give null when the trader cancels. */
   pickFolder(): Promise<string | null>;
-  pickZip(): Promise<PickedDocument | null>;
+  pickFile(kind: FileKind): Promise<PickedDocument | null>;
   open(document: PickedDocument): Promise<FileSource>;
   /** Starts a file in the scratch folder. */
   draft(name: string): Promise<FileSink>;

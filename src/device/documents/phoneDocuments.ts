@@ -1,10 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyFile } from 'react-native-fs';
 
-import type { Documents } from './documentDevice';
+import type { Documents, FileKind } from './documentDevice';
 import { sinkAt, sourceAt } from './phoneFiles';
 
-// Windows, mail and chat apps each have their own name for a zip.
-const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
+const MIME_TYPES: Record<FileKind, string[]> = {
+  // Windows, mail and chat apps each have their own name for a zip.
+  zip: ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'],
+  any: ['*/*'],
+};
 
 const scratch = () => new Directory(Paths.cache, 'documents');
 
@@ -14,6 +18,16 @@ function scratchFile(name: string): File {
 }
 
 const codeOf = (error: unknown) => (error as { code?: string }).code;
+
+/** Expo's `name` is the end of the address: "report.csv", "primary:report.csv" or "msf:1042". */
+const nameOf = (file: File) => /[^:]+\.[a-z]\w*$/i.exec(file.name)?.[0] ?? null;
+
+async function deleteFrom(folder: Directory, name: string) {
+  folder
+    .list()
+    .find((file) => file.name === name)
+    ?.delete();
+}
 
 export const phoneDocuments: Documents = {
   async pickFolder() {
@@ -25,14 +39,15 @@ export const phoneDocuments: Documents = {
     }
   },
 
-  async pickZip() {
-    const { result } = await File.pickFileAsync({ mimeTypes: ZIP_TYPES });
-    return result && { uri: result.uri, size: result.size };
+  async pickFile(kind) {
+    const { result } = await File.pickFileAsync({ mimeTypes: MIME_TYPES[kind] });
+    return result && { uri: result.uri, name: nameOf(result), size: result.size };
   },
 
   async open({ uri }) {
     const copy = scratchFile('picked');
-    await new File(uri).copy(copy);
+    // Expo's copy stops at the stated size, which is 0 where the provider streams the file.
+    await copyFile(uri, copy.uri);
     return sourceAt(copy.uri);
   },
 
@@ -45,10 +60,7 @@ export const phoneDocuments: Documents = {
     } catch (error) {
       // Part of a backup must not be left looking like a whole one.
       if (codeOf(error) !== 'ERR_DESTINATION_ALREADY_EXISTS') {
-        folder
-          .list()
-          .find((file) => file.name === name)
-          ?.delete();
+        await deleteFrom(folder, name).catch(() => undefined);
       }
       throw error;
     }

@@ -1,4 +1,5 @@
-import { CachesDirectoryPath, getFSInfo, readdir, unlink } from 'react-native-fs';
+import { Paths } from 'expo-file-system';
+import { CachesDirectoryPath, readdir, unlink } from 'react-native-fs';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
 import type { Gallery, PickedPicture } from './pictureDevice';
@@ -28,7 +29,7 @@ export const phoneGallery: Gallery = {
     if (didCancel) return { pictures: [], problem: null };
     if (errorCode === 'permission') return { pictures: [], problem: 'denied' };
     // On a full disk the picker reports success for a copy that it cut short.
-    if (errorCode || (await getFSInfo()).freeSpace < FULL_BELOW_BYTES) {
+    if (errorCode || Paths.availableDiskSpace < FULL_BELOW_BYTES) {
       return { pictures: [], problem: 'unreadable' };
     }
     const pictures = assets.flatMap(readable);

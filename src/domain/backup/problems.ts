@@ -14,12 +14,16 @@ const PROBLEMS = {
     'This zip is compressed in a way that Dawnlatch cannot read. Zip it again with the standard settings.',
   tooLarge: `This is larger than a backup can be. The limit is ${BACKUP_LIMITS.bytes / 1e9} GB.`,
   tooMany: `This has more files than a backup can hold. The limit is ${BACKUP_LIMITS.entries / 1000},000.`,
+  tooManyRecords: 'This has more records than a backup can hold.',
   recordsTooLarge: `One file of records is larger than a backup allows. The limit is ${BACKUP_LIMITS.jsonBytes / 1e6} MB.`,
 };
 
 export const problem = (kind: keyof typeof PROBLEMS) => new Refusal(PROBLEMS[kind]);
 
 export const damaged = (cause: string) => new Refusal(`This backup is damaged: ${cause}.`);
+
+export const notValid = (path: string, field?: string) =>
+  damaged(`${path} has a record that is not valid${field ? ` (${field})` : ''}`);
 
 export const outsideFolder = (path: string) =>
   new Refusal(

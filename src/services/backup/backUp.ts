@@ -13,6 +13,7 @@ import { createJournalAudit, planParts } from '@/domain/backup/journal';
 import { refusePastLimits } from '@/domain/backup/problems';
 import { backupSettingsSchema, checked, journalPartSchema } from '@/domain/backup/records';
 import { settingsToBackUp } from '@/domain/backup/restoring';
+import { createValueCount } from '@/domain/backup/valueCount';
 import { backupFileName } from '@/domain/backup/words';
 import { Refusal } from '@/domain/refusal';
 
@@ -24,14 +25,20 @@ import { readEveryDay } from './journalSize';
 import { saveDocument } from './saveDocument';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
-function addJson(zip: ZipWriter, path: string, value: unknown) {
-  const bytes = strToU8(JSON.stringify(value));
-  refusePastLimits({ jsonBytes: bytes.length });
-  return zip.add(path, (write) => write(bytes));
+type AddJson = (path: string, value: unknown) => Promise<void>;
+
+function jsonWriterFor(zip: ZipWriter): AddJson {
+  const countValues = createValueCount();
+  return (path, value) => {
+    const bytes = strToU8(JSON.stringify(value));
+    refusePastLimits({ jsonBytes: bytes.length });
+    countValues(bytes);
+    return zip.add(path, (write) => write(bytes));
+  };
 }
 
 /** Commands wait, so the records are of one moment. They pass the checks that a restore makes. */
-const addRecords = (runner: Runner, zip: ZipWriter, monitor: Monitor) =>
+const addRecords = (runner: Runner, addJson: AddJson, monitor: Monitor) =>
   runner.exclusively(async (run) => {
     const { session } = await run(CATCH_UP);
     if (!session) throw new Refusal('There is nothing to back up yet.');
@@ -41,7 +48,7 @@ const addRecords = (runner: Runner, zip: ZipWriter, monitor: Monitor) =>
     refusePastLimits({ entries: steps });
 
     const settings = settingsToBackUp(session.ledger, await repository.readReminders());
-    await addJson(zip, SETTINGS_PATH, checked(backupSettingsSchema, settings, SETTINGS_PATH));
+    await addJson(SETTINGS_PATH, checked(backupSettingsSchema, settings, SETTINGS_PATH));
 
     const audit = createJournalAudit();
     for (const [index, range] of parts.entries()) {
@@ -49,7 +56,7 @@ const addRecords = (runner: Runner, zip: ZipWriter, monitor: Monitor) =>
       const path = journalPath(index + 1);
       const records = checked(journalPartSchema, await repository.readBackupDays(range), path);
       records.forEach(audit.add);
-      await addJson(zip, path, records);
+      await addJson(path, records);
     }
     return { journalParts: parts.length, ...audit.counts(), names: [...audit.screenshotNames] };
   });
@@ -58,7 +65,8 @@ const addRecords = (runner: Runner, zip: ZipWriter, monitor: Monitor) =>
 export const backUp = (runner: Runner, monitor: Monitor): Promise<Manifest | null> =>
   saveDocument(runner, monitor, backupFileName, async (sink, { now }) => {
     const zip = createZipWriter(sink, now);
-    const { names, ...counts } = await addRecords(runner, zip, monitor);
+    const addJson = jsonWriterFor(zip);
+    const { names, ...counts } = await addRecords(runner, addJson, monitor);
 
     let screenshots = 0;
     for (const [index, name] of names.entries()) {
@@ -79,7 +87,7 @@ export const backUp = (runner: Runner, monitor: Monitor): Promise<Manifest | nul
       screenshots,
       missingScreenshots: names.length - screenshots,
     };
-    await addJson(zip, MANIFEST_PATH, manifest);
+    await addJson(MANIFEST_PATH, manifest);
     await zip.end();
     return manifest;
   });

@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate';
+import type { z } from 'zod';
 
 import type { FileSource } from '@/device/documents/documentDevice';
 import {
@@ -11,11 +12,15 @@ import {
   stampSchema,
 } from '@/domain/backup/format';
 import { byBackupPath } from '@/domain/backup/paths';
-import { damaged, problem, refusePastLimits } from '@/domain/backup/problems';
+import { damaged, notValid, problem, refusePastLimits } from '@/domain/backup/problems';
 import { backupSettingsSchema, checked, journalPartSchema } from '@/domain/backup/records';
+import { createValueCount } from '@/domain/backup/valueCount';
 
 import { unpack } from './zipContents';
 import { listZip, type ZipEntry } from './zipDirectory';
+
+/** zod names a field by listing every fault, which takes kilobytes of memory for each value. */
+const MOST_VALUES_TO_NAME_A_FAULT = 10_000;
 
 /** Text that is not JSON gives nothing, which no schema accepts. */
 function parseJson(bytes: Uint8Array): unknown {
@@ -29,8 +34,9 @@ function parseJson(bytes: Uint8Array): unknown {
 /** Reads just enough to say whose file this is and what it holds. */
 export async function openBackup(source: FileSource) {
   const entries = byBackupPath(await listZip(source));
+  const countValues = createValueCount();
 
-  async function readJson(path: string): Promise<unknown> {
+  async function readJson(path: string) {
     const entry = entries.get(path);
     if (!entry) throw damaged(`${path} is missing`);
     refusePastLimits({ jsonBytes: entry.size });
@@ -40,10 +46,17 @@ export async function openBackup(source: FileSource) {
       whole.set(bytes, filled);
       filled += bytes.length;
     });
-    return parseJson(whole);
+    const values = countValues(whole);
+    return { values, json: parseJson(whole) };
   }
 
-  const stated = await readJson(MANIFEST_PATH);
+  async function readRecords<T>(schema: z.ZodType<T>, path: string): Promise<T> {
+    const { values, json } = await readJson(path);
+    if (values > MOST_VALUES_TO_NAME_A_FAULT && !schema.validate(json)) throw notValid(path);
+    return checked(schema, json, path);
+  }
+
+  const { json: stated } = await readJson(MANIFEST_PATH);
   const stamp = stampSchema.safeParse(stated).data;
   if (!stamp) throw problem('notOurs');
   if (stamp.version > FORMAT_VERSION) throw problem('newer');
@@ -58,11 +71,8 @@ export async function openBackup(source: FileSource) {
     source,
     screenshots,
     manifest: checked(manifestSchema, stated, MANIFEST_PATH),
-    settings: checked(backupSettingsSchema, await readJson(SETTINGS_PATH), SETTINGS_PATH),
-    async readJournalPart(part: number) {
-      const path = journalPath(part);
-      return checked(journalPartSchema, await readJson(path), path);
-    },
+    settings: await readRecords(backupSettingsSchema, SETTINGS_PATH),
+    readJournalPart: (part: number) => readRecords(journalPartSchema, journalPath(part)),
   };
 }
 

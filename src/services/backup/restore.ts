@@ -12,9 +12,15 @@ import { planScreenshots, type ScreenshotPlan } from './restoreScreenshots';
 import { withScratch } from './scratch';
 import { refuseUnlessRestorable, swapIn } from './swapIn';
 
-export type BackupSummary = Pick<Backup, 'manifest' | 'settings'>;
+export interface BackupSummary extends Pick<Backup, 'manifest' | 'settings'> {
+  /** Damaged or missing. Only unpacking finds them, so this is 0 at the first question. */
+  unreadableScreenshots: number;
+}
 
-/** Checks and writes everything without touching a live record or file. Gives the days. */
+/** Asked before the backup is unpacked, and again if some of its screenshots cannot be read. */
+type Confirm = (summary: BackupSummary) => Promise<boolean>;
+
+/** Checks and writes everything without touching a live record or file. */
 async function stageJournal(
   runner: Runner,
   backup: Backup,
@@ -43,17 +49,26 @@ async function stageJournal(
   }
 
   if (audit.counts().trades < trades) throw damaged('some of its trades are missing');
-  if (placed < screenshots) throw damaged('some of its screenshots are missing');
-  return audit.days;
+  return { days: audit.days, unreadableScreenshots: Math.max(0, screenshots - placed) };
 }
 
-async function replaceWith(runner: Runner, backup: Backup, monitor: Monitor) {
+async function replaceWith(runner: Runner, backup: Backup, monitor: Monitor, confirm: Confirm) {
+  const { manifest, settings } = backup;
+  if (!(await confirm({ manifest, settings, unreadableScreenshots: 0 }))) return null;
+
   const files = await planScreenshots(runner, backup);
   try {
-    await whileRecording(runner, files.names, async () => {
-      const days = await stageJournal(runner, backup, files, monitor);
+    return await whileRecording(runner, files.names, async () => {
+      const { days, unreadableScreenshots } = await stageJournal(runner, backup, files, monitor);
+      const summary = { manifest, settings, unreadableScreenshots };
+      if (unreadableScreenshots > 0 && !(await confirm(summary))) return null;
       monitor.finish();
-      await swapIn(runner, backup.settings, days);
+      await swapIn(runner, settings, days);
+      return {
+        ...manifest,
+        screenshots: manifest.screenshots - unreadableScreenshots,
+        missingScreenshots: manifest.missingScreenshots + unreadableScreenshots,
+      };
     });
   } finally {
     // The records, old or new, say which reminders and files stay.
@@ -65,11 +80,11 @@ async function replaceWith(runner: Runner, backup: Backup, monitor: Monitor) {
 export async function restore(
   runner: Runner,
   monitor: Monitor,
-  confirm: (summary: BackupSummary) => Promise<boolean>,
+  confirm: Confirm,
 ): Promise<Manifest | null> {
   const { documents } = runner.device;
   await refuseUnlessRestorable(runner, await runner.run(CATCH_UP));
-  const picked = await documents.pickZip();
+  const picked = await documents.pickFile('zip');
   if (!picked) return null;
   refusePastLimits({ bytes: picked.size });
 
@@ -79,9 +94,7 @@ export async function restore(
     try {
       const backup = await openBackup(source);
       monitor.advance(0, 1);
-      if (!(await confirm(backup))) return null;
-      await replaceWith(runner, backup, monitor);
-      return backup.manifest;
+      return await replaceWith(runner, backup, monitor, confirm);
     } finally {
       // A failure here must not read as "nothing was restored".
       await source.close().catch(() => undefined);

@@ -1,6 +1,8 @@
+import { Refusal } from '@/domain/refusal';
+
 import { newId } from '../newId';
 import type { Runner } from '../runner';
-import { closing } from './files';
+import { closing, type TakeChunk } from './files';
 import type { Backup } from './openBackup';
 import { isCopyOf, unpack } from './zipContents';
 import type { ZipEntry } from './zipDirectory';
@@ -22,24 +24,34 @@ export async function planScreenshots(runner: Runner, backup: Backup) {
     return file !== null && closing(file, () => isCopyOf(file, entry));
   }
 
+  /** False if the fault is the backup's. One that is the phone's, such as a full disk, is thrown. */
+  async function unpacksWhole(entry: ZipEntry, take: TakeChunk) {
+    try {
+      await unpack(backup.source, entry, take);
+      return true;
+    } catch (error) {
+      if (error instanceof Refusal) return false;
+      throw error;
+    }
+  }
+
   return {
     /** Every name that `place` might write to. */
     names: [...backup.screenshots.keys(), ...spareNames.values()],
 
-    /** Gives the file's name on this phone, or null if the backup lacks it. */
+    /** Gives the file's name on this phone, or null if the backup has no whole copy. */
     async place(name: string): Promise<string | null> {
       const entry = backup.screenshots.get(name);
       if (!entry) return null;
       if (await isHereAlready(name, entry)) {
         // Read all the same: the trader must hear that a backup is damaged while they can make another.
-        await unpack(backup.source, entry, () => undefined);
-        return name;
+        return (await unpacksWhole(entry, () => undefined)) ? name : null;
       }
       const free = spareNames.get(name) ?? name;
-      await closing(await screenshots.create(free), (file) =>
-        unpack(backup.source, entry, file.write),
-      );
-      return free;
+      const file = await screenshots.create(free);
+      if (await closing(file, () => unpacksWhole(entry, file.write))) return free;
+      await screenshots.remove(free);
+      return null;
     },
   };
 }

@@ -22,6 +22,8 @@ const LISTING = { signature: 0x02014b50, length: 46 };
 const END = { signature: 0x06054b50, length: 22 };
 const LOCATOR_64 = { signature: 0x07064b50, length: 20 };
 const END_64 = { signature: 0x06064b50, length: 56 };
+const ENCRYPTED = 1;
+const SIZES_FOLLOW = 8;
 const EXTRA_64 = 1;
 const IN_EXTRA_64 = 0xffffffff;
 const LONGEST_COMMENT = 0xffff;
@@ -32,13 +34,13 @@ type Layout = typeof LOCAL;
 const unreadable = () => damaged('its list of files cannot be read');
 
 function fieldsOf(bytes: Uint8Array) {
-  const overview = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   function within(at: number, length: number) {
     if (at + length > bytes.length) throw unreadable();
     return at;
   }
-  const u16 = (at: number) => overview.getUint16(within(at, 2), true);
-  const u32 = (at: number) => overview.getUint32(within(at, 4), true);
+  const u16 = (at: number) => view.getUint16(within(at, 2), true);
+  const u32 = (at: number) => view.getUint32(within(at, 4), true);
   return {
     u16,
     u32,
@@ -100,7 +102,7 @@ function readListing(directory: Fields, at: number) {
   const widen = widener(directory, extrasAt, commentAt);
   const entry: ZipEntry = {
     path: text(at + LISTING.length, u16(at + 28)),
-    isEncrypted: (u16(at + 8) & 1) === 1,
+    isEncrypted: (u16(at + 8) & ENCRYPTED) !== 0,
     method: u16(at + 10),
     checksum: u32(at + 16),
     size: widen(u32(at + 24)),
@@ -132,4 +134,12 @@ export async function locateContents(source: FileSource, entry: ZipEntry): Promi
   const start = entry.headerAt + LOCAL.length + header.u16(26) + header.u16(28);
   if (!header.holds(LOCAL, 0) || start + entry.packedSize > source.size) throw unreadable();
   return start;
+}
+
+/** fflate sets this flag in each entry's header and not in its listing, which 7-Zip calls an error. */
+export function flagSizesAsFollowing(bytes: Uint8Array): void {
+  const directory = fieldsOf(bytes);
+  for (let at = 0; directory.holds(LISTING, at); at = readListing(directory, at).next) {
+    bytes[at + 8] = directory.u16(at + 8) | SIZES_FOLLOW;
+  }
 }

@@ -5,6 +5,7 @@ import { refusePastLimits } from '@/domain/backup/problems';
 import type { Instant } from '@/domain/model';
 
 import type { TakeChunk } from './files';
+import { flagSizesAsFollowing } from './zipDirectory';
 
 // A zip cannot hold every date that a phone's clock can be set to.
 const EARLIEST = Date.UTC(1981, 0);
@@ -15,8 +16,9 @@ const NO_BYTES = new Uint8Array();
 export function createZipWriter(sink: FileSink, at: Instant) {
   const waiting: Uint8Array[] = [];
   const written = { bytes: 0, entries: 0 };
-  const zip = new Zip((error, bytes) => {
+  const zip = new Zip((error, bytes, isDirectory) => {
     if (error) throw error;
+    if (isDirectory) flagSizesAsFollowing(bytes);
     waiting.push(bytes);
   });
 

@@ -6,20 +6,13 @@ import { phoneDocuments } from '@/device/documents/phoneDocuments';
 import { phoneScreenshots } from '@/device/pictures/phoneScreenshots';
 
 jest.mock('expo-file-system', () => require('./expoFileSystem'));
-jest.mock('react-native-fs', () => {
-  const { existsSync, promises } = require('node:fs');
-  return {
-    DocumentDirectoryPath: require('./expoFileSystem').Paths.cache.uri,
-    exists: async (path) => existsSync(path),
-    mkdir: (path) => promises.mkdir(path, { recursive: true }),
-  };
-});
+jest.mock('react-native-fs', () => require('./reactNativeFs'));
 
 const CACHE = Paths.cache.uri;
 const FOLDER = `${CACHE}/picked folder`;
 
 beforeEach(() => fs.mkdirSync(FOLDER, { recursive: true }));
-afterEach(() => fs.rmSync(CACHE, { recursive: true }));
+afterEach(() => jest.restoreAllMocks());
 
 async function fill(opening) {
   const sink = await opening;
@@ -35,7 +28,7 @@ it('saves a draft to a folder, reads it back at any position and clears up', asy
     .mocked(File.pickFileAsync)
     .mockResolvedValue({ result: new File(FOLDER, 'a.zip'), canceled: false });
 
-  const source = await phoneDocuments.open(await phoneDocuments.pickZip());
+  const source = await phoneDocuments.open(await phoneDocuments.pickFile('zip'));
   expect(source.size).toBe(5);
   expect([...(await source.read(3, 10)), ...(await source.read(0, 1))]).toEqual([4, 5, 1]);
   await source.close();
@@ -48,6 +41,57 @@ it('saves a draft to a folder, reads it back at any position and clears up', asy
   ]);
 });
 
+it('reads the whole of a file whose provider streams it, and so gives no size', async () => {
+  fs.writeFileSync(`${FOLDER}/a.zip`, 'whole');
+  jest.spyOn(File.prototype, 'size', 'get').mockImplementation(function (this: File) {
+    return this.uri.startsWith(FOLDER) ? 0 : fs.statSync(this.uri).size;
+  });
+
+  const source = await phoneDocuments.open({ uri: `${FOLDER}/a.zip`, name: null, size: 0 });
+
+  expect(Buffer.from(await source.read(0, source.size)).toString()).toBe('whole');
+  await source.close();
+});
+
+it.each([
+  ['primary:Download/Report 1042.xlsx', 'Report 1042.xlsx'],
+  ['primary:report.csv', 'report.csv'],
+  ['msf:1042', null],
+  ['acc=1;doc=encoded=x9', null],
+])('offers files of every type, and names the document %s as %s', async (id, name) => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(5);
+  const result = new File(FOLDER, id);
+  jest.mocked(File.pickFileAsync).mockResolvedValue({ result, canceled: false });
+
+  expect(await phoneDocuments.pickFile('any')).toEqual({ uri: result.uri, name, size: 5 });
+  expect(File.pickFileAsync).toHaveBeenLastCalledWith({ mimeTypes: ['*/*'] });
+});
+
+it('fails to open a file that has gone since it was picked', async () => {
+  const gone = { uri: `${FOLDER}/gone.zip`, name: null, size: 5 };
+  await expect(phoneDocuments.open(gone)).rejects.toThrow('ENOENT');
+});
+
+it('gives the cause when a folder refuses both the copy and the clearing up', async () => {
+  await fill(phoneDocuments.draft('a.zip'));
+  jest.spyOn(File.prototype, 'copy').mockRejectedValue(new Error('Permission denied'));
+  fs.rmSync(FOLDER, { recursive: true });
+
+  await expect(phoneDocuments.deliver('a.zip', FOLDER)).rejects.toThrow('Permission denied');
+});
+
+it('rejects a write to a full disk, and can still close and clear up', async () => {
+  const sink = await phoneDocuments.draft('a.zip');
+  jest.spyOn(fs, 'writeSync').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+
+  await expect(sink.write(Uint8Array.of(1))).rejects.toThrow('ENOSPC');
+  await sink.close();
+  await phoneDocuments.clearScratch();
+  expect(fs.readdirSync(CACHE)).toEqual(['picked folder']);
+});
+
 it('tells a cancelled picker from one that failed', async () => {
   jest.mocked(File.pickFileAsync).mockResolvedValue({ result: null, canceled: true });
   jest
@@ -55,7 +99,7 @@ it('tells a cancelled picker from one that failed', async () => {
     .mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' })
     .mockRejectedValueOnce(new Error('No activity found'));
 
-  expect(await phoneDocuments.pickZip()).toBeNull();
+  expect(await phoneDocuments.pickFile('zip')).toBeNull();
   expect(await phoneDocuments.pickFolder()).toBeNull();
   await expect(phoneDocuments.pickFolder()).rejects.toThrow('No activity found');
 });

@@ -47,7 +47,8 @@ export class File extends Entry {
         code: 'ERR_DESTINATION_ALREADY_EXISTS',
       });
     }
-    await fs.promises.copyFile(this.uri, target.uri);
+    // The library copies only as many bytes as the source says that it has.
+    await fs.promises.writeFile(target.uri, fs.readFileSync(this.uri).subarray(0, this.size));
   }
   open(mode: string) {
     const descriptor = fs.openSync(this.uri, mode);
@@ -63,4 +64,10 @@ export class File extends Entry {
   }
 }
 
-export const Paths = { cache: new Directory(fs.mkdtempSync(join(tmpdir(), 'dawnlatch-'))) };
+const newFolder = () => new Directory(fs.mkdtempSync(join(tmpdir(), 'dawnlatch-')));
+
+export const Paths = { cache: newFolder(), document: newFolder(), availableDiskSpace: 5e9 };
+
+const folders = [Paths.cache, Paths.document];
+beforeEach(() => folders.forEach((folder) => folder.create({ idempotent: true })));
+afterEach(() => folders.forEach((folder) => folder.delete()));
