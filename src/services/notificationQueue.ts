@@ -14,3 +14,17 @@ export function inNotificationQueue<T>(device: Device, work: () => Promise<T>): 
   queues.set(device, queue);
   return queue.runExclusive(() => pTimeout(work(), { milliseconds: NOTIFICATION_TIMEOUT_MS }));
 }
+
+interface Scheduler<T> {
+  schedule(item: T): Promise<unknown>;
+  cancel(ids: string[]): Promise<void>;
+}
+
+/** Cancels, then schedules. A step that the phone refuses stops no other. */
+export async function carryOut<T>(
+  scheduler: Scheduler<T>,
+  { strayIds, toSchedule }: { strayIds: string[]; toSchedule: T[] },
+): Promise<void> {
+  if (strayIds.length > 0) await scheduler.cancel(strayIds).catch(() => undefined);
+  await Promise.allSettled(toSchedule.map((item) => scheduler.schedule(item)));
+}

@@ -2,10 +2,16 @@ import { localTimeOn } from '@/device/device';
 import { reminderSchema } from '@/domain/forms/reminderForm';
 import type { Reminder } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
-import { planTriggers, triggerIdsOf } from '@/domain/reminders/triggers';
-import { describeNextDay } from '@/domain/reminders/words';
+import {
+  isScheduled,
+  MOST_REMINDERS_ON,
+  olderCopies,
+  planTriggers,
+  triggerIdsOf,
+} from '@/domain/reminders/triggers';
+import { describeNextDay, reminderTitle } from '@/domain/reminders/words';
 
-import { inNotificationQueue } from './notificationQueue';
+import { carryOut, inNotificationQueue } from './notificationQueue';
 import type { Runner } from './runner';
 
 /** What stands between the trader and their notifications. */
@@ -14,7 +20,7 @@ export interface Delivery {
   /** Android lets the reminders be switched off by themselves. */
   reminders: boolean;
   exactAlarms: boolean;
-  /** The ids of reminders that lack a trigger. */
+  /** The ids of reminders that are on, and that the phone has not set as they are saved. */
   unscheduled: string[];
 }
 
@@ -47,12 +53,9 @@ export function syncReminders(runner: Runner, justShown?: string): Promise<void>
       shade.waitingTriggers(),
     ]);
     const localTime = localTimeOn(runner.device);
-    const { strayIds, toSchedule } = planTriggers(reminders, { waiting, justShown }, localTime);
-    try {
-      if (strayIds.length > 0) await scheduler.cancel(strayIds);
-    } finally {
-      await Promise.allSettled(toSchedule.map((reminder) => scheduler.schedule(reminder)));
-    }
+    await carryOut(scheduler, planTriggers(reminders, { waiting, justShown }, localTime));
+    const copies = justShown ? olderCopies(justShown, await shade.shownIds()) : [];
+    if (copies.length > 0) await shade.dismiss(copies);
   }).catch(() => undefined);
 }
 
@@ -66,12 +69,20 @@ export function readDelivery(runner: Runner): Promise<Delivery> {
       notificationAccess.read(),
       scheduler.permissionStatus(),
     ]);
-    const isWaiting = (id: string) => waiting.some((trigger) => trigger.id === id);
+    const localTime = localTimeOn(runner.device);
     const unscheduled = reminders
-      .filter(({ notificationIds }) => !notificationIds.every(isWaiting))
+      .filter((one) => one.enabled && !isScheduled(one, reminderTitle(one), waiting, localTime))
       .map(({ id }) => id);
     return { ...access, reminders: permission === 'granted', unscheduled };
   });
+}
+
+async function refuseUnlessRoomFor(runner: Runner, id: string) {
+  const others = (await readReminders(runner)).filter((other) => other.enabled && other.id !== id);
+  if (others.length < MOST_REMINDERS_ON) return;
+  throw new Refusal(
+    `Android limits each app’s alarms and notifications, so ${MOST_REMINDERS_ON} reminders can be on at once. Switch another off first.`,
+  );
 }
 
 /** Adds the reminder, or replaces the one with its id. Its triggers follow. */
@@ -83,7 +94,10 @@ export async function saveReminder(
   if (error) throw new Refusal(error.issues[0]?.message);
   const notificationIds = enabled ? triggerIdsOf({ ...data, id }) : [];
   const reminder = { ...data, id, enabled, notificationIds };
-  await runner.exclusively(async () => (await runner.repository()).saveReminder(reminder));
+  await runner.exclusively(async () => {
+    if (enabled) await refuseUnlessRoomFor(runner, id);
+    await (await runner.repository()).saveReminder(reminder);
+  });
   void syncReminders(runner);
   return reminder;
 }

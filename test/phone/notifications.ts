@@ -4,6 +4,7 @@ import type {
   ShadeListener,
 } from '@/device/notifications/notificationDevice';
 import type { Reminder } from '@/domain/model';
+import { type Alert, alertId } from '@/domain/reminders/alerts';
 import type { SessionNotice } from '@/domain/reminders/sessionNotice';
 import { isReminderTrigger, triggersOf } from '@/domain/reminders/triggers';
 import { reminderMessage } from '@/domain/reminders/words';
@@ -39,9 +40,8 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
   const shade = createShade(keep, clock, {
     isAllowed: () => access.notifications,
     onAlarm(id) {
-      if (!isReminderTrigger(id)) return;
-      if (listeners.size === 0) wake?.(id);
-      listeners.forEach((listener) => listener.onReminderShown(id));
+      if (listeners.size === 0 || !isReminderTrigger(id)) wake?.(id);
+      else listeners.forEach((listener) => listener.onReminderShown(id));
     },
   });
 
@@ -62,19 +62,25 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
     permissionStatus: () => (access.notifications ? ('granted' as const) : ('denied' as const)),
   };
 
-  const sessionNotifier = {
-    show({ endsAt, warning: { at, ...warning }, ...message }: SessionNotice) {
-      const timeoutAfter = endsAt - clock.now();
-      shade.post({ id: 'session', ...message, opens: 'logTrade', ongoing: true, timeoutAfter });
-      if (at <= clock.now()) return;
+  const alerts = {
+    schedule(alert: Alert) {
+      const { title, body, at, endsAt } = alert;
       shade.setAlarm({
-        notification: { id: 'reset-warning', ...warning, opens: 'home', timeoutAfter: endsAt - at },
+        notification: { id: alertId(alert), title, body, opens: 'home', timeoutAfter: endsAt - at },
         at,
         exact: access.exactAlarms,
         weekly: false,
       });
     },
-    hide: () => shade.cancel(['session', 'reset-warning']),
+    cancel: shade.cancel,
+  };
+
+  const sessionNotifier = {
+    show({ endsAt, ...message }: SessionNotice) {
+      const timeoutAfter = endsAt - clock.now();
+      shade.post({ id: 'session', ...message, opens: 'logTrade', ongoing: true, timeoutAfter });
+    },
+    hide: () => shade.cancel(['session']),
   };
 
   async function ask() {
@@ -124,7 +130,7 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
       shade.remove(id);
       changed();
     },
-    /** Stands in for index.js: called when a reminder is due and the app has no screens. */
+    /** Stands in for index.js: called for an alarm that no screen hears of. */
     listenInBackground: (onReminderShown: typeof wake) => void (wake = onReminderShown),
 
     connect(process: AppProcess): NotificationDevice {
@@ -135,6 +141,7 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
       });
       return {
         reminders: process.module('notifications', scheduler),
+        alerts: process.module('notifications', alerts),
         sessionNotifier: process.module('notifications', sessionNotifier),
         notificationAccess: process.module('notifications', {
           read: allowed,
@@ -145,6 +152,8 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
         shade: {
           ...process.module('notifications', {
             waitingTriggers: shade.alarms,
+            shownIds: () => shade.shown().map(({ id }) => id),
+            dismiss: (ids: string[]) => ids.forEach(shade.remove),
             openingTap: () => openingTap,
           }),
           listen(listener) {

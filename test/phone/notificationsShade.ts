@@ -89,7 +89,13 @@ export function createShade(
     post,
     remove,
     history: () => state.history,
-    alarms: () => [...state.alarms].map(([id, { at, exact }]) => ({ id, at, exact })),
+    alarms: () =>
+      [...state.alarms].map(([id, { at, exact, notification }]) => ({
+        id,
+        at,
+        exact,
+        title: notification.title,
+      })),
     setAlarm(alarm: Alarm) {
       if (alarm.at <= clock.now()) throw new Error('A trigger must be in the future.');
       state.alarms.set(alarm.notification.id, alarm);

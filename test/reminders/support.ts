@@ -1,10 +1,12 @@
 import moment from 'moment-timezone';
 
 import type { Reminder } from '@/domain/model';
+import { afterAlarm } from '@/services/afterAlarm';
 import { saveReminder, syncReminders } from '@/services/reminders';
 import { createRunner } from '@/services/runner';
 
 import type { Phone } from '../phone/phone';
+import { DAY, MINUTE } from '../support/testPhone';
 
 export const MORNING = {
   id: 'morning',
@@ -36,3 +38,20 @@ export const timesSet = (phone: Phone) => onTheWall(phone, phone.notifications.t
 
 export const titlesInShade = (phone: Phone) =>
   phone.notifications.shown().map(({ title }) => title);
+
+/** Each alarm that goes off meanwhile starts the app with no screen, as index.js has it. */
+export async function withoutOpening(phone: Phone, happen: () => void) {
+  const woken: string[] = [];
+  phone.notifications.listenInBackground((id) => woken.push(id));
+  happen();
+  for (const id of woken) {
+    await afterAlarm(createRunner(phone.openApp()), id);
+    phone.kill();
+  }
+}
+
+export async function liveWithoutOpening(phone: Phone, days: number) {
+  for (let passed = 0; passed < days * DAY; passed += 30 * MINUTE) {
+    await withoutOpening(phone, () => phone.wait(30 * MINUTE));
+  }
+}

@@ -11,7 +11,7 @@ import notifee, {
 } from '@notifee/react-native';
 
 import type { Instant } from '@/domain/model';
-import type { Message } from '@/domain/reminders/sessionNotice';
+import type { Message } from '@/domain/reminders/alerts';
 
 import type { Destination } from './notificationDevice';
 
@@ -29,9 +29,10 @@ export const CHANNELS = {
     badge: false,
     vibration: false,
   },
-  warning: {
+  alerts: {
+    // Android keeps the trader's choices for a channel by its id, so this stays as first released.
     id: 'reset-warning',
-    name: 'Before the reset',
+    name: 'Session alerts',
     importance: AndroidImportance.HIGH,
     sound: 'default',
   },
@@ -46,7 +47,7 @@ export async function readAccess() {
   };
 }
 
-/** notifee reads a title as HTML. */
+/** notifee reads a title and a body as HTML. */
 const asText = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 export const notificationOf = (
@@ -57,8 +58,8 @@ export const notificationOf = (
 ): Notification => ({
   id,
   title: asText(title),
-  body,
-  data: { opens },
+  body: asText(body),
+  data: { opens, title },
   android: { smallIcon: 'ic_notification', pressAction: { id: 'default' }, ...android },
 });
 

@@ -1,6 +1,7 @@
 import type { Reminder } from '@/domain/model';
+import type { Alert } from '@/domain/reminders/alerts';
 import type { SessionNotice } from '@/domain/reminders/sessionNotice';
-import type { Trigger } from '@/domain/reminders/triggers';
+import type { WaitingTrigger } from '@/domain/reminders/triggers';
 
 export type PermissionStatus = 'granted' | 'denied';
 
@@ -12,6 +13,14 @@ export interface ReminderScheduler {
   schedule(reminder: Reminder): Promise<string[]>;
   cancel(ids: string[]): Promise<void>;
   permissionStatus(): Promise<PermissionStatus>;
+}
+
+/** `setAlerts` in services/alerts.ts keeps a whole list with these. */
+export interface AlertScheduler {
+  /** Sets one alarm, in place of any with its id. */
+  schedule(alert: Alert): Promise<void>;
+  /** Whether they are waiting or shown. */
+  cancel(ids: string[]): Promise<void>;
 }
 
 export interface NotificationAccess {
@@ -28,7 +37,10 @@ export interface ShadeListener {
 }
 
 export interface NotificationShade {
-  waitingTriggers(): Promise<Trigger[]>;
+  waitingTriggers(): Promise<WaitingTrigger[]>;
+  shownIds(): Promise<string[]>;
+  /** Takes these out of the shade, and leaves their triggers. */
+  dismiss(ids: string[]): Promise<void>;
   /** The tap that started the app, if one did. */
   openingTap(): Promise<Destination | null>;
   /** Gives the function that stops listening. */
@@ -36,13 +48,14 @@ export interface NotificationShade {
 }
 
 export interface SessionNotifier {
-  /** Android shows its warning, and takes both away at `endsAt`, without the app. */
+  /** Android takes it away at `endsAt`, without the app. */
   show(notice: SessionNotice): Promise<void>;
   hide(): Promise<void>;
 }
 
 export interface NotificationDevice {
   reminders: ReminderScheduler;
+  alerts: AlertScheduler;
   notificationAccess: NotificationAccess;
   shade: NotificationShade;
   sessionNotifier: SessionNotifier;

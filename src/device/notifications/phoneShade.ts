@@ -1,5 +1,6 @@
 import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
 
+import { isAlert } from '@/domain/reminders/alerts';
 import { isReminderTrigger } from '@/domain/reminders/triggers';
 
 import type { Destination, NotificationShade, ShadeListener } from './notificationDevice';
@@ -9,10 +10,9 @@ const listeners = new Set<ShadeListener>();
 const destinationOf = (notification: Notification | undefined): Destination =>
   notification?.data?.opens === 'logTrade' ? 'logTrade' : 'home';
 
-function shownReminder({ type, detail }: Event): string | null {
-  const id = detail.notification?.id ?? '';
-  return type === EventType.DELIVERED && isReminderTrigger(id) ? id : null;
-}
+/** Empty for any other event. */
+const shownId = ({ type, detail }: Event): string =>
+  (type === EventType.DELIVERED && detail.notification?.id) || '';
 
 function passOnTap({ type, detail }: Event, listener: ShadeListener) {
   if (type === EventType.PRESS) listener.onTap(destinationOf(detail.notification));
@@ -21,10 +21,16 @@ function passOnTap({ type, detail }: Event, listener: ShadeListener) {
 export const phoneShade: NotificationShade = {
   async waitingTriggers() {
     const waiting = await notifee.getTriggerNotifications();
-    return waiting.flatMap(({ notification: { id }, trigger }) =>
-      id && 'timestamp' in trigger ? { id, at: Number(trigger.timestamp) } : [],
+    return waiting.flatMap(({ notification: { id, data }, trigger }) =>
+      id && 'timestamp' in trigger
+        ? { id, at: Number(trigger.timestamp), title: String(data?.title) }
+        : [],
     );
   },
+
+  shownIds: async () => (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
+
+  dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),
 
   async openingTap() {
     const opening = await notifee.getInitialNotification();
@@ -35,8 +41,8 @@ export const phoneShade: NotificationShade = {
     listeners.add(listener);
     const stop = notifee.onForegroundEvent((event) => {
       passOnTap(event, listener);
-      const triggerId = shownReminder(event);
-      if (triggerId) listener.onReminderShown(triggerId);
+      const id = shownId(event);
+      if (isReminderTrigger(id)) listener.onReminderShown(id);
     });
     return () => {
       listeners.delete(listener);
@@ -47,12 +53,12 @@ export const phoneShade: NotificationShade = {
 
 /**
  * notifee sends here whatever happens while another app is in front, taps included. It starts
- * the bundle with no screen if it must, and keeps it alive until `onReminderShown` settles.
+ * the bundle with no screen if it must, and keeps it alive until `onAlarm` settles.
  */
-export function listenInBackground(onReminderShown: (triggerId: string) => Promise<void>): void {
+export function listenInBackground(onAlarm: (id: string) => Promise<void>): void {
   notifee.onBackgroundEvent(async (event) => {
     listeners.forEach((listener) => passOnTap(event, listener));
-    const triggerId = shownReminder(event);
-    if (triggerId) await onReminderShown(triggerId);
+    const id = shownId(event);
+    if (isReminderTrigger(id) || isAlert(id)) await onAlarm(id);
   });
 }
