@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 
 import moment from 'moment-timezone';
+import zoneFacts from 'moment-timezone/data/meta/latest.json';
 
 const COUNTRIES = moment.tz.countries();
 const LOCALES = COUNTRIES.flatMap((country) => [
@@ -12,10 +13,16 @@ const LOCALES = COUNTRIES.flatMap((country) => [
 const UNUSED = ['ANG', 'CUC', 'HRK', 'SLL', 'SVC', 'XDR', 'XSU', 'ZWL'];
 const CURRENCIES = Intl.supportedValuesOf('currency').filter((code) => !UNUSED.includes(code));
 
-function namesOf(codes: string[], type: 'currency' | 'region') {
-  const names = new Intl.DisplayNames('en', { type });
-  return Object.fromEntries(codes.map((code) => [code, names.of(code)]));
-}
+const currencyName = new Intl.DisplayNames('en', { type: 'currency' });
+const countryName = new Intl.DisplayNames('en', { type: 'region' });
+
+/** A zone lists every country that keeps its time. The one that it is in is first, bar Crimea's. */
+const zonesIn = (country: string) =>
+  Object.values(zoneFacts.zones)
+    .filter(
+      ({ name, countries }) => country === (name === 'Europe/Simferopol' ? 'UA' : countries[0]),
+    )
+    .map(({ name }) => name);
 
 const signsOf = (currency: string) =>
   LOCALES.flatMap((locale) =>
@@ -31,6 +38,12 @@ const signsOf = (currency: string) =>
 const signs = [...new Set(CURRENCIES.flatMap(signsOf))].filter((sign) => !sign.startsWith('Vote'));
 const write = (path: string, table: object) => writeFileSync(path, JSON.stringify(table, null, 2));
 
-write('src/domain/money/currencyNames.json', namesOf(CURRENCIES, 'currency'));
+write(
+  'src/domain/money/currencyNames.json',
+  Object.fromEntries(CURRENCIES.map((code) => [code, currencyName.of(code)])),
+);
 write('src/domain/money/letteredSigns.json', signs.filter((sign) => /\p{L}/u.test(sign)).sort());
-write('src/domain/time/countryNames.json', namesOf(COUNTRIES, 'region'));
+write(
+  'src/domain/time/countryZones.json',
+  Object.fromEntries(COUNTRIES.map((code) => [countryName.of(code), zonesIn(code)])),
+);

@@ -49,3 +49,28 @@ test.each([
   const listed = listApps([app('MetaTrader 5'), app('E*TRADE'), app('Société Générale')], []);
   expect(labels(searchApps(listed, query))).toEqual(found);
 });
+
+test.each([
+  ['mt5', ['MetaTrader 5', 'XM MT5']],
+  ['MT 4', ['MetaTrader 4']],
+  ['metatrader 5', ['MetaTrader 5', 'XM MT5']],
+  ['tv', ['TradingView']],
+  ['t212', ['Trading 212']],
+  ['tos', ['thinkorswim']],
+  ['interactive brokers', ['IBKR Mobile']],
+])('what traders call "%s" is %j', (query, found) => {
+  const installed = [
+    'MetaTrader 4',
+    'MetaTrader 5',
+    'XM MT5',
+    'TradingView',
+    'Trading 212',
+    'thinkorswim',
+    'IBKR Mobile',
+  ];
+  const listed = listApps(
+    installed.map((label) => app(label)),
+    [],
+  );
+  expect(labels(searchApps(listed, query))).toEqual(found);
+});

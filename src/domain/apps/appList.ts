@@ -11,6 +11,8 @@ export type AppGroup = (typeof GROUPS)[number];
 export interface ListedApp extends InstalledApp {
   group: AppGroup;
   searchName: string;
+  /** What else it is found by, such as "mt5". */
+  otherNames: string;
 }
 
 /** Without punctuation, so that "etrade" finds E*TRADE. */
@@ -18,6 +20,21 @@ const wordsOf = (text: string) =>
   foldForSearch(text)
     .replace(/[.*'-]/g, '')
     .split(' ');
+
+const ALSO_CALLED = Object.entries({
+  ibkr: 'interactivebrokers',
+  mt4: 'metatrader4',
+  mt5: 'metatrader5',
+  thinkorswim: 'tos',
+});
+const INITIALS = /(?<!\S)\S|[A-Z\d]/g;
+
+/** Its initials, and what traders call it. */
+function otherNamesOf(label: string, searchName: string): string {
+  const initials = foldForSearch(label.match(INITIALS)?.join('') ?? '');
+  const known = ALSO_CALLED.filter(([name]) => searchName.includes(name));
+  return [initials, ...known.map(([, other]) => other)].join(' ');
+}
 
 /** What the picker offers: by group, then those already protected, then by name. */
 export function listApps(
@@ -36,7 +53,11 @@ export function listApps(
   }
 
   return [...installed, ...uninstalled]
-    .map((app) => ({ ...app, group: groupOf(app), searchName: wordsOf(app.label).join('') }))
+    .map((app) => {
+      const searchName = wordsOf(app.label).join('');
+      const otherNames = otherNamesOf(app.label, searchName);
+      return { ...app, group: groupOf(app), searchName, otherNames };
+    })
     .sort(
       (a, b) =>
         GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group) ||
@@ -47,5 +68,7 @@ export function listApps(
 
 export function searchApps(apps: readonly ListedApp[], query: string): ListedApp[] {
   const words = wordsOf(query);
-  return apps.filter((app) => words.every((word) => app.searchName.includes(word)));
+  return apps.filter(({ searchName, otherNames }) =>
+    words.every((word) => searchName.includes(word) || otherNames.includes(word)),
+  );
 }

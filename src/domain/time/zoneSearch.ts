@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 
 import type { Instant } from '../model';
 import { foldForSearch } from '../searchText';
+import countryZones from './countryZones.json';
 import { FIXED_OFFSET, OTHER_NAMES, zoneCity } from './zoneNames';
 
 export interface ZoneMatch {
@@ -11,24 +12,37 @@ export interface ZoneMatch {
   foundAs: string | null;
 }
 
-/** "St. John’s" and "stjohns" are one place, and "GMT +02:00" and "UTC+2" one offset. */
+const OFFSET = /^(?:gmt|utc)?([-+−–])(\d\d??)(?:[:.](\d{0,2})|(\d\d))?$/i;
+const MINUTES_OF_FRACTION: Record<string, string> = { '5': '30', '75': '45' };
+
+/** "GMT +05:30", "+0530" and "UTC+5.5" are one offset. */
+function offsetKey(name: string): string | null {
+  const [, sign, hours, afterMark, joined] = OFFSET.exec(name.replaceAll(' ', '')) ?? [];
+  if (!hours) return null;
+  const part = afterMark ?? joined ?? '';
+  const minutes = Number(part) ? `:${MINUTES_OF_FRACTION[part] ?? part}` : '';
+  return `utc${sign === '+' ? '+' : '-'}${Number(hours)}${minutes}`;
+}
+
+/** "St. John’s" and "stjohns" are one place. */
 const searchKey = (name: string) =>
-  foldForSearch(name)
-    .replace('−', '-')
-    .replace(/[ ._']|-(?=[a-z])/g, '')
-    .replace(/^(?:gmt|utc)?([+-])0?(\d*?)(?::?00)?$/, 'utc$1$2');
+  offsetKey(name) ??
+  foldForSearch(name).replace('&', 'and').replace(/[ .]/g, '').replace('gmt+', 'utc+');
 
 /** Slow the first time only. */
 export const listZoneNames = memoizeOne(() => {
-  const places = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
   const offsets = moment.tz.names().filter((zone) => FIXED_OFFSET.test(zone));
-  const own = [...new Set([...places, 'UTC', ...offsets])]
+  const own = [...Object.values(countryZones).flat(), 'UTC', ...offsets]
     .map((zone) => ({ zone, foundAs: null, key: searchKey(zoneCity(zone)) }))
     .sort((a, b) => (a.key < b.key ? -1 : 1));
   const others = Object.entries(OTHER_NAMES).flatMap(([zone, names]) =>
     names.split(', ').map((foundAs) => ({ zone, foundAs, key: searchKey(foundAs) })),
   );
-  return [...own, ...others];
+  const countries = Object.entries(countryZones).flatMap(([foundAs, zones]) => {
+    const key = searchKey(foundAs);
+    return zones.map((zone) => ({ zone, foundAs, key }));
+  });
+  return [...own, ...others, ...countries];
 });
 
 /** Each zone once: whole names first, then names that start with the text, then the rest. */
