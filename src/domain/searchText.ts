@@ -24,6 +24,9 @@ const PLAINER: Record<string, string> = {
 };
 const HAS_PLAINER = new RegExp(`[${Object.keys(PLAINER).join('')}]`, 'g');
 
+/** Hermes calls out to Java for Unicode's tables, which most text does not need. */
+const isAscii = (text: string) => !BEYOND_ASCII.test(text);
+
 /** Going by way of capitals makes one of ß and ss, and of ı and i. */
 const withoutCase = (text: string) =>
   text.toLowerCase().toUpperCase().toLowerCase().replaceAll('ς', 'σ').replaceAll('i\u0307', 'i');
@@ -33,16 +36,17 @@ const withSingleSpaces = (text: string) => text.replace(SPACES, ' ').trim();
 const caselessLetters = (text: string) => withoutCase(text.replace(UNSEEN, '').normalize('NFKD'));
 
 function plainLetters(text: string): string {
-  // Hermes calls out to Java for Unicode, which most text does not need.
-  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  if (isAscii(text)) return text.toLowerCase();
   return withPlainDigits(caselessLetters(text))
     .replace(OPTIONAL_MARKS, '')
     .replace(HAS_PLAINER, (letter) => PLAINER[letter] ?? letter);
 }
 
 /** Equal for the same words in any case. Accents count, and text that shows nothing gives ''. */
-export const caselessKey = (text: string): string =>
-  withSingleSpaces(caselessLetters(text).replace(/[‘’]/g, "'")).normalize('NFC');
+export function caselessKey(text: string): string {
+  if (isAscii(text)) return withSingleSpaces(text.toLowerCase());
+  return withSingleSpaces(caselessLetters(text).replace(/[‘’]/g, "'")).normalize('NFC');
+}
 
 /**
  * Text as search compares it: without case, accents, doubled spaces or the punctuation that joins

@@ -5,8 +5,9 @@ import { LIMIT_TABLE } from '../lock/limitTable';
 import type { RuleEntry } from '../lock/settings';
 import type { Limits } from '../model';
 import type { NumberMarks } from '../money/amount';
-import { foldForSearch } from '../searchText';
+import { caselessKey } from '../searchText';
 import type { LimitsFormValues } from './limitsForm';
+import { limitWordedAs } from './limitWording';
 import {
   ruleTextSchema,
   type SettingsFormValues,
@@ -39,14 +40,19 @@ export function readLimits(
   return schema.parse(Object.fromEntries(readable));
 }
 
-export const isSameRule = (a: string, b: string): boolean => foldForSearch(a) === foldForSearch(b);
+export const isSameRule = (a: string, b: string): boolean => caselessKey(a) === caselessKey(b);
 
 export const hasRule = (rules: readonly RuleEntry[], text: string): boolean =>
   rules.some((rule) => isSameRule(rule.text, text));
 
 /** The text of a rule that is to stand beside `others`. */
 export const newRuleSchema = (others: readonly RuleEntry[]) =>
-  ruleTextSchema.refine((text) => !hasRule(others, text), 'That rule is already on your list.');
+  ruleTextSchema
+    .refine((text) => !hasRule(others, text), 'That rule is already on your list.')
+    .superRefine((text, context) => {
+      const title = limitWordedAs(text);
+      if (title) context.addIssue(`Set “${title}” in your limits, and it joins your checklist.`);
+    });
 
 export const placedRuleSchema = (others: readonly RuleEntry[]) =>
   z.object({ text: newRuleSchema(others), index: z.number() });

@@ -6,6 +6,7 @@ import type { Settings } from '../lock/settings';
 import { isStrictChosen } from '../lock/strictMode';
 import { TRADER_TYPES } from '../model';
 import type { NumberMarks } from '../money/amount';
+import { caselessKey } from '../searchText';
 import { isKnownZone } from '../time/zones';
 import { type LimitsFormValues, limitsFormValues, limitsSchema } from './limitsForm';
 
@@ -19,10 +20,12 @@ export const timeOfDaySchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:MM, from 00:00 to 23:59.');
 
+const showsSomething = (text: string) => caselessKey(text) !== '';
+
 export const ruleTextSchema = z
   .string()
   .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-  .min(1, 'Write the rule first.')
+  .refine(showsSomething, 'Write the rule first.')
   .max(MAX_RULE_LENGTH, `Use at most ${MAX_RULE_LENGTH} characters.`);
 
 export const resetSchema = z.object({
@@ -54,7 +57,10 @@ export function settingsFormValues(calendar: Calendar, marks: NumberMarks): Sett
   return {
     traderType,
     limits: limitsFormValues(savedLimits(calendar), marks),
-    rules: calendar.rules.map(({ id, text, enabled }) => ({ id, text, enabled })),
+    // A blank rule can come from an earlier version, and would stop every save.
+    rules: calendar.rules
+      .filter(({ text }) => showsSomething(text))
+      .map(({ id, text, enabled }) => ({ id, text, enabled })),
     strict: isStrictChosen(calendar),
     reset: { resetTime, resetZone },
   };
