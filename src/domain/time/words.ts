@@ -2,12 +2,13 @@ import moment from 'moment-timezone';
 
 import { unbroken } from '../lineBreaks';
 import type { DayDate, Instant, LocalTime, Region, TimeOfDay } from '../model';
-import { calendarDate } from './dates';
+import { calendarDate, DATE_FORMAT } from './dates';
 
 const TWELVE_HOUR = unbroken('h:mm A');
 
 const timeFormat = (region: Region) => (region.uses24Hour ? 'HH:mm' : TWELVE_HOUR);
 
+/** Only for where the day is plain from what stands beside it; otherwise `formatTimeFromNow`. */
 export const formatTime = (at: Instant, region: Region): string =>
   moment.tz(at, region.zone).format(timeFormat(region));
 
@@ -17,9 +18,15 @@ export const formatTimeOfDay = (time: TimeOfDay, region: Region): string =>
 /** "Thursday 7 January" */
 export const formatLongDate = (date: DayDate): string => calendarDate(date).format('dddd D MMMM');
 
+/** The date on the phone's calendar, which need not be the trading day's. */
+export const calendarDateAt = (at: Instant, region: Region): DayDate =>
+  moment.tz(at, region.zone).format(DATE_FORMAT);
+
+/** Names the day on the calendar, never the trading day, and its year when that is not this one. */
 function formatNear(at: Instant, { now, region }: LocalTime, word: (day: string) => string) {
-  const dated = word('ddd D MMM');
-  return moment.tz(at, region.zone).calendar(moment.tz(now, region.zone), {
+  const [then, today] = [moment.tz(at, region.zone), moment.tz(now, region.zone)];
+  const dated = word(then.year() === today.year() ? 'ddd D MMM' : 'ddd D MMM YYYY');
+  return then.calendar(today, {
     sameDay: word('[today]'),
     nextDay: word('[tomorrow]'),
     lastDay: word('[yesterday]'),
@@ -56,6 +63,13 @@ function nameTwelveOClock(at: Instant, localTime: LocalTime): string | null {
 export function formatTimeAndDay(at: Instant, localTime: LocalTime): string {
   const named = localTime.region.uses24Hour ? null : nameTwelveOClock(at, localTime);
   return named ?? formatNear(at, localTime, (day) => `${timeFormat(localTime.region)} ${day}`);
+}
+
+/** "17:00" today, and on any other day with that day: "07:00 tomorrow". */
+export function formatTimeFromNow(at: Instant, localTime: LocalTime): string {
+  const { now, region } = localTime;
+  const isToday = calendarDateAt(at, region) === calendarDateAt(now, region);
+  return isToday ? formatTime(at, region) : formatTimeAndDay(at, localTime);
 }
 
 /** HH:MM:SS, rounded up so that it reads zero only when the time has come. */
