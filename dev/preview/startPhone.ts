@@ -20,6 +20,7 @@ export async function startPhone() {
   loadSqlite({ locateFile: () => sqliteUrl });
 
   const saved = persist ? await loadSaved() : undefined;
+  const blockerFiles = { ...saved?.stored.accessibility.files };
   const phone = await createPhone({
     start,
     zone,
@@ -30,6 +31,8 @@ export async function startPhone() {
     colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
     ...(running && { realTime: Date.now }),
   });
+  // A reload does not stop a phone's blocker, so the start that it has just logged is undone.
+  Object.assign(phone.service.files, blockerFiles);
   if (scheme) phone.setColorScheme(scheme);
   const fitWindow = () => phone.resize(innerWidth, innerHeight);
   addEventListener('resize', fitWindow);

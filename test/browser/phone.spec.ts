@@ -77,6 +77,9 @@ test('data survives a reload, until the phone starts afresh', async ({ page, ope
   await button(page, 'One hour').click();
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  expect(
+    await page.evaluate(() => window.phone.database.query('SELECT verdict FROM day_sessions')),
+  ).toEqual([{ verdict: 'clean' }]);
   await launch(page, 'MetaTrader 5');
   await expect(overlay(page).getByRole('timer')).toHaveText('14:00:00');
 
