@@ -20,7 +20,7 @@ export async function backupOf({ phone, openApp }): Promise<Uint8Array> {
 export function restoreOn(
   { phone, openApp },
   zip: Uint8Array,
-  { confirm = async (_summary) => true, monitor = UNWATCHED } = {},
+  { confirm = async () => true, monitor = UNWATCHED } = {},
 ) {
   phone.documents.alwaysChoose(zip);
   return restore(openApp(), monitor, confirm);
