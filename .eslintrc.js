@@ -5,7 +5,7 @@ module.exports = {
   extends: [
     'eslint:recommended',
     'plugin:@typescript-eslint/strict',
-    'plugin:react-hooks/recommended',
+    'plugin:react-hooks/recommended-latest',
     'plugin:react-native-a11y/android',
   ],
   ignorePatterns: ['!.*.js', '.cache/', '/android/'],
@@ -22,6 +22,8 @@ module.exports = {
       files: ['src/**'],
       parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname },
       rules: {
+        // The Compiler silently skips a component with syntax that it cannot compile.
+        'react-hooks/todo': 'error',
         '@typescript-eslint/no-floating-promises': 'error',
         '@typescript-eslint/no-unsafe-argument': 'error',
         '@typescript-eslint/no-unsafe-assignment': 'error',

@@ -1,4 +1,6 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,29 +10,35 @@ import { useStore } from 'zustand';
 import { ToastHost } from '@/components/Toast';
 import { ScreenshotUpkeep } from '@/features/trades/ScreenshotUpkeep';
 import { Navigation } from '@/navigation/Navigation';
-import { DataErrorScreen } from '@/screens/DataErrorScreen';
+import { CrashScreen, DataErrorScreen } from '@/screens/FailureScreens';
 import { StartingScreen } from '@/screens/StartingScreen';
+import { recordError } from '@/services/errorLog';
 import type { Host } from '@/services/runner';
 import { AppStoreContext, createAppStore, useAppStore } from '@/store/appStore';
 import { useKeepCurrent } from '@/store/useKeepCurrent';
-import { usePreference } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function Contents() {
-  const store = useAppStore();
-  useKeepCurrent(store);
+  const { runner, overviewStore, catchUpOrShowFault } = useAppStore();
+  useKeepCurrent();
   const [appearance] = usePreference('appearance');
-  const hasOverview = useStore(store.shown, ({ overview }) => overview !== null);
-  const fault = useStore(store.shown, (shown) => shown.fault);
+  const hasOverview = useStore(overviewStore, ({ overview }) => overview !== null);
+  const fault = useStore(overviewStore, (state) => state.fault);
 
   return (
     <ThemeProvider appearance={appearance}>
       {/* A fault hides the screens without unmounting them, so that what was typed stays. */}
       <View style={fault === null ? styles.fill : styles.hidden}>
-        {hasOverview ? <Navigation /> : <StartingScreen />}
+        <ErrorBoundary
+          FallbackComponent={CrashScreen}
+          onError={(error) => recordError(runner, error)}
+        >
+          {hasOverview ? <Navigation /> : <StartingScreen />}
+        </ErrorBoundary>
       </View>
       {fault !== null && (
-        <DataErrorScreen fault={fault} onRetry={() => void store.catchUpOrShowFault()} />
+        <DataErrorScreen cause={fault} onRetry={() => void catchUpOrShowFault()} />
       )}
       {hasOverview && <ScreenshotUpkeep />}
       <ToastHost />
@@ -46,7 +54,9 @@ export function App({ host }: { host: Host }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <AppStoreContext value={store}>
-            <Contents />
+            <QueryClientProvider client={store.queryClient}>
+              <Contents />
+            </QueryClientProvider>
           </AppStoreContext>
         </KeyboardProvider>
       </SafeAreaProvider>

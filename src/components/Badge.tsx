@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { styleEach, themedStyles } from '@/theme/themedStyles';
@@ -19,14 +18,7 @@ interface Props {
   'aria-label'?: string;
 }
 
-export const Badge = memo(function Badge({
-  label,
-  tone = 'brand',
-  icon,
-  small,
-  onPress,
-  ...name
-}: Props) {
+export function Badge({ label, tone = 'brand', icon, small, onPress, ...name }: Props) {
   const { text } = tones[tone];
   const shape = [styles.pill, small && styles.small, onPress && styles.large, useToneFills()[tone]];
   const words = (
@@ -50,7 +42,7 @@ export const Badge = memo(function Badge({
   ) : (
     pill
   );
-});
+}
 
 const useToneFills = themedStyles(({ colors }) =>
   styleEach(tones, ({ fill }) => ({ backgroundColor: colors[fill] })),

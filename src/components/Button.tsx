@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName, TextColor } from '@/theme/themes';
@@ -36,17 +37,34 @@ interface Props {
   onPress: () => void;
   variant?: Variant;
   icon?: IconName | undefined;
-  /** Shows a spinner and takes no second press. */
+  /** Takes no press, and shows a spinner if that lasts. */
   busy?: boolean | undefined;
   disabled?: boolean | undefined;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
+const SPINNER_DELAY_MS = 200;
+
+/** Most saves end sooner than a spinner could be read, and it would only flash. */
+function useIsSlow(busy: boolean | undefined): boolean {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!busy) return;
+    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [busy]);
+  return isSlow;
+}
+
 // Paper's own Button cuts its label to one line, which loses words at large text sizes.
 export function Button({ label, variant = 'action', icon, busy, disabled, style, ...rest }: Props) {
   const { colors } = useTheme();
   const cramped = useCramped();
+  const isSlow = useIsSlow(busy);
   const { text, fill, outlined } = disabled ? greyed(looks[variant]) : looks[variant];
 
   return (
@@ -61,7 +79,7 @@ export function Button({ label, variant = 'action', icon, busy, disabled, style,
         style,
       ]}
     >
-      {busy ? (
+      {isSlow ? (
         <ActivityIndicator aria-hidden color={colors[text]} />
       ) : (
         icon && !cramped && <Icon name={icon} color={text} />

@@ -1,24 +1,21 @@
+import { failureMessage } from '@/domain/failure';
+
 import { EmptyState } from './EmptyState';
 
-interface Props {
-  /** What did not load. */
-  title: string;
-  message?: string;
-  onRetry: () => void;
+export interface FailedRead {
+  error: unknown;
+  refetch: () => unknown;
 }
 
-export function ErrorState({
-  title,
-  message = 'Nothing has changed. If this keeps happening, restart your phone.',
-  onRetry,
-}: Props) {
+/** In place of a screen's content. The `title` says what did not load. */
+export function ErrorState({ title, read }: { title: string; read: FailedRead }) {
   return (
     <EmptyState
       icon="alert-circle-outline"
       tone="caution"
       title={title}
-      message={message}
-      action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+      message={failureMessage(read.error, 'Nothing has changed.')}
+      action={{ label: 'Try again', icon: 'refresh', onPress: () => read.refetch() }}
     />
   );
 }

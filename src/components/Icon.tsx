@@ -2,7 +2,6 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import { memo } from 'react';
 
 import type { ColorName } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
@@ -16,7 +15,7 @@ interface Props {
 }
 
 /** Hidden from screen readers: the text or control beside it carries the meaning. */
-export const Icon = memo(function Icon({ name, color = 'inkSoft', size = 22 }: Props) {
+export function Icon({ name, color = 'inkSoft', size = 22 }: Props) {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} color={colors[color]} size={size} />;
-});
+}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { tones, type Tone } from '@/theme/themes';
 import { radius } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -13,7 +11,7 @@ interface Props {
   size?: number;
 }
 
-export const IconBadge = memo(function IconBadge({ icon, tone = 'brand', size = 40 }: Props) {
+export function IconBadge({ icon, tone = 'brand', size = 40 }: Props) {
   const backgroundColor = useTheme().colors[tones[tone].fill];
 
   return (
@@ -25,4 +23,4 @@ export const IconBadge = memo(function IconBadge({ icon, tone = 'brand', size = 
       <Icon name={icon} color={tones[tone].text} size={Math.round(size * 0.55)} />
     </Stack>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { type ComponentProps, memo } from 'react';
+import { type ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { typography } from '@/theme/typography';
@@ -13,10 +13,10 @@ interface Props extends ComponentProps<typeof Icon> {
 }
 
 /** An icon that stays level with the first line of its text, at any text size. */
-export const LeadingIcon = memo(function LeadingIcon({ beside, ...props }: Props) {
+export function LeadingIcon({ beside, ...props }: Props) {
   const { fontScale } = useWindow();
   const paddingTop = (typography[beside].lineHeight * fontScale - props.size) / 2;
   const icon = <Icon {...props} />;
 
   return paddingTop > 0 ? <View style={{ paddingTop }}>{icon}</View> : icon;
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/theme/tokens';
@@ -20,13 +20,7 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export const ScreenHeader = memo(function ScreenHeader({
-  title,
-  subtitle,
-  onBack,
-  leading,
-  trailing,
-}: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, onBack, leading, trailing }: ScreenHeaderProps) {
   const cramped = useCramped();
   const heading = (
     <>
@@ -62,7 +56,7 @@ export const ScreenHeader = memo(function ScreenHeader({
       )}
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { minHeight: size.touch, paddingHorizontal: space.gutter, marginBottom: space.sm },

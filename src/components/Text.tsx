@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { styleEach, themedStyles } from '@/theme/themedStyles';
@@ -21,10 +20,10 @@ interface Props extends TextProps {
   header?: boolean;
 }
 
-/** Such an amount would break across lines on a small phone, if its sentence grew any more. */
+/** Text with an amount in the billions is enlarged less, so that the amount stays on one line. */
 const BILLIONS = { pattern: /(?:\D\d{3}){3}/, largestScale: 1.15 };
 
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   color = 'ink',
   align,
@@ -51,7 +50,7 @@ export const Text = memo(function Text({
       {...rest}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   ...typography,

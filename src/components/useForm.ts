@@ -7,10 +7,7 @@ import { fieldErrors } from '@/domain/forms/fieldErrors';
 
 type Errors = ReturnType<typeof fieldErrors>;
 
-/**
- * Formik, checked by a schema. Formik renders at each stage of a submission. What this returns stays
- * the same through a valid one, so that the form is not drawn again on its way out.
- */
+/** Formik, checked by a zod schema. `onSubmit` gets the schema's output. */
 export function useForm<Values extends FormikValues, Entry>(
   schema: z.ZodType<Entry>,
   startFrom: Values,
@@ -39,7 +36,7 @@ export function useForm<Values extends FormikValues, Entry>(
     dirty,
     errors,
     isValid,
-    /** A field is not called wrong until it has been left, or the form submitted. */
+    /** The errors of fields that have been left, or all of them once the form is submitted. */
     shownErrors: pickDue(errors),
     wasRefused: submitCount > 0 && !isValid,
     setValues,

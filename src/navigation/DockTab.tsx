@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo } from 'react';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -21,7 +20,7 @@ interface Props extends Pick<BottomTabBarProps, 'navigation'> {
   active: boolean;
 }
 
-export const DockTab = memo(function DockTab({ navigation, routeKey, name, active }: Props) {
+export function DockTab({ navigation, routeKey, name, active }: Props) {
   const styles = useStyles();
   const largestInPill = useWindow().width < 360 ? 1.1 : 1.3;
   const color = active ? 'brand' : 'inkSoft';
@@ -50,7 +49,7 @@ export const DockTab = memo(function DockTab({ navigation, routeKey, name, activ
       </Text>
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   tab: {

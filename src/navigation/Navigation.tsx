@@ -14,19 +14,19 @@ const HOME_LINK = 'dawnlatch://home';
 
 export function Navigation() {
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const { shown } = useAppStore();
+  const { overviewStore } = useAppStore();
   const [isReady, setReady] = useState(false);
 
   const openHome = useCallback(() => {
-    if (shown.getState().overview?.session) {
+    if (overviewStore.getState().overview?.session) {
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     }
-  }, [navigation, shown]);
+  }, [navigation, overviewStore]);
 
   const openLogTrade = useCallback(() => {
-    if (shown.getState().overview?.session)
+    if (overviewStore.getState().overview?.session)
       navigation.navigate('LogTrade', undefined, { pop: true });
-  }, [navigation, shown]);
+  }, [navigation, overviewStore]);
 
   useEffect(() => {
     const links = Linking.addEventListener('url', ({ url }) => {

@@ -46,7 +46,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: space.gutter,
     pointerEvents: 'box-none',
   },
-  // From the pill's widest point down, so that rows slide behind it and do not come out beneath.
+  // Covers the screen below the pill's middle, so that scrolled rows do not show beneath it.
   ground: {
     position: 'absolute',
     top: space.xxl,

@@ -1,6 +1,6 @@
 import type { StackProps } from './routes';
 
-/** A changed form beneath can refuse the way to Home, and this screen closes all the same. */
+/** Goes back first, so that this screen closes even if an unsaved form beneath it stops the rest. */
 export function closeToHome(navigation: StackProps<'LogTrade' | 'Checklist'>['navigation']): void {
   if (navigation.isFocused()) navigation.goBack();
   const { index, routes } = navigation.getState();

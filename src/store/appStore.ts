@@ -2,44 +2,62 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore } from 'zustand';
 
+import { causeOf } from '@/domain/failure';
+import { NO_FILTER } from '@/domain/review/journalFilter';
+import { recordError } from '@/services/errorLog';
+import type { Overview } from '@/services/overview';
 import { createRunner, type Host } from '@/services/runner';
 import { catchUp } from '@/services/session';
-import type { Overview } from '@/services/overview';
 
-import { createPreferences, DEFAULT_PREFERENCES } from './preferences';
-import { createReads } from './reads';
-
-interface Shown {
-  /** Null until the database has been read. */
-  overview: Overview | null;
-  /** Why the database could not be opened or brought up to date. */
-  fault: string | null;
-}
+import { createClockStore } from './clock';
+import { createOverviewStore } from './overview';
+import { createPreferencesStore, DEFAULT_PREFERENCES } from './preferences';
+import { createQueryClient, invalidateReads } from './queryClient';
 
 /** All the state of one run of the app. */
 export function createAppStore(host: Host) {
-  const shown = createStore<Shown>(() => ({ overview: null, fault: null }));
-  const preferences = createPreferences(host.device.flags);
-  const { reads, outdateReads } = createReads();
+  const runner = createRunner(host, showOverview);
+  const queryClient = createQueryClient((error) => recordError(runner, error));
+  const overviewStore = createOverviewStore();
+  const clockStore = createClockStore(host.device.clock, overviewStore);
+  const preferencesStore = createPreferencesStore(host.device.flags);
+  const journalFilterStore = createStore(() => NO_FILTER);
+  /** Counts screenshots that failed to copy after their form closed, until the trader is told. */
+  const lostScreenshotsStore = createStore(() => ({ count: 0 }));
 
-  const runner = createRunner(host, (overview) => {
-    const before = shown.getState().overview;
+  function showOverview(overview: Overview): void {
+    const before = overviewStore.getState().overview;
     // Unchanged parts keep their identity, so only the components that show a change render.
-    shown.setState({ overview: replaceEqualDeep(before, overview), fault: null });
-    if (before?.session && !overview.session) preferences.setState(DEFAULT_PREFERENCES);
-    outdateReads();
-  });
+    overviewStore.setState({ overview: replaceEqualDeep(before, overview), fault: null });
+    const wasErased = before?.session && !overview.session;
+    if (wasErased) {
+      preferencesStore.setState(DEFAULT_PREFERENCES);
+      journalFilterStore.setState(NO_FILTER);
+    }
+    // A mutation invalidates as it ends, and once is enough.
+    if (!queryClient.isMutating()) invalidateReads(queryClient);
+  }
 
   async function catchUpOrShowFault(): Promise<void> {
     try {
-      if (!preferences.persist.hasHydrated()) await preferences.persist.rehydrate();
+      if (!preferencesStore.persist.hasHydrated()) await preferencesStore.persist.rehydrate();
       await catchUp(runner);
     } catch (error) {
-      shown.setState({ fault: error instanceof Error ? error.message : String(error) });
+      recordError(runner, error);
+      overviewStore.setState({ fault: causeOf(error) });
     }
   }
 
-  return { runner, shown, preferences, reads, outdateReads, catchUpOrShowFault };
+  return {
+    runner,
+    queryClient,
+    overviewStore,
+    clockStore,
+    preferencesStore,
+    journalFilterStore,
+    lostScreenshotsStore,
+    catchUpOrShowFault,
+  };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

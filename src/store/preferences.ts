@@ -22,7 +22,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   lastBackupAt: null,
 };
 
-export const createPreferences = (flags: FlagStorage) =>
+export const createPreferencesStore = (flags: FlagStorage) =>
   createStore<Preferences>()(
     persist(() => DEFAULT_PREFERENCES, {
       name: 'preferences',

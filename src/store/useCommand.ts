@@ -1,46 +1,37 @@
-import { useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
-import { Refusal } from '@/domain/refusal';
+import { failureMessage } from '@/domain/failure';
 import type { Runner } from '@/services/runner';
 
-import { afterLull } from './afterLull';
 import { useAppStore } from './appStore';
+import { useOneAtATime } from './useOneAtATime';
 
-export const failureMessage = (error: unknown): string =>
-  error instanceof Refusal
-    ? error.message
-    : 'That was not saved. Check that your phone has free storage, then try again.';
+interface Options {
+  /** Opens the message of an unexpected error, in place of "That was not saved." */
+  ifFailed?: string;
+  /** For a form that closes when it has saved, and can still be tapped as it slides away. */
+  once?: boolean;
+}
 
 /**
  * Runs a service for a button. `run` gives the service's result, or null if it failed (see
- * `error`) or if the last tap is still being dealt with. Only a slow one becomes `busy`, so that
- * no spinner flashes.
+ * `error`) or if the last tap is still being dealt with.
  */
 export function useCommand<Args extends unknown[], Result>(
   service: (runner: Runner, ...args: Args) => Promise<Result>,
+  { ifFailed, once }: Options = {},
 ) {
-  const { runner, outdateReads } = useAppStore();
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
-  const isRunning = useRef(false);
+  const { runner } = useAppStore();
+  const oneAtATime = useOneAtATime(once);
+  const { mutateAsync, reset, status, error } = useMutation({
+    mutationFn: (args: Args) => service(runner, ...args),
+  });
 
-  async function run(...args: Args): Promise<Result | null> {
-    if (isRunning.current) return null;
-    isRunning.current = true;
-    setError(null);
-    const callOff = afterLull(() => setBusy(true));
-    let result: Result | null = null;
-    try {
-      result = await service(runner, ...args);
-    } catch (failure) {
-      setError(failureMessage(failure));
-    }
-    callOff();
-    setBusy(false);
-    isRunning.current = false;
-    outdateReads();
-    return result;
-  }
-
-  return { run, busy, error };
+  return {
+    run: (...args: Args) => oneAtATime(() => mutateAsync(args)).catch(() => null),
+    busy: status === 'pending',
+    isDone: status === 'success',
+    error: status === 'error' ? failureMessage(error, ifFailed) : null,
+    clearError: reset,
+  };
 }

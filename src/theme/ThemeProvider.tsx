@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 
@@ -31,13 +31,12 @@ export function ThemeProvider({ appearance, children }: Props) {
   const phoneScheme = useColorScheme();
   const dark = (appearance === 'system' ? phoneScheme : appearance) === 'dark';
   const theme = dark ? darkTheme : lightTheme;
-  const paper = useMemo(() => paperTheme(theme), [theme]);
 
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <WindowContext value={useWindowDimensions()}>
-        <PaperProvider theme={paper} settings={paperSettings}>
+        <PaperProvider theme={paperTheme(theme)} settings={paperSettings}>
           {children}
         </PaperProvider>
       </WindowContext>

@@ -1,5 +1,4 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { useMemo } from 'react';
 
 import { fonts } from './typography';
 import { useTheme } from './useTheme';
@@ -9,24 +8,21 @@ const font = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' }) as c
 export function useNavigationTheme(): NavigationTheme {
   const { scheme, colors } = useTheme();
 
-  return useMemo(
-    () => ({
-      dark: scheme === 'dark',
-      colors: {
-        primary: colors.brand,
-        background: colors.canvas,
-        card: colors.surface,
-        text: colors.ink,
-        border: colors.line,
-        notification: colors.loss,
-      },
-      fonts: {
-        regular: font(fonts.regular),
-        medium: font(fonts.medium),
-        bold: font(fonts.semiBold),
-        heavy: font(fonts.display),
-      },
-    }),
-    [scheme, colors],
-  );
+  return {
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.brand,
+      background: colors.canvas,
+      card: colors.surface,
+      text: colors.ink,
+      border: colors.line,
+      notification: colors.loss,
+    },
+    fonts: {
+      regular: font(fonts.regular),
+      medium: font(fonts.medium),
+      bold: font(fonts.semiBold),
+      heavy: font(fonts.display),
+    },
+  };
 }

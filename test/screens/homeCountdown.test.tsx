@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { Text } from '@/components/Text';
+import * as text from '@/components/Text';
 import * as words from '@/domain/time/words';
 
 import { METATRADER } from '../phone/apps';
@@ -22,7 +22,7 @@ test('it rolls into the new day by itself', async () => {
 });
 
 test('a tick draws only the countdown, asks nothing of the phone and keeps its name', async () => {
-  const drawn = jest.spyOn(Text, 'type');
+  const drawn = jest.spyOn(text, 'Text');
   const app = await renderSession({ steps: closedDay() });
   // The tab navigator draws once more as its opening animation ends.
   for (let second = 0; second < 3; second++) await app.wait(SECOND);

@@ -3,7 +3,8 @@ import { showToast } from '@/components/Toast';
 import { countedInFull } from '@/domain/backup/words';
 import { backUp } from '@/services/backup/backUp';
 import { useAppStore } from '@/store/appStore';
-import { usePreference, useRegion } from '@/store/useOverview';
+import { useRegion } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
 import { JobDialog } from './JobDialog';
 import { BACKING_UP } from './jobWords';

@@ -1,14 +1,11 @@
 import { Row } from '@/components/Row';
 import { formatBackupDate } from '@/domain/backup/words';
-import { usePreference, useRegion } from '@/store/useOverview';
-
-import { useJournalSize } from './useJournalSize';
+import { useRegion } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
 export function BackupRow({ onPress }: { onPress: () => void }) {
   const [at] = usePreference('lastBackupAt');
   const region = useRegion();
-  // Held here, so that the screen opens with its figures.
-  useJournalSize();
 
   return (
     <Row

@@ -4,9 +4,9 @@ import { Section } from '@/components/Section';
 import { showToast } from '@/components/Toast';
 import { countedInFull, describeFilter } from '@/domain/backup/words';
 import { type JournalFilter, NO_FILTER } from '@/domain/review/journalFilter';
-import { useJournalFilter } from '@/features/journal/useJournalFilter';
 import { exportCsv } from '@/services/backup/exportCsv';
 import { useAppStore } from '@/store/appStore';
+import { useJournalFilter } from '@/store/useJournalFilter';
 import { useRegion, useSession } from '@/store/useOverview';
 
 import { JobDialog } from './JobDialog';

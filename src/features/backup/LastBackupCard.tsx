@@ -2,7 +2,8 @@ import { HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import { backupAge, formatBackupDate } from '@/domain/backup/words';
 import { formatTime } from '@/domain/time/words';
-import { useLocalTime, usePreference } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
+import { usePreference } from '@/store/usePreference';
 
 export function LastBackupCard() {
   const [at] = usePreference('lastBackupAt');

@@ -6,10 +6,10 @@ import { countedInFull, formatBackupDate } from '@/domain/backup/words';
 import { counted } from '@/domain/counted';
 import { formatTime } from '@/domain/time/words';
 import type { BackupSummary } from '@/services/backup/restore';
+import { useJournalSize } from '@/store/queries/journal';
 import { useRegion, useOverview } from '@/store/useOverview';
 
 import { JournalSizeFigures } from './JournalSizeFigures';
-import { useJournalSize } from './useJournalSize';
 
 interface Props {
   summary: BackupSummary;

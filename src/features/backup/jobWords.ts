@@ -2,8 +2,7 @@ import type { JobWords } from './useJob';
 
 const SAVING = {
   finishing: 'Copying the file to your folder.',
-  advice:
-    'The file could not be written. Check that your phone has free storage, or choose another folder.',
+  ifFailed: 'The file could not be written to that folder.',
 };
 
 export const BACKING_UP: JobWords = {
@@ -25,7 +24,6 @@ export const RESTORING: JobWords = {
   finishing: 'Putting your journal in place.',
   cancelled: 'Restore cancelled',
   failed: 'Nothing was restored',
-  advice:
-    'The backup could not be read or unpacked. Check that your phone has free storage for twice its size.',
+  ifFailed: 'The backup could not be read or unpacked, which takes free storage of twice its size.',
   reassurance: 'Everything on this phone is as it was.',
 };

@@ -1,16 +1,19 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { showToast } from '@/components/Toast';
-import { Refusal } from '@/domain/refusal';
+import { failureMessage } from '@/domain/failure';
 import type { Monitor } from '@/services/backup/monitor';
+import { recordError } from '@/services/errorLog';
+import { useAppStore } from '@/store/appStore';
+import { useOneAtATime } from '@/store/useOneAtATime';
 
 export interface JobWords {
   working: string;
   finishing: string;
   cancelled: string;
   failed: string;
-  /** For a failure that gives no reason of its own. */
-  advice: string;
+  /** Opens the message of an unexpected error. */
+  ifFailed: string;
   /** Said after any failure. */
   reassurance?: string;
 }
@@ -21,8 +24,8 @@ class Cancelled extends Error {}
 
 /** A long job with progress, which stops if the trader cancels it or leaves the screen. */
 export function useJob(words: JobWords) {
-  // The React Compiler cannot compile `finally`.
-  'use no memo';
+  const { runner } = useAppStore();
+  const oneAtATime = useOneAtATime();
   const [stage, setStage] = useState<Stage>('idle');
   const [percent, setPercent] = useState(0);
   const [failure, setFailure] = useState<string | null>(null);
@@ -30,10 +33,9 @@ export function useJob(words: JobWords) {
 
   useEffect(() => () => running.current?.abort(), []);
 
-  /** Gives null if the job failed, was cancelled or is already running. */
-  async function run<T>(job: (monitor: Monitor) => Promise<T>): Promise<T | null> {
-    if (running.current) return null;
-    const { signal } = (running.current = new AbortController());
+  async function perform<T>(job: (monitor: Monitor) => Promise<T>): Promise<T | null> {
+    running.current = new AbortController();
+    const { signal } = running.current;
 
     function reach(next: Stage, share: number) {
       if (signal.aborted) throw new Cancelled();
@@ -41,21 +43,27 @@ export function useJob(words: JobWords) {
       setPercent(Math.min(100, Math.floor(100 * share)));
     }
 
-    try {
-      return await job({
-        advance: (done, total) => reach('working', done / total),
-        finish: () => reach('finishing', 1),
-      });
-    } catch (error) {
-      if (error instanceof Cancelled) showToast({ title: words.cancelled, kind: 'info' });
-      else if (signal.aborted) showToast({ title: words.failed, kind: 'error' });
-      else setFailure(error instanceof Refusal ? error.message : words.advice);
-      return null;
-    } finally {
-      running.current = null;
-      setStage('idle');
+    function report(error: unknown) {
+      if (error instanceof Cancelled) return showToast({ title: words.cancelled, kind: 'info' });
+      recordError(runner, error);
+      if (signal.aborted) showToast({ title: words.failed, kind: 'error' });
+      else setFailure(failureMessage(error, words.ifFailed));
     }
+
+    const result = await job({
+      advance: (done, total) => reach('working', done / total),
+      finish: () => reach('finishing', 1),
+    }).catch((error: unknown) => {
+      report(error);
+      return null;
+    });
+    running.current = null;
+    setStage('idle');
+    return result;
   }
+
+  /** Gives null if the job failed, was cancelled or is already running. */
+  const run = <T>(job: (monitor: Monitor) => Promise<T>) => oneAtATime(() => perform(job));
 
   function dismiss() {
     if (stage === 'working') running.current?.abort();

@@ -4,7 +4,8 @@ import { showToast } from '@/components/Toast';
 import { formatBackupDate } from '@/domain/backup/words';
 import { type BackupSummary, restore } from '@/services/backup/restore';
 import { useAppStore } from '@/store/appStore';
-import { usePreference, useRegion } from '@/store/useOverview';
+import { useRegion } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
 import { JobDialog } from './JobDialog';
 import { RESTORING } from './jobWords';

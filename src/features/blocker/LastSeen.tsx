@@ -5,7 +5,8 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { ProtectedAppIcon } from '@/features/protected-apps/AppIcon';
-import { useLocalTime, useSession } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
+import { useSession } from '@/store/useOverview';
 
 /** Lets a trader tell that the service recognises their broker's app. */
 export function LastSeen({ onChooseApps }: { onChooseApps: () => void }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { usePreference } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 import { useCramped } from '@/theme/useCramped';
 
 import { Disclosure } from './Disclosure';

@@ -1,7 +1,7 @@
 import { useDevice } from '@/store/appStore';
-import { usePreference } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
-import { sayTheWay } from './sayTheWay';
+import { showDirections } from './showDirections';
 
 /** Records consent and opens accessibility settings. Until it is given, show the Disclosure. */
 export function useTurnOnBlocker() {
@@ -12,6 +12,6 @@ export function useTurnOnBlocker() {
     setAgreed(true);
     blocker
       .openAccessibilitySettings()
-      .catch(sayTheWay('In your phone’s Settings, go to Accessibility, then Dawnlatch.'));
+      .catch(showDirections('In your phone’s Settings, go to Accessibility, then Dawnlatch.'));
   };
 }

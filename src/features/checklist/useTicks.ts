@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
+import { failureMessage } from '@/domain/failure';
 import { itemKey } from '@/domain/lock/checklist';
+import { recordError } from '@/services/errorLog';
 import { tickItem } from '@/services/session';
 import { useAppStore } from '@/store/appStore';
-import { failureMessage } from '@/store/useCommand';
 import { useSession } from '@/store/useOverview';
 
 interface Tick {
@@ -18,21 +19,19 @@ export function useTicks() {
   const [unsaved, setUnsaved] = useState<Tick[]>([]);
   const [error, setError] = useState<string | null>(null);
 
-  const tick = useCallback(
-    async (key: string, checked: boolean) => {
-      const tapped = { key, checked };
-      runner.device.haptics.light();
-      setUnsaved((earlier) => [tapped, ...earlier]);
-      setError(null);
-      try {
-        await tickItem(runner, key, checked);
-      } catch (failure) {
-        setError(failureMessage(failure));
-      }
-      setUnsaved((ticks) => ticks.filter((other) => other !== tapped));
-    },
-    [runner],
-  );
+  const tick = async (key: string, checked: boolean) => {
+    const tapped = { key, checked };
+    runner.device.haptics.light();
+    setUnsaved((earlier) => [tapped, ...earlier]);
+    setError(null);
+    try {
+      await tickItem(runner, key, checked);
+    } catch (failure) {
+      recordError(runner, failure);
+      setError(failureMessage(failure));
+    }
+    setUnsaved((ticks) => ticks.filter((other) => other !== tapped));
+  };
 
   const items = saved.map((item) => {
     const key = itemKey(item);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -16,7 +15,7 @@ interface Props {
   isToday: boolean;
 }
 
-export const DayMark = memo(function DayMark({ verdict, isToday }: Props) {
+export function DayMark({ verdict, isToday }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon, tone } = VERDICT_LOOKS[verdict];
@@ -35,7 +34,7 @@ export const DayMark = memo(function DayMark({ verdict, isToday }: Props) {
       {!isBlank && <Icon name={icon} color={text} size={18} />}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   mark: {

@@ -1,12 +1,13 @@
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { InPlaceOfList } from '@/components/ScreenList';
+import { Skeleton, SkeletonBlock, SkeletonFigure, SkeletonRows } from '@/components/Skeleton';
 import type { DateRange } from '@/domain/review/journalFilter';
 import type { PeriodUnit } from '@/domain/review/periods';
+import { usePeriods } from '@/store/queries/history';
 
 import { PeriodList } from './PeriodList';
-import { usePeriods } from './periodReads';
 
 interface Props {
   unit: PeriodUnit;
@@ -20,11 +21,25 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
   if (read.isError) {
     return (
       <InPlaceOfList>
-        <ErrorState title="Your history could not be read" onRetry={() => void read.refetch()} />
+        <ErrorState title="Your history could not be read" read={read} />
       </InPlaceOfList>
     );
   }
-  if (!read.data) return <LoadingState />;
+  if (!read.data) {
+    return (
+      <InPlaceOfList>
+        <Skeleton>
+          <Card>
+            <SkeletonFigure />
+            <SkeletonBlock height={220} />
+          </Card>
+          <Card>
+            <SkeletonRows count={3} />
+          </Card>
+        </Skeleton>
+      </InPlaceOfList>
+    );
+  }
   if (!read.data.pages[0]?.rows.length) {
     return (
       <InPlaceOfList>

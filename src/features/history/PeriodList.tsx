@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroupSlice } from '@/components/RowGroup';
@@ -21,10 +20,9 @@ interface Props {
 const keyOf = (item: Results | Period) => ('date' in item ? item.date : 'results');
 const kindOf = (item: Results | Period) => ('date' in item ? 'period' : 'results');
 
-export const PeriodList = memo(function PeriodList({ pages, onOpen, onEndReached }: Props) {
+export function PeriodList({ pages, onOpen, onEndReached }: Props) {
   const periods = pages.flatMap((page) => page.rows);
-  const [latest] = pages;
-  const results = useMemo(() => resultsOf(latest?.rows ?? []), [latest]);
+  const results = resultsOf(pages[0]?.rows ?? []);
 
   return (
     <ScreenList
@@ -47,6 +45,6 @@ export const PeriodList = memo(function PeriodList({ pages, onOpen, onEndReached
       onEndReached={onEndReached}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ results: { paddingBottom: space.lg } });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { AmountText } from '@/components/AmountText';
 import { IconBadge } from '@/components/IconBadge';
 import { Row } from '@/components/Row';
 import { formatAmount } from '@/domain/money/amount';
@@ -13,12 +14,11 @@ import {
 import type { DateRange } from '@/domain/review/journalFilter';
 import { isWeek, type Period, rangeOf } from '@/domain/review/periods';
 import { verdictOf } from '@/domain/review/verdict';
-import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useOverview';
 
 import { VERDICT_LOOKS } from './verdictLooks';
 
-/** In characters. On the smallest phones, it moves every amount beneath the row's many words. */
+/** Amounts count as at least this many characters, so that on a small phone all rows stack alike. */
 const LEAST_FIGURE_ROOM = 10;
 const CLEAN_WEEK = { name: null, icon: 'check-all', tone: 'brand' } as const;
 const MIXED_WEEK = { name: null, icon: 'calendar-week-outline', tone: 'neutral' } as const;

@@ -1,6 +1,7 @@
-import { memo, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { AmountText } from '@/components/AmountText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/Section';
@@ -10,7 +11,6 @@ import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
 import { chartSummary, periodName, spanEnds, spanName } from '@/domain/review/historyWords';
 import type { ResultPoint, Results } from '@/domain/review/results';
-import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
@@ -20,14 +20,14 @@ import { hasTotalLane } from './chartLayout';
 import { ResultsChart } from './ResultsChart';
 import { TradeFigures } from './TradeFigures';
 
-export const ResultsCard = memo(function ResultsCard({ results }: { results: Results }) {
+export function ResultsCard({ results }: { results: Results }) {
   const styles = useStyles();
   const region = useRegion();
   const today = useSession((session) => session.today.day.date);
   const [lastPicked, pick] = useState<ResultPoint | null>(null);
   const { points, net, cleanDays } = results;
   const picked = points.find((point) => point === lastPicked) ?? null;
-  const summary = useMemo(() => chartSummary(results, today, region), [results, today, region]);
+  const summary = chartSummary(results, today, region);
   const clean = counted(cleanDays, 'clean day');
   const cramped = useCramped(clean);
   const underOneBar = { minWidth: `${100 / points.length}%` } as const;
@@ -73,10 +73,10 @@ export const ResultsCard = memo(function ResultsCard({ results }: { results: Res
       <TradeFigures results={results} />
     </Card>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
-  // It keeps its room, so that the chart does not move under the finger.
+  // The hidden badge keeps its space, so that the chart does not move under the finger.
   unseen: { opacity: 0 },
   lineKey: { width: space.md, height: 2, borderRadius: radius.pill, backgroundColor: colors.ink },
 }));

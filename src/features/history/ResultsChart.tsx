@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
@@ -20,7 +20,7 @@ export function ResultsChart({ points, summary, picked, onPick }: Props) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const height = chartHeight(points);
-  const chart = useMemo(() => layOutChart(points, width), [points, width]);
+  const chart = layOutChart(points, width);
   const scrubbing = useScrubbing(picked, onPick, chart.pointAt);
   const marked = chart.columns.find(({ point }) => point === picked);
   const dot = marked ?? chart.columns.at(-1);

@@ -1,23 +1,28 @@
 import { IconBadge } from '@/components/IconBadge';
-import { LoadingState } from '@/components/LoadingState';
+import { ReadFailure } from '@/components/ReadFailure';
+import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
 import { storyOf } from '@/domain/review/story';
+import { useDayDetails } from '@/store/queries/history';
 import { useSession } from '@/store/useOverview';
 
-import { useDayDetails } from './dayDetails';
-import { ReadFailure } from './ReadFailure';
 import { Timeline } from './Timeline';
 import { VERDICT_LOOKS } from './verdictLooks';
 
 export function StoryContent({ date }: { date: DayDate }) {
   const isToday = useSession(({ today }) => today.day.date === date);
-  const record = useDayDetails(date);
-  if (record.isError) return <ReadFailure subject="This day" onRetry={record.refetch} />;
-  if (!record.data || record.isPlaceholderData) return <LoadingState />;
+  const read = useDayDetails(date);
+  if (read.isError) return <ReadFailure subject="This day" read={read} />;
+  if (!read.data || read.isPlaceholderData)
+    return (
+      <Skeleton>
+        <SkeletonRows count={3} />
+      </Skeleton>
+    );
 
-  const { verdict, title, reason, happenings } = storyOf(record.data.day, isToday);
+  const { verdict, title, reason, happenings } = storyOf(read.data.day, isToday);
   const { icon, tone } = VERDICT_LOOKS[verdict];
   return (
     <Stack gap="md">
@@ -33,7 +38,7 @@ export function StoryContent({ date }: { date: DayDate }) {
         </Stack>
       </Stack>
       {happenings.length > 0 && (
-        <Timeline date={date} happenings={happenings} checklist={record.data.checklist} />
+        <Timeline date={date} happenings={happenings} checklist={read.data.checklist} />
       )}
     </Stack>
   );

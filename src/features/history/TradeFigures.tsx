@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { AmountText } from '@/components/AmountText';
 import { Text } from '@/components/Text';
 import { formatAmount, NO_AMOUNT } from '@/domain/money/amount';
 import type { Results } from '@/domain/review/results';
-import { AmountText } from '@/features/trades/AmountText';
 import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';

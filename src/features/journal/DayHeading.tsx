@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@/components/Section';
@@ -16,7 +15,7 @@ interface Props {
   first: boolean;
 }
 
-export const DayHeading = memo(function DayHeading({ date, net, first }: Props) {
+export function DayHeading({ date, net, first }: Props) {
   const today = useSession((session) => session.today.day.date);
   const nameOf = useNarrow() && date !== today ? formatDay : dayHeading;
 
@@ -25,6 +24,6 @@ export const DayHeading = memo(function DayHeading({ date, net, first }: Props) 
       <SectionLabel label={nameOf(date, today)} trailing={formatAmount(net, useRegion())} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ apart: { paddingTop: space.sm } });

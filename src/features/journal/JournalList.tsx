@@ -1,19 +1,18 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { ScreenList } from '@/components/ScreenList';
+import { Skeleton, SkeletonCards, SkeletonRows } from '@/components/Skeleton';
 import { type JournalFilter, storyDateOf } from '@/domain/review/journalFilter';
 import { type JournalRow, journalRows } from '@/domain/review/journalRows';
 import { DayStory } from '@/features/history/DayStory';
-import { TradeCard } from '@/features/trades/TradeCard';
-import { space } from '@/theme/tokens';
+import { TradeCard } from '@/features/shared/TradeCard';
+import { useJournalPages } from '@/store/queries/journal';
+import { size, space } from '@/theme/tokens';
 
 import { DayHeading } from './DayHeading';
 import { type EmptyActions, JournalEmpty } from './JournalEmpty';
-import { useJournalPages } from './journalPages';
 
 interface Props extends EmptyActions {
   filter: JournalFilter;
@@ -23,33 +22,40 @@ interface Props extends EmptyActions {
 const keyOf = (row: JournalRow) => row.key;
 const kindOf = (row: JournalRow) => row.kind;
 
-export const JournalList = memo(function JournalList({ filter, onOpen, ...actions }: Props) {
+const LoadingTrades = ({ count }: { count: number }) => (
+  <Skeleton>
+    <SkeletonCards count={count}>
+      <SkeletonRows count={1} picture={size.control} />
+    </SkeletonCards>
+  </Skeleton>
+);
+
+export function JournalList({ filter, onOpen, ...actions }: Props) {
   const { read, readMore } = useJournalPages(filter);
   // Rows that could not be brought up to date may show a trade that has since changed.
   const pages = read.isRefetchError ? undefined : read.data?.pages;
-  const rows = useMemo(() => journalRows(pages ?? []), [pages]);
+  const rows = journalRows(pages ?? []);
   const storyDate = storyDateOf(filter);
 
-  const drawRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<JournalRow>) => (
-      <View style={styles.row}>
-        {item.kind === 'day' ? (
-          <DayHeading date={item.date} net={item.net} first={index === 0} />
-        ) : (
-          <TradeCard trade={item.trade} onOpen={onOpen} />
-        )}
-      </View>
-    ),
-    [onOpen],
+  const drawRow = ({ item, index }: ListRenderItemInfo<JournalRow>) => (
+    <View style={styles.row}>
+      {item.kind === 'day' ? (
+        <DayHeading date={item.date} net={item.net} first={index === 0} />
+      ) : (
+        <TradeCard trade={item.trade} onOpen={onOpen} />
+      )}
+    </View>
   );
 
   function drawEnd() {
     if (read.isError) {
-      const retry = read.isFetchNextPageError ? read.fetchNextPage : read.refetch;
-      return <ErrorState title="Your journal could not be read" onRetry={() => void retry()} />;
+      const refetch = read.isFetchNextPageError ? read.fetchNextPage : read.refetch;
+      return (
+        <ErrorState title="Your journal could not be read" read={{ error: read.error, refetch }} />
+      );
     }
-    if (rows.length > 0) return read.hasNextPage ? <LoadingState /> : null;
-    if (read.isPending || read.isPlaceholderData) return <LoadingState />;
+    if (rows.length > 0) return read.hasNextPage ? <LoadingTrades count={1} /> : null;
+    if (read.isPending || read.isPlaceholderData) return <LoadingTrades count={5} />;
     return <JournalEmpty filter={filter} {...actions} />;
   }
 
@@ -72,7 +78,7 @@ export const JournalList = memo(function JournalList({ filter, onOpen, ...action
       ListFooterComponent={drawEnd()}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.sm },

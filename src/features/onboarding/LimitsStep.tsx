@@ -15,7 +15,7 @@ import { describeReset } from '@/features/reset-time/describeReset';
 import { dayEndSentence } from '@/features/reset-time/outlookWords';
 import { ResetEditor } from '@/features/reset-time/ResetEditor';
 import { StrictModeCard } from '@/features/rules/StrictModeCard';
-import { useLocalTime } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
 
 import type { StepProps } from './step';
 import { StepScreen } from './StepScreen';

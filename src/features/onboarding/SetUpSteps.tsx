@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useForm } from '@/components/useForm';
 import { SET_UP_STEPS, type SetUpDraft, setUpDraftSchema } from '@/domain/forms/setUpDraft';
 import { finishSetUp, keepDraft } from '@/services/setUpDraft';
@@ -22,8 +20,8 @@ interface Props {
 export function SetUpSteps({ startFrom, onLeave }: Props) {
   const { runner } = useAppStore();
   const region = useRegion();
-  const schema = useMemo(() => setUpDraftSchema(region), [region]);
-  const { run, ...saving } = useCommand(finishSetUp);
+  const schema = setUpDraftSchema(region);
+  const { run, busy, error } = useCommand(finishSetUp);
   const { values: draft, isValid, setValues, submitForm } = useForm(schema, startFrom, run);
 
   function change(part: Partial<SetUpDraft>) {
@@ -50,6 +48,6 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
     case 'blocker':
       return <BlockerStep {...step} />;
     case 'apps':
-      return <AppsStep {...step} {...saving} onSave={submitForm} />;
+      return <AppsStep {...step} busy={busy} error={error} onSave={submitForm} />;
   }
 }

@@ -2,10 +2,9 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { useInstalledApps } from '@/store/queries/apps';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius } from '@/theme/tokens';
-
-import { useInstalledApps } from './useInstalledApps';
 
 export function AppIcon({ uri }: { uri: string | null }) {
   const styles = useStyles();

@@ -1,9 +1,8 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/ScreenList';
-import { useSearch } from '@/components/SearchScope';
 import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
 import type { AppChoice } from '@/domain/lock/protectedApps';
@@ -21,6 +20,7 @@ export interface AppChoiceProps {
 
 interface Props extends AppChoiceProps {
   installed: InstalledApp[];
+  query: string;
 }
 
 /** The same function on every render, so that a tick draws one row again and not all of them. */
@@ -39,12 +39,12 @@ function useToggle(choice: AppChoiceProps) {
 
 const packageOf = (app: AppChoice) => app.packageId;
 
-export const AppList = memo(function AppList({ installed, ...choice }: Props) {
-  const query = useSearch();
+export function AppList({ installed, query, ...choice }: Props) {
   // As of opening, so that a save does not reorder the list as it slides away.
   const [saved] = useState(useOverview((overview) => overview.session?.ledger.apps));
+  // The Compiler would sort the apps again for each search.
   const listed = useMemo(() => listApps(installed, saved ?? []), [installed, saved]);
-  const found = useMemo(() => searchApps(listed, query), [listed, query]);
+  const found = searchApps(listed, query);
   const chosenIds = new Set(choice.chosen.map(packageOf));
   const termsOf = useRemovalTerms();
   const toggle = useToggle(choice);
@@ -89,4 +89,4 @@ export const AppList = memo(function AppList({ installed, ...choice }: Props) {
       }
     />
   );
-});
+}

@@ -1,16 +1,17 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 
 import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { InPlaceOfList } from '@/components/ScreenList';
-import { ScopeSearchField, SearchScope } from '@/components/SearchScope';
+import { SearchField } from '@/components/SearchField';
+import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { useOnScreen } from '@/components/useOnScreen';
+import { useInstalledApps } from '@/store/queries/apps';
 import { useNarrow } from '@/theme/useCramped';
 
 import { type AppChoiceProps, AppList } from './AppList';
-import { useInstalledApps } from './useInstalledApps';
 
 interface Props extends AppChoiceProps {
   onBack: () => void;
@@ -21,7 +22,9 @@ interface Props extends AppChoiceProps {
 
 /** A whole screen. It needs no session, since onboarding ends with it. */
 export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
-  const { data: installed, isError, refetch } = useInstalledApps();
+  const { data: installed, isError, error, refetch } = useInstalledApps();
+  const [search, setSearch] = useState('');
+  const query = useDeferredValue(search.trim());
 
   // The trader may have left to install their broker's app.
   const isOnScreen = useOnScreen();
@@ -31,38 +34,42 @@ export function AppPicker({ onBack, progress, footer, ...choice }: Props) {
 
   const count = choice.chosen.length;
   const selected = `${count} selected`;
-  // Beside the title, some counts would wrap it, and move the list under the finger.
+  // On a narrow screen the count goes beneath the title, which it would otherwise wrap.
   const narrow = useNarrow();
   // There is nothing to save without a list, but onboarding still needs its way forward.
   const hasFooter = !!(installed || progress);
 
   return (
-    <SearchScope>
-      <Screen
-        hasFields
-        scroll={false}
-        title="Protected apps"
-        onBack={onBack}
-        subtitle={narrow ? selected : undefined}
-        trailing={!narrow && <Badge tone={count ? 'brand' : 'neutral'} label={selected} />}
-        pinned={
-          <>
-            {progress}
-            <ScopeSearchField label="Search apps" />
-          </>
-        }
-        footer={hasFooter && footer}
-      >
-        {installed ? (
-          <AppList {...choice} installed={installed} />
-        ) : isError ? (
-          <InPlaceOfList>
-            <ErrorState title="Your apps could not be listed" onRetry={() => void refetch()} />
-          </InPlaceOfList>
-        ) : (
-          <LoadingState label="Finding your apps" />
-        )}
-      </Screen>
-    </SearchScope>
+    <Screen
+      hasFields
+      scroll={false}
+      title="Protected apps"
+      onBack={onBack}
+      subtitle={narrow ? selected : undefined}
+      trailing={!narrow && <Badge tone={count ? 'brand' : 'neutral'} label={selected} />}
+      pinned={
+        <>
+          {progress}
+          <SearchField label="Search apps" value={search} onChangeText={setSearch} />
+        </>
+      }
+      footer={hasFooter && footer}
+    >
+      {installed ? (
+        <AppList {...choice} installed={installed} query={query} />
+      ) : isError ? (
+        <InPlaceOfList>
+          <ErrorState title="Your apps could not be listed" read={{ error, refetch }} />
+        </InPlaceOfList>
+      ) : (
+        <InPlaceOfList>
+          <Skeleton label="Finding your apps">
+            <Card>
+              <SkeletonRows count={7} />
+            </Card>
+          </Skeleton>
+        </InPlaceOfList>
+      )}
+    </Screen>
   );
 }

@@ -5,7 +5,8 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
-import { useLocalTime, useOverview } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
+import { useOverview } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 
@@ -43,7 +44,7 @@ export function PickerNotices() {
   );
 }
 
-/** Follows a cramped list's first group. Above it, the note would leave no room for an app. */
+/** On a cramped screen the note on logins comes after the first apps, so that they are in view. */
 export function PickerFootnote() {
   return (
     <Text variant="caption" color="inkSoft" style={styles.footnote}>

@@ -1,6 +1,7 @@
 import { protectedUntil } from '@/domain/apps/protectedUntil';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useLocalTime, useOverview } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
+import { useOverview } from '@/store/useOverview';
 
 interface Terms {
   /** Why it cannot be unticked. */

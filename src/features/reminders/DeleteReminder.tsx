@@ -16,7 +16,7 @@ interface Props {
 export function DeleteReminder({ reminder, onDeleted }: Props) {
   const region = useRegion();
   const [isAsking, setAsking] = useState(false);
-  const { run, busy, error } = useCommand(deleteReminder);
+  const { run, busy, error } = useCommand(deleteReminder, { ifFailed: 'It was not deleted.' });
 
   async function confirm() {
     if ((await run(reminder.id)) === null) return;
@@ -39,7 +39,7 @@ export function DeleteReminder({ reminder, onDeleted }: Props) {
         message={`${reminderTitle(reminder)}\n${describeTiming(reminder, region)}`}
         confirmLabel="Delete"
         busy={busy}
-        error={error ? 'It was not deleted. Try again.' : undefined}
+        error={error ?? undefined}
         onConfirm={() => void confirm()}
         onDismiss={() => setAsking(false)}
       />

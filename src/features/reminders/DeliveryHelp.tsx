@@ -3,13 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { useCommand } from '@/store/useCommand';
-import { usePreference } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
-import { type Hindrance, INEXACT } from './hindrance';
+import { type DeliveryProblem, INEXACT } from './deliveryProblem';
 
 /** Says what is in the way. Exact alarms are also offered in a dialog, the first time only. */
-export function DeliveryHelp({ hindrance }: { hindrance: Hindrance }) {
-  const { icon, lead, message, remedyLabel, remedy } = hindrance;
+export function DeliveryHelp({ problem }: { problem: DeliveryProblem }) {
+  const { icon, lead, message, remedyLabel, remedy } = problem;
   const { run } = useCommand(remedy);
   const [wasOffered, setOffered] = usePreference('exactAlarmsOffered');
   const isFocused = useIsFocused();
@@ -23,7 +23,7 @@ export function DeliveryHelp({ hindrance }: { hindrance: Hindrance }) {
         action={{ label: remedyLabel, onPress: () => void run() }}
       />
       <ConfirmDialog
-        visible={hindrance === INEXACT && !wasOffered && isFocused}
+        visible={problem === INEXACT && !wasOffered && isFocused}
         title="Get reminders on the minute?"
         message="Android can hold a reminder back for up to an hour, unless you allow “Alarms & reminders” for Dawnlatch."
         confirmLabel="Allow"

@@ -5,7 +5,9 @@ import type { Destination } from '@/device/notifications/notificationDevice';
 import { syncReminders } from '@/services/reminders';
 import { syncSessionNotice } from '@/services/sessionNotice';
 import { useAppStore } from '@/store/appStore';
-import { usePreference, useOverview } from '@/store/useOverview';
+import { keys } from '@/store/queries/keys';
+import { useOverview } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
 interface Props {
   onOpenHome: () => void;
@@ -25,7 +27,7 @@ function useSync(sync: () => Promise<void>) {
 
 /** Keeps the phone's notifications in step with the records, and follows taps on them. */
 export function NotificationUpkeep({ onOpenHome, onLogTrade }: Props) {
-  const { runner, shown, reads } = useAppStore();
+  const { runner, overviewStore, queryClient } = useAppStore();
   const [wantsNotice] = usePreference('sessionNotice');
   const today = useOverview(({ session }) => (wantsNotice && session ? session.today : null));
 
@@ -37,19 +39,19 @@ export function NotificationUpkeep({ onOpenHome, onLogTrade }: Props) {
 
     function onTap(destination: Destination | null) {
       // Android hands an old tap over again when it restores the app from Recents.
-      const isOpen = shown.getState().overview?.session?.today.day.state === 'open';
+      const isOpen = overviewStore.getState().overview?.session?.today.day.state === 'open';
       if (destination === 'logTrade' && isOpen) onLogTrade();
       else if (destination) onOpenHome();
     }
 
     function onReminderShown(triggerId: string) {
       void syncReminders(runner, triggerId);
-      void reads.invalidateQueries({ queryKey: ['reminders'] });
+      void queryClient.invalidateQueries({ queryKey: keys.reminders });
     }
 
     shade.openingTap().then(onTap, () => undefined);
     return shade.listen({ onTap, onReminderShown });
-  }, [runner, shown, reads, onOpenHome, onLogTrade]);
+  }, [runner, overviewStore, queryClient, onOpenHome, onLogTrade]);
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -17,23 +17,23 @@ import { useRegion } from '@/store/useOverview';
 import { size, space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 
-import type { Hindrance } from './hindrance';
+import type { DeliveryProblem } from './deliveryProblem';
 import { WeekdayDots } from './WeekdayDots';
 
 interface Props {
   reminder: ListedReminder;
-  hindrance: Hindrance | null | undefined;
+  problem: DeliveryProblem | null | undefined;
   onOpen: (reminderId: string) => void;
 }
 
-export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, onOpen }: Props) {
+export function ReminderCard({ reminder, problem, onOpen }: Props) {
   const region = useRegion();
   const separator = useCramped() ? '\n' : DOT;
   const save = useCommand(saveReminder);
   const { time, weekdays, enabled, nextDay } = reminder;
   const title = reminderTitle(reminder);
   const name = `${title}, ${describeTiming(reminder, region)}`;
-  const willFire = !hindrance || hindrance.onlyDelays;
+  const willFire = !problem || problem.onlyDelays;
   const status = enabled ? willFire && unbroken(`Next: ${nextDay}`) : 'Off';
 
   // The switch moves at once, and stays there until the reminder has been read again.
@@ -50,7 +50,7 @@ export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, on
     <Card padding="none">
       <Touchable
         role="button"
-        aria-label={[name, status, hindrance?.flag].filter(Boolean).join(', ')}
+        aria-label={[name, status, problem?.flag].filter(Boolean).join(', ')}
         onPress={() => onOpen(reminder.id)}
         style={styles.body}
       >
@@ -63,9 +63,9 @@ export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, on
           </Text>
         </Stack>
         <WeekdayDots weekdays={weekdays} enabled={enabled} />
-        {hindrance && (
+        {problem && (
           <Stack align="flex-start">
-            <Badge tone="caution" icon={hindrance.icon} label={hindrance.flag} />
+            <Badge tone="caution" icon={problem.icon} label={problem.flag} />
           </Stack>
         )}
       </Touchable>
@@ -79,7 +79,7 @@ export const ReminderCard = memo(function ReminderCard({ reminder, hindrance, on
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   body: { padding: space.lg, gap: space.md },

@@ -19,11 +19,11 @@ import type { Reminder } from '@/domain/model';
 import { reminderTitle } from '@/domain/reminders/words';
 import { newId } from '@/services/newId';
 import { saveReminder } from '@/services/reminders';
+import { useAskPermission } from '@/store/queries/reminders';
 import { useCommand } from '@/store/useCommand';
 
 import { DeleteReminder } from './DeleteReminder';
 import { ReminderTime } from './ReminderTime';
-import { useAskPermission } from './useReminders';
 import { WeekdayChips } from './WeekdayChips';
 
 const LABEL_IDEAS = ['Morning checklist', 'Log your trades', 'Plan the week'];
@@ -48,7 +48,7 @@ export function ReminderForm({ reminder, onBack }: Props) {
   const guard = useLeaveGuard(dirty);
 
   async function keep(entry: ReminderFormValues): Promise<void> {
-    // As with an alarm clock, one that is edited is wanted.
+    // Saving switches the reminder on, as an alarm clock does.
     if (!(await save.run({ ...entry, id, enabled: true }))) return;
     guard.leave();
     await askPermission();

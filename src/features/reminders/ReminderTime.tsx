@@ -10,7 +10,7 @@ import type { TimeOfDay } from '@/domain/model';
 import type { Timing } from '@/domain/reminders/triggers';
 import { describeNextDay } from '@/domain/reminders/words';
 import { formatTimeOfDay } from '@/domain/time/words';
-import { useLocalTime } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
 import { useCramped, useNarrow } from '@/theme/useCramped';
 
 interface Props {

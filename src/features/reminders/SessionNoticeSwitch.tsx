@@ -2,9 +2,8 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/Switch';
 import { Text } from '@/components/Text';
-import { usePreference } from '@/store/useOverview';
-
-import { useAskPermission } from './useReminders';
+import { useAskPermission } from '@/store/queries/reminders';
+import { usePreference } from '@/store/usePreference';
 
 export function SessionNoticeSwitch() {
   const [isOn, setOn] = usePreference('sessionNotice');

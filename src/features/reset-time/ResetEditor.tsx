@@ -16,7 +16,7 @@ import type { ResetSetting } from '@/domain/model';
 import { RESET_PRESETS, sameReset } from '@/domain/time/resetPresets';
 import { formatTime, formatTimeOfDay } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
-import { useLocalTime } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
 import { space } from '@/theme/tokens';
 import { useNarrow } from '@/theme/useCramped';
 
@@ -36,7 +36,7 @@ interface Props {
 export function ResetEditor({ value, onChange, onBack, summary, footer }: Props) {
   const localTime = useLocalTime();
   const { region } = localTime;
-  // Where some presets would not fit on one line, all of them take two.
+  // On a narrow screen each preset's time goes beneath its name.
   const timeSlot = useNarrow() ? 'subtitle' : 'value';
   const [picking, setPicking] = useState<'time' | 'zone' | null>(null);
   const closePicker = () => setPicking(null);
@@ -96,7 +96,7 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
 
   return (
     <>
-      {/* It stays mounted, so that it comes back at once. */}
+      {/* The editor is hidden, not unmounted, so that it keeps its scroll position. */}
       <View
         aria-hidden={picking === 'zone'}
         style={picking === 'zone' ? styles.hidden : styles.fill}

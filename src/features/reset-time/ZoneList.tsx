@@ -1,20 +1,18 @@
-import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { RadioRow } from '@/components/RadioRow';
 import { RowGroupSlice } from '@/components/RowGroup';
 import { InPlaceOfList, ScreenList } from '@/components/ScreenList';
-import { useSearch } from '@/components/SearchScope';
 import { Text } from '@/components/Text';
 import { formatTime } from '@/domain/time/words';
 import { zoneCity } from '@/domain/time/zoneNames';
-import { formatOffset, listZoneNames, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
-import { afterLull } from '@/store/afterLull';
-import { useLocalTime } from '@/store/useOverview';
+import { formatOffset, searchZones, type ZoneMatch } from '@/domain/time/zoneSearch';
+import { useLocalTime } from '@/store/useClock';
 import { space } from '@/theme/tokens';
 
 interface Props {
+  search: string;
   /** Null follows the phone. */
   value: string | null;
   onChoose: (zone: string | null) => void;
@@ -38,11 +36,9 @@ function listZones(search: string, chosen: string | null): ZoneChoice[] {
   return [...zones].map((zone) => ({ zone, foundAs: null }));
 }
 
-export function ZoneList({ value, onChoose }: Props) {
+export function ZoneList({ search, value, onChoose }: Props) {
   const { now, region } = useLocalTime();
-  const search = useSearch();
-  const choices = useMemo(() => listZones(search, value), [search, value]);
-  useEffect(() => afterLull(listZoneNames), []);
+  const choices = listZones(search, value);
 
   function words({ zone, foundAs }: ZoneChoice) {
     if (zone === null) {

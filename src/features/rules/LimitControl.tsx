@@ -31,7 +31,7 @@ interface Props extends Pick<FormikHelpers<unknown>, 'setFieldValue' | 'setField
   showError: boolean;
 }
 
-/** Any limit of the table, drawn by its unit. */
+/** The control for one limit: a switch, a stepper or an amount field, according to its unit. */
 export function LimitControl({
   limit,
   value,

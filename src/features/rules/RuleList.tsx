@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -17,7 +17,7 @@ interface Props {
   onChange: (rules: RuleEntry[]) => void;
 }
 
-export const RuleList = memo(function RuleList({ rules, onChange }: Props) {
+export function RuleList({ rules, onChange }: Props) {
   /** The index of the rule in the dialog; one past the last is a new rule. */
   const [opened, setOpened] = useState<number | null>(null);
   const edited = opened === null ? undefined : rules[opened];
@@ -74,4 +74,4 @@ export const RuleList = memo(function RuleList({ rules, onChange }: Props) {
       )}
     </Section>
   );
-});
+}

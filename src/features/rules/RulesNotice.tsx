@@ -18,7 +18,7 @@ export function RulesNotice() {
   }
   if (state === 'open')
     return <Notice kind="info" message={`Your session is open. ${ONCE_FIXED}`} />;
-  // A day that the clock came back to needs its checklist again, but keeps its limits.
+  // After the clock is moved and put back, a day awaits its checklist with its limits fixed.
   if (limitsSnapshot) return <Notice kind="info" message={ONCE_FIXED} />;
   return <Notice kind="info" message="Your session has not started, so changes apply today." />;
 }

@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Limit } from '@/domain/lock/limitTable';
-import { LockWarning } from '@/features/trades/LockWarning';
+import { LockWarning } from '@/features/shared/LockWarning';
 import { useSession } from '@/store/useOverview';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -17,7 +17,7 @@ import { themedStyles } from '@/theme/themedStyles';
 import { motion, size, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { landing } from './reorder';
+import { dropTarget } from './reorder';
 
 interface Props {
   rows: { id: string; content: ReactNode }[];
@@ -26,7 +26,7 @@ interface Props {
 
 interface RowProps extends Pick<Props, 'onMove'> {
   index: number;
-  /** The index of the row in hand. */
+  /** The index of the row that is being dragged. */
   held: SharedValue<number | null>;
   dragged: SharedValue<number>;
   heights: SharedValue<number[]>;
@@ -44,12 +44,12 @@ function SortableRow({ index, held, dragged, heights, onMove, children }: RowPro
     .minDistance(1)
     .onStart(() => held.set(index))
     .onUpdate(({ translationY }) => {
-      const top = landing(heights.get(), index, -Infinity).distance;
-      const bottom = landing(heights.get(), index, Infinity).distance;
+      const top = dropTarget(heights.get(), index, -Infinity).distance;
+      const bottom = dropTarget(heights.get(), index, Infinity).distance;
       dragged.set(clamp(translationY, top, bottom));
     })
     .onEnd((_, wasDropped) => {
-      const { to, distance } = landing(heights.get(), index, wasDropped ? dragged.get() : 0);
+      const { to, distance } = dropTarget(heights.get(), index, wasDropped ? dragged.get() : 0);
       dragged.set(
         withTiming(distance, SLIDE, () => {
           if (to === index) held.set(null);
@@ -61,7 +61,7 @@ function SortableRow({ index, held, dragged, heights, onMove, children }: RowPro
   const roomMade = useDerivedValue(() => {
     const from = held.get();
     if (from === null) return 0;
-    const { to } = landing(heights.get(), from, dragged.get());
+    const { to } = dropTarget(heights.get(), from, dragged.get());
     const isPassed = index >= Math.min(from, to) && index <= Math.max(from, to);
     return isPassed ? Math.sign(from - index) * (heights.get()[from] ?? 0) : 0;
   });
@@ -82,21 +82,17 @@ function SortableRow({ index, held, dragged, heights, onMove, children }: RowPro
       return all;
     });
 
-  // Attaching a gesture is slow and shows nothing, so it follows the first frame.
-  const isDraggable = useDeferredValue(true, false);
-  const handle = (
-    <View collapsable={false} testID="drag-handle" style={styles.handle}>
-      <Icon name="drag-vertical" />
-    </View>
-  );
-
   return (
     <Animated.View
       style={place}
       onLayout={({ nativeEvent }) => noteHeight(nativeEvent.layout.height)}
     >
       <Stack style={styles.content}>{children}</Stack>
-      {isDraggable ? <GestureDetector gesture={drag}>{handle}</GestureDetector> : handle}
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} testID="drag-handle" style={styles.handle}>
+          <Icon name="drag-vertical" />
+        </View>
+      </GestureDetector>
       <View style={styles.divider} />
     </Animated.View>
   );
@@ -116,13 +112,8 @@ function RowsInOrder({ rows, onMove }: Props) {
 
 /** Rows that are dragged by a handle. Offer a way to move them without dragging as well. */
 export function SortableRows(props: Props) {
-  const order = props.rows.map(({ id }) => `${id},`).join('');
-  const [last, setLast] = useState({ order, mounts: 0 });
-  // A new order mounts afresh, so that no frame shows it with the offsets of the drag. A row that
-  // is added at the end moves no other.
-  const mounts = last.mounts + Number(!order.startsWith(last.order));
-  if (order !== last.order) setLast({ order, mounts });
-  return <RowsInOrder key={mounts} {...props} />;
+  // A new order mounts afresh, so that no frame shows it with the offsets of the drag.
+  return <RowsInOrder key={props.rows.map(({ id }) => id).join()} {...props} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/Switch';
 import { Text } from '@/components/Text';
 import type { Instant } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useLocalTime } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
 import { space } from '@/theme/tokens';
 
 const EFFECTS: { icon: IconName; text: string }[] = [

@@ -5,7 +5,7 @@ export function moved<Item>(items: readonly Item[], from: number, to: number): I
 }
 
 /** Where a dragged row would land, and how far that is. It passes a row at that row's middle. */
-export function landing(heights: readonly number[], from: number, dragged: number) {
+export function dropTarget(heights: readonly number[], from: number, dragged: number) {
   'worklet';
   const direction = dragged < 0 ? -1 : 1;
   const ahead = direction < 0 ? heights.slice(0, from).reverse() : heights.slice(from + 1);

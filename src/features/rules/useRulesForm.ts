@@ -1,16 +1,15 @@
-import { useMemo } from 'react';
-
 import { useForm } from '@/components/useForm';
 import { readLimits, rulesFormValues, rulesSchema } from '@/domain/forms/rulesForm';
 import { rulesOutlook } from '@/domain/lock/rulesOutlook';
 import type { Settings } from '@/domain/lock/settings';
-import { useLocalTime, useSession } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
+import { useSession } from '@/store/useOverview';
 
 /** The Rules form, and what saving it as it stands would do. */
 export function useRulesForm(onSubmit: (change: Omit<Settings, 'reset'>) => Promise<void>) {
   const ledger = useSession((session) => session.ledger);
   const localTime = useLocalTime();
-  const schema = useMemo(() => rulesSchema(localTime.region), [localTime.region]);
+  const schema = rulesSchema(localTime.region);
   const form = useForm(schema, rulesFormValues(ledger, localTime.region), onSubmit);
 
   const { values, initialValues, errors } = form;

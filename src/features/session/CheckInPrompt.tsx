@@ -32,5 +32,5 @@ export function CheckInPrompt() {
   );
 }
 
-// Two even lines, in place of one word left alone on the second.
+// Narrow enough to wrap the title into two even lines.
 const styles = StyleSheet.create({ title: { maxWidth: 230 } });

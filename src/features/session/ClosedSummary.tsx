@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
+import { QuietLine } from '@/components/QuietLine';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
@@ -10,7 +11,6 @@ import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 import { Countdown } from './Countdown';
-import { QuietLine } from './QuietLine';
 
 interface Remark {
   icon: IconName;
@@ -39,7 +39,7 @@ function remarksOn(today: Today, missedLog: boolean): Remark[] {
       icon: 'clock-outline',
       text: `${counted(late, 'trade')} logged after the close.`,
     });
-  // A log that could not be read may hold an attempt.
+  // No praise while the blocker's log is unread: it may show that a locked app was opened.
   return remarks.length > 0 || missedLog ? remarks : [PRAISE];
 }
 

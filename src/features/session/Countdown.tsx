@@ -1,49 +1,20 @@
-import { useEffect, useMemo, useState } from 'react';
-
 import { ProgressRing } from '@/components/ProgressRing';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useOnScreen } from '@/components/useOnScreen';
-import type { Instant } from '@/domain/model';
 import { formatCountdown, formatWhen } from '@/domain/time/words';
-import { useDevice } from '@/store/appStore';
-import { useRegion, useSession } from '@/store/useOverview';
+import { useLocalTime, useNow } from '@/store/useClock';
+import { useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
-
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-
-/** The time, renewed on each whole second before `target` for as long as anyone can see it. */
-function useTickingNow(target: Instant): Instant {
-  const { clock } = useDevice();
-  const isOnScreen = useOnScreen();
-  const [now, setNow] = useState(() => clock.now());
-
-  useEffect(() => {
-    if (!isOnScreen) return;
-    let timer: ReturnType<typeof setTimeout>;
-    function tick() {
-      const at = clock.now();
-      setNow(at);
-      timer = setTimeout(tick, Math.max(0, target - at) % SECOND || SECOND);
-    }
-    tick();
-    return () => clearTimeout(timer);
-  }, [clock, isOnScreen, target]);
-
-  return now;
-}
 
 export function Countdown() {
   const endsAt = useSession(({ today }) => today.endsAt);
   const ringFrom = useSession(({ today }) => today.ringFrom);
-  const region = useRegion();
-  const now = useTickingNow(endsAt);
-  const minute = now - (now % MINUTE);
-  const when = useMemo(() => formatWhen(endsAt, { now: minute, region }), [endsAt, minute, region]);
+  const now = useNow('bySecond');
+  const localTime = useLocalTime();
   const cramped = useCramped();
+  const when = formatWhen(endsAt, localTime);
 
-  // Its name holds no seconds, so a screen reader has nothing to repeat.
+  // The label leaves the seconds out, or a screen reader would speak at every tick.
   const timer = (
     <Stack
       accessible

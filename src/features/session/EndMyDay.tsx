@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { lockConsequence } from '@/features/trades/lockWords';
+import { lockConsequence } from '@/features/shared/lockWords';
 import { endDay } from '@/services/session';
+import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
-import { useLocalTime, useSession } from '@/store/useOverview';
+import { useSession } from '@/store/useOverview';
 
 import { HeroLink } from './HeroLink';
 

@@ -11,7 +11,7 @@ import { useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius } from '@/theme/tokens';
 
-/** The hero card counts the trades, and a switch has nothing to count. */
+/** The trade limit is already shown on the hero card, and an on/off limit has no amount left. */
 export const hasGauge = ({ limit }: Headroom): boolean =>
   !limit.required && limit.unit !== 'switch';
 

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
@@ -14,14 +12,7 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
   const visit = useSession(({ ledger }) => ledger.checkpoint.unloggedVisit);
   const region = useRegion();
   const dismiss = useCommand(dismissNudge);
-  const [isDismissing, setDismissing] = useState(false);
-  if (!visit || isDismissing) return null;
-
-  async function hide() {
-    setDismissing(true);
-    await dismiss.run();
-    setDismissing(false);
-  }
+  if (!visit || dismiss.busy) return null;
 
   return (
     <>
@@ -32,7 +23,9 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
           title="Anything to log?"
           subtitle={`${visit.appLabel}, opened ${formatTime(visit.at, region)}`}
           onPress={onLog}
-          control={<IconButton icon="close" label="Nothing to log" onPress={() => void hide()} />}
+          control={
+            <IconButton icon="close" label="Nothing to log" onPress={() => void dismiss.run()} />
+          }
         />
       </RowGroup>
       {!!dismiss.error && <Notice kind="error" message={dismiss.error} />}

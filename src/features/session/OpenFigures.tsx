@@ -1,8 +1,8 @@
+import { AmountText } from '@/components/AmountText';
 import { SegmentBar } from '@/components/SegmentBar';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatAmount } from '@/domain/money/amount';
-import { AmountText } from '@/features/trades/AmountText';
 import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
@@ -21,7 +21,7 @@ export function OpenFigures() {
             trades used
           </Text>
         </Stack>
-        {/* Beneath the net, it would read as progress in money. */}
+        {/* Stacked, the bar stays with the trade count, so that it is not read as money. */}
         {cramped && bar}
         {day.tally.trades > 0 && (
           <Stack accessible align={end}>

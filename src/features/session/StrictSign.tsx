@@ -1,9 +1,9 @@
+import { QuietLine } from '@/components/QuietLine';
 import { Stack } from '@/components/Stack';
 import { wallTimeOf } from '@/domain/lock/steadyTime';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useLocalTime, useSession } from '@/store/useOverview';
-
-import { QuietLine } from './QuietLine';
+import { useLocalTime } from '@/store/useClock';
+import { useSession } from '@/store/useOverview';
 
 export function StrictSign() {
   const { profile, checkpoint } = useSession(({ ledger }) => ledger);

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
-import { TradeCard } from '@/features/trades/TradeCard';
+import { TradeCard } from '@/features/shared/TradeCard';
 import { useSession } from '@/store/useOverview';
 
 const MOST_SHOWN = 5;

@@ -1,5 +1,5 @@
 import type { Overview } from '@/services/overview';
 
-/** Whether it is true to say that a locked session locks any app. */
+/** True when a lock would really cover something: the blocker runs, and an app is protected. */
 export const isGuarding = ({ health, session }: Overview): boolean =>
   health === 'running' && !!session?.ledger.apps.length;

@@ -6,21 +6,21 @@ import { useAppStore } from '@/store/appStore';
 
 import { isGuarding } from './isGuarding';
 
-/** The toast and the haptic, whichever screen closed the day: Home stays mounted beneath them all. */
+/** Shows a toast and vibrates when the day closes. Home calls it, since it is always mounted. */
 export function useAnnounceClose(): void {
-  const { shown, runner } = useAppStore();
+  const { overviewStore, clockStore, runner } = useAppStore();
 
   useEffect(
     () =>
-      shown.subscribe(({ overview }, previous) => {
+      overviewStore.subscribe(({ overview }, previous) => {
         const before = previous.overview?.session?.today.day;
         if (!overview?.session || !before || before.state === 'closed') return;
         const { day, endsAt } = overview.session.today;
         if (day.state !== 'closed' || day.date !== before.date) return;
 
-        const { clock, haptics } = runner.device;
-        const end = formatTimeAndDay(endsAt, { now: clock.now(), region: overview.region });
-        haptics.firm();
+        const now = clockStore.getState().bySecond;
+        const end = formatTimeAndDay(endsAt, { now, region: overview.region });
+        runner.device.haptics.firm();
         showToast({
           kind: 'locked',
           title: 'Session closed',
@@ -29,6 +29,6 @@ export function useAnnounceClose(): void {
             : `The new day starts at ${end}.`,
         });
       }),
-    [shown, runner],
+    [overviewStore, clockStore, runner],
   );
 }

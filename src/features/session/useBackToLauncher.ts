@@ -5,7 +5,7 @@ import { BackHandler } from 'react-native';
 import { showToast } from '@/components/Toast';
 import { useDevice } from '@/store/appStore';
 
-/** Android's own Back could uncover a locked app beneath Dawnlatch, which would be an attempt. */
+/** Back goes to the launcher, since leaving normally could reveal a locked app and end the streak. */
 export function useBackToLauncher(isLocked: boolean): void {
   const { blocker } = useDevice();
 

@@ -2,7 +2,7 @@ import { Icon } from '@/components/Icon';
 import { RowContent, rowStyles } from '@/components/RowContent';
 import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
-import { usePreference } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 import { themedStyles } from '@/theme/themedStyles';
 import { darkTheme, lightTheme } from '@/theme/themes';
 import { radius, space } from '@/theme/tokens';

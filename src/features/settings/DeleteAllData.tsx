@@ -25,14 +25,13 @@ export function DeleteAllData() {
           onPress={() => setAsking(true)}
         />
       </RowGroup>
-      {isAsking && <Confirmation reason={reason} onDismiss={() => setAsking(false)} />}
+      {isAsking && <Confirmation onDismiss={() => setAsking(false)} />}
     </>
   );
 }
 
-function Confirmation({ reason, onDismiss }: { reason: string | null; onDismiss: () => void }) {
-  const { run, busy, error } = useCommand(deleteAllData);
-  const failure = reason ? `${reason}.` : 'Nothing was deleted. Try again.';
+function Confirmation({ onDismiss }: { onDismiss: () => void }) {
+  const { run, busy, error } = useCommand(deleteAllData, { ifFailed: 'Nothing was deleted.' });
 
   async function confirm() {
     if (await run()) showToast({ title: 'All data deleted' });
@@ -46,7 +45,7 @@ function Confirmation({ reason, onDismiss }: { reason: string | null; onDismiss:
       message="Your journal, screenshots, streak, rules and reminders will be erased from this phone, and your apps will no longer be locked. This cannot be undone."
       confirmLabel="Delete everything"
       busy={busy}
-      error={error ? failure : undefined}
+      error={error ?? undefined}
       onConfirm={() => void confirm()}
       onDismiss={onDismiss}
     />

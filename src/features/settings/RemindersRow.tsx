@@ -1,5 +1,5 @@
 import { Row } from '@/components/Row';
-import { useDelivery, useReminders } from '@/features/reminders/useReminders';
+import { useDelivery, useReminders } from '@/store/queries/reminders';
 import { useRegion } from '@/store/useOverview';
 
 import { summariseReminders } from './summaries';

@@ -1,24 +1,23 @@
 import { StyleSheet } from 'react-native';
 
+import { AmountText } from '@/components/AmountText';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
-import { LoadingState } from '@/components/LoadingState';
+import { ReadFailure } from '@/components/ReadFailure';
 import { SectionLabel } from '@/components/Section';
+import { Skeleton, SkeletonBlock, SkeletonFigure } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
-import { ReadFailure } from '@/features/history/ReadFailure';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
-import { AmountText } from '@/features/trades/AmountText';
 import type { AverageDay } from '@/services/history';
+import { useAverageDays } from '@/store/queries/history';
 import { useSession } from '@/store/useOverview';
-
-import { useAverageDays } from './streakReads';
 
 export function AverageDays() {
   const today = useSession((session) => session.today.day.date);
   const read = useAverageDays(today);
-  if (read.isError) return <ReadFailure subject="Your averages" onRetry={read.refetch} />;
+  if (read.isError) return <ReadFailure subject="Your averages" read={read} />;
 
   return (
     <Card aria-label="Averages">
@@ -30,7 +29,10 @@ export function AverageDays() {
           ))}
         </Stack>
       ) : (
-        <LoadingState />
+        <Skeleton>
+          <SkeletonFigure />
+          <SkeletonBlock width="45%" />
+        </Skeleton>
       )}
     </Card>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -21,7 +20,7 @@ interface Props {
   onPress: (date: DayDate) => void;
 }
 
-export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, onPress }: Props) {
+export function CalendarDay({ date, verdict, isToday, onPress }: Props) {
   const { colors } = useTheme();
   const fills = useFills();
   const { name, icon, tone } = VERDICT_LOOKS[verdict];
@@ -75,7 +74,7 @@ export const CalendarDay = memo(function CalendarDay({ date, verdict, isToday, o
       {tile}
     </View>
   );
-});
+}
 
 const useFills = themedStyles(({ colors }) => ({
   ...styleEach(tones, ({ fill }) => ({ backgroundColor: colors[fill], borderColor: colors[fill] })),
@@ -84,7 +83,7 @@ const useFills = themedStyles(({ colors }) => ({
 
 const styles = StyleSheet.create({
   cell: { width: DAY_WIDTH, minHeight: size.touch, padding: space.xxs, borderRadius: radius.sm },
-  // Level with the number on a tile.
+  // Lines an unmarked day's number up with those of marked days.
   bare: { width: DAY_WIDTH, minHeight: size.touch, paddingVertical: space.xxs + space.xs + 1 },
   tile: {
     flexGrow: 1,

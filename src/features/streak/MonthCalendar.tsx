@@ -1,21 +1,21 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
+import { ReadFailure } from '@/components/ReadFailure';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
 import { monthName, weekdayOfDate } from '@/domain/review/dateWords';
 import { monthGrid, monthOf } from '@/domain/review/month';
-import { ReadFailure } from '@/features/history/ReadFailure';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
+import { useMonth } from '@/store/queries/history';
 import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
 import { CalendarDay, DAY_WIDTH } from './CalendarDay';
-import { ReadMonthAhead, useMonth } from './streakReads';
 
 const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
 
@@ -23,13 +23,13 @@ interface Props {
   onOpenDay: (date: DayDate) => void;
 }
 
-export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
+export function MonthCalendar({ onOpenDay }: Props) {
   const today = useSession((session) => session.today.day.date);
   const thisWeek = useSession((session) => session.today.week);
   const [monthsAway, setMonthsAway] = useState(0);
   const wanted = monthOf(today, monthsAway);
   const read = useMonth(wanted);
-  if (read.isError) return <ReadFailure subject="The calendar" onRetry={read.refetch} />;
+  if (read.isError) return <ReadFailure subject="The calendar" read={read} />;
 
   // Until the first read ends, the dates stand without their marks.
   const {
@@ -100,10 +100,9 @@ export const MonthCalendar = memo(function MonthCalendar({ onOpenDay }: Props) {
           </Stack>
         ))}
       </Stack>
-      {hasEarlier && <ReadMonthAhead month={monthOf(wanted, -1)} />}
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // Lines up the tiles, not their larger touch targets, with the gutters.

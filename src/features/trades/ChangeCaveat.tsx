@@ -1,9 +1,8 @@
 import { Notice } from '@/components/Notice';
 import type { Today } from '@/domain/lock/today';
 import type { Trade } from '@/domain/model';
+import { changeCaveat } from '@/features/shared/lockWords';
 import { useSession } from '@/store/useOverview';
-
-import { changeCaveat } from './lockWords';
 
 export function ChangeCaveat({ trade, today }: { trade: Trade; today: Today }) {
   const strict = useSession(({ ledger }) => ledger.profile.strict);

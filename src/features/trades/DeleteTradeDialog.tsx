@@ -4,11 +4,11 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showToast } from '@/components/Toast';
 import { limitMetByDeleting } from '@/domain/lock/trades';
 import type { Trade } from '@/domain/model';
+import { changeCaveat, lockConsequence } from '@/features/shared/lockWords';
 import { deleteTrade } from '@/services/trades';
+import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
-import { useLocalTime, useSession } from '@/store/useOverview';
-
-import { changeCaveat, lockConsequence } from './lockWords';
+import { useSession } from '@/store/useOverview';
 
 interface Props {
   trade: Trade;

@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { LockWarning } from '@/features/shared/LockWarning';
 
-import { LockWarning } from './LockWarning';
 import type { TradeForm } from './useTradeForm';
 
 /** The form's footer: the button, and above it what saving would do. */

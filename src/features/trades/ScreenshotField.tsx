@@ -1,13 +1,13 @@
 import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { Picture } from '@/components/Picture';
 import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { MAX_SCREENSHOTS } from '@/domain/forms/tradeForm';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
 
-import { Picture } from './Picture';
 import type { ScreenshotDraft } from './useScreenshotDraft';
 
 export function ScreenshotField({ draft }: { draft: ScreenshotDraft }) {

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { Picture } from '@/components/Picture';
 import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { Screenshot } from '@/domain/model';
 import { useDevice } from '@/store/appStore';
 import { radius } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
-
-import { Picture } from './Picture';
 
 interface Props {
   screenshots: Screenshot[];

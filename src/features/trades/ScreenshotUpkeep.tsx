@@ -6,16 +6,13 @@ import { Text } from '@/components/Text';
 import { sweepScreenshots } from '@/services/screenshots';
 import { useAppStore } from '@/store/appStore';
 
-import { lostScreenshots } from './lostScreenshots';
-
 /** By then Home has been drawn and has done its reads. */
 export const SWEEP_DELAY_MS = 3000;
 
 /** Tidies the screenshot folder after start-up, and reports copies that failed. */
 export function ScreenshotUpkeep() {
-  const { runner } = useAppStore();
-  const lost = lostScreenshots(runner);
-  const { count } = useStore(lost);
+  const { runner, lostScreenshotsStore } = useAppStore();
+  const { count } = useStore(lostScreenshotsStore);
 
   useEffect(() => {
     const timer = setTimeout(() => void sweepScreenshots(runner), SWEEP_DELAY_MS);
@@ -31,7 +28,7 @@ export function ScreenshotUpkeep() {
       visible
       title={`${what} could not be added`}
       dismissLabel="OK"
-      onDismiss={() => lost.setState({ count: 0 })}
+      onDismiss={() => lostScreenshotsStore.setState({ count: 0 })}
     >
       <Text color="inkSoft">
         {`Your trade is saved. Check that your phone has free storage, then edit the trade to add ${it} again.`}

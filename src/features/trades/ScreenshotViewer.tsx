@@ -1,16 +1,15 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType, type Size } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/IconButton';
+import { Picture } from '@/components/Picture';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Screenshot, Trade } from '@/domain/model';
 import { useDevice } from '@/store/appStore';
 import { space } from '@/theme/tokens';
-
-import { Picture } from './Picture';
 
 interface SlideProps {
   screenshot: Screenshot;
@@ -51,18 +50,9 @@ export function ScreenshotViewer({
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const count = screenshots.length;
 
-  const drawSlide = useCallback(
-    (screenshot: Screenshot, at: number) => (
-      <Slide screenshot={screenshot} label={`Screenshot ${at + 1}`} stage={stage} />
-    ),
-    [stage],
+  const drawSlide = (screenshot: Screenshot, at: number) => (
+    <Slide screenshot={screenshot} label={`Screenshot ${at + 1}`} stage={stage} />
   );
-
-  const stepTo = (next: number) => ({
-    variant: 'outlined' as const,
-    disabled: next < 0 || next >= count,
-    onPress: () => gallery.current?.setIndex(next),
-  });
 
   return (
     <Screen
@@ -73,7 +63,13 @@ export function ScreenshotViewer({
       footer={
         <Stack row gap="sm">
           {count > 1 && (
-            <IconButton icon="chevron-left" label="Previous screenshot" {...stepTo(index - 1)} />
+            <IconButton
+              icon="chevron-left"
+              label="Previous screenshot"
+              variant="outlined"
+              disabled={index === 0}
+              onPress={() => gallery.current?.setIndex(index - 1)}
+            />
           )}
           <Stack fill>
             <Text variant="caption" color="inkSoft" align="center">
@@ -81,7 +77,13 @@ export function ScreenshotViewer({
             </Text>
           </Stack>
           {count > 1 && (
-            <IconButton icon="chevron-right" label="Next screenshot" {...stepTo(index + 1)} />
+            <IconButton
+              icon="chevron-right"
+              label="Next screenshot"
+              variant="outlined"
+              disabled={index >= count - 1}
+              onPress={() => gallery.current?.setIndex(index + 1)}
+            />
           )}
         </Stack>
       }

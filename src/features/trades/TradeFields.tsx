@@ -5,11 +5,11 @@ import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { MAX_INSTRUMENT_LENGTH, MAX_NOTE_LENGTH, withResult } from '@/domain/forms/tradeForm';
 import { sameInstrument } from '@/domain/review/instruments';
+import { DIRECTION_LOOKS, RESULT_LOOKS } from '@/features/shared/tradeLooks';
 import { useRegion } from '@/store/useOverview';
 
 import { PnlField } from './PnlField';
 import { ScreenshotField } from './ScreenshotField';
-import { DIRECTION_LOOKS, RESULT_LOOKS } from './tradeLooks';
 import type { TradeForm } from './useTradeForm';
 
 interface Props {

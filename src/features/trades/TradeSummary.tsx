@@ -1,3 +1,4 @@
+import { AmountText } from '@/components/AmountText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { LeadingIcon } from '@/components/LeadingIcon';
@@ -7,12 +8,10 @@ import { DOT } from '@/domain/lineBreaks';
 import type { Trade } from '@/domain/model';
 import { dayHeading } from '@/domain/review/journalWords';
 import { formatTime } from '@/domain/time/words';
+import { DIRECTION_LOOKS, RESULT_LOOKS } from '@/features/shared/tradeLooks';
 import { useRegion, useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
-
-import { AmountText } from './AmountText';
-import { DIRECTION_LOOKS, RESULT_LOOKS } from './tradeLooks';
 
 export function TradeSummary({ trade }: { trade: Trade }) {
   const styles = useStyles();

@@ -1,9 +1,9 @@
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-
-import type { useTrade } from './useTrade';
+import { Skeleton, SkeletonFigure, SkeletonRows } from '@/components/Skeleton';
+import type { useTrade } from '@/store/queries/journal';
 
 interface Props {
   title: string;
@@ -15,10 +15,15 @@ interface Props {
 export function TradeUnavailable({ read, ...header }: Props) {
   return (
     <Screen {...header}>
-      {read.isPending && <LoadingState />}
-      {read.isError && (
-        <ErrorState title="This trade could not be read" onRetry={() => void read.refetch()} />
+      {read.isPending && (
+        <Skeleton>
+          <Card>
+            <SkeletonFigure />
+            <SkeletonRows count={1} />
+          </Card>
+        </Skeleton>
       )}
+      {read.isError && <ErrorState title="This trade could not be read" read={read} />}
       {read.isSuccess && (
         <EmptyState
           icon="notebook-remove-outline"

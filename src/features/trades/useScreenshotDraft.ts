@@ -1,12 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { PickedPicture, PickOutcome } from '@/device/pictures/pictureDevice';
 import { MAX_SCREENSHOTS } from '@/domain/forms/tradeForm';
 import type { Screenshot } from '@/domain/model';
 import { attachScreenshots, holdPicks } from '@/services/screenshots';
 import { useAppStore } from '@/store/appStore';
-
-import { lostScreenshots } from './lostScreenshots';
+import { useOneAtATime } from '@/store/useOneAtATime';
 
 const PROBLEMS = {
   denied: 'Dawnlatch was not allowed to open your gallery. You can still save the trade.',
@@ -18,12 +17,12 @@ const UNREADABLE: PickOutcome = { pictures: [], problem: 'unreadable' };
 
 /** A form's screenshots. No file is copied or deleted until the trade has been saved. */
 export function useScreenshotDraft(stored = NONE) {
-  const { runner } = useAppStore();
+  const { runner, lostScreenshotsStore } = useAppStore();
   const { gallery, screenshots } = runner.device;
   const [picked, setPicked] = useState<PickedPicture[]>([]);
   const [dropped, setDropped] = useState<Screenshot[]>([]);
   const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
-  const isPicking = useRef(false);
+  const oneAtATime = useOneAtATime();
 
   useEffect(() => {
     const release = holdPicks(runner);
@@ -45,10 +44,8 @@ export function useScreenshotDraft(stored = NONE) {
   const room = Math.max(0, MAX_SCREENSHOTS - tiles.length);
 
   async function add() {
-    if (isPicking.current) return;
-    isPicking.current = true;
-    const outcome = await gallery.pick(room).catch(() => UNREADABLE);
-    isPicking.current = false;
+    const outcome = await oneAtATime(() => gallery.pick(room)).catch(() => UNREADABLE);
+    if (!outcome) return;
     setPicked((others) => [...others, ...outcome.pictures.slice(0, room)]);
     setProblem(outcome.pictures.length > room ? 'tooMany' : outcome.problem);
   }
@@ -62,7 +59,7 @@ export function useScreenshotDraft(stored = NONE) {
   async function attachTo(tradeId: string) {
     if (picked.length === 0) return;
     const lost = await attachScreenshots(runner, tradeId, picked);
-    if (lost > 0) lostScreenshots(runner).setState(({ count }) => ({ count: count + lost }));
+    if (lost > 0) lostScreenshotsStore.setState(({ count }) => ({ count: count + lost }));
   }
 
   return {

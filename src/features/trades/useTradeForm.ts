@@ -1,5 +1,5 @@
 import type { FormikHelpers } from 'formik';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { showToast } from '@/components/Toast';
@@ -11,7 +11,6 @@ import { needsAmounts } from '@/domain/lock/limits';
 import { limitMetBySaving, type TradeEntry } from '@/domain/lock/trades';
 import type { Region, Trade } from '@/domain/model';
 import { editTrade, logTrade } from '@/services/trades';
-import type { Session } from '@/services/overview';
 import { useCommand } from '@/store/useCommand';
 import { useRegion, useSession } from '@/store/useOverview';
 
@@ -58,33 +57,28 @@ const useInputs = (form: FieldSetters) => ({
 export function useTradeForm({ initialValues, stored, onSaved }: Options) {
   const region = useRegion();
   const live = useSession((session) => session);
+  const screenshots = useScreenshotDraft(stored?.screenshots);
   // A save changes the session, and the form must not redraw itself for that as it slides away.
-  const [beforeSave, setBeforeSave] = useState<Session | null>(null);
-  const { ledger, today } = beforeSave ?? live;
-  const [hasFailed, setFailed] = useState(false);
-  const isSaving = useRef(false);
+  const [beforeSave, setBeforeSave] = useState(live);
+  const command = useCommand(
+    (runner, entry: TradeEntry) => {
+      setBeforeSave(live);
+      return stored ? editTrade(runner, entry, screenshots.dropped) : logTrade(runner, entry);
+    },
+    { once: true },
+  );
+  const { ledger, today } = command.busy || command.isDone ? beforeSave : live;
 
   const isTodays = !stored || stored.sessionDate === today.day.date;
   const amountNeeded = isTodays && needsAmounts(today.limits);
-  const schema = useMemo(() => tradeSchema(region, amountNeeded), [region, amountNeeded]);
-  const command = useCommand(stored ? editTrade : logTrade);
-  const screenshots = useScreenshotDraft(stored?.screenshots);
-  const form = useForm(schema, initialValues, save);
+  const form = useForm(tradeSchema(region, amountNeeded), initialValues, save);
   const { values, errors, shownErrors, setValues, submitForm } = form;
   const inputs = useInputs(form);
   const guard = useLeaveGuard(form.dirty || screenshots.changed);
 
   async function save(entry: TradeEntry): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    setBeforeSave(live);
-    const overview = await command.run(entry, screenshots.dropped);
-    if (!overview) {
-      isSaving.current = false;
-      setBeforeSave(null);
-      setFailed(true);
-      return;
-    }
+    const overview = await command.run(entry);
+    if (!overview) return;
     void screenshots.attachTo(entry.id);
     const closedTheDay =
       today.day.state === 'open' && overview.session?.today.day.state === 'closed';
@@ -103,8 +97,8 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     // The ledger holds only today's trades, and would take an earlier one for a new one.
     limitAhead: isTodays ? limitAhead(ledger, values, region) : null,
     busy: command.busy,
-    failure: hasFailed ? command.error : null,
-    forgetFailure: () => setFailed(false),
+    failure: command.error,
+    forgetFailure: command.clearError,
     submit() {
       // Focus scrolls to a message that is out of sight.
       const wrong = TYPED_FIELDS.find((name) => errors[name]);

@@ -4,10 +4,8 @@ import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import type { PeriodUnit } from '@/domain/review/periods';
 import { HistoryList } from '@/features/history/HistoryList';
-import { ReadPeriodsAhead } from '@/features/history/periodReads';
 import { StreakButton } from '@/features/history/StreakButton';
-import { useOpenDates } from '@/features/journal/useJournalFilter';
-import { ReadStreakAhead } from '@/features/streak/streakReads';
+import { useOpenDates } from '@/store/useJournalFilter';
 
 import type { TabProps } from '../routes';
 
@@ -32,8 +30,6 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
         onOpen={openDates}
         onStart={() => navigation.navigate('Checklist')}
       />
-      <ReadPeriodsAhead />
-      <ReadStreakAhead />
     </Screen>
   );
 }

@@ -1,59 +1,47 @@
 import { useState } from 'react';
 
-import { BelowTheFold } from '@/components/BelowTheFold';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
-import { startDayDetails } from '@/features/history/dayDetails';
-import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { AverageDays } from '@/features/streak/AverageDays';
 import { DayDialog } from '@/features/streak/DayDialog';
 import { MonthCalendar } from '@/features/streak/MonthCalendar';
 import { StreakHero } from '@/features/streak/StreakHero';
-import { useAppStore } from '@/store/appStore';
-import { readFirst } from '@/store/readFirst';
+import { useOpenDates } from '@/store/useJournalFilter';
 
 import type { StackProps } from '../routes';
 
 export function StreakScreen({ navigation }: StackProps<'Streak'>) {
   const [openDay, setOpenDay] = useState<DayDate | null>(null);
-  const store = useAppStore();
   const openDates = useOpenDates(() => navigation.popTo('Tabs', { screen: 'Journal' }));
 
   function openJournal(date: DayDate) {
     setOpenDay(null);
-    void openDates({ from: date, to: date });
-  }
-
-  async function showDay(date: DayDate) {
-    await readFirst(startDayDetails(store, date));
-    setOpenDay(date);
+    openDates({ from: date, to: date });
   }
 
   return (
     <Screen title="Streak" onBack={navigation.goBack}>
       <StreakHero />
-      <MonthCalendar onOpenDay={showDay} />
+      <MonthCalendar onOpenDay={setOpenDay} />
       <AverageDays />
-      <BelowTheFold>
-        <Card>
-          <SectionLabel label="How it counts" />
-          <Text>
-            A day is clean, and adds one, when you do the checklist and leave your locked apps
-            alone, win or lose.
-          </Text>
-          <Text>
-            Opening a locked app, or switching the blocker off after the close, sets the streak back
-            to 0.
-          </Text>
-          <Text>
-            A day is unguarded when the blocker stops after the close for any other reason. Like a
-            day off, it leaves the streak as it is.
-          </Text>
-        </Card>
-      </BelowTheFold>
+      <Card>
+        <SectionLabel label="How it counts" />
+        <Text>
+          A day is clean, and adds one, when you do the checklist and leave your locked apps alone,
+          win or lose.
+        </Text>
+        <Text>
+          Opening a locked app, or switching the blocker off after the close, sets the streak back
+          to 0.
+        </Text>
+        <Text>
+          A day is unguarded when the blocker stops after the close for any other reason. Like a day
+          off, it leaves the streak as it is.
+        </Text>
+      </Card>
       {openDay && (
         <DayDialog
           date={openDay}

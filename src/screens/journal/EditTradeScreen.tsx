@@ -5,8 +5,8 @@ import { ChangeCaveat } from '@/features/trades/ChangeCaveat';
 import { SaveTrade } from '@/features/trades/SaveTrade';
 import { TradeFields } from '@/features/trades/TradeFields';
 import { TradeUnavailable } from '@/features/trades/TradeUnavailable';
-import { useTrade } from '@/features/trades/useTrade';
 import { useTradeForm } from '@/features/trades/useTradeForm';
+import { useTrade } from '@/store/queries/journal';
 import { useRegion } from '@/store/useOverview';
 
 import type { StackProps } from '../routes';

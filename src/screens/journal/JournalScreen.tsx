@@ -1,24 +1,13 @@
-import { useCallback, useEffect } from 'react';
-
 import { Screen } from '@/components/Screen';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 import { JournalFilters } from '@/features/journal/JournalFilters';
 import { JournalList } from '@/features/journal/JournalList';
-import { useJournalFilter } from '@/features/journal/useJournalFilter';
+import { useJournalFilter } from '@/store/useJournalFilter';
 
 import type { TabProps } from '../routes';
 
 export function JournalScreen({ navigation }: TabProps<'Journal'>) {
   const [filter, changeFilter] = useJournalFilter();
-
-  const clearFilter = useCallback(() => changeFilter(NO_FILTER), [changeFilter]);
-  const openTrade = useCallback(
-    (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
-    [navigation],
-  );
-
-  // The tabs unmount only when all data is deleted, and the filter goes with it.
-  useEffect(() => clearFilter, [clearFilter]);
 
   return (
     <Screen
@@ -28,9 +17,11 @@ export function JournalScreen({ navigation }: TabProps<'Journal'>) {
       pinned={<JournalFilters filter={filter} onChange={changeFilter} />}
     >
       <JournalList
+        // Other dates start from a skeleton. A search keeps its rows until the next are read.
+        key={JSON.stringify(filter.range)}
         filter={filter}
-        onOpen={openTrade}
-        onClearFilter={clearFilter}
+        onOpen={(tradeId) => navigation.navigate('TradeDetail', { tradeId })}
+        onClearFilter={() => changeFilter(NO_FILTER)}
         onStart={navigation.navigate}
       />
     </Screen>

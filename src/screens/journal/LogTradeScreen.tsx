@@ -1,14 +1,14 @@
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonFields } from '@/components/Skeleton';
 import { SaveTrade } from '@/features/trades/SaveTrade';
 import { TradeFields } from '@/features/trades/TradeFields';
-import { useHabits } from '@/features/trades/useHabits';
 import { useTradeForm } from '@/features/trades/useTradeForm';
 import type { Habits } from '@/services/journal';
 import { newId } from '@/services/newId';
+import { useHabits } from '@/store/queries/journal';
 
 import { closeToHome } from '../closeToHome';
 import type { StackProps } from '../routes';
@@ -80,7 +80,9 @@ export function LogTradeScreen(props: Props) {
     <NewTrade {...props} habits={habits.data ?? NO_HABITS} />
   ) : (
     <Screen title={TITLE} onBack={props.navigation.goBack}>
-      <LoadingState />
+      <Skeleton>
+        <SkeletonFields count={5} />
+      </Skeleton>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { ScreenshotViewer } from '@/features/trades/ScreenshotViewer';
 import { TradeUnavailable } from '@/features/trades/TradeUnavailable';
-import { useTrade } from '@/features/trades/useTrade';
+import { useTrade } from '@/store/queries/journal';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import type { StackProps } from '../routes';

@@ -12,7 +12,7 @@ import { DeleteTradeDialog } from '@/features/trades/DeleteTradeDialog';
 import { ScreenshotGrid } from '@/features/trades/ScreenshotGrid';
 import { TradeSummary } from '@/features/trades/TradeSummary';
 import { TradeUnavailable } from '@/features/trades/TradeUnavailable';
-import { useTrade } from '@/features/trades/useTrade';
+import { useTrade } from '@/store/queries/journal';
 import { useSession } from '@/store/useOverview';
 
 import type { StackProps } from '../routes';

@@ -1,12 +1,6 @@
 import { SetUpSteps } from '@/features/onboarding/SetUpSteps';
-import { ReadAppsAhead } from '@/features/protected-apps/useInstalledApps';
 import type { StackProps } from '@/screens/routes';
 
 export function SetUpScreen({ navigation, route }: StackProps<'SetUp'>) {
-  return (
-    <>
-      <SetUpSteps startFrom={route.params.draft} onLeave={navigation.goBack} />
-      <ReadAppsAhead />
-    </>
-  );
+  return <SetUpSteps startFrom={route.params.draft} onLeave={navigation.goBack} />;
 }

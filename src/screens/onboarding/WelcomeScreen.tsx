@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Wordmark } from '@/components/Logo';
+import { QuietLine } from '@/components/QuietLine';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { FIRST_DRAFT } from '@/domain/forms/setUpDraft';
 import { RestoreButton } from '@/features/backup/RestoreButton';
 import { LockCycleCard } from '@/features/onboarding/LockCycleCard';
-import { QuietLine } from '@/features/session/QuietLine';
 import type { StackProps } from '@/screens/routes';
 import { readDraft } from '@/services/setUpDraft';
 import { useAppStore } from '@/store/appStore';

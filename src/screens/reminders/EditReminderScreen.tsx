@@ -1,22 +1,25 @@
 import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonFields } from '@/components/Skeleton';
 import { ReminderForm } from '@/features/reminders/ReminderForm';
-import { useReminders } from '@/features/reminders/useReminders';
+import { useReminders } from '@/store/queries/reminders';
 
 import type { StackProps } from '../routes';
 
 export function EditReminderScreen({ navigation, route }: StackProps<'EditReminder'>) {
   const reminderId = route.params?.reminderId;
-  const { data: reminders, isError, refetch } = useReminders();
+  const read = useReminders();
+  const reminders = read.data;
 
   if (reminderId && !reminders) {
     return (
       <Screen title="Edit reminder" onBack={navigation.goBack}>
-        {isError ? (
-          <ErrorState title="This reminder could not be read" onRetry={() => void refetch()} />
+        {read.isError ? (
+          <ErrorState title="This reminder could not be read" read={read} />
         ) : (
-          <LoadingState />
+          <Skeleton>
+            <SkeletonFields count={3} />
+          </Skeleton>
         )}
       </Screen>
     );

@@ -1,31 +1,26 @@
-import { useCallback } from 'react';
-
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock, SkeletonFigure } from '@/components/Skeleton';
 import { DeliveryHelp } from '@/features/reminders/DeliveryHelp';
-import { hindranceTo, hindranceToSessionNotice } from '@/features/reminders/hindrance';
+import { reminderProblem, sessionNoticeProblem } from '@/features/reminders/deliveryProblem';
 import { ReminderCard } from '@/features/reminders/ReminderCard';
 import { SessionNoticeSwitch } from '@/features/reminders/SessionNoticeSwitch';
-import { useDelivery, useReminders } from '@/features/reminders/useReminders';
-import { usePreference } from '@/store/useOverview';
+import { useDelivery, useReminders } from '@/store/queries/reminders';
+import { usePreference } from '@/store/usePreference';
 
 import type { StackProps } from '../routes';
 
 export function RemindersScreen({ navigation }: StackProps<'Reminders'>) {
-  const { data: reminders, isPending, isError, refetch } = useReminders();
+  const read = useReminders();
+  const reminders = read.data;
   const { data: delivery } = useDelivery();
   const [wantsNotice] = usePreference('sessionNotice');
-  const hindrance =
+  const problem =
     delivery &&
-    (hindranceTo(reminders ?? [], delivery) ?? (wantsNotice && hindranceToSessionNotice(delivery)));
-
-  const open = useCallback(
-    (reminderId: string) => navigation.navigate('EditReminder', { reminderId }),
-    [navigation],
-  );
+    (reminderProblem(reminders ?? [], delivery) ?? (wantsNotice && sessionNoticeProblem(delivery)));
 
   return (
     <Screen
@@ -39,11 +34,16 @@ export function RemindersScreen({ navigation }: StackProps<'Reminders'>) {
         />
       }
     >
-      {hindrance && <DeliveryHelp hindrance={hindrance} />}
-      {isPending && <LoadingState />}
-      {isError && (
-        <ErrorState title="Your reminders could not be read" onRetry={() => void refetch()} />
+      {problem && <DeliveryHelp problem={problem} />}
+      {read.isPending && (
+        <Skeleton>
+          <Card>
+            <SkeletonFigure />
+            <SkeletonBlock height={34} corners="pill" />
+          </Card>
+        </Skeleton>
       )}
+      {read.isError && <ErrorState title="Your reminders could not be read" read={read} />}
       {reminders?.length === 0 && (
         <EmptyState
           icon="bell-outline"
@@ -55,8 +55,8 @@ export function RemindersScreen({ navigation }: StackProps<'Reminders'>) {
         <ReminderCard
           key={reminder.id}
           reminder={reminder}
-          hindrance={delivery && hindranceTo([reminder], delivery)}
-          onOpen={open}
+          problem={delivery && reminderProblem([reminder], delivery)}
+          onOpen={(reminderId) => navigation.navigate('EditReminder', { reminderId })}
         />
       ))}
       <SessionNoticeSwitch />

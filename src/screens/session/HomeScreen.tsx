@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
@@ -9,7 +7,6 @@ import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { WarningCard } from '@/features/blocker/WarningCard';
 import { StreakButton } from '@/features/history/StreakButton';
 import { WeekStrip } from '@/features/history/WeekStrip';
-import { useOpenDates } from '@/features/journal/useJournalFilter';
 import { AppsCard } from '@/features/protected-apps/AppsCard';
 import { isGuarding } from '@/features/session/isGuarding';
 import { LimitsLeft } from '@/features/session/LimitsLeft';
@@ -21,6 +18,7 @@ import { TodaysTrades } from '@/features/session/TodaysTrades';
 import { useAnnounceClose } from '@/features/session/useAnnounceClose';
 import { useBackToLauncher } from '@/features/session/useBackToLauncher';
 import type { TabProps } from '@/screens/routes';
+import { useOpenDates } from '@/store/useJournalFilter';
 import { useSession, useOverview } from '@/store/useOverview';
 import { useCramped, useNarrow } from '@/theme/useCramped';
 
@@ -48,14 +46,10 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const { route, ...mainAction } = MAIN_ACTIONS[state];
   const openStreak = () => navigation.navigate('Streak');
   const openApps = () => navigation.navigate('ProtectedApps');
-  const openTrade = useCallback(
-    (tradeId: string) => navigation.navigate('TradeDetail', { tradeId }),
-    [navigation],
-  );
-  const openJournal = () => void openDates({ from: date, to: date });
+  const openTrade = (tradeId: string) => navigation.navigate('TradeDetail', { tradeId });
+  const openJournal = () => openDates({ from: date, to: date });
 
-  // Its key lets it move up at the close without being drawn afresh.
-  const week = <WeekStrip key="week" onPress={openStreak} />;
+  const week = <WeekStrip onPress={openStreak} />;
 
   return (
     <Screen

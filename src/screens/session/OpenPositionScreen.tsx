@@ -9,7 +9,8 @@ import { Text } from '@/components/Text';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { WAYS_TO_A_POSITION } from '@/features/blocker/help';
 import type { StackProps } from '@/screens/routes';
-import { useLocalTime, useSession } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
+import { useSession } from '@/store/useOverview';
 
 export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
   const { day, endsAt } = useSession(({ today }) => today);

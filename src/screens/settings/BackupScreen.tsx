@@ -10,7 +10,7 @@ import { ExportSection } from '@/features/backup/ExportSection';
 import { JournalSizeFigures } from '@/features/backup/JournalSizeFigures';
 import { LastBackupCard } from '@/features/backup/LastBackupCard';
 import { RestoreRow } from '@/features/backup/RestoreRow';
-import { useJournalSize } from '@/features/backup/useJournalSize';
+import { useJournalSize } from '@/store/queries/journal';
 import { space } from '@/theme/tokens';
 
 import type { StackProps } from '../routes';

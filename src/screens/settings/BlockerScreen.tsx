@@ -1,4 +1,3 @@
-import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { HelpPoints } from '@/components/HelpPoints';
@@ -11,7 +10,7 @@ import { Text } from '@/components/Text';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { KEEPING_IT_ON, LIMITS_OF_THE_LOCK } from '@/features/blocker/help';
 import { LastSeen } from '@/features/blocker/LastSeen';
-import { sayTheWay } from '@/features/blocker/sayTheWay';
+import { showDirections } from '@/features/blocker/showDirections';
 import type { StackProps } from '@/screens/routes';
 import { useDevice } from '@/store/appStore';
 import { useOverview } from '@/store/useOverview';
@@ -22,7 +21,7 @@ export function BlockerScreen({ navigation }: StackProps<'Blocker'>) {
   const openAppInfo = () =>
     void blocker
       .openAppInfo()
-      .catch(sayTheWay('In your phone’s Settings, go to Apps, then Dawnlatch.'));
+      .catch(showDirections('In your phone’s Settings, go to Apps, then Dawnlatch.'));
 
   return (
     <Screen title="Blocker" onBack={navigation.goBack}>
@@ -53,13 +52,11 @@ export function BlockerScreen({ navigation }: StackProps<'Blocker'>) {
           <Button variant="outline" label="Open App info" onPress={openAppInfo} />
         </Card>
       </Section>
-      <BelowTheFold>
-        <Section label="What the lock cannot stop">
-          <Card>
-            <HelpPoints points={LIMITS_OF_THE_LOCK} />
-          </Card>
-        </Section>
-      </BelowTheFold>
+      <Section label="What the lock cannot stop">
+        <Card>
+          <HelpPoints points={LIMITS_OF_THE_LOCK} />
+        </Card>
+      </Section>
     </Screen>
   );
 }

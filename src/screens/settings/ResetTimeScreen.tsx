@@ -10,8 +10,9 @@ import { dayEndSentence, outlookWords } from '@/features/reset-time/outlookWords
 import { ResetEditor } from '@/features/reset-time/ResetEditor';
 import type { StackProps } from '@/screens/routes';
 import { changeSettings } from '@/services/settings';
+import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
-import { useLocalTime, useSession } from '@/store/useOverview';
+import { useSession } from '@/store/useOverview';
 
 export function ResetTimeScreen({ navigation }: StackProps<'ResetTime'>) {
   const ledger = useSession((session) => session.ledger);

@@ -1,6 +1,3 @@
-import { useCallback } from 'react';
-
-import { BelowTheFold } from '@/components/BelowTheFold';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -21,14 +18,11 @@ import { changeSettings } from '@/services/settings';
 import { useCommand } from '@/store/useCommand';
 
 export function RulesScreen({ navigation }: StackProps<'Rules'>) {
-  const { run, ...saving } = useCommand(changeSettings);
+  const { run, busy, error } = useCommand(changeSettings);
   const { form, outlook } = useRulesForm(save);
   const { values, errors, shownErrors, wasRefused, setFieldValue, setFieldTouched } = form;
   const { dialog, leave } = useLeaveGuard(form.dirty);
-  const setRules = useCallback(
-    (rules: RuleEntry[]) => void setFieldValue('rules', rules),
-    [setFieldValue],
-  );
+  const setRules = (rules: RuleEntry[]) => void setFieldValue('rules', rules);
 
   async function save(change: Partial<Settings>): Promise<void> {
     const state = (await run(change))?.session?.today.day.state;
@@ -43,7 +37,13 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
 
   const atFault = LISTED_LIMITS.find(({ key }) => wasRefused && errors[limitField(key)]);
   const footer = (
-    <SaveRules {...saving} limitMet={outlook.limitMet} atFault={atFault} onSave={form.submitForm} />
+    <SaveRules
+      busy={busy}
+      error={error}
+      limitMet={outlook.limitMet}
+      atFault={atFault}
+      onSave={form.submitForm}
+    />
   );
 
   return (
@@ -68,14 +68,12 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
         />
       </RowGroup>
       <RuleList rules={values.rules} onChange={setRules} />
-      <BelowTheFold>
-        <RuleIdeas traderType={values.traderType} rules={values.rules} onChange={setRules} />
-        <StrictModeCard
-          value={values.strict}
-          endsAt={outlook.strictEndsAt}
-          onChange={(on) => void setFieldValue('strict', on)}
-        />
-      </BelowTheFold>
+      <RuleIdeas traderType={values.traderType} rules={values.rules} onChange={setRules} />
+      <StrictModeCard
+        value={values.strict}
+        endsAt={outlook.strictEndsAt}
+        onChange={(on) => void setFieldValue('strict', on)}
+      />
       {dialog}
     </Screen>
   );

@@ -11,7 +11,8 @@ import { APP_VERSION } from '@/features/settings/appVersion';
 import { DeleteAllData } from '@/features/settings/DeleteAllData';
 import { RemindersRow } from '@/features/settings/RemindersRow';
 import { summariseApps, summariseRules } from '@/features/settings/summaries';
-import { usePreference, useRegion, useSession, useOverview } from '@/store/useOverview';
+import { useRegion, useSession, useOverview } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
 import type { TabProps } from '../routes';
 

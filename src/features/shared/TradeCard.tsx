@@ -1,8 +1,10 @@
 import { memo } from 'react';
 
+import { AmountText } from '@/components/AmountText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Picture } from '@/components/Picture';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Trade } from '@/domain/model';
@@ -14,10 +16,7 @@ import { themedStyles } from '@/theme/themedStyles';
 import { radius, size, space } from '@/theme/tokens';
 import { useCramped } from '@/theme/useCramped';
 
-import { AmountText } from './AmountText';
-import { Picture } from './Picture';
 import { DIRECTION_LOOKS, RESULT_LOOKS } from './tradeLooks';
-import { useHandOver } from './useTrade';
 
 interface Props {
   trade: Trade;
@@ -28,7 +27,6 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
   const styles = useStyles();
   const region = useRegion();
   const { screenshots } = useDevice();
-  const handOver = useHandOver();
   const { instrument, pnl, afterClose } = trade;
   const amount = pnl === null ? '' : formatAmount(pnl, region);
   const cramped = useCramped(amount);
@@ -56,10 +54,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
     <Card
       padding="tight"
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => {
-        handOver(trade);
-        onOpen(trade.id);
-      }}
+      onPress={() => onOpen(trade.id)}
       style={styles.card}
     >
       {cover ? (

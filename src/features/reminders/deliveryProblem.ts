@@ -4,7 +4,7 @@ import { type Delivery, syncReminders } from '@/services/reminders';
 import type { Runner } from '@/services/runner';
 
 /** Something that keeps notifications from arriving on time, and its remedy. */
-export interface Hindrance {
+export interface DeliveryProblem {
   icon: IconName;
   flag: string;
   /** False when they do not arrive at all. */
@@ -15,7 +15,7 @@ export interface Hindrance {
   remedy(runner: Runner): Promise<void>;
 }
 
-const MUTED: Hindrance = {
+const MUTED: DeliveryProblem = {
   icon: 'bell-off-outline',
   flag: 'notifications off',
   onlyDelays: false,
@@ -25,7 +25,7 @@ const MUTED: Hindrance = {
   remedy: ({ device }) => device.notificationAccess.openNotificationSettings(),
 };
 
-const UNSCHEDULED: Hindrance = {
+const UNSCHEDULED: DeliveryProblem = {
   icon: 'alert-outline',
   flag: 'not scheduled',
   onlyDelays: false,
@@ -35,7 +35,7 @@ const UNSCHEDULED: Hindrance = {
   remedy: syncReminders,
 };
 
-export const INEXACT: Hindrance = {
+export const INEXACT: DeliveryProblem = {
   icon: 'clock-alert-outline',
   flag: 'may be late',
   onlyDelays: true,
@@ -46,7 +46,7 @@ export const INEXACT: Hindrance = {
 };
 
 /** The worst that affects any of these reminders. */
-export function hindranceTo(reminders: Reminder[], delivery: Delivery): Hindrance | null {
+export function reminderProblem(reminders: Reminder[], delivery: Delivery): DeliveryProblem | null {
   const enabled = reminders.filter((reminder) => reminder.enabled);
   if (enabled.length === 0) return null;
   if (!delivery.reminders) return MUTED;
@@ -54,7 +54,7 @@ export function hindranceTo(reminders: Reminder[], delivery: Delivery): Hindranc
   return delivery.exactAlarms ? null : INEXACT;
 }
 
-export function hindranceToSessionNotice(delivery: Delivery): Hindrance | null {
+export function sessionNoticeProblem(delivery: Delivery): DeliveryProblem | null {
   if (!delivery.notifications) return MUTED;
   return delivery.exactAlarms ? null : INEXACT;
 }

@@ -4,7 +4,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Today } from '@/domain/lock/today';
 import { formatTimeAndDay } from '@/domain/time/words';
-import { useLocalTime } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
 import { useCramped, useShort } from '@/theme/useCramped';
 
 import { lockConsequence } from './lockWords';

@@ -2,7 +2,7 @@ import type { Today } from '@/domain/lock/today';
 import type { LocalTime, Trade } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 
-/** Follows a limit's own warning. */
+/** The sentence that says what locking will do. */
 export const lockConsequence = ({ endsAt }: Today, localTime: LocalTime): string =>
   `Your apps lock until ${formatTimeAndDay(endsAt, localTime)}. Close open positions or set their stops first.`;
 

@@ -1,5 +1,5 @@
 import { showToast } from '@/components/Toast';
 
 /** For a system page that the bridge could not open: tells the trader how to get there. */
-export const sayTheWay = (directions: string) => () =>
+export const showDirections = (directions: string) => () =>
   showToast({ kind: 'error', title: 'That did not open', message: directions });

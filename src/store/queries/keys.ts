@@ -1,0 +1,20 @@
+import type { DayDate } from '@/domain/model';
+import type { JournalFilter } from '@/domain/review/journalFilter';
+import type { PeriodUnit } from '@/domain/review/periods';
+
+export const keys = {
+  journal: (filter: JournalFilter) => ['journal', filter],
+  trade: (tradeId: string) => ['trade', tradeId],
+  habits: ['habits'],
+  journalSize: ['journalSize'],
+
+  periods: (unit: PeriodUnit) => ['periods', unit],
+  dayDetails: (date: DayDate) => ['dayDetails', date],
+  month: (month: DayDate) => ['month', month],
+  averageDays: (upTo: DayDate) => ['averageDays', upTo],
+
+  reminders: ['reminders'],
+  delivery: ['delivery'],
+
+  installedApps: ['installedApps'],
+};
