@@ -17,7 +17,7 @@ test('acceptance check 6: max trades raised to 10 while closed waits for the nex
   expect((await app.tryApp(METATRADER)).reason).toMatch(/first loss/);
 
   await app.openSetting('Rules');
-  expect(screen.getByText('3 today, 10 from tomorrow')).toBeOnTheScreen();
+  expect(screen.getByText('3 now, 10 from tomorrow')).toBeOnTheScreen();
   await app.back();
   await app.wait(DAY);
   expect(await app.checklist()).toContain('I know my max trades: 10');
@@ -37,7 +37,7 @@ test('while open, a tighter limit applies at once and a looser one waits', async
   const app = await openRules({}, [...INTO.open, trade('win')]);
   await app.press('Decrease Max trades per day');
   await app.press('First loss ends the day', 'switch');
-  expect(screen.getByText(/from tomorrow/)).toHaveTextContent('On today, off from tomorrow');
+  expect(screen.getByText(/from tomorrow/)).toHaveTextContent('On now, off from tomorrow');
   await app.press('Save');
 
   await app.press('Home', 'tab');
@@ -52,7 +52,7 @@ test('while closed, tighter limits wait too, and a bad field hides no other’s 
   await app.press('Daily loss limit', 'switch');
   await app.enter('Daily loss limit amount', '500');
   await app.enter('Max trades per day', 'many');
-  expect(screen.getByText(/from tomorrow/)).toHaveTextContent('Off today, 500.00 from tomorrow');
+  expect(screen.getByText(/from tomorrow/)).toHaveTextContent('Off now, 500.00 from tomorrow');
   await app.press('Save');
   expect(screen.getByText('Not saved yet. Check “Max trades per day”.')).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export const rules: Tour = {
       await t.openSetting('Protected apps');
       await t.press('MetaTrader 5', 'checkbox');
     }),
-    scene('rules-closed', '3 today, 10 from tomorrow', async (t) => {
+    scene('rules-closed', '3 now, 10 from tomorrow', async (t) => {
       await t.page.evaluate((app) => window.phone.uninstall(app), TRADINGVIEW);
       await t.play(LOSS, { do: 'settings', maxTrades: 10, strict: false });
       await t.openSetting('Rules');

@@ -5,6 +5,7 @@ import type { DayDate, Instant, LocalTime, Region, TimeOfDay } from '../model';
 import { calendarDate, DATE_FORMAT } from './dates';
 
 const TWELVE_HOUR = unbroken('h:mm A');
+const TONIGHT = 'midnight tonight';
 
 const timeFormat = (region: Region) => (region.uses24Hour ? 'HH:mm' : TWELVE_HOUR);
 
@@ -55,7 +56,7 @@ function nameTwelveOClock(at: Instant, localTime: LocalTime): string | null {
       .tz(now, region.zone)
       .add(days + 1, 'days')
       .isSame(local, 'day');
-  if (endsDayIn(0)) return 'midnight tonight';
+  if (endsDayIn(0)) return TONIGHT;
   return endsDayIn(1) ? 'midnight tomorrow night' : null;
 }
 
@@ -71,6 +72,12 @@ export function formatTimeFromNow(at: Instant, localTime: LocalTime): string {
   const isToday = calendarDateAt(at, region) === calendarDateAt(now, region);
   return isToday ? formatTime(at, region) : formatTimeAndDay(at, localTime);
 }
+
+/** After "from" or "until": "tomorrow" only for a day that starts at midnight tonight. */
+export const formatDayStart = (startsAt: Instant, localTime: LocalTime): string =>
+  nameTwelveOClock(startsAt, localTime) === TONIGHT
+    ? 'tomorrow'
+    : formatTimeAndDay(startsAt, localTime);
 
 /** HH:MM:SS, rounded up so that it reads zero only when the time has come. */
 export function formatCountdown(milliseconds: number): string {

@@ -11,6 +11,7 @@ import { limitField } from '@/domain/forms/rulesForm';
 import { formatLimit } from '@/domain/lock/limits';
 import type { Limit } from '@/domain/lock/limitTable';
 import type { RulesOutlook } from '@/domain/lock/rulesOutlook';
+import { useNextDayStart } from '@/features/shared/useNextDayStart';
 import { useRegion } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
@@ -42,6 +43,7 @@ export function LimitControl({
   setFieldTouched,
 }: Props) {
   const region = useRegion();
+  const nextDayStart = useNextDayStart();
   const { on, off } = SWITCHED[limit.unit];
   const [lastOn, setLastOn] = useState(on);
 
@@ -50,7 +52,7 @@ export function LimitControl({
   const subtitle =
     error || today === tomorrow
       ? limit.hint
-      : `${today.charAt(0).toUpperCase()}${today.slice(1)} today, ${tomorrow} from tomorrow`;
+      : `${today.charAt(0).toUpperCase()}${today.slice(1)} now, ${tomorrow} from ${nextDayStart}`;
 
   const field = limitField(limit.key);
   const onChange = (next: LimitValue) => void setFieldValue(field, next);

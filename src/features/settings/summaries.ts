@@ -6,7 +6,7 @@ import type { Region, Reminder } from '@/domain/model';
 import { describeTiming } from '@/domain/reminders/words';
 
 /** "3 trades, first loss, 3 checklist rules" */
-export function summariseRules(calendar: Calendar): string {
+export function summariseRules(calendar: Calendar, nextDayStart: string): string {
   const limits = limitsInForce(calendar);
   const others = limitsOn(limits).filter(({ required, unit }) => !required && unit !== 'switch');
   const own = calendar.rules.filter((rule) => rule.enabled);
@@ -17,7 +17,7 @@ export function summariseRules(calendar: Calendar): string {
     own.length > 0 && counted(own.length, 'checklist rule'),
     calendar.profile.strict && 'strict mode',
   ];
-  const waiting = calendar.pending ? '.\nChanges wait for tomorrow.' : '';
+  const waiting = calendar.pending ? `.\nChanges wait for ${nextDayStart}.` : '';
   return withWholeCounts(inForce.filter(Boolean).join(', ')) + waiting;
 }
 

@@ -9,7 +9,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Trade } from '@/domain/model';
 import { formatAmount } from '@/domain/money/amount';
-import { formatTime } from '@/domain/time/words';
+import { formatTimeIn } from '@/domain/review/dateWords';
 import { useDevice } from '@/store/appStore';
 import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
@@ -33,7 +33,7 @@ export const TradeCard = memo(function TradeCard({ trade, onOpen }: Props) {
   const [cover] = trade.screenshots;
   const direction = DIRECTION_LOOKS[trade.direction];
   const result = RESULT_LOOKS[trade.result];
-  const time = formatTime(trade.loggedAt, region);
+  const time = formatTimeIn(trade.sessionDate, trade.loggedAt, region);
   const spoken = [
     instrument,
     direction.label,

@@ -4,19 +4,16 @@ import { Card } from '@/components/Card';
 import { LeadingIcon } from '@/components/LeadingIcon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { DOT } from '@/domain/lineBreaks';
 import type { Trade } from '@/domain/model';
-import { dayHeading } from '@/domain/review/journalWords';
-import { formatTime } from '@/domain/time/words';
+import { formatTradeTime } from '@/domain/review/journalWords';
 import { DIRECTION_LOOKS, RESULT_LOOKS } from '@/features/shared/tradeLooks';
-import { useRegion, useSession } from '@/store/useOverview';
+import { useLocalTime } from '@/store/useClock';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 
 export function TradeSummary({ trade }: { trade: Trade }) {
   const styles = useStyles();
-  const region = useRegion();
-  const today = useSession((session) => session.today.day.date);
+  const localTime = useLocalTime();
   const direction = DIRECTION_LOOKS[trade.direction];
   const result = RESULT_LOOKS[trade.result];
 
@@ -40,7 +37,7 @@ export function TradeSummary({ trade }: { trade: Trade }) {
       <Stack row gap="sm" align="flex-start" style={styles.when}>
         <LeadingIcon beside="caption" name="clock-outline" size={18} />
         <Text variant="caption" color="inkSoft">
-          {dayHeading(trade.sessionDate, today) + DOT + formatTime(trade.loggedAt, region)}
+          {formatTradeTime(trade.sessionDate, trade.loggedAt, localTime)}
         </Text>
       </Stack>
     </Card>

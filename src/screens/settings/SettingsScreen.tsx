@@ -11,6 +11,7 @@ import { APP_VERSION } from '@/features/settings/appVersion';
 import { DeleteAllData } from '@/features/settings/DeleteAllData';
 import { RemindersRow } from '@/features/settings/RemindersRow';
 import { summariseApps, summariseRules } from '@/features/settings/summaries';
+import { useNextDayStart } from '@/features/shared/useNextDayStart';
 import { useRegion, useSession, useOverview } from '@/store/useOverview';
 import { usePreference } from '@/store/usePreference';
 
@@ -25,7 +26,8 @@ const HEALTH_LABELS: Record<BlockerHealth, string> = {
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const region = useRegion();
-  const rules = useSession(({ ledger }) => summariseRules(ledger));
+  const nextDayStart = useNextDayStart();
+  const rules = useSession(({ ledger }) => summariseRules(ledger, nextDayStart));
   const apps = useSession(({ ledger }) => summariseApps(ledger));
   const profile = useSession(({ ledger }) => ledger.profile);
   const health = useOverview((overview) => overview.health);
