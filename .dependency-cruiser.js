@@ -31,7 +31,8 @@ module.exports = {
       { path: '^src/domain/' },
       {
         path: '^node_modules/',
-        pathNot: '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one)',
+        pathNot:
+          '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one|@exodus/bytes|htmlparser2|fflate|papaparse)',
       },
     ),
     forbid(
