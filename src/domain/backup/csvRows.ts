@@ -27,7 +27,16 @@ const LIKE_ANOTHER_VALUE =
   /^(true|false|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[ -]?\d+)$/i;
 const MISREAD = [LIKE_A_FORMULA, LIKE_A_NUMBER, LIKE_ANOTHER_VALUE];
 
-const asText = (text: string) => (MISREAD.some((shape) => shape.test(text)) ? `'${text}` : text);
+/** Text that only looks guarded is guarded too, so that importing it gives it back whole. */
+function needsGuard(text: string): boolean {
+  const bare = text.replace(/^'+/, '');
+  return MISREAD.some((shape) => shape.test(bare));
+}
+
+const asText = (text: string) => (needsGuard(text) ? `'${text}` : text);
+
+export const unguardedText = (cell: string): string =>
+  cell.startsWith("'") && needsGuard(cell) ? cell.slice(1) : cell;
 
 const MINUTE_MS = 60_000;
 

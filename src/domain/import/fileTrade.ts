@@ -1,0 +1,59 @@
+import Big from 'big.js';
+
+import type { Amount, DayDate, Direction, Instant, TradeResult } from '../model';
+import { MAX_PLACES, signOf, sumAmounts, toAmount } from '../money/amount';
+
+/** What must be kept of a row, since a later file may change it or add another to its trade. */
+export interface TradeRow {
+  /** The same in every file that holds the row, and in no two rows of one file. */
+  key: string;
+  /** Not rounded. Null only where the file states a result with no amount. */
+  net: Amount | null;
+  /** Already taken from `net`. Null if the file gives none. */
+  costs: Amount | null;
+  openedAt: Instant | null;
+  closedAt: Instant;
+}
+
+export interface TradeFigures extends Pick<TradeRow, 'costs' | 'openedAt' | 'closedAt'> {
+  rows: TradeRow[];
+  pnl: Amount | null;
+  result: TradeResult;
+}
+
+export interface TradeDetails {
+  account: string | null;
+  /** A code, or "$" or "¥" where the file has only that sign. */
+  currency: string | null;
+  instrument: string;
+  direction: Direction;
+  note: string | null;
+  tags: string[];
+  /** Only Dawnlatch's own export states the day and the two marks. */
+  tradingDay: DayDate | null;
+  afterClose: boolean;
+  notLogged: boolean;
+}
+
+export type FileTrade = TradeDetails & TradeFigures;
+
+function roundedSum(amounts: (Amount | null)[]): Amount | null {
+  const sum = sumAmounts(amounts);
+  return sum && toAmount(Big(sum).round(MAX_PLACES, Big.roundHalfUp));
+}
+
+const RESULT_BY_SIGN = { [-1]: 'loss', 0: 'breakeven', 1: 'win' } as const;
+
+/** Makes a trade of one row or more, which may have come from several files. */
+export function tradeOf(rows: TradeRow[], statedResult: TradeResult | null = null): TradeFigures {
+  const pnl = roundedSum(rows.map(({ net }) => net));
+  const openedAt = rows.reduce((first, row) => Math.min(first, row.openedAt ?? first), Infinity);
+  return {
+    rows,
+    pnl,
+    result: statedResult ?? RESULT_BY_SIGN[signOf(pnl ?? '0')],
+    costs: roundedSum(rows.map(({ costs }) => costs)),
+    openedAt: openedAt === Infinity ? null : openedAt,
+    closedAt: rows.reduce((last, row) => Math.max(last, row.closedAt), -Infinity),
+  };
+}

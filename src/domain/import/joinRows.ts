@@ -1,0 +1,45 @@
+import { type FileTrade, tradeOf, type TradeRow } from './fileTrade';
+import type { Format } from './formats/format';
+import type { ReadRow } from './row/readRow';
+import { between, eachOf, sortedBy, type Work } from './work';
+
+interface Group {
+  first: ReadRow;
+  rows: TradeRow[];
+  closedAt: number;
+}
+
+const startOf = ({ row }: ReadRow) => row.openedAt ?? row.closedAt;
+
+/** Gives the trades in order of closing. */
+export function* joinRows(rows: ReadRow[], joins: Format['joins']): Work<FileTrade[]> {
+  const belongsTo = ({ first, closedAt }: Group, start: number) =>
+    start === startOf(first) || (joins === 'overlapping' && start < closedAt);
+  const groups: Group[] = [];
+  const latest = new Map<string, Group>();
+  const byOpening = yield* between(0, 0.2, sortedBy(rows, startOf));
+  const grouping = eachOf(byOpening, (read) => {
+    const group = latest.get(read.position);
+    if (group && belongsTo(group, startOf(read))) {
+      group.rows.push(read.row);
+      group.closedAt = Math.max(group.closedAt, read.row.closedAt);
+      return;
+    }
+    const started = { first: read, rows: [read.row], closedAt: read.row.closedAt };
+    groups.push(started);
+    if (joins) latest.set(read.position, started);
+  });
+  yield* between(0.2, 0.3, grouping);
+
+  const byClosing = yield* between(
+    0.3,
+    0.5,
+    sortedBy(groups, ({ closedAt }) => closedAt),
+  );
+  const trades: FileTrade[] = [];
+  const summing = eachOf(byClosing, ({ first, rows }) => {
+    trades.push({ ...first.details, ...tradeOf(rows, first.statedResult) });
+  });
+  yield* between(0.5, 1, summing);
+  return trades;
+}

@@ -1,0 +1,68 @@
+import type { DayDate, Direction, Instant } from '../../model';
+import { HOUR_MS, MINUTE_MS, readTime, type WrittenTime } from '../cells/timeCell';
+import { readDirection } from '../cells/wordCell';
+import type { Field } from '../formats/format';
+import { type Dialect, type RowCells, Unreadable } from './rowCells';
+
+/** Which way a row traded, and from when to when. */
+interface RowSpan {
+  direction: Direction;
+  opened: WrittenTime | null;
+  closed: WrittenTime;
+  openedAt: Instant | null;
+  closedAt: Instant;
+}
+
+function timeIn(row: RowCells, field: Field, timeOfDay: string, { dayFirst }: Dialect) {
+  const date = row.text(field);
+  if (date === '') return null;
+  // A spreadsheet may add midnight to a date whose time is in another column.
+  const text = timeOfDay ? `${date.replace(/[ T]0?0:00(:00)?$/, '')} ${timeOfDay}` : date;
+  const time = readTime(text, dayFirst);
+  if (!time) throw row.isNot(field, 'a date and time', text);
+  return time;
+}
+
+export function rowTradingDay(row: RowCells, dialect: Dialect): DayDate | null {
+  const day = timeIn(row, 'tradingDay', '', dialect);
+  return day && new Date(day.clock).toISOString().slice(0, 10);
+}
+
+/** Within one second, the lower fill id came first. Ids are too long to compare as numbers. */
+function wasSoldFirst(row: RowCells, bought: WrittenTime, sold: WrittenTime): boolean {
+  if (sold.clock !== bought.clock) return sold.clock < bought.clock;
+  const [buyId, sellId] = [row.text('id'), row.text('sellId')];
+  return sellId.padStart(buyId.length, '0') < buyId.padStart(sellId.length, '0');
+}
+
+export function rowSpan(row: RowCells, dialect: Dialect): RowSpan {
+  const hasOneDate = !row.has('opened') && row.has('closedTime') && row.text('openedTime') !== '';
+  let opened = timeIn(row, hasOneDate ? 'closed' : 'opened', row.text('openedTime'), dialect);
+  let closed = timeIn(row, 'closed', row.text('closedTime'), dialect);
+  if (!closed) throw row.isNot('closed', 'a date and time');
+
+  let direction = readDirection(row.text('direction'));
+  if (row.has('sellId')) {
+    if (!opened) throw row.isNot('opened', 'a date and time');
+    direction = wasSoldFirst(row, opened, closed) ? 'short' : 'long';
+    if (direction === 'short') [opened, closed] = [closed, opened];
+  }
+  // MetaTrader 5 calls both columns Time, so the earlier is the opening wherever it stands.
+  if (opened && opened.clock > closed.clock && row.heading('opened') === row.heading('closed')) {
+    [opened, closed] = [closed, opened];
+  }
+  if (!direction) throw row.isNot('direction', 'long, short, buy or sell');
+
+  const instantOf = ({ clock, minutesAhead }: WrittenTime) =>
+    minutesAhead === null ? dialect.instantOf(clock) : clock - minutesAhead * MINUTE_MS;
+  let openedAt = opened && instantOf(opened);
+  let closedAt = instantOf(closed);
+  if (openedAt !== null && closedAt < openedAt) {
+    if (!closed.hasTimeOfDay && openedAt - closedAt < 12 * HOUR_MS) closedAt = openedAt;
+    else if (!opened?.hasTimeOfDay && openedAt - closedAt <= 12 * HOUR_MS) openedAt = closedAt;
+    // When the clocks go back an hour comes twice, and the close may be in the second.
+    else closedAt = instantOf({ ...closed, clock: closed.clock + HOUR_MS }) - HOUR_MS;
+    if (closedAt < openedAt) throw new Unreadable('It closes before it opens.');
+  }
+  return { direction, opened, closed, openedAt, closedAt };
+}

@@ -1,0 +1,76 @@
+import { type Handler, Parser } from 'htmlparser2';
+
+import type { Work } from '../work';
+import { parseMarkup } from './text';
+
+interface Listener {
+  open?(tag: string, attributes: Partial<Record<string, string>>): void;
+  /** Is given the text of the shared string, or of the cell, so far. */
+  close?(tag: string, text: string): void;
+}
+
+const AS_XML = { xmlMode: true };
+const BUILT_IN_DATE_FORMAT = /^(1[4-9]|2[0-27-9]|3[0-6]|4[5-7]|5[0-8])$/;
+
+const withoutPrefix = (tag: string) => tag.slice(tag.indexOf(':') + 1);
+
+function handlerFor(on: Listener): Partial<Handler> {
+  let text = '';
+  let inValue = false;
+  let inPronunciation = false;
+  return {
+    onopentag(name, attributes) {
+      const tag = withoutPrefix(name);
+      if (tag === 'si') {
+        text = '';
+        inPronunciation = false;
+      }
+      inPronunciation ||= tag === 'rPh';
+      inValue = (tag === 'v' || tag === 't') && !inPronunciation;
+      on.open?.(tag, attributes);
+    },
+    ontext(more) {
+      if (inValue) text += more;
+    },
+    onclosetag(name) {
+      inValue = false;
+      on.close?.(withoutPrefix(name), text);
+    },
+  };
+}
+
+const parsePart = (part: Uint8Array, on: Listener) => parseMarkup(part, handlerFor(on), AS_XML);
+
+/** Excel writes a carriage return as _x000D_. */
+const unescaped = (text: string) =>
+  text.replace(/_x([\dA-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+
+export function* readStrings(part: Uint8Array): Work<string[]> {
+  const strings: string[] = [];
+  yield* parsePart(part, { close: (tag, text) => tag === 'si' && strings.push(unescaped(text)) });
+  return strings;
+}
+
+export function* readDateStyles(part: Uint8Array): Work<boolean[]> {
+  const ownFormats = new Map<string, boolean>();
+  const styles: boolean[] = [];
+  let inCellStyles = false;
+  yield* parsePart(part, {
+    open(tag, { numFmtId = '', formatCode = '' }) {
+      inCellStyles ||= tag === 'cellXfs';
+      if (tag === 'numFmt') {
+        ownFormats.set(numFmtId, /[dyh]/i.test(formatCode.replace(/".*?"|\[.*?\]|\\./g, '')));
+      } else if (tag === 'xf' && inCellStyles) {
+        styles.push(ownFormats.get(numFmtId) ?? BUILT_IN_DATE_FORMAT.test(numFmtId));
+      }
+    },
+  });
+  return styles;
+}
+
+/** The value in a cell that also has a formula, or that holds its own text. */
+export function valueIn(cellXml: string): string {
+  let value = '';
+  new Parser(handlerFor({ close: (_, text) => (value = text) }), AS_XML).end(cellXml);
+  return unescaped(value);
+}
