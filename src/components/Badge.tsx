@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { styleEach, themedStyles } from '@/theme/themedStyles';
 import { tones, type Tone } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -19,20 +19,20 @@ interface Props {
 }
 
 export function Badge({ label, tone = 'brand', icon, small, onPress, ...name }: Props) {
-  const { text } = tones[tone];
-  const shape = [styles.pill, small && styles.small, onPress && styles.large, useToneFills()[tone]];
-  const words = (
-    <Text variant="badge" color={text} style={!icon && shape}>
-      {label}
-    </Text>
-  );
-  const pill = icon ? (
-    <Stack row gap="xs" style={shape}>
-      <Icon name={icon} color={text} size={15} />
-      {words}
+  const { fill, text } = tones[tone];
+  const backgroundColor = useTheme().colors[fill];
+
+  const pill = (
+    <Stack
+      row
+      gap="xs"
+      style={[styles.pill, small && styles.small, onPress && styles.large, { backgroundColor }]}
+    >
+      {icon && <Icon name={icon} color={text} size={15} />}
+      <Text variant="badge" color={text}>
+        {label}
+      </Text>
     </Stack>
-  ) : (
-    words
   );
 
   return onPress ? (
@@ -43,10 +43,6 @@ export function Badge({ label, tone = 'brand', icon, small, onPress, ...name }: 
     pill
   );
 }
-
-const useToneFills = themedStyles(({ colors }) =>
-  styleEach(tones, ({ fill }) => ({ backgroundColor: colors[fill] })),
-);
 
 const styles = StyleSheet.create({
   pill: {

@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Variant = 'action' | 'outline' | 'quiet' | 'danger' | 'quietDanger';
+type Variant = 'action' | 'outline' | 'quiet' | 'danger';
 
 interface Look {
   text: TextColor;
@@ -23,7 +23,6 @@ const looks: Record<Variant, Look> = {
   outline: { text: 'brand', outlined: true },
   quiet: { text: 'brand' },
   danger: { text: 'onSolid', fill: 'loss' },
-  quietDanger: { text: 'loss' },
 };
 
 const greyed = (look: Look): Look => ({

@@ -16,7 +16,9 @@ interface Props extends ComponentProps<typeof Icon> {
 export function LeadingIcon({ beside, ...props }: Props) {
   const { fontScale } = useWindow();
   const paddingTop = (typography[beside].lineHeight * fontScale - props.size) / 2;
-  const icon = <Icon {...props} />;
-
-  return paddingTop > 0 ? <View style={{ paddingTop }}>{icon}</View> : icon;
+  return (
+    <View style={{ paddingTop: Math.max(0, paddingTop) }}>
+      <Icon {...props} />
+    </View>
+  );
 }

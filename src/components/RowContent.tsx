@@ -33,36 +33,24 @@ export function RowContent({
   children,
 }: PropsWithChildren<RowContentProps>) {
   const cramped = useCramped();
-  const isAlone = !value && !subtitle && !children;
-  const name = (
-    <Text variant="bodyMedium" color={titleColor} style={isAlone && rowStyles.alone}>
-      {title}
-    </Text>
-  );
 
   return (
     <>
       {icon ? !cramped && <IconBadge icon={icon} tone={iconTone} /> : leading}
-      {isAlone ? (
-        name
-      ) : (
-        <Stack fill>
-          {value ? (
-            <View style={rowStyles.titleLine}>
-              {name}
-              <Text color="inkSoft">{value}</Text>
-            </View>
-          ) : (
-            name
-          )}
-          {!!subtitle && (
-            <Text variant="caption" color="inkSoft">
-              {subtitle}
-            </Text>
-          )}
-          {!!children && <View style={rowStyles.beneath}>{children}</View>}
-        </Stack>
-      )}
+      <Stack fill>
+        <View style={rowStyles.titleLine}>
+          <Text variant="bodyMedium" color={titleColor}>
+            {title}
+          </Text>
+          {!!value && <Text color="inkSoft">{value}</Text>}
+        </View>
+        {!!subtitle && (
+          <Text variant="caption" color="inkSoft">
+            {subtitle}
+          </Text>
+        )}
+        {!!children && <View style={rowStyles.beneath}>{children}</View>}
+      </Stack>
     </>
   );
 }
@@ -76,7 +64,6 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.row,
   },
-  alone: { flex: 1 },
   beneath: { alignItems: 'flex-start', paddingTop: space.xs },
   titleLine: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useContext, useLayoutEffect, useRef, type PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
 
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 import { EndClearance } from './Screen';
 
@@ -38,8 +38,6 @@ export function ScreenList<Item>({ subject, ...props }: Props<Item>) {
     <FlashList
       ref={list}
       keyboardShouldPersistTaps="handled"
-      // A search or a filter redraws every mounted row, so few are kept beyond the screen.
-      drawDistance={size.row * 2}
       maintainVisibleContentPosition={showNewRows}
       contentContainerStyle={usePadding()}
       {...props}

@@ -1,6 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { styleEach } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
 
 interface Props extends ViewProps {
@@ -10,8 +9,8 @@ interface Props extends ViewProps {
   wrap?: boolean;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
-  align?: keyof typeof aligned | undefined;
-  justify?: keyof typeof justified | undefined;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
 }
 
 export function Stack({ gap, row, wrap, fill, align, justify, style, ...rest }: Props) {
@@ -21,11 +20,11 @@ export function Stack({ gap, row, wrap, fill, align, justify, style, ...rest }: 
       collapsable={!rest['aria-live']}
       style={[
         row && styles.row,
-        gap && gaps[gap],
+        gap && { gap: space[gap] },
         wrap && styles.wrap,
         fill && styles.fill,
-        align && aligned[align],
-        justify && justified[justify],
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
         style,
       ]}
       {...rest}
@@ -37,19 +36,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
-});
-
-const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })));
-
-const aligned = StyleSheet.create({
-  'flex-start': { alignItems: 'flex-start' },
-  center: { alignItems: 'center' },
-  'flex-end': { alignItems: 'flex-end' },
-  baseline: { alignItems: 'baseline' },
-  stretch: { alignItems: 'stretch' },
-});
-
-const justified = StyleSheet.create({
-  center: { justifyContent: 'center' },
-  'space-between': { justifyContent: 'space-between' },
 });

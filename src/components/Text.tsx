@@ -1,6 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { styleEach, themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
 import {
   FIGURE_SPACING,
@@ -9,6 +8,7 @@ import {
   typography,
   type TextVariant,
 } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -32,7 +32,7 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const inks = useInks();
+  const { colors } = useTheme();
   const hasBillions = typeof rest.children === 'string' && BILLIONS.pattern.test(rest.children);
 
   return (
@@ -43,8 +43,8 @@ export function Text({
         styles.wrapsInRows,
         styles[variant],
         tabular && (isDisplay(variant) ? styles.tabularDisplay : styles.tabular),
-        inks[color],
-        align && styles[align],
+        { color: colors[color] },
+        align && { textAlign: align },
         style,
       ]}
       {...rest}
@@ -57,8 +57,4 @@ const styles = StyleSheet.create({
   wrapsInRows: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   tabularDisplay: { fontVariant: ['tabular-nums'], letterSpacing: FIGURE_SPACING },
-  center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
 });
-
-const useInks = themedStyles(({ colors }) => styleEach(colors, (color) => ({ color })));

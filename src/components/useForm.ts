@@ -1,11 +1,8 @@
 import { type FormikValues, getIn, useFormik } from 'formik';
 import { useMemo, useState } from 'react';
 import type { z } from 'zod';
-import { useShallow } from 'zustand/react/shallow';
 
 import { fieldErrors } from '@/domain/forms/fieldErrors';
-
-type Errors = ReturnType<typeof fieldErrors>;
 
 /** Formik, checked by a zod schema. `onSubmit` gets the schema's output. */
 export function useForm<Values extends FormikValues, Entry>(
@@ -26,9 +23,6 @@ export function useForm<Values extends FormikValues, Entry>(
   const errors = useMemo(() => fieldErrors(schema, values), [schema, values]);
   const isValid = Object.keys(errors).length === 0;
   const isDue = ([field]: [string, string]) => submitCount > 0 || !!getIn(touched, field);
-  const pickDue = useShallow((all: Errors) =>
-    Object.fromEntries(Object.entries(all).filter(isDue)),
-  );
 
   return {
     initialValues,
@@ -37,7 +31,7 @@ export function useForm<Values extends FormikValues, Entry>(
     errors,
     isValid,
     /** The errors of fields that have been left, or all of them once the form is submitted. */
-    shownErrors: pickDue(errors),
+    shownErrors: Object.fromEntries(Object.entries(errors).filter(isDue)),
     wasRefused: submitCount > 0 && !isValid,
     setValues,
     setFieldValue,

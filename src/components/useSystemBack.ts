@@ -2,10 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
 
-/** For a page within a route: the system's Back does what the page's own back button does. */
-export function useSystemBack(onBack: () => void): void {
+/** Takes over the system's Back while this screen is in front, unless `onBack` is null. */
+export function useSystemBack(onBack: (() => void) | null): void {
   useFocusEffect(
     useCallback(() => {
+      if (!onBack) return;
       const presses = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;

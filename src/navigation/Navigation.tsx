@@ -1,11 +1,15 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { NotificationUpkeep } from '@/features/reminders/NotificationUpkeep';
 import type { StackRoutes } from '@/screens/routes';
 import { useAppStore } from '@/store/appStore';
-import { useNavigationTheme } from '@/theme/useNavigationTheme';
+import { useTheme } from '@/theme/useTheme';
 
 import { RootStack } from './RootStack';
 
@@ -16,6 +20,8 @@ export function Navigation() {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const { overviewStore } = useAppStore();
   const [isReady, setReady] = useState(false);
+  // The navigators draw no header or tab bar of their own, only the ground behind a screen.
+  const colors = { ...DefaultTheme.colors, background: useTheme().colors.canvas };
 
   const openHome = useCallback(() => {
     if (overviewStore.getState().overview?.session) {
@@ -38,7 +44,7 @@ export function Navigation() {
   return (
     <NavigationContainer
       ref={navigation}
-      theme={useNavigationTheme()}
+      theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >

@@ -16,12 +16,3 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useTheme().scheme];
   };
 }
-
-/** A style for each token, so that a component picks one and builds none as it renders. */
-export const styleEach = <Name extends string, Token, Style>(
-  tokens: Record<Name, Token>,
-  styleOf: (token: Token) => Style,
-) =>
-  Object.fromEntries(
-    Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]),
-  ) as Record<Name, Style>;

@@ -1,12 +1,13 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
 import { ScreenList } from '@/components/ScreenList';
 import { Skeleton, SkeletonCards, SkeletonRows } from '@/components/Skeleton';
 import { type JournalFilter, storyDateOf } from '@/domain/review/journalFilter';
 import { type JournalRow, journalRows } from '@/domain/review/journalRows';
-import { DayStory } from '@/features/history/DayStory';
+import { StoryContent } from '@/features/history/StoryContent';
 import { TradeCard } from '@/features/shared/TradeCard';
 import { useJournalPages } from '@/store/queries/journal';
 import { size, space } from '@/theme/tokens';
@@ -71,7 +72,9 @@ export function JournalList({ filter, onOpen, ...actions }: Props) {
       ListHeaderComponent={
         storyDate ? (
           <View style={styles.story}>
-            <DayStory date={storyDate} />
+            <Card aria-label="The story of the day">
+              <StoryContent date={storyDate} />
+            </Card>
           </View>
         ) : null
       }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { HeroCard } from '@/components/HeroCard';
 import { RadioGroup, RadioRow } from '@/components/RadioRow';
@@ -47,7 +47,17 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
     closePicker();
   }
 
-  const editor = (
+  if (picking === 'zone') {
+    return (
+      <ZonePicker
+        value={value.resetZone}
+        onChoose={(resetZone) => pick({ resetZone })}
+        onBack={closePicker}
+      />
+    );
+  }
+
+  return (
     <Screen title="Reset time" onBack={onBack} footer={footer}>
       <HeroCard tone="brand" icon="weather-sunset-up" eyebrow="Each day starts at">
         <Stack gap="xs" aria-live="polite">
@@ -93,29 +103,6 @@ export function ResetEditor({ value, onChange, onBack, summary, footer }: Props)
       />
     </Screen>
   );
-
-  return (
-    <>
-      {/* The editor is hidden, not unmounted, so that it keeps its scroll position. */}
-      <View
-        aria-hidden={picking === 'zone'}
-        style={picking === 'zone' ? styles.hidden : styles.fill}
-      >
-        {editor}
-      </View>
-      {picking === 'zone' && (
-        <ZonePicker
-          value={value.resetZone}
-          onChoose={(resetZone) => pick({ resetZone })}
-          onBack={closePicker}
-        />
-      )}
-    </>
-  );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
-  time: { columnGap: space.sm },
-});
+const styles = StyleSheet.create({ time: { columnGap: space.sm } });
