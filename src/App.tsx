@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { Appearance, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,6 +25,11 @@ function Contents() {
   const [appearance] = usePreference('appearance');
   const hasOverview = useStore(overviewStore, ({ overview }) => overview !== null);
   const fault = useStore(overviewStore, (state) => state.fault);
+
+  // Android's navigation bar follows the app's night mode: see MainActivity.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   return (
     <ThemeProvider appearance={appearance}>

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { spaceClicks } from './spaceClicks';
 import { type Trader, traderOn } from './trader';
 
 interface Scene {
@@ -72,6 +73,7 @@ export async function* walk(page: Page, { address, scenes }: Tour, textScale = 1
     ...address,
   });
   await page.addInitScript(holdLongTimers);
+  await page.addInitScript(spaceClicks);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto(`/?${query}`);
   await page.waitForFunction(() => 'phone' in window);

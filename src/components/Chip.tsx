@@ -5,6 +5,7 @@ import { radius, size, space } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useTap } from './useTap';
 
 interface Props {
   label: string;
@@ -34,7 +35,7 @@ export function Chip({
       {...rest}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}
+      onPress={useTap(onPress)}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -1,4 +1,5 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type ComponentProps, type ReactNode, use } from 'react';
 import { Modal, ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog } from 'react-native-paper';
@@ -11,6 +12,7 @@ import { largestScale } from '@/theme/typography';
 import { Button } from './Button';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useTap } from './useTap';
 
 interface Props {
   visible: boolean;
@@ -26,6 +28,8 @@ interface Props {
   flush?: boolean;
   /** Stays above the keyboard. */
   hasFields?: boolean;
+  /** The moment to focus a field: before it, Android gives the dialog's window no keyboard. */
+  onShow?: (() => void) | undefined;
 }
 
 const AboveKeyboard = ({ style, children }: ViewProps) => (
@@ -34,9 +38,19 @@ const AboveKeyboard = ({ style, children }: ViewProps) => (
   </KeyboardAvoidingView>
 );
 
+export function Dialog(props: Props) {
+  const isInScreen = !!use(NavigationContext);
+  if (!props.visible) return null;
+  return isInScreen ? <ScreenDialog {...props} /> : <OpenDialog {...props} />;
+}
+
+/** Waits while another screen is in front, as after a tap on a notification. */
+function ScreenDialog(props: Props) {
+  return useIsFocused() ? <OpenDialog {...props} /> : null;
+}
+
 // A native modal, unlike Paper's portal, holds TalkBack's focus and keeps the form's context.
-export function Dialog({
-  visible,
+function OpenDialog({
   title,
   trailing,
   children,
@@ -45,10 +59,11 @@ export function Dialog({
   action,
   flush,
   hasFields,
+  onShow,
 }: Props) {
   const styles = useStyles();
   const animation = useReducedMotion() ? 'none' : 'fade';
-  if (!visible) return null;
+  const onTapOutside = useTap(onDismiss);
   const Scrim = hasFields ? AboveKeyboard : View;
 
   return (
@@ -59,11 +74,12 @@ export function Dialog({
       aria-label={title}
       animationType={animation}
       onRequestClose={onDismiss}
+      onShow={onShow}
     >
       <Scrim style={styles.scrim}>
         <PaperDialog
           visible
-          onDismiss={onDismiss}
+          onDismiss={onTapOutside}
           theme={withoutBackdrop}
           style={[styles.dialog, flush && styles.flush]}
           testID="dialog"

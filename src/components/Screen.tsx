@@ -5,7 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/theme/themedStyles';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
+import { useWindow } from '@/theme/useWindow';
 
 import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -35,6 +36,7 @@ export function Screen({ pinned, footer, scroll = true, hasFields, children, ...
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomBars = useContext(BottomTabBarHeightContext) ?? insets.bottom + space.xs;
+  const margin = (useWindow().width - size.column) / 2;
   const clearance = space.lg + (footer ? 0 : bottomBars);
 
   const footerBar = !!footer && (
@@ -84,7 +86,11 @@ export function Screen({ pinned, footer, scroll = true, hasFields, children, ...
       style={[
         styles.fill,
         styles.ground,
-        { paddingTop: insets.top + space.md, paddingLeft: insets.left, paddingRight: insets.right },
+        {
+          paddingTop: insets.top + space.md,
+          paddingLeft: Math.max(insets.left, margin),
+          paddingRight: Math.max(insets.right, margin),
+        },
       ]}
     >
       {!!(header.title || header.onBack || header.leading) && <ScreenHeader {...header} />}

@@ -53,11 +53,12 @@ export function showToast({ kind = 'success', title, message = '' }: Message) {
 
 /** Mounted once, after the navigator. */
 export function ToastHost() {
-  return <Toast config={cards} topOffset={useSafeAreaInsets().top + space.sm} />;
+  return <Toast config={cards} swipeable={false} topOffset={useSafeAreaInsets().top + space.sm} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  region: { alignSelf: 'stretch', marginHorizontal: space.lg },
+  // A toast lies over the header, whose buttons must still work.
+  region: { alignSelf: 'stretch', marginHorizontal: space.lg, pointerEvents: 'none' },
   card: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -9,6 +9,8 @@ import {
 
 import { useTheme } from '@/theme/useTheme';
 
+import { useTap } from './useTap';
+
 interface Props extends AccessibilityProps {
   onPress: () => void;
   disabled?: boolean | undefined;
@@ -25,7 +27,7 @@ export function Touchable({ role = 'button', disabled = false, onPress, style, .
       role={role}
       disabled={disabled}
       android_ripple={{ color: ripple, borderless: true, foreground: true }}
-      onPress={() => onPress()}
+      onPress={useTap(onPress)}
       style={[styles.clipped, style]}
       {...rest}
     />

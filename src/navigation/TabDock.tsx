@@ -6,7 +6,7 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '@/theme/themedStyles';
-import { radius, space } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 
 import { DockTab } from './DockTab';
 
@@ -56,6 +56,9 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.canvas,
   },
   pill: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column - 2 * space.gutter,
     flexDirection: 'row',
     padding: 6,
     backgroundColor: colors.surface,

@@ -12,7 +12,8 @@ export const space = {
 
 export const radius = { sm: 10, md: 16, lg: 22, xl: 30, pill: 999 } as const;
 
-export const size = { touch: 48, control: 52, row: 56 } as const;
+/** `column` is the widest that a screen's content gets, on a tablet. */
+export const size = { touch: 48, control: 52, row: 56, column: 600 } as const;
 
 /** Milliseconds. */
 export const motion = { quick: 120, steady: 220, slow: 320 } as const;

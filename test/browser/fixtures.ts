@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { spaceClicks } from '../../dev/screenshots/spaceClicks';
+
 /** The preview's address parameters: see dev/preview/address.ts. */
 type Address = Record<string, string | number>;
 
@@ -39,6 +41,7 @@ export const test = base.extend<{
   openPreview: ({ page }, provide) =>
     provide(async (address) => {
       const query = new URLSearchParams({ ...DEFAULTS, ...address } as Record<string, string>);
+      await page.addInitScript(spaceClicks);
       await page.goto(`/?${query}`);
       await page.waitForFunction(() => 'phone' in window);
     }),

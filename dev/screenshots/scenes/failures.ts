@@ -2,7 +2,7 @@ import { scene, type Tour } from '../tour';
 import type { Trader } from '../trader';
 import { CHECKLIST, onboard, WIN } from './steps';
 
-/** Starts afresh. From Home's first frame, before the tabs read ahead, every read fails or hangs. */
+/** Starts afresh. From Home's first frame, every read fails or hangs. */
 async function spoilReads(t: Trader, effect: 'fail' | 'hang') {
   await t.restart();
   await t.page.evaluate(async (effect) => {
@@ -53,6 +53,18 @@ export const failures: Tour = {
     }),
     scene('history-loading', 'Loading', (t) => t.press('History', 'tab')),
     scene('streak-loading', 'Loading', (t) => t.press('1-day streak')),
+    scene('trade-loading', 'Loading', async (t) => {
+      await spoilReads(t, 'hang');
+      await t.press(/^NQ, Long/);
+    }),
+    scene('log-trade-loading', 'Loading', async (t) => {
+      await t.press('Back');
+      await t.press('Log trade');
+    }),
+    scene('reminders-loading', 'Loading', async (t) => {
+      await t.press('Back');
+      await t.openSetting('Reminders');
+    }),
     scene('trade-error', 'This trade could not be read', async (t) => {
       await spoilReads(t, 'fail');
       await t.press(/^NQ, Long/);
@@ -83,5 +95,15 @@ export const failures: Tour = {
     scene('data-error', 'Your data could not be opened', (t) =>
       startWith(t, { kind: 'read', effect: 'fail' }),
     ),
+    scene('crash', 'This screen could not be shown', async (t) => {
+      await t.restart();
+      await t.page.getByRole('tablist').waitFor();
+      await t.page.evaluate(() => {
+        // React reports what a boundary has caught, which would fail the browser tests.
+        console.error = () => undefined;
+        window.phone.database.query("UPDATE trades SET pnl = 'x'");
+      });
+      await t.press(/^NQ, Long/);
+    }),
   ],
 };

@@ -24,7 +24,7 @@ export const settings: Tour = {
       await t.press('Cancel');
       await t.press(/^Blocker/);
     }),
-    scene('appearance', 'Your phone is', backThen('Appearance')),
+    scene('appearance', 'Changes with your phone', backThen('Appearance')),
     scene('about', 'Nothing is sent anywhere', backThen('About')),
     scene('licences', 'Fonts and icons', (t) => t.press(/^Licences/)),
     scene('licence', /^Close$/, (t) => t.press(/^Inter/)),

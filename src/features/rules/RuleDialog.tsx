@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
@@ -24,6 +25,7 @@ interface Props {
 
 export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }: Props) {
   const [isAsking, setAsking] = useState(false);
+  const field = useRef<TextInput>(null);
   const { values, dirty, shownErrors, setFieldValue, submitForm } = useForm(
     placedRuleSchema(others),
     { text, index },
@@ -65,10 +67,11 @@ export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }:
       }
       action={{ label: onDelete ? 'Done' : 'Add', onPress: submitForm }}
       onDismiss={() => (dirty ? setAsking(true) : onDismiss())}
+      onShow={onDelete ? undefined : () => field.current?.focus()}
     >
       <RuleField
         multiline
-        autoFocus={!onDelete}
+        ref={field}
         label="Rule"
         value={values.text}
         error={shownErrors.text}
