@@ -1,13 +1,24 @@
 import { extremes } from './scenes/extremes';
 import { failures } from './scenes/failures';
 import { lockCycle } from './scenes/lockCycle';
+import { newPhone } from './scenes/newPhone';
 import { review } from './scenes/review';
 import { rules } from './scenes/rules';
 import { settings, times } from './scenes/settings';
 import { setUp } from './scenes/setUp';
 
 /** Every screen and state. `npm run screenshots` pictures them, and the browser tests audit them. */
-export const TOURS = [lockCycle, extremes, review, setUp, rules, settings, times, failures];
+export const TOURS = [
+  lockCycle,
+  extremes,
+  review,
+  setUp,
+  newPhone,
+  rules,
+  settings,
+  times,
+  failures,
+];
 
 /** The tours that hold a wanted scene, each cut short after its last one. */
 export const toursTo = (isWanted: (scene: string) => boolean) =>

@@ -2,13 +2,16 @@ import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { isStillClosed } from '@/domain/backup/stillClosed';
 import { countedInFull, formatBackupDate } from '@/domain/backup/words';
 import { counted } from '@/domain/counted';
 import { formatTime } from '@/domain/time/words';
 import type { BackupSummary } from '@/services/backup/restore';
 import { useJournalSize } from '@/store/queries/journal';
+import { useNow } from '@/store/useClock';
 import { useRegion, useOverview } from '@/store/useOverview';
 
+import { BlockerFirst } from './BlockerFirst';
 import { JournalSizeFigures } from './JournalSizeFigures';
 
 interface Props {
@@ -18,6 +21,7 @@ interface Props {
 
 export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer }: Props) {
   const region = useRegion();
+  const now = useNow('byMinute');
   const replaces = useOverview(({ session }) => session !== null);
   const trades = useJournalSize()?.trades;
   const { createdAt } = manifest;
@@ -38,6 +42,7 @@ export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer 
       {replaces && (
         <Text color="inkSoft">{`It replaces everything in Dawnlatch on this phone${included}. This cannot be undone.`}</Text>
       )}
+      {isStillClosed(settings, now) && <BlockerFirst />}
       {profile.strict && (
         <Notice
           icon="lock-outline"

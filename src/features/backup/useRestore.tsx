@@ -4,12 +4,14 @@ import { showToast } from '@/components/Toast';
 import { formatBackupDate } from '@/domain/backup/words';
 import { type BackupSummary, restore } from '@/services/backup/restore';
 import { useAppStore } from '@/store/appStore';
+import { useAskPermission } from '@/store/queries/reminders';
 import { useRegion } from '@/store/useOverview';
 import { usePreference } from '@/store/usePreference';
 
 import { JobDialog } from './JobDialog';
 import { RESTORING } from './jobWords';
 import { RestoreConfirmation } from './RestoreConfirmation';
+import { RestoreWithoutScreenshots } from './RestoreWithoutScreenshots';
 import { useJob } from './useJob';
 
 interface Question {
@@ -24,6 +26,7 @@ export function useRestore(onRestored?: () => void) {
   const [, setLastBackupAt] = usePreference('lastBackupAt');
   const [question, setQuestion] = useState<Question | null>(null);
   const job = useJob(RESTORING);
+  const askPermission = useAskPermission();
 
   // Leaving the screen is a no.
   useEffect(() => () => question?.onAnswer(false), [question]);
@@ -40,11 +43,16 @@ export function useRestore(onRestored?: () => void) {
     const date = formatBackupDate(restored.createdAt, region);
     showToast({ title: 'Backup restored', message: `Your journal is as it was on ${date}.` });
     onRestored?.();
+    if (restored.hasRemindersOn) await askPermission();
   }
+
+  const Confirmation = question?.summary.unreadableScreenshots
+    ? RestoreWithoutScreenshots
+    : RestoreConfirmation;
 
   return {
     start: () => void start(),
     busy: job.busy,
-    dialog: question ? <RestoreConfirmation {...question} /> : <JobDialog job={job} />,
+    dialog: question ? <Confirmation {...question} /> : <JobDialog job={job} />,
   };
 }

@@ -7,6 +7,8 @@ import type { Runner } from '@/services/runner';
 export interface DeliveryProblem {
   icon: IconName;
   flag: string;
+  /** For the row in Settings, if it is grave enough to be said there. */
+  summary?: string;
   /** False when they do not arrive at all. */
   onlyDelays: boolean;
   lead: string;
@@ -18,6 +20,7 @@ export interface DeliveryProblem {
 const MUTED: DeliveryProblem = {
   icon: 'bell-off-outline',
   flag: 'notifications off',
+  summary: 'Notifications are off',
   onlyDelays: false,
   lead: 'Dawnlatch cannot notify you.',
   message: 'What you set here is saved, and starts once you allow notifications.',
@@ -28,6 +31,7 @@ const MUTED: DeliveryProblem = {
 const UNSCHEDULED: DeliveryProblem = {
   icon: 'alert-outline',
   flag: 'not scheduled',
+  summary: 'Not all are scheduled',
   onlyDelays: false,
   lead: 'Your phone did not schedule every reminder.',
   message: 'They are all saved.',

@@ -1,4 +1,5 @@
 import { Row } from '@/components/Row';
+import { reminderProblem } from '@/features/reminders/deliveryProblem';
 import { useDelivery, useReminders } from '@/store/queries/reminders';
 import { useRegion } from '@/store/useOverview';
 
@@ -8,16 +9,17 @@ export function RemindersRow({ onPress }: { onPress: () => void }) {
   const region = useRegion();
   const { data: reminders } = useReminders();
   const { data: delivery } = useDelivery();
-  const isMuted = delivery?.reminders === false && reminders?.some(({ enabled }) => enabled);
+  const problem = reminders && delivery && reminderProblem(reminders, delivery);
+  const warning = problem?.summary ? problem : null;
   // A space holds the line while they are read.
   const summary = reminders ? summariseReminders(reminders, region) : ' ';
 
   return (
     <Row
-      icon={isMuted ? 'bell-off-outline' : 'bell-outline'}
-      iconTone={isMuted ? 'caution' : 'brand'}
+      icon={warning?.icon ?? 'bell-outline'}
+      iconTone={warning ? 'caution' : 'brand'}
       title="Reminders"
-      subtitle={isMuted ? 'Notifications are off' : summary}
+      subtitle={warning?.summary ?? summary}
       onPress={onPress}
     />
   );

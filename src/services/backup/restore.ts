@@ -17,6 +17,10 @@ export interface BackupSummary extends Pick<Backup, 'manifest' | 'settings'> {
   unreadableScreenshots: number;
 }
 
+export interface Restored extends Manifest {
+  hasRemindersOn: boolean;
+}
+
 /** Asked before the backup is unpacked, and again if some of its screenshots cannot be read. */
 type Confirm = (summary: BackupSummary) => Promise<boolean>;
 
@@ -68,6 +72,7 @@ async function replaceWith(runner: Runner, backup: Backup, monitor: Monitor, con
         ...manifest,
         screenshots: manifest.screenshots - unreadableScreenshots,
         missingScreenshots: manifest.missingScreenshots + unreadableScreenshots,
+        hasRemindersOn: settings.reminders.some(({ enabled }) => enabled),
       };
     });
   } finally {
@@ -81,7 +86,7 @@ export async function restore(
   runner: Runner,
   monitor: Monitor,
   confirm: Confirm,
-): Promise<Manifest | null> {
+): Promise<Restored | null> {
   const { documents } = runner.device;
   await refuseUnlessRestorable(runner, await runner.run(CATCH_UP));
   const picked = await documents.pickFile('zip');
