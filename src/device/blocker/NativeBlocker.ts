@@ -25,6 +25,8 @@ export type NativePeriod = {
   realUntil: number | null;
   /** An index into the snapshot's `words`, or null if the apps are usable. */
   words: number | null;
+  /** Apps that have left the list, but that this period still covers. Never logged. */
+  alsoCovers: string[];
   /** Whether the trader's opening an app is an attempt. */
   counts: boolean;
   /** The countdown runs from `ringFrom` to `ringUntil`, in real time or by the phone's clock. */
