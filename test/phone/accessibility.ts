@@ -1,8 +1,8 @@
 import { type Blocker, createBlocker } from '@/device/blocker/blocker';
-import type { NativeApp, NativeSnapshot } from '@/device/blocker/NativeBlocker';
+import type { NativeSnapshot } from '@/device/blocker/NativeBlocker';
 
-import { EXEMPT } from './apps';
-import { createBlockerService } from './blocker/service';
+import { type Apps, EXEMPT, HOMES } from './apps';
+import { type BlockerFiles, createBlockerService } from './blocker/service';
 import type { PhoneClock } from './clock';
 import type { AppProcess } from './process';
 import type { Keep } from './storage';
@@ -10,25 +10,42 @@ import type { Windows } from './windows';
 
 /** What the blocker's native module asks of the rest of the phone. */
 interface Shell {
-  listApps(): NativeApp[];
+  openApp(packageId: string): void;
   openAccessibilitySettings(): void;
   openAppInfo(): void;
   openLauncher(): void;
 }
 
+interface Hardware {
+  clock: PhoneClock;
+  windows: Windows;
+  apps: Apps;
+}
+
 /** Android's side of the blocker: the switch in Settings, the service's life, and the bridge. */
-export function createAccessibility(keep: Keep, clock: PhoneClock, windows: Windows, on: boolean) {
+export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardware, on: boolean) {
   const state = keep('accessibility', {
     on,
     stalled: false,
-    files: {},
+    files: {} as BlockerFiles,
     published: null as NativeSnapshot | null,
   });
+  let hasRoomFor: (bytes: number) => boolean = () => true;
   const system = {
     clocks: clock.read,
     zone: clock.zone,
     windows: windows.list,
+    timeOfDay: (wall: number) =>
+      new Date(wall).toLocaleTimeString(clock.locale, {
+        timeZone: clock.zone(),
+        timeStyle: 'short',
+      }),
+    display: windows.display,
+    isScreenOn: windows.isScreenOn,
+    labelOf: (packageId: string) => apps.find(packageId)?.label ?? null,
+    hasRoomFor: (bytes: number) => hasRoomFor(bytes),
     exempt: EXEMPT,
+    homes: HOMES,
     fontScale: windows.textScale,
   };
 
@@ -63,8 +80,12 @@ export function createAccessibility(keep: Keep, clock: PhoneClock, windows: Wind
     health,
     readLog: () => service.readLog(),
     lastPublished: () => state.published,
+    /** Each write to the blocker's files asks this first, and fails if it says no. */
+    limitDisk(check: typeof hasRoomFor) {
+      hasRoomFor = check;
+    },
     switchTo(next: boolean) {
-      if (next === state.on) return;
+      if (next ? service.running() : !state.on) return;
       bound()?.disconnect({ switchedOff: true });
       respawn({ on: next, stalled: false });
     },
@@ -72,7 +93,10 @@ export function createAccessibility(keep: Keep, clock: PhoneClock, windows: Wind
     revive() {
       if (!service.running()) respawn({ stalled: false });
     },
-    shutDown: () => bound()?.disconnect({ switchedOff: false }),
+    shutDown() {
+      bound()?.shuttingDown();
+      bound()?.disconnect({ switchedOff: false });
+    },
     connect(process: AppProcess, shell: Shell): Blocker {
       const native = process.module('bridge', {
         ...shell,
@@ -80,14 +104,30 @@ export function createAccessibility(keep: Keep, clock: PhoneClock, windows: Wind
           service.publish(snapshot);
           state.published = snapshot;
         },
-        readLog: () => service.readLog(),
+        readLog: (after: number, limit: number) => service.readLog(after, limit),
+        readLastSignOfLife: () => service.readLastSignOfLife(),
+        readPackages: () => service.readPackages(),
+        writeSpare: (text: string) => service.writeSpare(text),
+        readSpare: () => service.readSpare(),
+        makeSeal: () => service.makeSeal(),
+        isSealIntact: () => service.isSealIntact(),
+        readSnapshotState: () => service.readSnapshotState(),
+        readCoverTimings: () => service.readCoverTimings(),
+        listApps: apps.list,
+        findApps: (packageIds: string[]) =>
+          apps
+            .list()
+            .filter((app) => packageIds.includes(app.packageId))
+            .map((app) => ({ ...app, iconUri: null })),
         eraseRecords: () => service.eraseRecords(),
         readClocks: clock.read,
         health,
       });
-      const deleteSnapshot = () =>
-        process.call('file', 'deleteSnapshot', () => service.deleteSnapshot());
-      return process.confine(createBlocker(native, deleteSnapshot));
+      const deleteFile = (name: string) =>
+        process.call('file', name === 'seal' ? 'deleteSeal' : 'deleteSnapshot', () =>
+          service.deleteFile(name),
+        );
+      return process.confine(createBlocker(native, deleteFile));
     },
   };
 }

@@ -6,8 +6,10 @@ import type { Keep } from './storage';
 export const DAWNLATCH = 'app.dawnlatch';
 export const LAUNCHER = 'com.android.launcher3';
 export const SETTINGS = 'com.android.settings';
+/** Going to one of these is leaving the app that was on screen. */
+export const HOMES = [DAWNLATCH, LAUNCHER];
 /** Never offered for protection, and never covered. */
-export const EXEMPT = [DAWNLATCH, LAUNCHER, SETTINGS];
+export const EXEMPT = [...HOMES, SETTINGS];
 
 export const METATRADER = 'net.metaquotes.metatrader5';
 export const TRADINGVIEW = 'com.tradingview.tradingviewapp';
@@ -35,6 +37,9 @@ export type AppToInstall = Omit<InstalledApp, 'iconUri'> & Partial<InstalledApp>
 
 const withIcon = (app: AppToInstall): InstalledApp => ({ iconUri: null, ...app });
 
+const appWithId = (packageId: string): AppToInstall =>
+  DEFAULT_APPS.find((app) => app.packageId === packageId) ?? { packageId, label: packageId };
+
 export function createApps(keep: Keep, apps: AppToInstall[] = DEFAULT_APPS) {
   const state = keep('apps', { installed: apps.map(withIcon) });
   const without = (packageId: string) =>
@@ -43,7 +48,8 @@ export function createApps(keep: Keep, apps: AppToInstall[] = DEFAULT_APPS) {
   return {
     list: () => state.installed.map((app) => ({ ...app })),
     find: (packageId: string) => state.installed.find((app) => app.packageId === packageId),
-    install(app: AppToInstall) {
+    install(appOrId: AppToInstall | string) {
+      const app = typeof appOrId === 'string' ? appWithId(appOrId) : appOrId;
       state.installed = [...without(app.packageId), withIcon(app)];
     },
     uninstall(packageId: string) {
@@ -51,3 +57,5 @@ export function createApps(keep: Keep, apps: AppToInstall[] = DEFAULT_APPS) {
     },
   };
 }
+
+export type Apps = ReturnType<typeof createApps>;

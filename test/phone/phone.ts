@@ -17,6 +17,8 @@ import { connectDatabase } from './sqliteModule';
 import { keepIn, type Stored } from './storage';
 import { createWindows } from './windows';
 
+const MINUTE = 60_000;
+
 export type ColorScheme = 'light' | 'dark';
 export type SettingsPage = 'main' | 'accessibility' | 'appInfo';
 
@@ -48,7 +50,11 @@ export async function createPhone(options: PhoneOptions) {
   const clock = createClock(keep, options);
   const apps = createApps(keep, options.apps);
   const windows = createWindows(options.textScale);
-  const accessibility = createAccessibility(keep, clock, windows, options.serviceOn ?? true);
+  const accessibility = createAccessibility(
+    keep,
+    { clock, windows, apps },
+    options.serviceOn ?? true,
+  );
   const faults = createFaults();
   const display = keep('display', { colorScheme: options.colorScheme ?? 'light' });
   // Each of these is a member of the phone, and of the device below.
@@ -63,7 +69,7 @@ export async function createPhone(options: PhoneOptions) {
   const deviceFor = (process: AppProcess): Device => ({
     clock: { now: clock.now, region: clock.region },
     blocker: accessibility.connect(process, {
-      listApps: apps.list,
+      openApp: (packageId) => show(packageId),
       openAccessibilitySettings: () => openSettings('accessibility'),
       openAppInfo: () => openSettings('appInfo'),
       openLauncher: goHome,
@@ -77,6 +83,8 @@ export async function createPhone(options: PhoneOptions) {
 
   let app: RunningApp | undefined;
   let settings = { pages: [] as SettingsPage[], openedFrom: LAUNCHER };
+  let interrupted = [LAUNCHER];
+  let lastMinuteTick = clock.now();
 
   /** Something that the trader does, which whoever draws the phone must hear of. */
   const action =
@@ -96,6 +104,7 @@ export async function createPhone(options: PhoneOptions) {
   const show = action((...packages: string[]) => {
     const missing = packages.find((id) => !EXEMPT.includes(id) && !apps.find(id));
     if (missing) throw new Error(`${missing} is not installed.`);
+    switchScreen(true);
     if (packages.includes(DAWNLATCH)) startApp();
     if (!packages.includes(SETTINGS)) settings = { pages: ['main'], openedFrom: LAUNCHER };
     const arriving = packages.filter((id) => !windows.showing(id));
@@ -108,6 +117,17 @@ export async function createPhone(options: PhoneOptions) {
     for (const { packageId, id } of windows.list()) {
       accessibility.bound()?.windowsChanged(packageId, id);
     }
+  }
+
+  function switchScreen(on: boolean) {
+    if (on === windows.isScreenOn()) return;
+    windows.switchScreen(on);
+    accessibility.bound()?.screenSwitched();
+  }
+
+  function tickMinute() {
+    lastMinuteTick = clock.now();
+    accessibility.bound()?.minutePassed();
   }
 
   const goHome = () => show(LAUNCHER);
@@ -151,6 +171,15 @@ export async function createPhone(options: PhoneOptions) {
     goHome,
     launch: (packageId: string) => show(packageId),
     splitScreen: (top: string, bottom: string) => show(top, bottom),
+    /** Brings an app over whatever is on screen, as a call or an alarm comes. */
+    interrupt(packageId: string) {
+      interrupted = windows.list().map((window) => window.packageId);
+      show(packageId);
+    },
+    endInterruption: () => show(...interrupted),
+    /** There is no lock screen, so on is also unlocked. Showing any app switches it on. */
+    switchScreen: action(switchScreen),
+    isScreenOn: windows.isScreenOn,
     openSettings,
     settingsPage: () => settings.pages.at(-1) ?? 'main',
     /** Back, when the app in front has no use for it. */
@@ -166,7 +195,8 @@ export async function createPhone(options: PhoneOptions) {
     windows: windows.list,
     showing: windows.showing,
     covers: () => accessibility.bound()?.covers() ?? [],
-    pressOverlayButton: () => openApp('dawnlatch://home'),
+    pressOverlayButton: (link = 'dawnlatch://home') => openApp(link),
+    answerPrompt: action(() => accessibility.bound()?.answerPrompt()),
 
     apps: apps.list,
     install: action(apps.install),
@@ -179,10 +209,15 @@ export async function createPhone(options: PhoneOptions) {
     now: clock.now,
     clocks: clock.read,
     zone: clock.zone,
-    wait: action(clock.wait),
+    /** Only the last of a wait's minute ticks is sent, since each overwrites the one before. */
+    wait: action((milliseconds: number) => {
+      clock.wait(milliseconds);
+      tickMinute();
+    }),
     /** Fires the timers that `realTime` has made due. */
     tick() {
       clock.wait(0);
+      if (Math.abs(clock.now() - lastMinuteTick) >= MINUTE) tickMinute();
       events.emit('tick');
     },
     setClock: action((wall: number) => {
@@ -192,7 +227,7 @@ export async function createPhone(options: PhoneOptions) {
     }),
     setZone: action((zone: string) => {
       clock.setZone(zone);
-      accessibility.bound()?.zoneChanged();
+      accessibility.bound()?.clockChanged();
     }),
     colorScheme: () => display.colorScheme,
     setColorScheme: action((scheme: ColorScheme) => (display.colorScheme = scheme)),
@@ -205,6 +240,7 @@ export async function createPhone(options: PhoneOptions) {
       files: accessibility.files,
       readLog: accessibility.readLog,
       lastPublished: accessibility.lastPublished,
+      limitDisk: accessibility.limitDisk,
     },
 
     reboot: action(({ offFor = 0 }: { offFor?: number } = {}) => {

@@ -12,6 +12,7 @@ export interface PhoneWindow {
 /** What is on screen: one app, or two in split screen. */
 export function createWindows(textScale = 1) {
   let display = USUAL_DISPLAY;
+  let screenOn = true;
   let lastId = 0;
   let shown: PhoneWindow[] = [];
   const find = (packageId: string) => shown.find((window) => window.packageId === packageId);
@@ -36,6 +37,11 @@ export function createWindows(textScale = 1) {
     textScale,
     show,
     resize,
+    display: () => ({ left: 0, top: 0, right: display.width, bottom: display.height }),
+    isScreenOn: () => screenOn,
+    switchScreen(on: boolean) {
+      screenOn = on;
+    },
     list: () => shown,
     showing: (packageId: string) => find(packageId) !== undefined,
   };

@@ -75,7 +75,7 @@ export function BlockOverlay({
         <small className="overlay-note">{cover.note}</small>
       </div>
       {form === 'full' && help}
-      <button onClick={phone.pressOverlayButton}>Back to the app</button>
+      <button onClick={() => phone.pressOverlayButton()}>Back to the app</button>
       <small>Opens Dawnlatch</small>
     </section>
   );

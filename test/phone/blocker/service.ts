@@ -1,6 +1,11 @@
 // `npm run build:core` compiles this from the Kotlin core and Facade.kt.
 import core from '../../../.cache/kotlin/blocker-core.js';
-import type { NativeClocks, NativeLogEntry, NativeSnapshot } from '@/device/blocker/NativeBlocker';
+import type {
+  NativeClocks,
+  NativeCoverTiming,
+  NativeLogEntry,
+  NativeSnapshot,
+} from '@/device/blocker/NativeBlocker';
 
 /** In density-independent pixels. */
 export interface Bounds {
@@ -20,9 +25,15 @@ export interface AppWindow {
 export interface BlockerSystem {
   clocks(): NativeClocks;
   zone(): string;
-  /** The launcher is a window too. None at all means that the screen is off or locked. */
+  timeOfDay(wall: number): string;
+  /** The launcher is a window too. */
   windows(): AppWindow[];
+  display(): Bounds;
+  isScreenOn(): boolean;
+  labelOf(packageId: string): string | null;
+  hasRoomFor(bytes: number): boolean;
   exempt: string[];
+  homes: string[];
   fontScale: number;
 }
 
@@ -31,10 +42,15 @@ export interface Cover {
   packageId: string;
   bounds: Bounds;
   form: 'full' | 'compact' | 'short' | 'badge' | 'picture_in_picture';
+  look: 'ring' | 'card' | 'plain' | 'prompt';
+  isPrompt: boolean;
+  title: string;
   reason: string;
-  /** The line beneath the ring. */
   note: string;
   countdownLabel: string;
+  figure: string;
+  caption: string;
+  /** The countdown's ends, by the phone's clock. */
   ringFrom: number | null;
   until: number | null;
 }
@@ -44,7 +60,7 @@ export type BlockerService = ReturnType<typeof createBlockerService>;
 
 /** Stands in for the Android shell. Like it, this only translates: the Kotlin core decides. */
 export function createBlockerService(system: BlockerSystem, files: BlockerFiles = {}) {
-  const mailbox = new core.CoreMailbox(files);
+  const mailbox = new core.CoreMailbox(system, files);
   const output = { covers: [] as Cover[], nextLookAt: null as number | null };
   let guard = null;
 
@@ -66,7 +82,14 @@ export function createBlockerService(system: BlockerSystem, files: BlockerFiles 
     windowsChanged: (packageId: string | null, windowId: number): void =>
       guard?.windowsChanged(packageId, windowId),
     clockChanged: (): void => guard?.clockChanged(),
-    zoneChanged: look,
+    minutePassed: (): void => guard?.minutePassed(),
+    screenSwitched: (): void => guard?.screenSwitched(),
+    shuttingDown: (): void => guard?.shuttingDown(),
+    /** Taps "Nothing new", if it is there. */
+    answerPrompt() {
+      const prompt = output.covers.find((cover) => cover.isPrompt);
+      if (prompt) guard?.answerPrompt(prompt.packageId);
+    },
     /** On the elapsed clock. */
     nextLookAt: () => output.nextLookAt,
     timerFired: look,
@@ -75,11 +98,19 @@ export function createBlockerService(system: BlockerSystem, files: BlockerFiles 
       mailbox.publish(snapshot);
       look();
     },
-    readLog: (): NativeLogEntry[] => mailbox.readLog(),
+    readLog: (after = 0, limit = Infinity): NativeLogEntry[] => mailbox.readLog(after, limit),
+    readLastSignOfLife: (): NativeClocks | null => mailbox.readLastSignOfLife(),
+    readPackages: (): string[] => [...mailbox.readPackages()],
+    writeSpare: (text: string): void => void mailbox.writeSpare(text),
+    readSpare: (): string => mailbox.readSpare(),
+    makeSeal: (): void => void mailbox.makeSeal(),
+    isSealIntact: (): boolean => mailbox.isSealIntact(),
+    readSnapshotState: (): string => mailbox.readSnapshotState(),
+    readCoverTimings: (): NativeCoverTiming[] => mailbox.readCoverTimings(),
     eraseRecords: (): void => mailbox.eraseLog(),
     /** As on a phone, the service is not told: it finds out at its next look. */
-    deleteSnapshot() {
-      delete files.snapshot;
+    deleteFile(name: string) {
+      delete files[name];
     },
   };
 }
