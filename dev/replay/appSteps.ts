@@ -4,7 +4,7 @@ import { itemKey } from '@/domain/lock/checklist';
 import { Refusal } from '@/domain/refusal';
 import { deleteAllData } from '@/services/deleteAllData';
 import { newId } from '@/services/newId';
-import { endDay, submitChecklist, tickItem } from '@/services/session';
+import { bookTimeOff, endDay, startBreak, submitChecklist, tickItem } from '@/services/session';
 import { changeSettings, completeOnboarding, protectApps } from '@/services/settings';
 import { deleteTrade, editTrade, logTrade } from '@/services/trades';
 
@@ -25,13 +25,19 @@ function sessionOf({ session }) {
 }
 
 function enterSettings(form, step, region) {
-  const { maxTrades, firstLoss, lossLimit, maxLosses, profitTarget } = step;
+  const { maxTrades, firstLoss, lossLimit, maxLosses, profitTarget, hours, days } = step;
   const limits = given({
     maxTradesPerDay: maxTrades,
     firstLossEndsDay: firstLoss,
     lossLimit: typed(lossLimit),
     maxLosses,
     profitTarget: typed(profitTarget),
+    weeklyLoss: typed(step.weeklyLoss),
+    giveBack: typed(step.giveBack),
+    hours,
+    days,
+    pauseAfter: step.pauseAfter,
+    promptAfter: step.promptAfter,
   });
   return validated(settingsSchema(region), {
     ...form,
@@ -42,11 +48,12 @@ function enterSettings(form, step, region) {
   });
 }
 
-function enterTrade(form, { instrument, direction, result, pnl, note }, region) {
+function enterTrade(form, { instrument, direction, result, pnl, note, at }, region) {
   const chosen = result === undefined ? form : withResult(form, result, region);
   const fields = given({ instrument, direction, note, pnl: pnl === null ? '' : typed(pnl) });
   // The rules beneath the form refuse a missing amount as well.
-  return validated(tradeSchema(region, false), { ...chosen, ...fields });
+  const entry = validated(tradeSchema(region, false), { ...chosen, ...fields });
+  return { ...entry, at: at ? Date.parse(at) : null };
 }
 
 const choices = (phone, packageIds) =>
@@ -97,5 +104,7 @@ export const appSteps = {
   addRule: (app, { text }) => settings(app, { rules: [text] }),
   protect: ({ runner, phone }, { apps }) => protectApps(runner, choices(phone, apps)),
   endDay: ({ runner }) => endDay(runner),
+  break: ({ runner }, { minutes }) => startBreak(runner, minutes),
+  timeOff: ({ runner }, { until }) => bookTimeOff(runner, until),
   deleteAll: ({ runner }) => deleteAllData(runner),
 };

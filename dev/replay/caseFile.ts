@@ -16,6 +16,12 @@ const settings = {
   lossLimit: entered,
   maxLosses: entered,
   profitTarget: entered,
+  weeklyLoss: entered,
+  giveBack: entered,
+  hours: entered,
+  days: entered,
+  pauseAfter: entered,
+  promptAfter: entered,
   resetTime: entered,
   resetZone: entered,
   strict: entered,
@@ -26,6 +32,8 @@ const trade = {
   result: entered,
   pnl: z.string().or(z.number()).nullish(),
   note: entered,
+  tags: entered,
+  at: instant.optional(),
 };
 const n = z.int().min(1);
 
@@ -46,6 +54,8 @@ const stepSchema = z.discriminatedUnion('do', [
   step('addRule', { text: z.string() }),
   step('protect', { apps }),
   step('endDay', {}),
+  step('break', { minutes: entered }),
+  step('timeOff', { until: z.iso.date() }),
   step('deleteAll', {}),
   step('home', {}),
   step('history', { by: z.enum(['day', 'week']) }),
@@ -54,6 +64,8 @@ const stepSchema = z.discriminatedUnion('do', [
   step('setClock', { to: instant }),
   step('setZone', { zone }),
   step('service', { on: z.boolean() }),
+  step('stall', {}),
+  step('install', { app: z.string() }),
   step('kill', {}),
   step('reboot', { offUntil: instant.optional() }),
 ]);

@@ -87,12 +87,15 @@ export async function fillEveryTable() {
 }
 
 export async function everyRecord(repository) {
-  const calendar = await repository.readCalendar(0, Number.MAX_SAFE_INTEGER);
+  const calendar = {
+    ...(await repository.readSettings()),
+    days: await repository.readDays({ from: '0', to: 'Z' }),
+  };
   return {
     ...calendar,
     checklists: await Promise.all(calendar.days.map((day) => repository.readChecklist(day.date))),
     trades: await repository.readJournal({ search: '' }, null, 100),
     reminders: await repository.readReminders(),
-    logCursor: await repository.readLogCursor(),
+    logCursor: (await repository.readSync()).logCursor,
   };
 }

@@ -22,13 +22,18 @@ export const lookSteps = {
   home({ phone, overview: { session, health } }) {
     if (!session) return { state: 'onboarding' };
     const { today, ledger } = session;
+    const { kind, until, endsToday } = today.access;
+    const now = phone.now() - ledger.checkpoint.clockOffset;
     return {
       date: today.day.date,
       state: today.day.state,
       reason: today.day.closeReason,
       used: today.used,
       max: today.limits.maxTradesPerDay,
-      countdown: formatCountdown(today.endsAt - phone.now()),
+      countdown: formatCountdown(today.day.endsAt - now),
+      paused: kind === 'paused',
+      pausedFor: kind === 'paused' && endsToday ? formatCountdown(until - now) : null,
+      dayOff: kind === 'day_off',
       checklist: today.checklist.map((item) => item.label),
       attempts: today.blockedAttempts,
       streak: today.streak.current,

@@ -5,24 +5,36 @@ import type {
   ChecklistItem,
   DayDate,
   DaySession,
-  Instant,
   Reminder,
+  Span,
   Trade,
   Verdict,
 } from '@/domain/model';
 import type { DateRange, JournalFilter, TradeKey } from '@/domain/review/journalFilter';
 import type { DayVerdict } from '@/domain/review/streak';
 
-/** The ledger is null before onboarding. The log's cursor outlives it. */
-export interface Stored {
-  ledger: Ledger | null;
+/** How the database stands to the blocker's files. It outlives "Delete all data" and a restore. */
+export interface Sync {
+  /** The last log number that the database holds. */
   logCursor: number;
+  /** Counts the saves, so that a spare copy can tell whether it is ahead. */
+  revision: number;
+  /** The seal was in place at the last save, so a missing one was broken on purpose. */
+  isSealed: boolean;
+}
+
+export interface Stored extends Sync {
+  /** Null before onboarding. */
+  ledger: Ledger | null;
 }
 
 export interface LedgerStore {
-  readLogCursor(): Promise<number>;
-  /** With the stored days from just before `from` to just after `to`. */
-  readCalendar(from: Instant, to: Instant): Promise<Calendar | null>;
+  readSync(): Promise<Sync>;
+  /** Null before onboarding. */
+  readSettings(): Promise<Omit<Calendar, 'days'> | null>;
+  /** In date order: the days that a span touches, and two more on each side. */
+  readDaysAround(span: Span): Promise<DaySession[]>;
+  readLatestClosedDays(limit: number): Promise<DaySession[]>;
   readChecklist(date: DayDate): Promise<ChecklistItem[]>;
   /** Writes the difference, all or nothing. Saving no ledger deletes every record. */
   save(before: Stored, after: Stored): Promise<void>;

@@ -13,6 +13,8 @@ export interface Session {
 export interface Overview {
   region: Region;
   health: BlockerHealth;
+  /** Set while the database takes no writes. `hasUnsaved` is a trade or a lock that waits for it. */
+  saveFailure: { cause: unknown; hasUnsaved: boolean } | null;
   /** Null before onboarding. */
   session: Session | null;
 }

@@ -3,28 +3,20 @@ import { Mutex } from 'async-mutex';
 import type { Repository } from '@/db/repository';
 import { openRepository } from '@/db/sqlite/openRepository';
 import type { Device } from '@/device/device';
-import { settle } from '@/domain/lock/catchUp';
-import type { Ledger } from '@/domain/lock/ledger';
 import { todayOf } from '@/domain/lock/today';
-import type { LocalTime } from '@/domain/model';
-import { Refusal } from '@/domain/refusal';
 import { type DayVerdict, replaceVerdicts } from '@/domain/review/streak';
 
-import { askBlocker } from './runner/askBlocker';
-import { commit, commitWithoutBridge, republish } from './runner/commit';
-import { loadLedger } from './runner/loadLedger';
+import { CATCH_UP } from './command';
 import type { Overview } from './overview';
+import { type Command, execute } from './runner/execute';
+import { dropSnapshot } from './runner/publish';
+import type { Unsaved } from './runner/unsaved';
+
+export type { Command };
 
 export interface Host {
   device: Device;
   databaseName: string;
-}
-
-export interface Command {
-  /** Pure. Throws a Refusal to change nothing. The ledger is null before onboarding. */
-  decide(ledger: Ledger | null, localTime: LocalTime): Ledger | null;
-  /** Brings this trade's day into the ledger. */
-  tradeId?: string;
 }
 
 type Run = (command: Command) => Promise<Overview>;
@@ -38,24 +30,14 @@ export interface Runner {
   exclusively<T>(work: (run: Run) => Promise<T>): Promise<T>;
 }
 
-/** A refusal still leaves the catching up to be saved. */
-function tryDeciding(command: Command, ledger: Ledger | null, localTime: LocalTime) {
-  try {
-    return { decided: command.decide(ledger, localTime), refusal: null };
-  } catch (error) {
-    if (error instanceof Refusal) return { decided: ledger, refusal: error };
-    throw error;
-  }
-}
-
 export function createRunner(
   { device, databaseName }: Host,
   onOverview?: (overview: Overview) => void,
 ): Runner {
-  const { blocker, clock } = device;
   const mutex = new Mutex();
   let opening: Promise<Repository> | null = null;
-  let verdicts: DayVerdict[] | null = null;
+  let storedVerdicts: DayVerdict[] | null = null;
+  let unsaved: Unsaved | null = null;
 
   const repository = () =>
     (opening ??= openRepository(databaseName).catch((error: unknown) => {
@@ -63,42 +45,46 @@ export function createRunner(
       throw error;
     }));
 
-  async function execute(command: Command) {
-    const { health, news } = await askBlocker(blocker);
-    const region = clock.region();
-    const localTime = { now: news?.sighting.wall ?? clock.now(), region };
-    try {
-      const store = await repository();
-      const { stored, current } = await loadLedger(store, news, localTime, command.tradeId);
-      const storedVerdicts = verdicts ?? (await store.readVerdicts());
-      const { decided, refusal } = tryDeciding(command, current.ledger, localTime);
-      const ledger = decided && settle(decided, { health, news }, localTime);
+  async function runAndShow(command: Command) {
+    const store = await repository();
+    storedVerdicts ??= await store.readVerdicts();
+    const outcome = await execute(device, store, command, unsaved);
+    const { before, inForce, region, failure } = outcome;
+    const { ledger } = inForce;
+    unsaved = outcome.unsaved;
 
-      const change = { before: stored, after: { ...current, ledger }, localTime };
-      const isPublished = await (news ? commit : commitWithoutBridge)(store, blocker, change);
+    const verdicts = ledger
+      ? replaceVerdicts(storedVerdicts, before.ledger?.days ?? [], ledger.days)
+      : [];
+    storedVerdicts = failure ? null : verdicts;
+    const overview: Overview = {
+      region,
+      health: outcome.isPublished ? outcome.health : 'unreachable',
+      saveFailure: failure && { ...failure, hasUnsaved: !!unsaved?.spare },
+      session: ledger && { ledger, today: todayOf(ledger, verdicts, region) },
+    };
+    onOverview?.(overview);
+    return { overview, error: outcome.error };
+  }
 
-      verdicts = ledger
-        ? replaceVerdicts(storedVerdicts, stored.ledger?.days ?? [], ledger.days)
-        : [];
-      const session = ledger && { ledger, today: todayOf(ledger, verdicts, region) };
-      const overview: Overview = { region, health: isPublished ? health : 'unreachable', session };
-      return { overview, refusal };
-    } catch (error) {
-      verdicts = null;
-      await republish(repository, blocker, localTime);
-      throw error;
-    }
+  /** With a database that cannot be read, the blocker locks. A passing fault mends at once. */
+  async function lockUntilReadable(command: Command, error: unknown): Promise<never> {
+    storedVerdicts = null;
+    await dropSnapshot(device.blocker);
+    if (command !== CATCH_UP) await runAndShow(CATCH_UP).catch(() => undefined);
+    throw error;
   }
 
   async function run(command: Command): Promise<Overview> {
-    const { overview, refusal } = await execute(command);
-    onOverview?.(overview);
-    if (refusal) throw refusal;
+    const { overview, error } = await runAndShow(command).catch((fault: unknown) =>
+      lockUntilReadable(command, fault),
+    );
+    if (error) throw error;
     return overview;
   }
 
   function runAfresh(command: Command): Promise<Overview> {
-    verdicts = null;
+    storedVerdicts = null;
     return run(command);
   }
 

@@ -1,6 +1,8 @@
 import { markItem, openSession } from '@/domain/lock/checklist';
-import { closeByHand } from '@/domain/lock/closing';
-import { withCheckpoint } from '@/domain/lock/ledger';
+import { closeByHand, takeTimeOff } from '@/domain/lock/closing';
+import { noteAnswer } from '@/domain/lock/importLog';
+import { takeBreak } from '@/domain/lock/pauses';
+import type { DayDate } from '@/domain/model';
 
 import { CATCH_UP, onceSetUp } from './command';
 import type { Runner } from './runner';
@@ -15,5 +17,11 @@ export const submitChecklist = (runner: Runner) => runner.run(onceSetUp(openSess
 
 export const endDay = (runner: Runner) => runner.run(onceSetUp(closeByHand));
 
-export const dismissNudge = (runner: Runner) =>
-  runner.run(onceSetUp((ledger) => withCheckpoint(ledger, { unloggedVisit: null })));
+export const startBreak = (runner: Runner, minutes: number) =>
+  runner.run(onceSetUp((ledger) => takeBreak(ledger, minutes)));
+
+/** `until` is the date on which trading resumes. */
+export const bookTimeOff = (runner: Runner, until: DayDate) =>
+  runner.run(onceSetUp((ledger, localTime) => takeTimeOff(ledger, until, localTime)));
+
+export const dismissNudge = (runner: Runner) => runner.run(onceSetUp(noteAnswer));

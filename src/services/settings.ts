@@ -1,6 +1,7 @@
-import { type AppChoice, chooseApps } from '@/domain/lock/protectedApps';
-import { applySettings, type Settings } from '@/domain/lock/settings';
+import { chooseApps } from '@/domain/lock/protectedApps';
+import { applySettings, type SettingsChange } from '@/domain/lock/settings';
 import { type SetUp, startLedger } from '@/domain/lock/setUp';
+import type { AppChoice } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 
 import { onceSetUp } from './command';
@@ -9,15 +10,16 @@ import type { Runner } from './runner';
 
 export const completeOnboarding = (runner: Runner, setUp: SetUp) =>
   runner.run({
+    findsApps: true,
     decide(ledger, localTime) {
       if (ledger) throw new Refusal('Dawnlatch is already set up.');
       return startLedger(newId(), setUp, localTime);
     },
   });
 
-export const changeSettings = (runner: Runner, change: Partial<Settings>) =>
+export const changeSettings = (runner: Runner, change: SettingsChange) =>
   runner.run(onceSetUp((ledger, localTime) => applySettings(ledger, change, localTime)));
 
 /** `apps` is the whole new list. */
 export const protectApps = (runner: Runner, apps: AppChoice[]) =>
-  runner.run(onceSetUp((ledger, { now }) => chooseApps(ledger, apps, now)));
+  runner.run(onceSetUp((ledger) => chooseApps(ledger, apps)));

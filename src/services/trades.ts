@@ -20,17 +20,22 @@ const onTrade = (tradeId: string, decide: (ledger: Ledger, localTime: LocalTime)
 const namesOf = (screenshots: Screenshot[]) => screenshots.map(({ fileUri }) => fileUri);
 
 export const logTrade = (runner: Runner, entry: TradeEntry) =>
-  runner.run(onTrade(entry.id, (ledger, localTime) => recordTrade(ledger, entry, localTime)));
+  runner.run({
+    ...onTrade(entry.id, (ledger, localTime) => recordTrade(ledger, entry, localTime)),
+    tradeAt: entry.at,
+    logsTrade: true,
+  });
 
 export async function editTrade(runner: Runner, entry: TradeEntry, dropped: Screenshot[] = []) {
   const names = namesOf(dropped);
-  const overview = await runner.run(
-    onTrade(entry.id, (ledger, localTime) =>
+  const overview = await runner.run({
+    tradeAt: entry.at,
+    ...onTrade(entry.id, (ledger, localTime) =>
       changeScreenshots(reviseTrade(ledger, entry, localTime), entry.id, (screenshots) =>
         screenshots.filter(({ fileUri }) => !names.includes(fileUri)),
       ),
     ),
-  );
+  });
   await removeFiles(runner, names);
   return overview;
 }

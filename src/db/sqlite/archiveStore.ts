@@ -49,7 +49,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
     async countJournal() {
       const [counts] = await query<{ days: number; trades: number }>(
         `SELECT count(*) AS days, coalesce(sum(trades), 0) AS trades
-         FROM day_sessions WHERE verdict <> 'neutral'`,
+         FROM day_sessions WHERE verdict <> 'neutral' OR trades > 0`,
       );
       return counts ?? { days: 0, trades: 0 };
     },

@@ -14,8 +14,7 @@ export const historyReader = ({ query }: Connection): HistoryReader => ({
   },
 
   async readListedDays(before, limit) {
-    // A trade needs a checklist, so a neutral day has no checklist, trade or attempt.
-    const sql = `SELECT * FROM day_sessions WHERE date < ? AND verdict <> 'neutral'
+    const sql = `SELECT * FROM day_sessions WHERE date < ? AND (verdict <> 'neutral' OR trades > 0)
       ORDER BY date DESC LIMIT ?`;
     return (await query<DayRow>(sql, [before ?? AFTER_EVERY_DATE, limit])).map(toDay);
   },

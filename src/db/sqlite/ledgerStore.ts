@@ -1,7 +1,7 @@
 import type { Ledger } from '@/domain/lock/ledger';
 import type { ChecklistItem, ProtectedApp, Rule, Trade } from '@/domain/model';
 
-import type { LedgerStore } from '../repository';
+import type { LedgerStore, Sync } from '../repository';
 import type { Connection, Statement } from './connection';
 import { changesTo, missingFrom, type RowOf, type Table } from './table';
 import { checklistTable, type DayRow, dayTable, toChecklistItem, toDay } from './tables/days';
@@ -56,31 +56,37 @@ const ledgerChanges = (before: Ledger | null, after: Ledger) => [
   ...searchChanges(before?.trades ?? [], after.trades),
 ];
 
-// The days that the instants fall in, and two more on each side: moving a day's start can put an
-// instant in its neighbour, which must then fit beside its own.
+// Moving a day's start can put an instant in its neighbour, which must then fit beside its own.
 const DAYS_AROUND = `
   SELECT * FROM day_sessions WHERE date BETWEEN
     coalesce((SELECT date FROM day_sessions WHERE startsAt <= ?
       ORDER BY startsAt DESC, date DESC LIMIT 1 OFFSET 2), '0') AND
     coalesce((SELECT date FROM day_sessions WHERE startsAt > ?
       ORDER BY startsAt, date LIMIT 1 OFFSET 1), 'Z')
-  UNION SELECT * FROM day_sessions WHERE date = (SELECT date FROM watch)
   ORDER BY date`;
 
 export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
-  async readLogCursor() {
-    const [row] = await query<{ cursor: number }>('SELECT cursor FROM blocker_log');
-    return row?.cursor ?? 0;
+  async readSync() {
+    const [row] = await query<RowOf<Sync>>('SELECT * FROM sync');
+    if (!row) throw new Error('The record of the last save is missing.');
+    return { ...row, isSealed: Boolean(row.isSealed) };
   },
 
-  async readCalendar(from, to) {
-    const [[profile], [checkpoint], [pending], rules, apps, days] = await Promise.all([
+  readDaysAround: async ({ startsAt, endsAt }) =>
+    (await query<DayRow>(DAYS_AROUND, [startsAt, endsAt])).map(toDay),
+
+  async readLatestClosedDays(limit) {
+    const sql = "SELECT * FROM day_sessions WHERE state = 'closed' ORDER BY date DESC LIMIT ?";
+    return (await query<DayRow>(sql, [limit])).map(toDay);
+  },
+
+  async readSettings() {
+    const [[profile], [checkpoint], [pending], rules, apps] = await Promise.all([
       query<ProfileRow>('SELECT * FROM profile'),
-      query<CheckpointRow>('SELECT * FROM watch'),
+      query<CheckpointRow>('SELECT * FROM checkpoint'),
       query<PendingRow>('SELECT * FROM pending_settings'),
       query<RowOf<Rule>>('SELECT * FROM rules ORDER BY sortOrder'),
       query<ProtectedApp>('SELECT * FROM protected_apps ORDER BY label COLLATE NOCASE, packageId'),
-      query<DayRow>(DAYS_AROUND, [from, to]),
     ]);
     if (!profile && !checkpoint) return null;
     if (!profile || !checkpoint) throw new Error('The stored profile is incomplete.');
@@ -90,7 +96,6 @@ export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
       pending: pending ? withLimits(pending) : null,
       rules: rules.map(toRule),
       apps,
-      days: days.map(toDay),
     };
   },
 
@@ -99,13 +104,11 @@ export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
     return (await query<RowOf<ChecklistItem>>(sql, [date])).map(toChecklistItem);
   },
 
-  async save(before, { ledger, logCursor }) {
+  async save(before, { ledger, logCursor, revision, isSealed }) {
     const statements: Statement[] = [];
     if (ledger) statements.push(...ledgerChanges(before.ledger, ledger));
     else if (before.ledger) statements.push(...DELETE_EVERY_RECORD);
-    if (logCursor !== before.logCursor) {
-      statements.push(['UPDATE blocker_log SET cursor = ?', [logCursor]]);
-    }
-    if (statements.length) await batch(statements);
+    const sql = 'UPDATE sync SET logCursor = ?, revision = ?, isSealed = ?';
+    await batch([...statements, [sql, [logCursor, revision, isSealed]]]);
   },
 });

@@ -1,9 +1,16 @@
-import type { Connection } from './connection';
+import type { Connection, Statement } from './connection';
 import { firstRelease } from './migrations/001-first-release';
 import { daySearch } from './migrations/002-day-search';
+import { timedRules } from './migrations/003-timed-rules';
+
+type Steps = (string | Statement)[];
 
 /** Append only: a migration's place in this list is the format version that it makes. */
-const MIGRATIONS = [firstRelease, daySearch];
+const MIGRATIONS: ((connection: Connection) => Steps | Promise<Steps>)[] = [
+  () => firstRelease,
+  () => daySearch,
+  timedRules,
+];
 
 export async function migrate(connection: Connection): Promise<void> {
   const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');
@@ -11,9 +18,9 @@ export async function migrate(connection: Connection): Promise<void> {
   if (stored > MIGRATIONS.length) {
     throw new Error('This data was written by a newer version of Dawnlatch. Update the app.');
   }
-  for (const [index, statements] of MIGRATIONS.entries()) {
+  for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < stored) continue;
-    const marked = [...statements, `PRAGMA user_version = ${index + 1}`];
-    await connection.batch(marked.map((sql) => [sql, []]));
+    const steps = [...(await migration(connection)), `PRAGMA user_version = ${index + 1}`];
+    await connection.batch(steps.map((step) => (typeof step === 'string' ? [step, []] : step)));
   }
 }

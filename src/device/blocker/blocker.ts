@@ -8,28 +8,27 @@ import {
   type LogEntry,
   type Snapshot,
 } from '@/domain/blocker';
-import type { ClockReading } from '@/domain/model';
 
 import type { Spec } from './NativeBlocker';
 
-/** Every call settles: one that the bridge leaves hanging rejects. */
-export interface Blocker {
+/** The native module, with checked values. Every call settles: one that hangs rejects. */
+export interface Blocker extends Omit<Spec, 'publish' | 'readLog' | 'health' | 'getConstants'> {
   publish(snapshot: Snapshot): Promise<void>;
-  /** Locks without the bridge: the service reads a missing snapshot as closed. */
+  /** Locks without the bridge or free space: the service covers the apps if it has no snapshot. */
   dropSnapshot(): Promise<void>;
-  readLog(): Promise<LogEntry[]>;
-  eraseRecords(): Promise<void>;
+  /** Needs neither the bridge nor free space. */
+  breakSeal(): Promise<void>;
+  /** Every entry whose number is above `after`. */
+  readLog(after: number): Promise<LogEntry[]>;
   listApps(): Promise<InstalledApp[]>;
   health(): Promise<BlockerHealth>;
-  readClocks(): Promise<ClockReading>;
-  openAccessibilitySettings(): Promise<void>;
-  openAppInfo(): Promise<void>;
-  openLauncher(): Promise<void>;
 }
 
 export const BRIDGE_TIMEOUT_MS = 2000;
 // The first listing draws every app's icon into a file.
 const LISTING_TIMEOUT_MS = 20_000;
+/** Few enough to cross the bridge well within its time, however long the log is. */
+const ENTRIES_A_CALL = 5000;
 
 const logKind = z.enum(LOG_KINDS);
 const serviceHealth = z.enum(['running', 'stalled', 'off']);
@@ -37,16 +36,34 @@ const serviceHealth = z.enum(['running', 'stalled', 'off']);
 const within = async <T>(call: () => Promise<T>, milliseconds = BRIDGE_TIMEOUT_MS): Promise<T> =>
   pTimeout(call(), { milliseconds, message: 'The blocker did not answer.' });
 
-export function createBlocker(native: Spec, deleteSnapshotFile: () => Promise<void>): Blocker {
+export function createBlocker(
+  native: Spec,
+  deleteFile: (name: 'snapshot' | 'seal') => Promise<void>,
+): Blocker {
+  async function readLog(after: number): Promise<LogEntry[]> {
+    const read = await within(() => native.readLog(after, ENTRIES_A_CALL));
+    const entries = read.map((entry) => ({ ...entry, kind: logKind.parse(entry.kind) }));
+    const last = entries[ENTRIES_A_CALL - 1];
+    return last ? entries.concat(await readLog(last.number)) : entries;
+  }
+
   return {
     publish: (snapshot) => within(() => native.publish(snapshot)),
-    dropSnapshot: () => within(deleteSnapshotFile),
-    async readLog() {
-      const entries = await within(() => native.readLog());
-      return entries.map((entry) => ({ ...entry, kind: logKind.parse(entry.kind) }));
-    },
+    dropSnapshot: () => within(() => deleteFile('snapshot')),
+    readLog,
+    readLastSignOfLife: () => within(() => native.readLastSignOfLife()),
+    readPackages: () => within(() => native.readPackages()),
+    writeSpare: (text) => within(() => native.writeSpare(text)),
+    readSpare: () => within(() => native.readSpare()),
+    makeSeal: () => within(() => native.makeSeal()),
+    breakSeal: () => within(() => deleteFile('seal')),
+    isSealIntact: () => within(() => native.isSealIntact()),
+    readSnapshotState: () => within(() => native.readSnapshotState()),
+    readCoverTimings: () => within(() => native.readCoverTimings()),
     eraseRecords: () => within(() => native.eraseRecords()),
     listApps: () => within(() => native.listApps(), LISTING_TIMEOUT_MS),
+    findApps: (packageIds) => within(() => native.findApps(packageIds)),
+    openApp: (packageId) => within(() => native.openApp(packageId)),
     health: async () => serviceHealth.parse(await within(() => native.health())),
     readClocks: () => within(() => native.readClocks()),
     openAccessibilitySettings: () => within(() => native.openAccessibilitySettings()),

@@ -1,17 +1,18 @@
-import { type Calendar, dayInForce, spanInForce } from '../lock/ledger';
-import { wallTimeOf } from '../lock/steadyTime';
+import { accessOf } from '../lock/access';
+import type { Ledger } from '../lock/ledger';
+import { asOf } from '../lock/outlook';
+import { timeOf } from '../lock/steadyTime';
 import { afterCoolingOff } from '../lock/strictMode';
-import type { Instant, ProtectedApp } from '../model';
+import type { Instant, LocalTime, ProtectedApp } from '../model';
 
 /** When an unticked app stops being protected; null if that is as soon as the list is saved. */
 export function protectedUntil(
-  calendar: Calendar,
+  ledger: Ledger,
   app: ProtectedApp,
-  now: Instant,
+  localTime: LocalTime,
 ): Instant | null {
-  if (app.leavesAt === null && !calendar.profile.strict) return null;
-  const due = wallTimeOf(calendar.checkpoint, app.leavesAt ?? afterCoolingOff(calendar, now));
-  // The list never shrinks during a closed day.
-  const isClosed = dayInForce(calendar).state === 'closed';
-  return isClosed ? Math.max(due, spanInForce(calendar).endsAt) : due;
+  if (app.leavesAt === null && !ledger.profile.strict) return null;
+  const due = timeOf(ledger.checkpoint, app.leavesAt ?? afterCoolingOff(asOf(ledger, localTime)));
+  const { holding, until } = accessOf(ledger, localTime.region.zone);
+  return holding ? Math.max(due, until) : due;
 }

@@ -1,6 +1,6 @@
-import type { AppChoice } from '../lock/protectedApps';
+import type { AppChoice } from '../model';
 
-const KNOWN_PACKAGES = new Set([
+export const TRADING_PACKAGES = [
   'com.spotware.ct', // cTrader
   'com.devexperts.dxmarket.client', // DXtrade
   'net.metaquotes.metatrader4', // MetaTrader 4
@@ -76,11 +76,11 @@ const KNOWN_PACKAGES = new Set([
   'in.upstox.app', // Upstox
   'in.upstox.pro', // Upstox Pro
   'com.zerodha.kite3', // Zerodha Kite
-]);
+];
 
 // For brokers and prop firms whose packages are not listed. A wrong guess only changes the order.
 const TELLING_LABEL =
   /trad(e(?!mark|smen| me)|ing)|tradovate|topstep|ftmo|fundednext|rithmic|oanda|pepperstone|forex|broker|futures|crypto\b|\b(markets|stocks|invest|investing|investor|fx|cfd|mt[45])\b/i;
 
 export const isTradingApp = ({ packageId, label }: AppChoice): boolean =>
-  KNOWN_PACKAGES.has(packageId) || TELLING_LABEL.test(label);
+  TRADING_PACKAGES.includes(packageId) || TELLING_LABEL.test(label);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 // docs/backup.md describes this format. A change that an older app would misread needs a new version.
 export const FORMAT = 'dawnlatch-backup';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MANIFEST_PATH = 'manifest.json';
 export const SETTINGS_PATH = 'settings.json';

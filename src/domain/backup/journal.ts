@@ -1,7 +1,7 @@
 import type { DaySession } from '../model';
 import { tallyOf } from '../money/tally';
 import type { DateRange } from '../review/journalFilter';
-import { verdictOf } from '../review/verdict';
+import { isListed } from '../review/verdict';
 import { damaged } from './problems';
 import type { BackupDay } from './records';
 
@@ -49,7 +49,7 @@ export function createJournalAudit() {
   }
 
   const counts = () => ({
-    days: days.filter((day) => verdictOf(day) !== 'neutral').length,
+    days: days.filter(isListed).length,
     trades: tradeIds.size,
   });
 

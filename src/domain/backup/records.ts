@@ -3,14 +3,17 @@ import { z } from 'zod';
 import { limitsWith } from '../forms/limitsForm';
 import { reminderSchema } from '../forms/reminderForm';
 import { resetSchema } from '../forms/settingsForm';
-import { LIMIT_TABLE } from '../lock/limitTable';
+import { zoneSchema } from '../forms/timeRulesForm';
+import { CLOSE_REASONS } from '../lock/limitTable';
 import {
   type ChecklistItem,
   DAY_EVENT_KINDS,
   type DaySession,
   DIRECTIONS,
+  PAUSE_CAUSES,
   RESULTS,
   SESSION_STATES,
+  TIME_OFF_CAUSES,
   type Trade,
   TRADER_TYPES,
 } from '../model';
@@ -27,6 +30,7 @@ export interface BackupDay extends Omit<DaySession, 'tally'> {
 const LONGEST_DAY_MS = 7 * 24 * 60 * 60 * 1000;
 const LAST_INSTANT = Date.UTC(9999, 0);
 
+// A field with a default is one that format 1 lacks.
 const id = z.string().min(1);
 const date = z.iso.date();
 const instant = z.int().min(-LAST_INSTANT).max(LAST_INSTANT);
@@ -38,6 +42,7 @@ const distinct = <T>(item: z.ZodType<T>, keyOf: (item: T) => unknown) =>
 
 const limits = limitsWith(() => amount);
 
+const app = z.object({ packageId: z.string().regex(/^[\w.]+$/), label: z.string() });
 const outcome = z.object({ id, result: z.enum(RESULTS), pnl: amount.nullable() });
 
 const screenshot = z.object({
@@ -55,7 +60,11 @@ const trade = outcome
     instrument: z.string(),
     direction: z.enum(DIRECTIONS),
     note: z.string().nullable(),
+    openedAt: instant.nullable().default(null),
+    tags: z.array(z.string()).default([]),
     afterClose: z.boolean(),
+    addedLater: z.boolean().default(false),
+    notLogged: z.boolean().default(false),
     updatedAt: instant,
     screenshots: z.array(screenshot),
   })
@@ -72,11 +81,24 @@ const day = z
     checklistCompletedAt: instant.nullable(),
     limitsSnapshot: limits.nullable(),
     closedAt: instant.nullable(),
-    closeReason: z.enum([...LIMIT_TABLE.map(({ reason }) => reason), 'manual']).nullable(),
+    hoursZone: zoneSchema.default(null),
+    closeReason: z.enum(CLOSE_REASONS).nullable(),
+    closedApps: distinct(app, ({ packageId }) => packageId).default([]),
     events: z.array(
-      z.object({ kind: z.enum(DAY_EVENT_KINDS), at: instant, appLabel: z.string().nullable() }),
+      z.object({
+        kind: z.enum(DAY_EVENT_KINDS),
+        at: instant,
+        appLabel: z.string().nullable(),
+        length: z.number().exactOptional(),
+        count: z.int().positive().exactOptional(),
+      }),
     ),
-    firstLogged: z.array(outcome),
+    firstLogged: z.array(
+      outcome.extend({
+        position: z.int().exactOptional(),
+        afterClose: z.boolean().exactOptional(),
+      }),
+    ),
     checklist: z.array(
       z.object({ label: z.string(), ruleId: id.nullable(), checked: z.boolean() }),
     ),
@@ -102,6 +124,11 @@ export const backupSettingsSchema = z.object({
     limits,
     strict: z.boolean(),
     strictEndsAt: steadyTime.nullable(),
+    currency: z
+      .string()
+      .regex(/^[A-Z]{3,5}$/)
+      .nullable()
+      .default(null),
     createdAt: instant,
   }),
   pending: z.object({ limits, effectiveDate: date }).nullable(),
@@ -116,14 +143,12 @@ export const backupSettingsSchema = z.object({
     (rule) => rule.id,
   ),
   apps: distinct(
-    z.object({
-      packageId: z.string().regex(/^[\w.]+$/),
-      label: z.string(),
+    app.extend({
       addedAt: instant,
       lastSeenAt: instant.nullable(),
       leavesAt: steadyTime.nullable(),
     }),
-    (app) => app.packageId,
+    ({ packageId }) => packageId,
   ),
   reminders: distinct(
     reminderSchema.extend({ id, enabled: z.boolean() }),
@@ -133,6 +158,20 @@ export const backupSettingsSchema = z.object({
   clocks: z.object({ wall: instant, steady: steadyTime }),
   /** The day in force, if it was closed. */
   lock: z.object({ date, millisecondsLeft: z.number() }).nullable(),
+  pause: z
+    .object({ cause: z.enum(PAUSE_CAUSES), date, startedAt: steadyTime, endsAt: steadyTime })
+    .nullable()
+    .default(null),
+  timeOff: distinct(
+    z.object({
+      cause: z.enum(TIME_OFF_CAUSES),
+      until: date,
+      endsAt: steadyTime,
+      limit: amount.nullable(),
+      isLifted: z.boolean(),
+    }),
+    ({ cause }) => cause,
+  ).default([]),
 });
 
 export type BackupSettings = z.infer<typeof backupSettingsSchema>;

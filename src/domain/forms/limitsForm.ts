@@ -5,18 +5,14 @@ import { type Limit, LIMIT_TABLE } from '../lock/limitTable';
 import type { Limits } from '../model';
 import { type NumberMarks, toAmount, typedAmount } from '../money/amount';
 import { parseAmount } from '../money/parseAmount';
+import { timeRuleFields, wholeNumberSchema } from './timeRulesForm';
 
 export const COUNT_RANGE = { min: 1, max: 50 };
-
-const COUNT_MESSAGE = `Enter a whole number from ${COUNT_RANGE.min} to ${COUNT_RANGE.max}.`;
 
 /** Shaped like the limits, but a money limit holds its text as typed. Null is off. */
 export type LimitsFormValues = Limits;
 
-const count = z
-  .int(COUNT_MESSAGE)
-  .min(COUNT_RANGE.min, COUNT_MESSAGE)
-  .max(COUNT_RANGE.max, COUNT_MESSAGE);
+const count = wholeNumberSchema(COUNT_RANGE);
 
 const money = ({ negative }: Limit, marks: NumberMarks) =>
   z.string().transform((typed, context) => {
@@ -36,10 +32,11 @@ function fieldOf(limit: Limit, moneyField: MoneyField): z.ZodType {
   return limit.required ? field : field.nullable().default(null);
 }
 
-/** A field for each limit in the table, for the form and for backups. One left out is off. */
+/** A field for each limit and time rule, for the form and for backups. One left out is off. */
 export const limitsWith = (moneyField: MoneyField): z.ZodType<Limits> =>
   z
     .object(Object.fromEntries(LIMIT_TABLE.map((limit) => [limit.key, fieldOf(limit, moneyField)])))
+    .extend(timeRuleFields)
     .transform((limits: object) => limits as Limits);
 
 export const limitsSchema = (marks: NumberMarks) => limitsWith((limit) => money(limit, marks));

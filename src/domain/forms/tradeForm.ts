@@ -50,7 +50,10 @@ export function withResult<T extends TradeFormValues>(
   return { ...values, result, pnl: wasNegative ? typedPnl(amount, result, marks) : values.pnl };
 }
 
-export const tradeFormValues = (trade: TradeEntry, marks: NumberMarks): TradeFormValues => ({
+export const tradeFormValues = (
+  trade: Omit<TradeEntry, 'at'>,
+  marks: NumberMarks,
+): TradeFormValues => ({
   id: trade.id,
   instrument: trade.instrument,
   direction: trade.direction,
@@ -89,6 +92,12 @@ export function tradeSchema(marks: NumberMarks, amountNeeded: boolean): z.ZodTyp
     )
     .transform((values) => {
       const pnl = read(values);
-      return { ...values, pnl: 'amount' in pnl ? pnl.amount : z.NEVER, note: values.note || null };
+      return {
+        ...values,
+        pnl: 'amount' in pnl ? pnl.amount : z.NEVER,
+        note: values.note || null,
+        tags: [],
+        at: null,
+      };
     });
 }

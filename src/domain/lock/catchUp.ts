@@ -1,58 +1,75 @@
 import type { BlockerHealth, LogEntry } from '../blocker';
-import type { LocalTime, ClockReading } from '../model';
+import type { AppChoice, ClockReading, Instant, LocalTime, Region, Span } from '../model';
 import { dropStaleTicks } from './checklist';
-import { importLog, noteEvent } from './importLog';
-import { hasLapsed } from './lapse';
-import { type Calendar, dayInForce, type Ledger, withDay, withCheckpoint } from './ledger';
-import { rollDay } from './rollDay';
-import { advance } from './steadyTime';
-import { capDeadlines, endStrictIfDue } from './strictMode';
+import type { Checkpoint } from './checkpoint';
+import { followClock, timeWithoutReading } from './clock';
+import { capDeadlines } from './deadlines';
+import { importLog } from './importLog';
+import { type Calendar, dayInForce, type Ledger, withCheckpoint, withToday } from './ledger';
+import { noteInstalledApps } from './newApps';
+import { noteHealth } from './outages';
+import { settleDay } from './rollDay';
+import { realTimeBetween } from './steadyTime';
 
 /** What the blocker has to tell: its new log entries, and the clocks as read after them. */
 export interface BlockerNews {
   entries: LogEntry[];
-  sighting: ClockReading;
+  reading: ClockReading;
 }
 
 export interface BlockerReport {
   health: BlockerHealth;
   /** Null when the bridge did not answer. */
   news: BlockerNews | null;
+  /** The listed trading apps that are installed, if they were looked for. */
+  tradingApps: AppChoice[] | null;
 }
 
-/** Runs before every command. */
+/** From the earliest to the latest instant whose day catching up may need. */
+export function timeInPlay(checkpoint: Checkpoint, news: BlockerNews | null, wall: Instant): Span {
+  let [startsAt, endsAt] = [Math.min(checkpoint.now, wall), Math.max(checkpoint.now, wall)];
+  let last = checkpoint.reading;
+  for (const reading of news ? [...news.entries, news.reading] : []) {
+    const unmoved = last ? last.wall + realTimeBetween(last, reading) : reading.wall;
+    startsAt = Math.min(startsAt, reading.wall, last?.wall ?? wall);
+    endsAt = Math.max(endsAt, reading.wall, unmoved);
+    last = reading;
+  }
+  return { startsAt, endsAt };
+}
+
+/** Going through a missed log revisits earlier times, which must not undo what was done since. */
+function keepProgress(stored: Calendar, calendar: Calendar): Calendar {
+  const { missedLog, date, ticks, unloggedVisit } = stored.checkpoint;
+  if (!missedLog || date !== calendar.checkpoint.date) return calendar;
+  const { state } = dayInForce(stored);
+  return withCheckpoint(withToday(calendar, { state }), { ticks, unloggedVisit });
+}
+
+/** Runs before every command. `now` is the phone's clock, and the result has the app's time. */
 export function catchUpCalendar(
   stored: Calendar,
   news: BlockerNews | null,
-  localTime: LocalTime,
+  { now, region: { zone } }: LocalTime,
 ): Calendar {
-  if (!news) return rollDay(withCheckpoint(stored, { missedLog: true }), localTime);
-  const imported = importLog(stored, news.entries, localTime.region.zone);
-  const timed = withCheckpoint(imported, {
-    ...advance(imported.checkpoint, news.sighting),
-    missedLog: false,
-  });
-  const calendar = rollDay(endStrictIfDue(capDeadlines(timed)), localTime);
-
-  // A day that was left open needs its checklist again, even if the app never saw it end.
-  const { date, state } = dayInForce(calendar);
-  const wasLeftOpen = state === 'open' && hasLapsed(stored, [...news.entries, news.sighting]);
-  return wasLeftOpen ? withDay(calendar, date, { state: 'pre_checklist' }) : calendar;
+  if (!news) {
+    const unread = { missedLog: true, now: timeWithoutReading(stored, now) };
+    return settleDay(withCheckpoint(stored, unread), zone);
+  }
+  const followed = followClock(importLog(stored, news.entries, zone), news.reading, zone);
+  const calendar = withCheckpoint(keepProgress(stored, followed), { missedLog: false });
+  return settleDay(capDeadlines(calendar), zone);
 }
 
 /** Runs after every command, which may have closed the day, moved the reset or changed a rule. */
-export function settle(
-  decided: Ledger,
-  { health, news }: BlockerReport,
-  localTime: LocalTime,
-): Ledger {
-  // Changes nothing but a ledger that this command began, which has seen no clocks yet.
-  const timed = news
-    ? withCheckpoint(decided, advance(decided.checkpoint, news.sighting))
-    : decided;
-  const ledger = dropStaleTicks(rollDay(timed, localTime), localTime.region);
-  const { date, state } = dayInForce(ledger);
-  const isUnguarded = state === 'closed' && (health === 'off' || health === 'stalled');
-  if (!isUnguarded) return ledger;
-  return noteEvent(ledger, date, { kind: 'found_off', at: localTime.now, appLabel: null });
+export function settle(decided: Ledger, report: BlockerReport, region: Region): Ledger {
+  const { health, news, tradingApps } = report;
+  // A ledger that this command began has seen no clocks yet.
+  const reading = decided.checkpoint.reading ?? news?.reading ?? null;
+  const timed = withCheckpoint(decided, { reading });
+  const ledger = settleDay(
+    tradingApps ? noteInstalledApps(timed, tradingApps) : timed,
+    region.zone,
+  );
+  return noteHealth(dropStaleTicks(ledger, region), health);
 }

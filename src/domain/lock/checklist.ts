@@ -1,8 +1,10 @@
 import type { ChecklistItem, LocalTime, Region } from '../model';
 import { Refusal } from '../refusal';
+import { refuseUnlessAllowed } from './access';
 import { closeIfLimitMet } from './closing';
-import { dayInForce, type Ledger, limitsInForce, withDay, withCheckpoint } from './ledger';
-import { formatLimit, limitsOn } from './limits';
+import { fixDay } from './fixDay';
+import { dayInForce, type Ledger, limitsInForce, withCheckpoint, withToday } from './ledger';
+import { formatLimit, limitsOn, timeRulePledges } from './limits';
 
 /** Holds the text, so that an item whose text changes loses its tick. */
 export const itemKey = ({ ruleId, label }: Omit<ChecklistItem, 'checked'>): string =>
@@ -12,10 +14,10 @@ export const itemKey = ({ ruleId, label }: Omit<ChecklistItem, 'checked'>): stri
 export function checklistOf(ledger: Ledger, region: Region): ChecklistItem[] {
   if (dayInForce(ledger).state !== 'pre_checklist') return ledger.submitted.items;
   const limits = limitsInForce(ledger);
-  const fixed = limitsOn(limits).map((limit) => ({
-    label: limit.pledge(formatLimit(limit, limits, region)),
-    ruleId: null,
-  }));
+  const fixed = [
+    ...limitsOn(limits).map((limit) => limit.pledge(formatLimit(limit, limits, region))),
+    ...timeRulePledges(limits, region),
+  ].map((label) => ({ label, ruleId: null }));
   const own = ledger.rules
     .filter((rule) => rule.enabled)
     .map((rule) => ({ label: rule.text, ruleId: rule.id }));
@@ -27,34 +29,30 @@ export function checklistOf(ledger: Ledger, region: Region): ChecklistItem[] {
 
 export function dropStaleTicks(ledger: Ledger, region: Region): Ledger {
   const keys = checklistOf(ledger, region).map(itemKey);
-  return withCheckpoint(ledger, {
-    ticks: ledger.checkpoint.ticks.filter((key) => keys.includes(key)),
-  });
-}
-
-function refuseUnlessDue(ledger: Ledger): void {
-  const { state } = dayInForce(ledger);
-  if (state === 'open') throw new Refusal('Today’s checklist is already done.');
-  if (state === 'closed') throw new Refusal('Your session is closed until the next day.');
+  const ticks = ledger.checkpoint.ticks.filter((key) => keys.includes(key));
+  return withCheckpoint(ledger, { ticks });
 }
 
 export function markItem(ledger: Ledger, key: string, checked: boolean): Ledger {
-  refuseUnlessDue(ledger);
+  refuseUnlessAllowed(ledger, 'checklist');
   const others = ledger.checkpoint.ticks.filter((ticked) => ticked !== key);
   return withCheckpoint(ledger, { ticks: checked ? [...others, key] : others });
 }
 
-export function openSession(ledger: Ledger, { now, region }: LocalTime): Ledger {
-  refuseUnlessDue(ledger);
-  const items = checklistOf(ledger, region);
-  if (items.some((item) => !item.checked)) throw new Refusal('Tick every item first.');
-
-  const day = dayInForce(ledger);
-  const opened = withDay({ ...ledger, submitted: { sessionDate: day.date, items } }, day.date, {
+/** What submitting the checklist makes of the day, whatever is ticked so far. */
+export function afterChecklist(ledger: Ledger, { now, region }: LocalTime): Ledger {
+  const opened = withToday(fixDay(ledger, limitsInForce(ledger), region.zone), {
     state: 'open',
-    checklistCompletedAt: day.checklistCompletedAt ?? now,
-    limitsSnapshot: limitsInForce(ledger),
+    checklistCompletedAt: dayInForce(ledger).checklistCompletedAt ?? now,
   });
-  // A day that the clock came back to keeps its trades, and they may already meet a limit.
-  return closeIfLimitMet(withCheckpoint(opened, { ticks: [] }), now);
+  // The week's trades, or those of a day that the clock came back to, may already meet a limit.
+  return closeIfLimitMet(withCheckpoint(opened, { ticks: [], unloggedVisit: null }), region.zone);
+}
+
+export function openSession(ledger: Ledger, localTime: LocalTime): Ledger {
+  refuseUnlessAllowed(ledger, 'checklist');
+  const items = checklistOf(ledger, localTime.region);
+  if (items.some((item) => !item.checked)) throw new Refusal('Tick every item first.');
+  const submitted = { sessionDate: ledger.checkpoint.date, items };
+  return afterChecklist({ ...ledger, submitted }, localTime);
 }

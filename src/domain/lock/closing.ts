@@ -1,32 +1,70 @@
-import type { CloseReason, DaySession, Instant, LocalTime, Region } from '../model';
+import type { CloseReason, DayDate, LocalTime } from '../model';
 import { Refusal } from '../refusal';
-import { formatTime } from '../time/words';
-import { dayInForce, type Ledger, limitsInForce, withDay } from './ledger';
-import { firstLimitMet } from './limits';
-import { closeWords, type Limit } from './limitTable';
+import { addDays, mondayOf } from '../time/dates';
+import { refuseUnlessAllowed, termsOf } from './access';
+import { type Calendar, type Ledger, limitsInForce, withCheckpoint, withToday } from './ledger';
+import { firstLimitMet, isMet } from './limits';
+import { limitOf } from './limitTable';
 import { limitUsageOf } from './limitUsage';
+import { keepClosedApps } from './protectedApps';
+import { MOST_DAYS_OFF, resumesAt, startTimeOff, timeOffEnd } from './timeOff';
 
-const close = (ledger: Ledger, closeReason: CloseReason, closedAt: Instant) =>
-  withDay(ledger, ledger.checkpoint.date, { state: 'closed', closeReason, closedAt });
+const WEEKLY_LIMIT = limitOf('weeklyLoss');
 
-/** The limit that closes the open day as the ledger stands. */
-export const limitMet = (ledger: Ledger): Limit | null =>
-  dayInForce(ledger).state === 'open'
-    ? firstLimitMet(limitsInForce(ledger), limitUsageOf(ledger))
-    : null;
+export const nextMonday = (date: DayDate): DayDate => addDays(mondayOf(date), 7);
 
-export function closeIfLimitMet(ledger: Ledger, now: Instant): Ledger {
-  const limit = limitMet(ledger);
-  return limit ? close(ledger, limit.reason, now) : ledger;
+/** Changes nothing unless the session is open or paused. */
+export const closeSession = <T extends Calendar>(calendar: T, closeReason: CloseReason): T =>
+  termsOf(calendar).inSession
+    ? keepClosedApps(
+        withToday(calendar, { state: 'closed', closeReason, closedAt: calendar.checkpoint.now }),
+      )
+    : calendar;
+
+export function closeIfLimitMet(ledger: Ledger, phoneZone: string): Ledger {
+  if (!termsOf(ledger).inSession) return ledger;
+  const [limits, usage] = [limitsInForce(ledger), limitUsageOf(ledger)];
+  const limit = firstLimitMet(limits, usage);
+  if (!limit) return ledger;
+
+  const closed = closeSession(ledger, limit.reason);
+  if (!isMet(WEEKLY_LIMIT, limits, usage)) return closed;
+  const until = nextMonday(ledger.checkpoint.date);
+  return startTimeOff(closed, { cause: 'weekly_loss', until, limit: limits.weeklyLoss }, phoneZone);
 }
 
-export function closeByHand(ledger: Ledger, { now }: LocalTime): Ledger {
-  if (dayInForce(ledger).state !== 'open') throw new Refusal('Only an open session can be ended.');
-  return close(ledger, 'manual', now);
+/** Outside strict mode, a corrected week that no longer meets its limit ends its time off. */
+export function reviewWeeklyTimeOff(ledger: Ledger): Ledger {
+  const { date } = ledger.checkpoint;
+  const timeOff = ledger.checkpoint.timeOff.map((each) => {
+    // With the clock in another week, the ledger does not hold the week that met the limit.
+    if (each.limit === null || each.until !== nextMonday(date)) return each;
+    const limits = { ...limitsInForce(ledger), weeklyLoss: each.limit };
+    const wholeWeek = withCheckpoint(ledger, { date: lastDateBefore(ledger, each.until) });
+    const isStillMet = isMet(WEEKLY_LIMIT, limits, limitUsageOf(wholeWeek));
+    return { ...each, isLifted: !isStillMet && (each.isLifted || !ledger.profile.strict) };
+  });
+  return withCheckpoint(ledger, { timeOff });
 }
 
-/** "Your first loss ended the day at 10:42." Empty for a day that did not close. */
-export const closeSentence = ({ closeReason, closedAt }: DaySession, region: Region): string =>
-  closeReason && closedAt !== null
-    ? `${closeWords(closeReason).ended} at ${formatTime(closedAt, region)}.`
-    : '';
+/** So that a clock set back within the week hides none of its losses. */
+const lastDateBefore = ({ days, checkpoint }: Calendar, until: DayDate) =>
+  days.findLast((day) => day.date < until)?.date ?? checkpoint.date;
+
+export function closeByHand(ledger: Ledger): Ledger {
+  refuseUnlessAllowed(ledger, 'endDay');
+  return closeSession(ledger, 'manual');
+}
+
+/** `until` is the date on which trading resumes. */
+export function takeTimeOff(ledger: Ledger, until: DayDate, { region }: LocalTime): Ledger {
+  const { date } = ledger.checkpoint;
+  if (until <= date || until > addDays(date, MOST_DAYS_OFF)) {
+    throw new Refusal(`Choose a date from tomorrow to ${MOST_DAYS_OFF} days after today.`);
+  }
+  if (resumesAt(ledger, until, region.zone) <= timeOffEnd(ledger)) {
+    throw new Refusal('Your time off already runs that long. It can only be lengthened.');
+  }
+  const terms = { cause: 'time_off', until, limit: null } as const;
+  return startTimeOff(closeSession(ledger, 'manual'), terms, region.zone);
+}

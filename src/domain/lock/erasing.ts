@@ -1,7 +1,9 @@
-import { type Calendar, dayInForce } from './ledger';
+import { termsOf } from './access';
+import type { Calendar } from './ledger';
 
 /** Why "Delete all data" is refused, or null if it is allowed. */
 export function whyNotErase(calendar: Calendar): string | null {
-  if (dayInForce(calendar).state === 'closed') return 'Not while your session is closed';
+  const { holding } = termsOf(calendar);
+  if (holding) return `Not ${holding}`;
   return calendar.profile.strict ? 'Not while strict mode is on' : null;
 }

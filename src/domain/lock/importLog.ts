@@ -1,75 +1,77 @@
 import type { LogEntry } from '../blocker';
-import type { DayDate, DayEvent, Instant, ProtectedApp, SessionState } from '../model';
+import type { ProtectedApp } from '../model';
 import { isKnownZone } from '../time/zones';
-import { dayAt } from './dayAt';
-import { type Calendar, dayOn, withDay, withCheckpoint } from './ledger';
-import { advance, isAlreadyPast } from './steadyTime';
-import { endStrictIfDue, hasLeft } from './strictMode';
+import { termsOf } from './access';
+import { followClock } from './clock';
+import { noteEvent } from './events';
+import { type Calendar, withCheckpoint } from './ledger';
+import { noteSwitchedOff } from './outages';
+import { isEarlier } from './steadyTime';
+import { hasLeft } from './strictMode';
 
-/** An outage is noted once, however often it is seen; every attempt is noted. */
-export function noteEvent<T extends Calendar>(calendar: T, date: DayDate, event: DayEvent): T {
-  const { events } = dayOn(calendar, date);
-  const last = events.at(-1)?.kind;
-  const isKnown = last === event.kind || (last === 'switched_off' && event.kind === 'found_off');
-  if (isKnown && event.kind !== 'attempt') return calendar;
-  return withDay(calendar, date, { events: [...events, event] });
+function noteVisit(calendar: Calendar, { packageId, label }: ProtectedApp): Calendar {
+  const { unloggedVisit, now: at, steady } = calendar.checkpoint;
+  const noted = noteEvent(calendar, { kind: 'visit', appLabel: label });
+  return withCheckpoint(noted, {
+    unloggedVisit: unloggedVisit ?? { packageId, label, at, steady },
+  });
 }
 
-function stateAt(calendar: Calendar, date: DayDate, at: Instant): SessionState {
-  const { state, checklistCompletedAt, closedAt } = dayOn(calendar, date);
-  if (calendar.checkpoint.missedLog) {
-    if (checklistCompletedAt !== null && at < checklistCompletedAt) return 'pre_checklist';
-    if (closedAt !== null && at < closedAt) return 'open';
-  }
-  return state === 'open' && date !== calendar.checkpoint.date ? 'pre_checklist' : state;
+/** "Nothing new", on the log prompt or on Home. */
+export const noteAnswer = <T extends Calendar>(calendar: T): T =>
+  withCheckpoint(noteEvent(calendar, { kind: 'answered' }), { unloggedVisit: null });
+
+function noteArrival(stored: Calendar, { kind, packageId }: LogEntry): Calendar {
+  const app = stored.apps.find((other) => other.packageId === packageId);
+  if (!app) return stored;
+  const seen = { ...app, lastSeenAt: stored.checkpoint.now };
+  const calendar = { ...stored, apps: stored.apps.map((other) => (other === app ? seen : other)) };
+  if (hasLeft(calendar, app)) return calendar;
+
+  const { covered, countsAttempts, inSession } = termsOf(calendar);
+  if (kind === 'visit') return inSession ? noteVisit(calendar, app) : calendar;
+  // The service can be a step behind the database, so both must hold it an attempt. Of a log that
+  // was missed, only the service can say.
+  const counts = kind === 'attempt' && (countsAttempts || calendar.checkpoint.missedLog);
+  if (counts) return noteEvent(calendar, { kind, appLabel: app.label });
+  return covered ? noteEvent(calendar, { kind: 'covered', appLabel: app.label }) : calendar;
 }
 
-function importArrival(stored: Calendar, entry: LogEntry, app: ProtectedApp): Calendar {
-  const at = entry.wall;
-  const appLabel = app.label;
-  const apps = stored.apps.map((other) => (other === app ? { ...app, lastSeenAt: at } : other));
-  const seen = { ...stored, apps };
-  if (hasLeft(seen, app)) return seen;
-  if (entry.kind === 'visit') return withCheckpoint(seen, { unloggedVisit: { appLabel, at } });
-
-  const { calendar, date } = dayAt(seen, at, entry.zone);
-  // The service can be a step behind the database, and that is not the trader's fault.
-  if (stateAt(calendar, date, at) === 'open') return seen;
-  return noteEvent(calendar, date, { kind: 'attempt', at, appLabel });
+function noteTested(calendar: Calendar, { packageId }: LogEntry): Calendar {
+  const { lockTest } = calendar.checkpoint;
+  if (lockTest?.packageId !== packageId) return calendar;
+  return withCheckpoint(calendar, { lockTest: { ...lockTest, wasCovered: true } });
 }
 
-function importOutage(stored: Calendar, entry: LogEntry, kind: DayEvent['kind']): Calendar {
-  const { calendar, date } = dayAt(stored, entry.wall, entry.zone);
-  if (stateAt(calendar, date, entry.wall) !== 'closed') return stored;
-  return noteEvent(calendar, date, { kind, at: entry.wall, appLabel: null });
-}
-
-function importEntry(stored: Calendar, entry: LogEntry): Calendar {
-  const { checkpoint } = stored;
-  const calendar = isAlreadyPast(checkpoint, entry)
-    ? stored
-    : endStrictIfDue(withCheckpoint(stored, advance(checkpoint, entry)));
-
+function importEntry(stored: Calendar, entry: LogEntry, zone: string): Calendar {
+  const isPast = isEarlier(entry, stored.checkpoint.reading);
+  const calendar = isPast ? stored : followClock(stored, entry, zone);
   switch (entry.kind) {
     case 'attempt':
-    case 'visit': {
-      const app = calendar.apps.find(({ packageId }) => packageId === entry.packageId);
-      return app ? importArrival(calendar, entry, app) : calendar;
-    }
+    case 'covered':
+    case 'visit':
+      return noteArrival(calendar, entry);
+    case 'answered':
+      return noteAnswer(calendar);
+    case 'tested':
+      return noteTested(calendar, entry);
     case 'switched_off':
-      return importOutage(calendar, entry, 'switched_off');
+      return noteSwitchedOff(calendar);
+    case 'stopped':
+      return withCheckpoint(calendar, {
+        blockerDown: calendar.checkpoint.blockerDown ?? 'stopped',
+      });
     case 'started':
-      // A start that follows a boot is no outage: the phone was off.
-      return entry.boot === checkpoint.sighting?.boot
-        ? importOutage(calendar, entry, 'restarted')
-        : calendar;
+      return withCheckpoint(calendar, { blockerDown: null });
     case 'clock_changed':
       return calendar;
   }
 }
 
-/** Puts each new entry of the service's log on the day that it happened. */
+/** Goes through the service's new entries in order, and puts each on the day then in force. */
 export const importLog = (calendar: Calendar, entries: LogEntry[], phoneZone: string): Calendar =>
-  entries
-    .map((entry) => (isKnownZone(entry.zone) ? entry : { ...entry, zone: phoneZone }))
-    .reduce(importEntry, calendar);
+  entries.reduce(
+    (imported, entry) =>
+      importEntry(imported, entry, isKnownZone(entry.zone) ? entry.zone : phoneZone),
+    calendar,
+  );

@@ -2,36 +2,14 @@ import type {
   Checklist,
   DayDate,
   DaySession,
-  Instant,
   Limits,
   PendingSettings,
   Profile,
   ProtectedApp,
   Rule,
-  ClockReading,
-  Span,
-  SteadyTime,
   Trade,
 } from '../model';
-
-/** What the app remembers of its last look at the phone. */
-export interface Checkpoint {
-  /** The day in force. */
-  date: DayDate;
-  seenAt: Instant;
-  /** Stands in for a closed day's own interval once the clock has been moved. */
-  hold: Span | null;
-  /** The latest reading of the phone's clocks, and the steady time at that reading. */
-  sighting: ClockReading | null;
-  steady: SteadyTime;
-  /** When the closed day ends in real time. Strict mode goes by this. */
-  lockEndsAt: SteadyTime | null;
-  /** The log could not be read, so its next entries may be older than the last command. */
-  missedLog: boolean;
-  /** The checklist items ticked so far. */
-  ticks: string[];
-  unloggedVisit: { appLabel: string; at: Instant } | null;
-}
+import type { Checkpoint } from './checkpoint';
 
 /** The records that decide which day it is. */
 export interface Calendar {
@@ -39,21 +17,21 @@ export interface Calendar {
   pending: PendingSettings | null;
   rules: Rule[];
   apps: ProtectedApp[];
-  /** In date order: the day in force, and the stored days around each instant in play. */
+  /** In date order: the week in force, the latest closed days, and those around each instant in play. */
   days: DaySession[];
   checkpoint: Checkpoint;
 }
 
 /** Everything that a command may read or change. Commands return a changed copy. */
 export interface Ledger extends Calendar {
-  /** In the order saved: those of the day in force, and of the day of a trade being changed. */
+  /** In the order saved: all those of the day in force, and of any other day that is in play. */
   trades: Trade[];
   /** The checklist as it was submitted for the day in force. */
   submitted: Checklist;
 }
 
-export function dayOn(calendar: Calendar, date: DayDate): DaySession {
-  const day = calendar.days.find((stored) => stored.date === date);
+export function dayOn({ days }: Pick<Calendar, 'days'>, date: DayDate): DaySession {
+  const day = days.findLast((stored) => stored.date === date);
   if (!day) throw new Error(`The record of ${date} is missing.`);
   return day;
 }
@@ -61,8 +39,7 @@ export function dayOn(calendar: Calendar, date: DayDate): DaySession {
 export const dayInForce = (calendar: Calendar): DaySession =>
   dayOn(calendar, calendar.checkpoint.date);
 
-export const spanInForce = (calendar: Calendar): Span =>
-  calendar.checkpoint.hold ?? dayInForce(calendar);
+export const isClosed = (day: Pick<DaySession, 'state'>): boolean => day.state === 'closed';
 
 export const limitsInForce = (calendar: Calendar): Limits =>
   dayInForce(calendar).limitsSnapshot ?? calendar.profile.limits;
@@ -82,6 +59,9 @@ export const withDay = <T extends Calendar>(
   ...calendar,
   days: calendar.days.map((day) => (day.date === date ? { ...day, ...change } : day)),
 });
+
+export const withToday = <T extends Calendar>(calendar: T, change: Partial<DaySession>): T =>
+  withDay(calendar, calendar.checkpoint.date, change);
 
 export const withCheckpoint = <T extends Calendar>(
   calendar: T,

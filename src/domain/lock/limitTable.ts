@@ -1,6 +1,6 @@
 import type { BigSource } from 'big.js';
 
-import type { CloseReason, Limits } from '../model';
+import type { CloseReason, ClosingLimits, LimitReason } from '../model';
 import type { LimitUsage } from './limitUsage';
 
 export interface CloseWords {
@@ -12,8 +12,8 @@ export interface CloseWords {
 
 /** A limit closes the day once `measure` reaches its value. A switch that is on has the value 1. */
 export interface Limit extends CloseWords {
-  key: keyof Limits;
-  reason: CloseReason;
+  key: keyof ClosingLimits;
+  reason: LimitReason;
   unit: 'switch' | 'count' | 'money';
   /** Cannot be turned off, and leads the checklist. */
   required?: true;
@@ -29,9 +29,8 @@ export interface Limit extends CloseWords {
 }
 
 /** When several are met at once, the first one here gives the reason. */
-export const LIMIT_TABLE: readonly Limit[] = [
-  {
-    key: 'firstLossEndsDay',
+const ENTRIES: Record<keyof ClosingLimits, Omit<Limit, 'key'>> = {
+  firstLossEndsDay: {
     reason: 'loss',
     unit: 'switch',
     title: 'First loss ends the day',
@@ -42,8 +41,7 @@ export const LIMIT_TABLE: readonly Limit[] = [
     ended: 'Your first loss ended the day',
     summary: 'Closed by first loss',
   },
-  {
-    key: 'lossLimit',
+  lossLimit: {
     reason: 'loss_limit',
     unit: 'money',
     negative: true,
@@ -55,8 +53,31 @@ export const LIMIT_TABLE: readonly Limit[] = [
     ended: 'You reached your daily loss limit',
     summary: 'Closed at loss limit',
   },
-  {
-    key: 'maxLosses',
+  weeklyLoss: {
+    reason: 'weekly_loss',
+    unit: 'money',
+    negative: true,
+    title: 'Weekly loss limit',
+    hint: 'Locks until Monday when the week is down this much',
+    measure: ({ weekNet }) => weekNet.neg(),
+    pledge: (amount) => `I know my weekly loss limit: ${amount}`,
+    warning: 'This reaches your weekly loss limit.',
+    ended: 'You reached your weekly loss limit',
+    summary: 'Closed at weekly limit',
+  },
+  giveBack: {
+    reason: 'give_back',
+    unit: 'money',
+    negative: true,
+    title: 'Give-back limit',
+    hint: 'Locks when a winning day falls this far from its peak',
+    measure: ({ givenBack }) => givenBack ?? 0,
+    pledge: (amount) => `I stop if I give back ${amount} from my peak`,
+    warning: 'This reaches your give-back limit.',
+    ended: 'You reached your give-back limit',
+    summary: 'Closed at give-back limit',
+  },
+  maxLosses: {
     reason: 'max_losses',
     unit: 'count',
     title: 'Max losses per day',
@@ -67,8 +88,7 @@ export const LIMIT_TABLE: readonly Limit[] = [
     ended: 'You reached your max losses',
     summary: 'Closed at max losses',
   },
-  {
-    key: 'profitTarget',
+  profitTarget: {
     reason: 'profit_target',
     unit: 'money',
     title: 'Profit target',
@@ -79,8 +99,7 @@ export const LIMIT_TABLE: readonly Limit[] = [
     ended: 'You reached your profit target',
     summary: 'Closed at profit target',
   },
-  {
-    key: 'maxTradesPerDay',
+  maxTradesPerDay: {
     reason: 'max_trades',
     unit: 'count',
     required: true,
@@ -92,7 +111,13 @@ export const LIMIT_TABLE: readonly Limit[] = [
     ended: 'You reached your max trades',
     summary: 'Closed at max trades',
   },
-];
+};
+
+export const limitOf = (key: keyof ClosingLimits): Limit => ({ key, ...ENTRIES[key] });
+
+export const LIMIT_TABLE: readonly Limit[] = (Object.keys(ENTRIES) as (keyof ClosingLimits)[]).map(
+  limitOf,
+);
 
 /** As the checklist and the screens list them. */
 export const LISTED_LIMITS: readonly Limit[] = [
@@ -100,7 +125,22 @@ export const LISTED_LIMITS: readonly Limit[] = [
   ...LIMIT_TABLE.filter((limit) => !limit.required),
 ];
 
-const BY_HAND: CloseWords = { ended: 'You ended your day', summary: 'Ended by you' };
+const WITHOUT_A_LIMIT: Record<Exclude<CloseReason, LimitReason>, CloseWords> = {
+  manual: { ended: 'You ended your day', summary: 'Ended by you' },
+  precaution: {
+    ended: 'A lock may have been lost, so Dawnlatch closed the day',
+    summary: 'Closed to be safe',
+  },
+};
 
-export const closeWords = (reason: CloseReason): CloseWords =>
-  LIMIT_TABLE.find((limit) => limit.reason === reason) ?? BY_HAND;
+const CLOSE_WORDS = {
+  ...(Object.fromEntries<CloseWords>(LIMIT_TABLE.map((limit) => [limit.reason, limit])) as Record<
+    LimitReason,
+    CloseWords
+  >),
+  ...WITHOUT_A_LIMIT,
+};
+
+export const CLOSE_REASONS = Object.keys(CLOSE_WORDS) as CloseReason[];
+
+export const closeWords = (reason: CloseReason): CloseWords => CLOSE_WORDS[reason];

@@ -1,34 +1,95 @@
 import Big from 'big.js';
 
-import type { TradeOutcome } from '../model';
+import type { DayDate, FirstLogged, TradeOutcome } from '../model';
+import { mondayOf } from '../time/dates';
 import { dayInForce, type Ledger, tradesOn } from './ledger';
 
-/** Today's trades as the limits count them. */
+/** A day's trades as the limits count them. */
 export interface LimitUsage {
   trades: number;
   losses: number;
   /** The two differ only in strict mode, after an edit or a deletion. */
   lowestNet: Big;
   highestNet: Big;
+  /** How far the net is below its peak. Null until it has been above zero. */
+  givenBack: Big | null;
+  weekNet: Big;
 }
 
-const pnlOf = (trade: TradeOutcome | undefined) => Big(trade?.pnl ?? 0);
+const ZERO = Big(0);
 
-/** In strict mode each trade counts as it stands or as first logged, whichever is stricter. */
+export const NO_USAGE: LimitUsage = {
+  trades: 0,
+  losses: 0,
+  lowestNet: ZERO,
+  highestNet: ZERO,
+  givenBack: null,
+  weekNet: ZERO,
+};
+
+type Outcome = Omit<TradeOutcome, 'id'> | undefined;
+
+const pnlOf = (trade: Outcome) => (trade?.pnl ? Big(trade.pnl) : ZERO);
+
+/**
+ * Counts the day's next trade. In strict mode it has two versions, and each limit takes the one
+ * that brings it nearer. A deleted trade has only its first.
+ */
+export function countTrade(
+  usage: LimitUsage,
+  asItStands: Outcome,
+  asFirstLogged = asItStands,
+): LimitUsage {
+  const [a, b] = [pnlOf(asItStands), pnlOf(asFirstLogged)];
+  const [low, high] = a.lt(b) ? [a, b] : [b, a];
+  const highestNet = usage.highestNet.plus(high);
+  const fall = usage.givenBack?.minus(low) ?? null;
+  const isAtPeak = highestNet.gt(ZERO) && !fall?.gt(ZERO);
+  return {
+    trades: usage.trades + 1,
+    losses:
+      usage.losses + Number(asItStands?.result === 'loss' || asFirstLogged?.result === 'loss'),
+    lowestNet: usage.lowestNet.plus(low),
+    highestNet,
+    givenBack: isAtPeak ? ZERO : fall,
+    weekNet: usage.weekNet,
+  };
+}
+
+/** The dates from Monday to today. Days after today count in no figure. */
+export function inWeekSoFar(today: DayDate): (date: DayDate) => boolean {
+  const monday = mondayOf(today);
+  return (date) => date >= monday && date <= today;
+}
+
+/** Over all of the week's trades. In strict mode a changed one counts as it was, if that is lower. */
+function weekNetOf({ days, trades, profile, checkpoint }: Ledger): Big {
+  const isInWeek = inWeekSoFar(checkpoint.date);
+  const week = days.filter((day) => isInWeek(day.date));
+  const shortfalls = new Map<string, Big>();
+  for (const original of profile.strict ? week.flatMap((day) => day.firstLogged) : []) {
+    const current = trades.find(
+      ({ id, sessionDate }) => id === original.id && isInWeek(sessionDate),
+    );
+    const shortfall = pnlOf(original).minus(pnlOf(current));
+    if (shortfall.lt(shortfalls.get(original.id) ?? ZERO)) shortfalls.set(original.id, shortfall);
+  }
+  return [...week.map((day) => day.tally.net ?? ZERO), ...shortfalls.values()].reduce<Big>(
+    (sum, amount) => sum.plus(amount),
+    ZERO,
+  );
+}
+
 export function limitUsageOf(ledger: Ledger): LimitUsage {
   const day = dayInForce(ledger);
-  const current = tradesOn(ledger, day.date).filter((trade) => !trade.afterClose);
-  const originals = ledger.profile.strict ? day.firstLogged : [];
-  const ids = new Set([...current, ...originals].map((trade) => trade.id));
-
-  const usage = { trades: ids.size, losses: 0, lowestNet: Big(0), highestNet: Big(0) };
-  for (const id of ids) {
-    const asItStands = current.find((trade) => trade.id === id);
-    const asFirstLogged = originals.find((trade) => trade.id === id) ?? asItStands;
-    const [a, b] = [pnlOf(asItStands), pnlOf(asFirstLogged)];
-    usage.losses += Number(asItStands?.result === 'loss' || asFirstLogged?.result === 'loss');
-    usage.lowestNet = usage.lowestNet.plus(a.lt(b) ? a : b);
-    usage.highestNet = usage.highestNet.plus(a.gt(b) ? a : b);
-  }
-  return usage;
+  const inSession = (trades: FirstLogged[]) =>
+    new Map(trades.filter((trade) => !trade.afterClose).map((trade) => [trade.id, trade]));
+  const current = inSession(tradesOn(ledger, day.date));
+  const originals = inSession(ledger.profile.strict ? day.firstLogged : []);
+  return [...new Map([...originals, ...current]).values()]
+    .sort((a, b) => (a.position ?? 0) - (b.position ?? 0))
+    .reduce((usage, { id }) => countTrade(usage, current.get(id), originals.get(id)), {
+      ...NO_USAGE,
+      weekNet: weekNetOf(ledger),
+    });
 }

@@ -36,8 +36,10 @@ function newDay(gap: Gap, at: Instant, reset: Reset): DaySession {
     state: 'pre_checklist',
     checklistCompletedAt: null,
     limitsSnapshot: null,
+    hoursZone: null,
     closedAt: null,
     closeReason: null,
+    closedApps: [],
     events: [],
     tally: tallyOf([]),
     firstLogged: [],
@@ -57,20 +59,28 @@ function refit(day: DaySession, gap: Gap, at: Instant, reset: Reset): DaySession
   return endsAt === day.endsAt ? day : { ...day, endsAt };
 }
 
+function place(stored: readonly DaySession[], at: Instant, reset: Reset, fit: typeof refit) {
+  const earlier = stored.filter((day) => day.startsAt <= at);
+  const later = stored.slice(earlier.length);
+  const after = later[0];
+  const latest = earlier.pop();
+  const before = latest && fit(latest, { before: earlier.at(-1), after }, at, reset);
+  if (before) earlier.push(before);
+  if (before && at < before.endsAt) return { days: [...earlier, ...later], date: before.date };
+  const day = newDay({ before, after }, at, reset);
+  return { days: [...earlier, day, ...later], date: day.date };
+}
+
 /**
  * Finds the day that an instant falls in, or makes one that fits between its neighbours.
  * `stored` is in date order, and holds the two days that start by `at` and the one after.
  */
-export function placeDay(stored: readonly DaySession[], at: Instant, reset: Reset): Placement {
-  const earlier = stored.filter((day) => day.startsAt <= at);
-  const later = stored.slice(earlier.length);
-  const after = later[0];
+export const placeDay = (stored: readonly DaySession[], at: Instant, reset: Reset): Placement =>
+  place(stored, at, reset, refit);
 
-  const latest = earlier.pop();
-  const before = latest && refit(latest, { before: earlier.at(-1), after }, at, reset);
-  if (before) earlier.push(before);
-  if (before && at < before.endsAt) return { days: [...earlier, ...later], date: before.date };
-
-  const day = newDay({ before, after }, at, reset);
-  return { days: [...earlier, day, ...later], date: day.date };
-}
+/** As `placeDay`, for an instant that is past: no stored day changes. */
+export const placeEarlierDay = (
+  stored: readonly DaySession[],
+  at: Instant,
+  reset: Reset,
+): Placement => place(stored, at, reset, (day) => day);

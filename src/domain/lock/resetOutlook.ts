@@ -1,6 +1,7 @@
 import type { Instant, LocalTime, ResetSetting } from '../model';
 import { dateAt, endOfDate, resetOf } from '../time/reset';
-import { dayInForce, dayOn, type Ledger, spanInForce } from './ledger';
+import { dayInForce, dayOn, type Ledger } from './ledger';
+import { asOf } from './outlook';
 import { placeDay } from './placeDay';
 import { applySettings } from './settings';
 
@@ -21,11 +22,11 @@ export function resetOutlook(
   reset: ResetSetting,
   localTime: LocalTime,
 ): ResetOutlook {
-  const saved = applySettings(ledger, { reset }, localTime);
-  const { endsAt } = spanInForce(saved);
+  const saved = applySettings(asOf(ledger, localTime), { reset }, localTime);
+  const { endsAt } = dayInForce(saved);
   if (saved.checkpoint.date > ledger.checkpoint.date) return { effect: 'ends_today', endsAt };
   if (!dayInForce(saved).limitsSnapshot) return { effect: 'at_once', endsAt };
 
   const { days, date } = placeDay(saved.days, endsAt, resetOf(reset, localTime.region.zone));
-  return { effect: 'next_day', endsAt, nextEndsAt: dayOn({ ...saved, days }, date).endsAt };
+  return { effect: 'next_day', endsAt, nextEndsAt: dayOn({ days }, date).endsAt };
 }

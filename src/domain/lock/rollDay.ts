@@ -1,18 +1,38 @@
-import type { DayDate, Instant, LocalTime } from '../model';
-import { dayAt } from './dayAt';
-import { type Calendar, dayInForce, dayOn, spanInForce, withDay, withCheckpoint } from './ledger';
-import { deadlineAfter } from './steadyTime';
+import type { DayDate, Instant } from '../model';
+import { resetOf } from '../time/reset';
+import { accessKindOf, termsOf } from './access';
+import { noteOnce } from './events';
+import { fixDay } from './fixDay';
+import { type Calendar, dayInForce, limitsInForce, withCheckpoint, withToday } from './ledger';
+import { placeDay } from './placeDay';
+import { keepClosedApps } from './protectedApps';
 import { hasLeft } from './strictMode';
 
+/** A day that was left open needs its checklist again. */
+export const withoutSession = <T extends Calendar>(calendar: T): T =>
+  dayInForce(calendar).state === 'open'
+    ? withToday(calendar, { state: 'pre_checklist' })
+    : calendar;
+
 function enterDay<T extends Calendar>(calendar: T, date: DayDate): T {
-  const entered = withCheckpoint(calendar, {
-    date,
-    ticks: [],
-    unloggedVisit: null,
-    lockEndsAt: null,
-  });
-  const wasLeftOpen = dayOn(calendar, date).state === 'open';
-  return wasLeftOpen ? withDay(entered, date, { state: 'pre_checklist' }) : entered;
+  const { timeOff, steady } = calendar.checkpoint;
+  return withoutSession(
+    withCheckpoint(calendar, {
+      date,
+      ticks: [],
+      unloggedVisit: null,
+      movedToday: 0,
+      timeOff: timeOff.filter(({ endsAt, isLifted }) => endsAt > steady && !isLifted),
+    }),
+  );
+}
+
+function toClocksDay<T extends Calendar>(calendar: T, at: Instant, zone: string): T {
+  const { days, date } = placeDay(calendar.days, at, resetOf(calendar.profile, zone));
+  const placed = { ...calendar, days };
+  const wasRenamed = !days.some((day) => day.date === calendar.checkpoint.date);
+  if (wasRenamed) return withCheckpoint(placed, { date });
+  return date === calendar.checkpoint.date ? placed : enterDay(placed, date);
 }
 
 function applyPending<T extends Calendar>(calendar: T): T {
@@ -21,24 +41,26 @@ function applyPending<T extends Calendar>(calendar: T): T {
   return { ...calendar, profile: { ...profile, limits: pending.limits }, pending: null };
 }
 
-function releaseApps<T extends Calendar>(calendar: T): T {
-  if (dayInForce(calendar).state === 'closed') return calendar;
-  return { ...calendar, apps: calendar.apps.filter((app) => !hasLeft(calendar, app)) };
+/** A strict day and a day off do not wait for a checklist to fix them. */
+function fixEarly<T extends Calendar>(calendar: T, zone: string): T {
+  const isOff = accessKindOf(calendar) === 'day_off';
+  if (!isOff && !calendar.profile.strict) return calendar;
+  const fixed = fixDay(calendar, limitsInForce(calendar), zone);
+  return isOff ? noteOnce(fixed, { kind: 'day_off' }) : fixed;
 }
 
-/** Kept up to date outside strict mode too, so that it can be switched on while closed. */
-function timeLock<T extends Calendar>(calendar: T, now: Instant): T {
-  const { profile, checkpoint } = calendar;
-  if (dayInForce(calendar).state !== 'closed') return calendar;
-  if (profile.strict && checkpoint.lockEndsAt !== null) return calendar;
-  const left = spanInForce(calendar).endsAt - now;
-  return withCheckpoint(calendar, { lockEndsAt: deadlineAfter(checkpoint, now, left) });
+const releaseApps = <T extends Calendar>(calendar: T): T =>
+  termsOf(calendar).holding
+    ? calendar
+    : { ...calendar, apps: calendar.apps.filter((app) => !hasLeft(calendar, app)) };
+
+/** Makes the day that governs the app's time `now` the day in force. */
+export function rollDay<T extends Calendar>(stored: T, now: Instant, zone: string): T {
+  const seen = withCheckpoint(stored, { now, zone });
+  const current = seen.checkpoint.clockOffset === 0 ? toClocksDay(seen, now, zone) : seen;
+  return keepClosedApps(fixEarly(applyPending(current), zone));
 }
 
-/** Makes the day that governs `now` the day in force. */
-export function rollDay<T extends Calendar>(stored: T, { now, region }: LocalTime): T {
-  const { calendar, date, hold } = dayAt(stored, now, region.zone);
-  const seen = withCheckpoint(calendar, { hold, seenAt: now });
-  const current = date === seen.checkpoint.date ? seen : enterDay(seen, date);
-  return timeLock(releaseApps(applyPending(current)), now);
-}
+/** As `rollDay`, for when Dawnlatch itself is open: only then does an unticked app leave the list. */
+export const settleDay = <T extends Calendar>(calendar: T, zone: string): T =>
+  releaseApps(rollDay(calendar, calendar.checkpoint.now, zone));

@@ -1,42 +1,28 @@
-import type { DaySession, LocalTime, ResetSetting } from '../model';
+import type { AppChoice, DaySession, LocalTime, ResetSetting } from '../model';
 import { resetOf } from '../time/reset';
-import type { Calendar, Ledger, Checkpoint } from './ledger';
+import { firstCheckpoint } from './checkpoint';
+import type { Calendar, Ledger } from './ledger';
 import { placeDay } from './placeDay';
-import { type AppChoice, chooseApps } from './protectedApps';
+import { chooseApps } from './protectedApps';
 import { applySettings, type Settings } from './settings';
 
 export interface SetUp extends Settings {
   apps: AppChoice[];
 }
 
-/** The first look at this phone, for a new profile or for restored days. */
-export function firstLook(
+/** The first day on this phone, for a new profile or among restored days. */
+export function firstDay(
   stored: readonly DaySession[],
   reset: ResetSetting,
-  { now, region }: LocalTime,
+  localTime: LocalTime,
 ): Pick<Calendar, 'days' | 'checkpoint'> {
-  const { days, date } = placeDay(stored, now, resetOf(reset, region.zone));
-  const checkpoint: Checkpoint = {
-    date,
-    seenAt: now,
-    hold: null,
-    sighting: null,
-    steady: 0,
-    lockEndsAt: null,
-    missedLog: false,
-    ticks: [],
-    unloggedVisit: null,
-  };
-  const isLeftOpen = (day: DaySession) => day.date === date && day.state === 'open';
-  return {
-    days: days.map((day) => (isLeftOpen(day) ? { ...day, state: 'pre_checklist' } : day)),
-    checkpoint,
-  };
+  const { days, date } = placeDay(stored, localTime.now, resetOf(reset, localTime.region.zone));
+  return { days, checkpoint: firstCheckpoint(date, localTime) };
 }
 
 export function startLedger(profileId: string, setUp: SetUp, localTime: LocalTime): Ledger {
   const { traderType, limits, strict, reset, rules, apps } = setUp;
-  const { days, checkpoint } = firstLook([], reset, localTime);
+  const { days, checkpoint } = firstDay([], reset, localTime);
   const empty: Ledger = {
     days,
     checkpoint,
@@ -47,6 +33,7 @@ export function startLedger(profileId: string, setUp: SetUp, localTime: LocalTim
       ...reset,
       strict,
       strictEndsAt: null,
+      currency: null,
       createdAt: localTime.now,
     },
     pending: null,
@@ -55,5 +42,5 @@ export function startLedger(profileId: string, setUp: SetUp, localTime: LocalTim
     trades: [],
     submitted: { sessionDate: checkpoint.date, items: [] },
   };
-  return chooseApps(applySettings(empty, { rules }, localTime), apps, localTime.now);
+  return chooseApps(applySettings(empty, { rules }, localTime), apps);
 }

@@ -1,10 +1,11 @@
-import type { Instant, Limits, LocalTime, ResetSetting, Rule, TraderType } from '../model';
+import type { Instant, Limits, LocalTime, Profile, ResetSetting, Rule, TraderType } from '../model';
 import { addDays } from '../time/dates';
-import { closeIfLimitMet, limitMet } from './closing';
-import { dayInForce, type Ledger, withDay } from './ledger';
+import { termsOf } from './access';
+import { closeIfLimitMet } from './closing';
+import { fixDay } from './fixDay';
+import { dayInForce, type Ledger, limitsInForce } from './ledger';
 import { sameLimits, tighterOf } from './limits';
-import type { Limit } from './limitTable';
-import { rollDay } from './rollDay';
+import { settleDay } from './rollDay';
 import { chooseStrict } from './strictMode';
 
 export type RuleEntry = Pick<Rule, 'id' | 'text' | 'enabled'>;
@@ -18,13 +19,16 @@ export interface Settings {
   reset: ResetSetting;
 }
 
-function withLimits(ledger: Ledger, saved: Limits): Ledger {
-  const { date, state, limitsSnapshot } = dayInForce(ledger);
-  if (!limitsSnapshot) return { ...ledger, profile: { ...ledger.profile, limits: saved } };
+export type SettingsChange = Partial<Settings & Pick<Profile, 'currency'>>;
 
-  const limits = state === 'closed' ? limitsSnapshot : tighterOf(limitsSnapshot, saved);
+function withLimits(ledger: Ledger, saved: Limits, phoneZone: string): Ledger {
+  const { date, limitsSnapshot, hoursZone } = dayInForce(ledger);
+  if (!limitsSnapshot) return { ...ledger, profile: { ...ledger.profile, limits: saved } };
+  const limits = termsOf(ledger).defersChanges
+    ? limitsSnapshot
+    : tighterOf(limitsSnapshot, saved, hoursZone ?? phoneZone);
   return {
-    ...withDay(ledger, date, { limitsSnapshot: limits }),
+    ...fixDay(ledger, limits, phoneZone),
     profile: { ...ledger.profile, limits },
     pending: sameLimits(limits, saved) ? null : { limits: saved, effectiveDate: addDays(date, 1) },
   };
@@ -39,20 +43,24 @@ const toRules = (ledger: Ledger, entries: RuleEntry[], now: Instant): Rule[] =>
     createdAt: ledger.rules.find((rule) => rule.id === id)?.createdAt ?? now,
   }));
 
-/** The limit that today's trades already meet, were these limits saved. */
-export const limitMetByChanging = (ledger: Ledger, limits: Limits): Limit | null =>
-  limitMet(withLimits(ledger, limits));
-
 /** Pure, so a form can also call it to show what saving would do. */
 export function applySettings(
   stored: Ledger,
-  { traderType = stored.profile.traderType, limits, rules, strict, reset }: Partial<Settings>,
+  change: SettingsChange,
   localTime: LocalTime,
 ): Ledger {
-  const { now } = localTime;
-  let ledger = { ...stored, profile: { ...stored.profile, ...reset, traderType } };
-  if (rules) ledger = { ...ledger, rules: toRules(ledger, rules, now) };
-  if (strict !== undefined) ledger = chooseStrict(ledger, strict, now);
-  if (limits) ledger = withLimits(ledger, limits);
-  return rollDay(closeIfLimitMet(ledger, now), localTime);
+  const { profile } = stored;
+  const { traderType = profile.traderType, currency = profile.currency } = change;
+  const { limits, rules, strict, reset } = change;
+  const { zone } = localTime.region;
+
+  let ledger = { ...stored, profile: { ...profile, ...reset, traderType, currency } };
+  if (rules) ledger = { ...ledger, rules: toRules(ledger, rules, localTime.now) };
+  if (strict !== undefined) ledger = chooseStrict(ledger, strict);
+  if (limits) ledger = withLimits(ledger, limits, zone);
+
+  const countsTheSame =
+    ledger.profile.strict === profile.strict &&
+    sameLimits(limitsInForce(ledger), limitsInForce(stored));
+  return settleDay(countsTheSame ? ledger : closeIfLimitMet(ledger, zone), zone);
 }

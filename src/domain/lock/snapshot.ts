@@ -1,52 +1,112 @@
-import memoizeOne from 'memoize-one';
+import isEqual from 'fast-deep-equal';
 
-import type { Snapshot } from '../blocker';
-import type { DayDate, Instant, LocalTime, TimeOfDay } from '../model';
-import { addDays } from '../time/dates';
-import { dateAt, endOfDate, resetOf } from '../time/reset';
-import { closeSentence } from './closing';
-import { type Calendar, dayInForce, spanInForce } from './ledger';
+import type { CoverWords, Snapshot } from '../blocker';
+import type { Region } from '../model';
+import { termsOf } from './access';
+import { lockWordsOf } from './accessWords';
+import { isClockMoved, SMALL_MOVES_MS } from './clock';
+import { dayInForce, type Ledger, limitsInForce } from './ledger';
+import { limitUsageOf } from './limitUsage';
+import { newcomersOf } from './newApps';
+import { timeOf, timeOfReading } from './steadyTime';
+import { type Period, runsOnRealTime, timelineOf } from './timeline';
 
-/** How long the overlay keeps its countdown while Dawnlatch is not opened. */
-const RESETS_AHEAD = 35;
+const CLOCK_NOTE = 'The phone’s clock was moved, which does not shorten this.';
 
-const resetsAfter = memoizeOne((end: Instant, date: DayDate, time: TimeOfDay, zone: string) => {
-  const reset = { time, zone };
-  const byClock = dateAt(end, reset);
-  const first = byClock > date ? byClock : addDays(date, 1);
-  return Array.from({ length: RESETS_AHEAD }, (_, day) => endOfDate(addDays(first, day), reset));
-});
+const TEST_WORDS: CoverWords = {
+  look: 'plain',
+  title: 'The lock works',
+  reason: 'This is only a test. {app} is covered like this whenever it is locked.',
+  countdownLabel: '',
+  note: 'This does not count against your streak.',
+};
 
-/** The ends of the days that follow the day in force. */
-function comingResets(calendar: Calendar, phoneZone: string): Instant[] {
-  const { time, zone } = resetOf(calendar.profile, phoneZone);
-  const { hold, date } = calendar.checkpoint;
-  // What follows a hold is up to the clock alone, which may be far from the held date.
-  return resetsAfter(spanInForce(calendar).endsAt, hold ? '' : date, time, zone);
+export interface Publishing extends Pick<Snapshot, 'logSeen' | 'logCursor'> {
+  region: Region;
+  /** While nothing can be saved no checklist can be done, so opening an app is no attempt. */
+  canSave: boolean;
 }
 
-/** Where the countdown's ring starts: at the close, moved along with a hold. */
-export function ringStart(calendar: Calendar): Instant {
-  const day = dayInForce(calendar);
-  return (day.closedAt ?? day.startsAt) + spanInForce(calendar).endsAt - day.endsAt;
+function promptOf(ledger: Ledger): Snapshot['prompt'] {
+  const { promptAfter, maxTradesPerDay, firstLossEndsDay } = limitsInForce(ledger);
+  if (promptAfter === null || !termsOf(ledger).inSession) return null;
+  const visit = ledger.checkpoint.unloggedVisit;
+  return {
+    after: promptAfter * 60_000,
+    startedAt: visit && timeOf(ledger.checkpoint, visit.steady),
+    startedIn: visit?.packageId ?? '',
+    title: 'Anything to log?',
+    reason: 'You opened {app} at {time}, and have logged nothing since.',
+    figure: `${limitUsageOf(ledger).trades} / ${maxTradesPerDay}`,
+    caption: firstLossEndsDay ? 'trades used · your first loss ends the day' : 'trades used',
+  };
+}
+
+function leaseOf(ledger: Ledger): Snapshot['lease'] {
+  if (runsOnRealTime(ledger)) return null;
+  const { startsAt, endsAt } = dayInForce(ledger);
+  const slack = Math.max(0, SMALL_MOVES_MS - ledger.checkpoint.movedToday);
+  return { from: startsAt, until: endsAt, slack };
 }
 
 /** With no profile there are no packages, so nothing is locked. */
 export function snapshotOf(
-  calendar: Calendar | null,
-  logCursor: number,
-  { now, region }: LocalTime,
+  ledger: Ledger | null,
+  { region, canSave, ...log }: Publishing,
 ): Snapshot {
-  const day = calendar && dayInForce(calendar);
-  const span = calendar ? spanInForce(calendar) : { startsAt: now, endsAt: now + 1 };
+  // With no periods, the packages are covered and nothing counts.
+  const bare: Snapshot = {
+    packages: ledger?.apps.map((app) => app.packageId).sort() ?? [],
+    newcomers: [],
+    clocks: { wall: 0, elapsed: 0, boot: 0 },
+    now: 0,
+    words: [],
+    periods: [],
+    lease: null,
+    prompt: null,
+    test: null,
+    ...log,
+  };
+  if (!ledger?.checkpoint.reading) return bare;
+
+  const { checkpoint } = ledger;
+  const words: CoverWords[] = [];
+  function indexOf(wanted: CoverWords) {
+    const index = words.findIndex((other) => isEqual(other, wanted));
+    return index < 0 ? words.push(wanted) - 1 : index;
+  }
+
+  function flatten({ wall, real, access, isReal, isAfterMove, alsoCovers = [] }: Period) {
+    const said = lockWordsOf(access, region);
+    const namesMove = isReal && (isAfterMove ?? isClockMoved(checkpoint));
+    return {
+      wallFrom: wall?.startsAt ?? null,
+      wallUntil: wall?.endsAt ?? null,
+      realFrom: real?.startsAt ?? null,
+      realUntil: real?.endsAt ?? null,
+      words: said && indexOf(namesMove ? { ...said, note: CLOCK_NOTE } : said),
+      alsoCovers,
+      counts: access.countsAttempts && canSave && !isAfterMove,
+      ringFrom: access.since,
+      ringUntil: access.until,
+      ringIsReal: isReal,
+    };
+  }
+
+  const { lockTest } = checkpoint;
   return {
-    packages: calendar?.apps.map((app) => app.packageId).sort() ?? [],
-    state: day?.state ?? 'pre_checklist',
-    reason: day ? closeSentence(day, region) : '',
-    validFrom: span.startsAt,
-    validUntil: span.endsAt,
-    ringFrom: calendar ? ringStart(calendar) : now,
-    resets: calendar ? comingResets(calendar, region.zone) : [],
-    logCursor,
+    ...bare,
+    newcomers: newcomersOf(ledger),
+    clocks: ledger.checkpoint.reading,
+    now: timeOfReading(checkpoint),
+    periods: timelineOf(ledger, region.zone).map(flatten),
+    lease: leaseOf(ledger),
+    prompt: promptOf(ledger),
+    test: lockTest && {
+      packageId: lockTest.packageId,
+      until: timeOf(checkpoint, lockTest.endsAt),
+      words: indexOf(TEST_WORDS),
+    },
+    words,
   };
 }

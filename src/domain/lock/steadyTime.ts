@@ -1,29 +1,27 @@
-import type { Instant, ClockReading, SteadyTime } from '../model';
-import type { Checkpoint } from './ledger';
+import type { ClockReading, Instant, SteadyTime } from '../model';
+import type { Checkpoint } from './checkpoint';
 
 /**
- * Moves steady time on to a new reading. While the phone stays on, elapsed time counts. Across a
- * restart only the wall clock can say how long it was off, measured from the last reading so that
- * a jump seen before it is left out.
+ * The real time between two readings. While the phone stays on, elapsed time counts. Across a
+ * restart only the phone's clock can say how long it was off.
  */
-export function advance(
-  { sighting: last, steady }: Checkpoint,
-  { wall, elapsed, boot }: ClockReading,
-) {
-  const sighting = { wall, elapsed, boot };
-  if (!last) return { sighting, steady };
+export function realTimeBetween(last: ClockReading, { wall, elapsed, boot }: ClockReading): number {
   const stayedOn = boot === last.boot && elapsed >= last.elapsed;
-  const passed = stayedOn ? elapsed - last.elapsed : Math.max(wall - last.wall, elapsed);
-  return { sighting, steady: steady + passed };
+  return stayedOn ? elapsed - last.elapsed : Math.max(wall - last.wall, elapsed);
 }
 
-export const isAlreadyPast = ({ sighting: last }: Checkpoint, seen: ClockReading): boolean =>
-  last !== null && seen.boot === last.boot && seen.elapsed < last.elapsed;
+export const isEarlier = (reading: ClockReading, than: ClockReading | null): boolean =>
+  than !== null &&
+  (reading.boot < than.boot || (reading.boot === than.boot && reading.elapsed < than.elapsed));
+
+/** The app's time at the latest reading. `now` is later if the clocks could not be read since. */
+export const timeOfReading = ({ reading, clockOffset, now }: Checkpoint): Instant =>
+  reading ? reading.wall - clockOffset : now;
 
 /** When the clocks could not be read, time since the last reading only pushes a deadline later. */
-export const deadlineAfter = (checkpoint: Checkpoint, now: Instant, duration: number): SteadyTime =>
-  checkpoint.steady + Math.max(0, now - (checkpoint.sighting?.wall ?? now)) + duration;
+export const deadlineAfter = (checkpoint: Checkpoint, duration: number): SteadyTime =>
+  checkpoint.steady + Math.max(0, checkpoint.now - timeOfReading(checkpoint)) + duration;
 
-/** What the phone's clock will show at a deadline, if nobody moves it. */
-export const wallTimeOf = (checkpoint: Checkpoint, deadline: SteadyTime): Instant =>
-  (checkpoint.sighting?.wall ?? checkpoint.seenAt) + deadline - checkpoint.steady;
+/** The app's time at a deadline, if nobody moves the clock. */
+export const timeOf = (checkpoint: Checkpoint, deadline: SteadyTime): Instant =>
+  timeOfReading(checkpoint) + deadline - checkpoint.steady;

@@ -1,12 +1,13 @@
-import type { Instant, ProtectedApp, SteadyTime } from '../model';
-import { type Calendar, dayInForce } from './ledger';
+import type { ProtectedApp, SteadyTime } from '../model';
+import { DAY } from '../time/units';
+import type { Calendar } from './ledger';
 import { deadlineAfter } from './steadyTime';
 
-const COOLING_OFF_MS = 24 * 60 * 60 * 1000;
+export const COOLING_OFF_MS = DAY;
 
 /** When something loosened now in strict mode takes effect. */
-export const afterCoolingOff = (calendar: Calendar, now: Instant): SteadyTime =>
-  deadlineAfter(calendar.checkpoint, now, COOLING_OFF_MS);
+export const afterCoolingOff = (calendar: Calendar): SteadyTime =>
+  deadlineAfter(calendar.checkpoint, COOLING_OFF_MS);
 
 const isDue = ({ checkpoint }: Calendar, deadline: SteadyTime | null) =>
   deadline !== null && deadline <= checkpoint.steady;
@@ -18,9 +19,9 @@ export const hasLeft = (calendar: Calendar, app: ProtectedApp): boolean =>
 export const isStrictChosen = ({ profile }: Calendar): boolean =>
   profile.strict && profile.strictEndsAt === null;
 
-export function chooseStrict<T extends Calendar>(calendar: T, on: boolean, now: Instant): T {
+export function chooseStrict<T extends Calendar>(calendar: T, on: boolean): T {
   if (on === isStrictChosen(calendar)) return calendar;
-  const strictEndsAt = on ? null : afterCoolingOff(calendar, now);
+  const strictEndsAt = on ? null : afterCoolingOff(calendar);
   return { ...calendar, profile: { ...calendar.profile, strict: true, strictEndsAt } };
 }
 
@@ -28,17 +29,3 @@ export const endStrictIfDue = <T extends Calendar>(calendar: T): T =>
   isDue(calendar, calendar.profile.strictEndsAt)
     ? { ...calendar, profile: { ...calendar.profile, strict: false, strictEndsAt: null } }
     : calendar;
-
-/** A deadline set while the clocks could not be read is late by any jump, which can be years. */
-export function capDeadlines(calendar: Calendar): Calendar {
-  const { profile, apps, checkpoint } = calendar;
-  const { startsAt, endsAt } = dayInForce(calendar);
-  const cap = (deadline: SteadyTime | null, longest: number) =>
-    deadline === null ? null : Math.min(deadline, checkpoint.steady + longest);
-  return {
-    ...calendar,
-    profile: { ...profile, strictEndsAt: cap(profile.strictEndsAt, COOLING_OFF_MS) },
-    apps: apps.map((app) => ({ ...app, leavesAt: cap(app.leavesAt, COOLING_OFF_MS) })),
-    checkpoint: { ...checkpoint, lockEndsAt: cap(checkpoint.lockEndsAt, endsAt - startsAt) },
-  };
-}

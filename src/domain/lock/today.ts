@@ -1,23 +1,24 @@
-import type { ChecklistItem, DaySession, Instant, Limits, Region, Trade, Verdict } from '../model';
+import type { ChecklistItem, DaySession, Limits, Region, Trade, Verdict } from '../model';
 import { type DayVerdict, type Streak, streakOf, weekVerdicts } from '../review/streak';
 import { blockedAttempts, verdictOf } from '../review/verdict';
+import { type Access, accessOf } from './access';
 import { checklistOf } from './checklist';
-import { dayInForce, type Ledger, limitsInForce, spanInForce, tradesOn } from './ledger';
+import { isClockMoved } from './clock';
+import { dayInForce, type Ledger, limitsInForce, tradesOn } from './ledger';
 import { type Headroom, headroomOf } from './limits';
-import { ringStart } from './snapshot';
 import { limitUsageOf } from './limitUsage';
 
-/** The day in force, as the screens show it. */
+/** The day in force, as the screens show it. Its instants are in the app's time. */
 export interface Today {
   day: DaySession;
-  /** The countdown's target. Use this, not the day's stored end, which a hold overrides. */
-  endsAt: Instant;
-  ringFrom: Instant;
+  access: Access;
+  /** The phone's clock was moved, and the day goes on as if it had not been. */
+  isClockMoved: boolean;
   limits: Limits;
   /** The n of "n / max". */
   used: number;
   headroom: Headroom[];
-  /** Newest first, with those logged after the close. */
+  /** Latest first, with those logged after the close. */
   trades: Trade[];
   checklist: ChecklistItem[];
   blockedAttempts: number;
@@ -32,12 +33,14 @@ export function todayOf(ledger: Ledger, verdicts: readonly DayVerdict[], region:
   const usage = limitUsageOf(ledger);
   return {
     day,
-    endsAt: spanInForce(ledger).endsAt,
-    ringFrom: ringStart(ledger),
+    access: accessOf(ledger, region.zone),
+    isClockMoved: isClockMoved(ledger.checkpoint),
     limits,
     used: usage.trades,
     headroom: headroomOf(limits, usage, region),
-    trades: tradesOn(ledger, day.date).reverse(),
+    trades: tradesOn(ledger, day.date).sort(
+      (a, b) => b.loggedAt - a.loggedAt || b.position - a.position,
+    ),
     checklist: checklistOf(ledger, region),
     blockedAttempts: blockedAttempts(day),
     verdict: verdictOf(day),

@@ -1,22 +1,23 @@
-import type { DayDate, LocalTime, Screenshot, Trade } from '../model';
-import { tallyOf } from '../money/tally';
+import type { DayDate, Instant, LocalTime, Screenshot, Trade } from '../model';
 import { Refusal } from '../refusal';
-import { closeIfLimitMet, limitMet } from './closing';
-import {
-  dayInForce,
-  type Ledger,
-  limitsInForce,
-  tradesOn,
-  withDay,
-  withCheckpoint,
-} from './ledger';
+import { resetOf } from '../time/reset';
+import { refuseUnlessAllowed, termsOf } from './access';
+import { dayOn, type Ledger, limitsInForce } from './ledger';
 import { needsAmounts } from './limits';
-import type { Limit } from './limitTable';
+import { placeEarlierDay } from './placeDay';
+import { changeTrades, nextPosition, wasAfterClose } from './tradeChanges';
 
 /** What the trader enters. The form makes the id, so that saving twice makes one trade. */
-export type TradeEntry = Pick<Trade, 'id' | 'instrument' | 'direction' | 'result' | 'pnl' | 'note'>;
+export interface TradeEntry extends Pick<
+  Trade,
+  'id' | 'instrument' | 'direction' | 'result' | 'pnl' | 'note' | 'tags'
+> {
+  /** When it happened. Null is now for a new trade, and unchanged for an edit. */
+  at: Instant | null;
+}
 
 export const AMOUNT_NEEDED = 'Enter the amount: your loss limit or profit target counts it.';
+export const TIME_TO_COME = 'That time is still to come. Choose an earlier one.';
 
 export const lacksAmount = ({ result, pnl }: Pick<Trade, 'result' | 'pnl'>): boolean =>
   result !== 'breakeven' && pnl === null;
@@ -29,80 +30,66 @@ function storedTrade(ledger: Ledger, id: string): Trade {
   return trade;
 }
 
-function withTrades(ledger: Ledger, date: DayDate, trades: Trade[]): Ledger {
-  const changed = { ...ledger, trades };
-  return withDay(changed, date, { tally: tallyOf(tradesOn(changed, date)) });
-}
-
-function keepFirstLogged(ledger: Ledger, { id, result, pnl, ...trade }: Trade): Ledger {
-  const { date, firstLogged } = dayInForce(ledger);
-  const counts = ledger.profile.strict && trade.sessionDate === date && !trade.afterClose;
-  if (!counts || firstLogged.some((original) => original.id === id)) return ledger;
-  return withDay(ledger, date, { firstLogged: [...firstLogged, { id, result, pnl }] });
-}
-
-const swap = (ledger: Ledger, changed: Trade) =>
-  ledger.trades.map((trade) => (trade.id === changed.id ? changed : trade));
-
-function withEntry(ledger: Ledger, entry: TradeEntry, now: number): Ledger {
-  const stored = findTrade(ledger, entry.id);
-  if (stored) {
-    const trades = swap(ledger, { ...stored, ...entry, updatedAt: now });
-    return withTrades(keepFirstLogged(ledger, stored), stored.sessionDate, trades);
-  }
-  const { date, state } = dayInForce(ledger);
-  const trade: Trade = {
-    ...entry,
+/** How a trade joins a day: today's is logged, and an earlier one's is a journal entry. */
+function joining(ledger: Ledger, date: DayDate, at: Instant) {
+  const isToday = date === ledger.checkpoint.date;
+  if (isToday) refuseUnlessAllowed(ledger, 'logTrade');
+  return {
     sessionDate: date,
-    position: (tradesOn(ledger, date).at(-1)?.position ?? 0) + 1,
-    afterClose: state === 'closed',
-    loggedAt: now,
-    updatedAt: now,
-    screenshots: [],
+    position: nextPosition(ledger, date),
+    addedLater: !isToday,
+    afterClose: isToday ? !termsOf(ledger).inSession : wasAfterClose(dayOn(ledger, date), at),
   };
-  return withTrades(withCheckpoint(ledger, { unloggedVisit: null }), date, [
-    ...ledger.trades,
-    trade,
-  ]);
 }
 
-export function recordTrade(ledger: Ledger, entry: TradeEntry, { now }: LocalTime): Ledger {
-  const { date, state } = dayInForce(ledger);
-  const stored = findTrade(ledger, entry.id);
-  if (!stored && state === 'pre_checklist') {
-    throw new Refusal('Complete today’s checklist before you log a trade.');
-  }
-  const isTodays = (stored?.sessionDate ?? date) === date;
+/** Saves an entry, new or edited, without asking for its amount. */
+export function withEntry(
+  stored: Ledger,
+  { at, ...entry }: TradeEntry,
+  localTime: LocalTime,
+): Ledger {
+  const { now, region } = localTime;
+  const old = findTrade(stored, entry.id);
+  const isTimed = at !== null && at !== old?.loggedAt;
+  if (isTimed && at > now) throw new Refusal(TIME_TO_COME);
+
+  const { days, date } = isTimed
+    ? placeEarlierDay(stored.days, at, resetOf(stored.profile, region.zone))
+    : { days: stored.days, date: old?.sessionDate ?? stored.checkpoint.date };
+  const ledger = { ...stored, days };
+  const loggedAt = at ?? old?.loggedAt ?? now;
+  const fresh = { openedAt: null, notLogged: false, screenshots: [] };
+  const placed =
+    old?.sessionDate === date ? old : { ...fresh, ...old, ...joining(ledger, date, loggedAt) };
+  return changeTrades(
+    ledger,
+    { saved: [{ ...placed, ...entry, loggedAt, updatedAt: now }] },
+    region.zone,
+  );
+}
+
+export function recordTrade(stored: Ledger, entry: TradeEntry, localTime: LocalTime): Ledger {
+  const ledger = withEntry(stored, entry, localTime);
+  const isTodays = storedTrade(ledger, entry.id).sessionDate === ledger.checkpoint.date;
   if (isTodays && needsAmounts(limitsInForce(ledger)) && lacksAmount(entry)) {
     throw new Refusal(AMOUNT_NEEDED);
   }
-  return closeIfLimitMet(withEntry(ledger, entry, now), now);
+  return ledger;
 }
 
 export const reviseTrade = (ledger: Ledger, entry: TradeEntry, localTime: LocalTime): Ledger =>
   recordTrade(ledger, { ...entry, id: storedTrade(ledger, entry.id).id }, localTime);
 
-/** The limit that saving this entry, new or edited, would close the day on. */
-export const limitMetBySaving = (ledger: Ledger, entry: TradeEntry): Limit | null =>
-  limitMet(withEntry(ledger, entry, ledger.checkpoint.seenAt));
-
-function without(ledger: Ledger, trade: Trade): Ledger {
-  const others = ledger.trades.filter(({ id }) => id !== trade.id);
-  return withTrades(keepFirstLogged(ledger, trade), trade.sessionDate, others);
-}
-
 /** Deleting a win can take the day's net down to its loss limit, and a loss up to its target. */
-export const limitMetByDeleting = (ledger: Ledger, trade: Trade): Limit | null =>
-  limitMet(without(ledger, trade));
-
-export const removeTrade = (ledger: Ledger, id: string, { now }: LocalTime): Ledger =>
-  closeIfLimitMet(without(ledger, storedTrade(ledger, id)), now);
+export const removeTrade = (ledger: Ledger, id: string, { region }: LocalTime): Ledger =>
+  changeTrades(ledger, { deleted: [storedTrade(ledger, id).id] }, region.zone);
 
 export function changeScreenshots(
   ledger: Ledger,
   id: string,
   change: (screenshots: Screenshot[]) => Screenshot[],
 ): Ledger {
-  const trade = storedTrade(ledger, id);
-  return { ...ledger, trades: swap(ledger, { ...trade, screenshots: change(trade.screenshots) }) };
+  const stored = storedTrade(ledger, id);
+  const changed = { ...stored, screenshots: change(stored.screenshots) };
+  return { ...ledger, trades: ledger.trades.map((trade) => (trade === stored ? changed : trade)) };
 }

@@ -13,19 +13,26 @@ export const resetOf = (setting: ResetSetting, phoneZone: string): Reset => ({
   zone: setting.resetZone ?? phoneZone,
 });
 
-/** A morning reset names the day for the date it starts on; any other, for the date it ends on. */
-export function endOfDate(date: DayDate, { time, zone }: Reset): Instant {
-  const endsOn = time < '12:00' ? addDays(date, 1) : date;
-  const onTheWall = moment.utc(Date.parse(`${endsOn}T${time}:00Z`));
+/** When the clocks of a zone show this date and time. */
+export function instantOn(date: DayDate, time: TimeOfDay, zone: string): Instant {
+  const onTheWall = moment.utc(Date.parse(`${date}T${time}:00Z`));
   return moment.tz(onTheWall.toArray(), zone).valueOf();
 }
+
+/** The calendar's date, whatever the reset. */
+export const localDateAt = (at: Instant, zone: string): DayDate =>
+  moment.tz(at, zone).format(DATE_FORMAT);
+
+/** A morning reset names the day for the date it starts on; any other, for the date it ends on. */
+export const endOfDate = (date: DayDate, { time, zone }: Reset): Instant =>
+  instantOn(time < '12:00' ? addDays(date, 1) : date, time, zone);
 
 export const startOfDate = (date: DayDate, reset: Reset): Instant =>
   endOfDate(addDays(date, -1), reset);
 
 /** The date that the clock alone gives. */
 export function dateAt(at: Instant, reset: Reset): DayDate {
-  let date = moment.tz(at, reset.zone).format(DATE_FORMAT);
+  let date = localDateAt(at, reset.zone);
   while (at >= endOfDate(date, reset)) date = addDays(date, 1);
   while (at < startOfDate(date, reset)) date = addDays(date, -1);
   return date;

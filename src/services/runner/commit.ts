@@ -1,74 +1,84 @@
-import isEqual from 'fast-deep-equal';
-
 import type { Repository, Stored } from '@/db/repository';
 import type { Blocker } from '@/device/blocker/blocker';
-import type { Snapshot } from '@/domain/blocker';
-import { snapshotOf } from '@/domain/lock/snapshot';
-import type { LocalTime } from '@/domain/model';
+import type { Region } from '@/domain/model';
 
-import { loadLedger } from './loadLedger';
+import { createPublisher } from './publish';
+import { spareOf, writeSpare } from './spare';
+import { makeSeal, type Unsaved } from './unsaved';
 
-/** With neither the bridge nor the file system there is nothing left to try. */
-const dropSnapshot = (blocker: Blocker) => blocker.dropSnapshot().catch(() => undefined);
+interface Change {
+  before: Stored;
+  after: Stored;
+  /** What stays in force if a change that is not kept cannot be saved. */
+  otherwise: () => Stored;
+  /** A lock or a trade stays in force even if it cannot be saved. */
+  keeps: 'lock' | 'trade' | null;
+  unsaved: Unsaved | null;
+  region: Region;
+  hasBridge: boolean;
+}
 
-/** Says whether the blocker took it. If it did not take a lock, it is locked another way. */
-async function publish(blocker: Blocker, snapshot: Snapshot): Promise<boolean> {
+export interface Outcome {
+  inForce: Stored;
+  unsaved: Unsaved | null;
+  isPublished: boolean;
+  /** Set if the database refused. */
+  failure: { cause: unknown } | null;
+}
+
+async function trySaving(
+  repository: Repository,
+  before: Stored,
+  after: Stored,
+): Promise<Outcome['failure']> {
   try {
-    await blocker.publish(snapshot);
-    return true;
-  } catch {
-    if (snapshot.state !== 'open') await dropSnapshot(blocker);
-    return false;
+    await repository.save(before, after);
+    return null;
+  } catch (cause) {
+    // A batch can report failure after it has committed.
+    const sync = await repository.readSync().catch(() => null);
+    return sync?.revision === after.revision ? null : { cause };
   }
 }
 
-/** The stricter of the old state and the new, or null if the new one locks nothing more. */
-function guardFor(before: Stored, next: Snapshot): Snapshot | null {
-  const protectedBefore = before.ledger?.apps.map((app) => app.packageId) ?? [];
-  const packages = [...new Set([...protectedBefore, ...next.packages])].sort();
-  if (next.state === 'open' && packages.length === protectedBefore.length) return null;
-  // The service trims its log up to the cursor, so that must not run ahead of the database.
-  return { ...next, packages, logCursor: before.logCursor };
-}
-
-/**
- * Fails locked: a lock reaches the blocker before the database, and an unlock after it.
- * Says whether the blocker has the saved state.
- */
+/** Saves a command's change and tells the blocker. A failed write withdraws no lock and no trade. */
 export async function commit(
   repository: Repository,
   blocker: Blocker,
-  change: { before: Stored; after: Stored; localTime: LocalTime },
-): Promise<boolean> {
-  const { before, after, localTime } = change;
-  const next = snapshotOf(after.ledger, after.logCursor, localTime);
-  const guard = guardFor(before, next);
-  const isGuarded = guard !== null && (await publish(blocker, guard));
-  await repository.save(before, after);
-  return (isGuarded && isEqual(guard, next)) || publish(blocker, next);
-}
+  change: Change,
+): Promise<Outcome> {
+  const { before, keeps, unsaved, hasBridge } = change;
+  const publisher = createPublisher(blocker, before, change.region, hasBridge);
+  const seal = hasBridge && unsaved?.seal === 'absent' ? await makeSeal(blocker) : unsaved?.seal;
+  const after = { ...change.after, isSealed: seal ? seal !== 'absent' : before.isSealed };
+  const spare = spareOf(before, after);
 
-/** As `commit`, for a bridge that has just failed to answer: nothing waits for it again. */
-export async function commitWithoutBridge(
-  ...[repository, blocker, { before, after, localTime }]: Parameters<typeof commit>
-): Promise<boolean> {
-  const next = snapshotOf(after.ledger, after.logCursor, localTime);
-  if (next.state !== 'open') await dropSnapshot(blocker);
-  await repository.save(before, after);
-  void publish(blocker, next);
-  return false;
-}
+  await publisher.beforeSaving(after);
+  const isSpared = keeps !== null && hasBridge && (await writeSpare(blocker, spare));
+  const failure = await trySaving(repository, before, after);
 
-/** After a failure the blocker follows the database, and locks if that cannot be read. */
-export async function republish(
-  openRepository: () => Promise<Repository>,
-  blocker: Blocker,
-  localTime: LocalTime,
-): Promise<void> {
-  try {
-    const { stored } = await loadLedger(await openRepository(), null, localTime);
-    await publish(blocker, snapshotOf(stored.ledger, stored.logCursor, localTime));
-  } catch {
-    await dropSnapshot(blocker);
+  if (!failure) {
+    const isBroken = seal === 'broken' || seal === 'found_broken';
+    const [isPublished, mended] = await Promise.all([
+      publisher.saved(after),
+      isBroken ? makeSeal(blocker) : seal,
+      hasBridge && !isSpared && writeSpare(blocker, spare),
+    ]);
+    return {
+      inForce: after,
+      unsaved: mended ? { spare: null, seal: mended } : null,
+      isPublished,
+      failure,
+    };
   }
+
+  if (!keeps) {
+    const inForce = change.otherwise();
+    return { inForce, unsaved, isPublished: await publisher.notSaved(inForce), failure };
+  }
+
+  const breaksSeal = keeps === 'lock' && !isSpared;
+  if (breaksSeal) await blocker.breakSeal().catch(() => undefined);
+  const kept: Unsaved = { spare, seal: breaksSeal ? 'broken' : (seal ?? 'absent') };
+  return { inForce: after, unsaved: kept, isPublished: await publisher.notSaved(after), failure };
 }

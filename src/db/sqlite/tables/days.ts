@@ -15,7 +15,10 @@ type SnapshotColumns =
   | { maxTradesSnapshot: number; firstLossSnapshot: number; optionalLimitsSnapshot: string }
   | { maxTradesSnapshot: null };
 
-export type DayRow = RowOf<Omit<DaySession, 'tally' | 'limitsSnapshot'>, 'events' | 'firstLogged'> &
+export type DayRow = RowOf<
+  Omit<DaySession, 'tally' | 'limitsSnapshot'>,
+  'events' | 'firstLogged' | 'closedApps'
+> &
   Tally &
   SnapshotColumns;
 
@@ -31,6 +34,7 @@ export const dayTable: Table<DaySession> = {
       maxTradesSnapshot: limits?.maxTradesPerDay ?? null,
       firstLossSnapshot: limits?.firstLossEndsDay ?? null,
       optionalLimitsSnapshot: limits?.optionalLimits ?? null,
+      closedApps: JSON.stringify(day.closedApps),
       events: JSON.stringify(day.events),
       firstLogged: JSON.stringify(day.firstLogged),
       verdict: verdictOf(day),
@@ -60,6 +64,8 @@ export function toDay(row: DayRow): DaySession {
     limitsSnapshot: snapshotIn(row),
     closedAt,
     closeReason,
+    hoursZone: row.hoursZone,
+    closedApps: JSON.parse(row.closedApps) as DaySession['closedApps'],
     events: JSON.parse(row.events) as DayEvent[],
     tally: { trades, wins, losses, breakevens, net, pricedWins, pricedLosses, won, lost },
     firstLogged: JSON.parse(row.firstLogged) as TradeOutcome[],

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '@/domain/lock/ledger';
+import type { Checkpoint } from '@/domain/lock/checkpoint';
 import type { PendingSettings, Profile, ProtectedApp, Reminder, Rule } from '@/domain/model';
 
 import type { RowOf, Table } from '../table';
@@ -37,7 +37,7 @@ export const appTable: Table<ProtectedApp> = {
 };
 
 export const checkpointTable: Table<Checkpoint> = {
-  name: 'watch',
+  name: 'checkpoint',
   key: 'date',
   toRows: ({ date, ...details }) => [{ date, details: JSON.stringify(details) }],
 };

@@ -3,14 +3,18 @@ import { foldForSearch } from '@/domain/searchText';
 
 import type { RowOf, Table } from '../table';
 
-export type TradeRow = RowOf<Omit<Trade, 'screenshots'>> & { searchText: string };
+export type TradeRow = RowOf<Omit<Trade, 'screenshots'>, 'tags'> & { searchText: string };
 
 export const tradeTable: Table<Trade> = {
   name: 'trades',
   key: 'id',
   toRows: ({ screenshots, ...trade }) => [
     // SQLite folds only ASCII, so the text to search is folded before it is stored.
-    { ...trade, searchText: foldForSearch(`${trade.instrument} ${trade.note ?? ''}`) },
+    {
+      ...trade,
+      tags: JSON.stringify(trade.tags),
+      searchText: foldForSearch(`${trade.instrument} ${trade.note ?? ''}`),
+    },
   ],
 };
 
@@ -22,6 +26,9 @@ export const screenshotTable: Table<Trade> = {
 
 export const toTrade = ({ searchText, ...row }: TradeRow, screenshots: Screenshot[]): Trade => ({
   ...row,
+  tags: JSON.parse(row.tags) as string[],
   afterClose: Boolean(row.afterClose),
+  addedLater: Boolean(row.addedLater),
+  notLogged: Boolean(row.notLogged),
   screenshots,
 });

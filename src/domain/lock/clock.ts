@@ -1,0 +1,131 @@
+import type { ClockReading, Instant } from '../model';
+import { addDays, isWithin } from '../time/dates';
+import { DAY, MINUTE, SECOND } from '../time/units';
+import type { Checkpoint } from './checkpoint';
+import { DAYS_AHEAD } from './comingDays';
+import { noteEvent } from './events';
+import { type Calendar, dayInForce, isClosed, withCheckpoint, withDay, withToday } from './ledger';
+import { noteDowntime } from './outages';
+import { rollDay } from './rollDay';
+import { realTimeBetween, timeOfReading } from './steadyTime';
+import { endStrictIfDue } from './strictMode';
+
+/** The clocks are read a moment apart, so a smaller difference between them is no move. */
+const READING_SLACK_MS = SECOND;
+/** Phones correct their own clocks. Moves that total less than this in a day are not mentioned. */
+export const SMALL_MOVES_MS = 5 * MINUTE;
+/** A clock that is left alone for this long is taken to be right. */
+const SETTLES_AFTER_MS = 30 * DAY;
+
+/** The app's time is ignoring a move of the clock that is large enough to mention. */
+export const isClockMoved = ({ clockOffset, movedToday }: Checkpoint): boolean =>
+  clockOffset !== 0 && movedToday >= SMALL_MOVES_MS;
+
+const leadOf = ({ lead, steady }: Checkpoint) =>
+  lead && steady - lead.at < SETTLES_AFTER_MS ? lead.by : 0;
+
+/** Drops the empty days after today that only a clock set forward has reached. */
+function dropDaysToCome<T extends Calendar>(calendar: T): T {
+  const { checkpoint } = calendar;
+  const unaided = checkpoint.now + checkpoint.clockOffset - leadOf(checkpoint);
+  const days = calendar.days.filter(
+    (day) =>
+      day.date <= checkpoint.date ||
+      day.startsAt <= unaided ||
+      day.checklistCompletedAt !== null ||
+      day.tally.trades > 0,
+  );
+  return { ...calendar, days };
+}
+
+/** A day that ignored the clock has run its time, so the clock's day applies again. */
+function rejoinClock<T extends Calendar>(calendar: T, zone: string): T {
+  const day = dayInForce(calendar);
+  const wall = day.endsAt + calendar.checkpoint.clockOffset;
+  let rejoined = withCheckpoint(calendar, { clockOffset: 0 });
+  if (calendar.profile.strict && isWithin(day, wall)) {
+    rejoined = withToday(rejoined, { endsAt: wall });
+    rejoined = withDay(rejoined, addDays(day.date, 1), { startsAt: wall });
+  }
+  return dropDaysToCome(rollDay(endStrictIfDue(rejoined), wall, zone));
+}
+
+function runFor<T extends Calendar>(calendar: T, length: number): T {
+  const { now, steady } = calendar.checkpoint;
+  return withCheckpoint(calendar, { now: now + length, steady: steady + length });
+}
+
+/** Lets real time pass with the clock untouched. While the blocker is down, each day is visited. */
+function passTime<T extends Calendar>(stored: T, length: number, zone: string): T {
+  const until = stored.checkpoint.steady + length;
+  let calendar = withCheckpoint(stored, { now: timeOfReading(stored.checkpoint) });
+  for (let days = 0; ; days++) {
+    const left = until - calendar.checkpoint.steady;
+    const leftOfDay = Math.max(0, dayInForce(calendar).endsAt - calendar.checkpoint.now);
+    const step = Math.min(left, leftOfDay);
+    calendar = runFor(noteDowntime(calendar, step, zone), step);
+    if (left < leftOfDay) return endStrictIfDue(calendar);
+
+    if (calendar.checkpoint.clockOffset !== 0) {
+      calendar = rejoinClock(calendar, zone);
+    } else {
+      const visitsNext = calendar.checkpoint.blockerDown !== null && days < DAYS_AHEAD;
+      calendar = endStrictIfDue(visitsNext ? calendar : runFor(calendar, left - step));
+      calendar = rollDay(calendar, calendar.checkpoint.now, zone);
+    }
+  }
+}
+
+/** Whether the day in force goes on as it was, now that the clock has been moved to `wall`. */
+function ignoresMoveTo(calendar: Calendar, wall: Instant, isSmall: boolean): boolean {
+  const day = dayInForce(calendar);
+  return calendar.profile.strict || (wall < day.startsAt && (isClosed(day) || isSmall));
+}
+
+function takeMove<T extends Calendar>(calendar: T, wall: Instant, by: number, zone: string): T {
+  const { checkpoint } = calendar;
+  const movedToday = checkpoint.movedToday + Math.abs(by);
+  const isSmall = movedToday < SMALL_MOVES_MS;
+  const noted = isSmall ? calendar : noteEvent(calendar, { kind: 'clock_moved', length: by });
+  const apart = ignoresMoveTo(calendar, wall, isSmall) ? wall - checkpoint.now : 0;
+  const clockOffset = Math.abs(apart) < READING_SLACK_MS ? 0 : apart;
+  const lead = { by: leadOf(checkpoint) + by, at: checkpoint.steady };
+  const moved = withCheckpoint(noted, { clockOffset, movedToday, ...(!isSmall && { lead }) });
+  return dropDaysToCome(rollDay(moved, wall - clockOffset, zone));
+}
+
+/** Brings the calendar to a new reading: first the real time that passed, then any move. */
+export function followClock<T extends Calendar>(
+  stored: T,
+  { wall, elapsed, boot }: ClockReading,
+  zone: string,
+): T {
+  const reading = { wall, elapsed, boot };
+  const { reading: last, zone: lastZone } = stored.checkpoint;
+  if (!last) {
+    const now = wall - stored.checkpoint.clockOffset;
+    return rollDay(withCheckpoint(stored, { reading }), now, zone);
+  }
+
+  const passed = passTime(stored, realTimeBetween(last, reading), lastZone ?? zone);
+  const calendar = withCheckpoint(passed, { reading });
+  const { now, clockOffset: offset } = calendar.checkpoint;
+  const move = wall - offset - now;
+  if (Math.abs(move) >= READING_SLACK_MS) return takeMove(calendar, wall, move, zone);
+
+  const day = dayInForce(calendar);
+  const ranIntoDay = offset < 0 && wall >= day.startsAt && !calendar.profile.strict;
+  const clockOffset = ranIntoDay ? 0 : offset;
+  const timed = withCheckpoint(calendar, { clockOffset, now: wall - clockOffset });
+  // Placing a day is slow, and a long log has many readings in each.
+  const isSameDay = zone === lastZone && isWithin(day, timed.checkpoint.now);
+  return isSameDay ? timed : rollDay(timed, timed.checkpoint.now, zone);
+}
+
+/** With no reading of real time the phone's clock may run a held day's countdown, but not end it. */
+export function timeWithoutReading(calendar: Calendar, wall: Instant): Instant {
+  const { now: last, clockOffset } = calendar.checkpoint;
+  const now = wall - clockOffset;
+  if (clockOffset === 0 && !ignoresMoveTo(calendar, wall, false)) return now;
+  return now >= last && now < dayInForce(calendar).endsAt ? now : last;
+}

@@ -1,0 +1,50 @@
+import type { Amount, Instant, Region } from '../model';
+import { formatAmount, toAmount } from '../money/amount';
+import { type Access, accessOf, nextTradingStart } from './access';
+import type { Ledger } from './ledger';
+import { type Limit, LIMIT_TABLE } from './limitTable';
+import { limitUsageOf } from './limitUsage';
+import { runningTimeOff } from './timeOff';
+
+/** A lock that a command starts or lengthens. */
+export interface NewLock {
+  access: Access;
+  /** When access returns, which time off puts after today's end. */
+  until: Instant;
+  /** The limit that closes the day. */
+  limit: Limit | null;
+  /** Set when it meets the weekly loss limit, which must be asked about first. */
+  weekNet: Amount | null;
+  /** Why, to stand before the time that access returns. Empty for a lock chosen by hand. */
+  warning: string;
+}
+
+const returnOf = (ledger: Ledger, { until }: Access, zone: string) =>
+  runningTimeOff(ledger) ? nextTradingStart(ledger, zone) : until;
+
+const weeklyEndOf = ({ checkpoint }: Ledger) =>
+  checkpoint.timeOff.find(({ cause }) => cause === 'weekly_loss')?.endsAt;
+
+const WARNINGS: Partial<Record<NonNullable<Access['cause']>, string>> = {
+  losses: 'This loss starts a pause.',
+  hours: 'It is outside your trading hours.',
+  weekday: 'This makes today a day off.',
+};
+
+/** Compares a ledger with what a command makes of it. Forms call it to warn before they save. */
+export function newLockOf(before: Ledger, after: Ledger, region: Region): NewLock | null {
+  const [was, access] = [accessOf(before, region.zone), accessOf(after, region.zone)];
+  if (!access.holding) return null;
+  const until = returnOf(after, access, region.zone);
+  if (was.kind === access.kind && until <= returnOf(before, was, region.zone)) return null;
+
+  const closes = access.kind === 'closed' && was.kind !== 'closed';
+  const limit = LIMIT_TABLE.find(({ reason }) => closes && reason === access.cause) ?? null;
+  if (weeklyEndOf(after) === weeklyEndOf(before)) {
+    const warning = limit?.warning ?? (access.cause && WARNINGS[access.cause]) ?? '';
+    return { access, until, limit, weekNet: null, warning };
+  }
+  const weekNet = toAmount(limitUsageOf(after).weekNet);
+  const warning = `Your week comes to ${formatAmount(weekNet, region)}, which meets your weekly loss limit.`;
+  return { access, until, limit, weekNet, warning };
+}

@@ -1,0 +1,93 @@
+import type { Repository, Stored } from '@/db/repository';
+import type { Device } from '@/device/device';
+import { settle } from '@/domain/lock/catchUp';
+import type { Ledger } from '@/domain/lock/ledger';
+import { newLockOf } from '@/domain/lock/newLock';
+import type { LocalTime, Region } from '@/domain/model';
+import { Refusal } from '@/domain/refusal';
+
+import { askBlocker } from './askBlocker';
+import { commit } from './commit';
+import { loadLedger, type Scope } from './loadLedger';
+import { readUnsaved, type Unsaved } from './unsaved';
+
+export interface Command extends Scope {
+  /** Pure. Throws a Refusal to change nothing. The ledger is null before onboarding. */
+  decide(ledger: Ledger | null, localTime: LocalTime): Ledger | null;
+  /** It logs a trade, which is kept even if it cannot be saved yet. */
+  logsTrade?: true;
+  /** It also looks for newly installed trading apps. */
+  findsApps?: true;
+}
+
+/** A refusal still leaves the catching up to be saved. */
+function tryDeciding(command: Command, ledger: Ledger | null, localTime: LocalTime) {
+  try {
+    return { decided: command.decide(ledger, localTime), refusal: null };
+  } catch (error) {
+    if (error instanceof Refusal) return { decided: ledger, refusal: error };
+    throw error;
+  }
+}
+
+const inCurrencyOf = (ledger: Ledger | null, region: Region): Region => ({
+  ...region,
+  currency: ledger?.profile.currency ?? null,
+});
+
+/** One command, from asking the blocker to publishing. `known` is null until it has been read. */
+export async function execute(
+  { blocker, clock }: Device,
+  repository: Repository,
+  command: Command,
+  known: Unsaved | null,
+) {
+  const phoneRegion = clock.region();
+  const [sync, settings] = await Promise.all([repository.readSync(), repository.readSettings()]);
+  const unsaved = known ?? (await readUnsaved(blocker, sync, settings?.profile.id));
+  const seen = unsaved?.spare ?? sync;
+  const zone = settings?.checkpoint.zone ?? phoneRegion.zone;
+  const report = await askBlocker(blocker, {
+    after: seen.logCursor,
+    zone,
+    findsApps: command.findsApps ?? false,
+  });
+  const { news, health } = report;
+
+  const localTime = { now: news?.reading.wall ?? clock.now(), region: phoneRegion };
+  const loaded =
+    settings && (await loadLedger(repository, { ...command, settings, unsaved, news, localTime }));
+  const current = loaded?.current ?? null;
+  const now = current?.checkpoint.now ?? localTime.now;
+  const { decided, refusal } = tryDeciding(command, current, {
+    now,
+    region: inCurrencyOf(current, phoneRegion),
+  });
+
+  const region = inCurrencyOf(decided, phoneRegion);
+  const before: Stored = { ...sync, ledger: loaded?.stored ?? null };
+  const settled = (ledger: Ledger | null): Stored => ({
+    ...sync,
+    ledger: ledger && settle(ledger, report, region),
+    logCursor: news?.entries.at(-1)?.number ?? seen.logCursor,
+    revision: sync.revision + 1,
+  });
+  const locks = current && decided && decided !== current && newLockOf(current, decided, region);
+  const outcome = await commit(repository, blocker, {
+    before,
+    after: settled(decided),
+    otherwise: () => settled(current),
+    keeps: locks ? 'lock' : command.logsTrade && !refusal ? 'trade' : null,
+    unsaved,
+    region,
+    hasBridge: news !== null,
+  });
+  const isLost = outcome.failure && decided !== current && !locks && !command.logsTrade;
+  return {
+    ...outcome,
+    before,
+    region,
+    health,
+    error: refusal ?? (isLost ? outcome.failure?.cause : null),
+  };
+}
