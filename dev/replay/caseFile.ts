@@ -59,7 +59,7 @@ const stepSchema = z.discriminatedUnion('do', [
   step('deleteAll', {}),
   step('home', {}),
   step('history', { by: z.enum(['day', 'week']) }),
-  step('launch', { app: z.string() }),
+  step('launch', { app: z.string(), answer: z.boolean().optional() }),
   step('wait', { until: instant }),
   step('setClock', { to: instant }),
   step('setZone', { zone }),

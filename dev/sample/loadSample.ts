@@ -1,4 +1,3 @@
-import type { Repository } from '@/db/repository';
 import type { Ledger } from '@/domain/lock/ledger';
 import { applySettings } from '@/domain/lock/settings';
 import { startLedger } from '@/domain/lock/setUp';
@@ -55,10 +54,6 @@ async function writeHistory(
   }
 }
 
-/** Leaves the blocker's log cursor as it is. */
-const saveTo = (repository: Repository) => (before: Ledger | null, after: Ledger | null) =>
-  repository.save({ ledger: before, logCursor: 0 }, { ledger: after, logCursor: 0 });
-
 /**
  * Replaces the phone's data with a prop-firm trader's history up to yesterday. Today is before
  * its checklist, with the default limits.
@@ -66,10 +61,12 @@ const saveTo = (repository: Repository) => (before: Ledger | null, after: Ledger
 export async function loadSample(phone: Phone, options: SampleOptions = {}) {
   const runner = createRunner(phone.openApp());
   const repository = await runner.repository();
-  const save = saveTo(repository);
 
   await runner.exclusively(async (run) => {
     const { session, region } = await run(CATCH_UP);
+    const sync = await repository.readSync();
+    const save = (before: Ledger | null, after: Ledger | null) =>
+      repository.save({ ...sync, ledger: before }, { ...sync, ledger: after });
     await save(session?.ledger ?? null, null);
     await writeHistory(save, { now: phone.now(), region }, options);
     for (const reminder of REMINDERS) await repository.saveReminder(reminder);

@@ -21,7 +21,11 @@ const AFTER_THE_CLOSE: Partial<Record<Mishap, typeof attempt>> = {
     attempt(session, dice);
   },
   switchedOff: (session) => session.blockerLogs('switched_off'),
-  restarted: (session) => session.blockerLogs('started'),
+  restarted(session, dice) {
+    session.blockerLogs('stopped');
+    session.wait(dice.between(20, 90));
+    session.blockerLogs('started');
+  },
   stalled: (session) => session.findBlocker('stalled'),
 };
 

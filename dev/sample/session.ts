@@ -2,6 +2,7 @@ import type { BlockerHealth, LogEntry } from '@/domain/blocker';
 import { catchUpCalendar, settle } from '@/domain/lock/catchUp';
 import { checklistOf, itemKey, markItem, openSession } from '@/domain/lock/checklist';
 import { dayInForce, type Ledger } from '@/domain/lock/ledger';
+import { asOf } from '@/domain/lock/outlook';
 import type { LocalTime } from '@/domain/model';
 
 const MINUTE = 60_000;
@@ -21,15 +22,15 @@ export const doChecklist: Decide = (ledger, localTime) =>
 export function createSession(stored: Ledger, { now, region }: LocalTime) {
   let ledger = stored;
   // A boot before any of the simulated phone's own.
-  const sighting = () => ({ wall: now, elapsed: now - stored.profile.createdAt, boot: 0 });
+  const reading = () => ({ wall: now, elapsed: now - stored.profile.createdAt, boot: 0 });
 
   function command(decide: Decide, entries: LogEntry[] = [], health: BlockerHealth = 'running') {
     const [localTime, news] = [
       { now, region },
-      { entries, sighting: sighting() },
+      { entries, reading: reading() },
     ];
     const current = { ...ledger, ...catchUpCalendar(ledger, news, localTime) };
-    ledger = settle(decide(current, localTime), { health, news }, localTime);
+    ledger = settle(decide(current, localTime), { health, news, tradingApps: null }, region);
   }
 
   const look: Decide = (current) => current;
@@ -40,9 +41,13 @@ export function createSession(stored: Ledger, { now, region }: LocalTime) {
     day: () => dayInForce(ledger),
     wait: (minutes: number) => void (now += Math.round(minutes * MINUTE)),
     /** Within a day there is nothing to catch up on, and skipping it makes ten years quick. */
-    act: (decide: Decide) => void (ledger = decide(ledger, { now, region })),
+    act: (decide: Decide) => void (ledger = decide(asOf(ledger, { now, region }), { now, region })),
     blockerLogs: (kind: LogEntry['kind'], packageId = '') =>
-      command(look, [{ ...sighting(), number: 0, kind, packageId, zone: region.zone }]),
+      command(
+        look,
+        [{ ...reading(), number: 0, kind, packageId, zone: region.zone }],
+        kind === 'stopped' ? 'unreachable' : 'running',
+      ),
     findBlocker: (health: BlockerHealth) => command(look, [], health),
   };
 }

@@ -77,5 +77,7 @@ export function drawTrade(dice: Dice, id: string, amountNeeded: boolean): TradeE
     direction: dice.chance(0.58) ? 'long' : 'short',
     pnl: amountNeeded || dice.chance(0.93) ? toAmount(Big(cents).div(100)) : null,
     note: dice.chance(0.7) ? dice.pick(NOTES[result]) : null,
+    tags: [],
+    at: null,
   };
 }

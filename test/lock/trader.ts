@@ -20,6 +20,8 @@ export const entry = (id: string, result: string, pnl: string | null = null) => 
   result,
   pnl,
   note: null,
+  tags: [],
+  at: null,
 });
 
 /** A phone on which these replay steps have been played. */

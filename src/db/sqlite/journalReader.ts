@@ -1,5 +1,5 @@
 import type { Amount, DayDate, Trade } from '@/domain/model';
-import { foldForSearch } from '@/domain/searchText';
+import { searchWords } from '@/domain/searchText';
 
 import type { JournalReader } from '../repository';
 import type { Connection } from './connection';
@@ -49,7 +49,7 @@ export const journalReader = (connection: Connection): JournalReader => ({
     (await selectTrades(connection, [['sessionDate = ?', date]], NO_LIMIT)).reverse(),
 
   readJournal({ search, result, range }, after, limit) {
-    const words = foldForSearch(search).split(' ').filter(Boolean);
+    const words = searchWords(search);
     // instr() has no wildcards, so % and _ are plain text.
     const conditions = words.flatMap((word): Condition[] => [
       ['instr(dayText, ?)', word],

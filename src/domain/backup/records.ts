@@ -17,6 +17,7 @@ import {
   type Trade,
   TRADER_TYPES,
 } from '../model';
+import { isCurrencyCode } from '../money/currencies';
 import { damaged } from './problems';
 
 /** A day with all that belongs to it. Its tally and verdict are worked out again on restoring. */
@@ -124,11 +125,7 @@ export const backupSettingsSchema = z.object({
     limits,
     strict: z.boolean(),
     strictEndsAt: steadyTime.nullable(),
-    currency: z
-      .string()
-      .regex(/^[A-Z]{3,5}$/)
-      .nullable()
-      .default(null),
+    currency: z.string().refine(isCurrencyCode).nullable().default(null),
     createdAt: instant,
   }),
   pending: z.object({ limits, effectiveDate: date }).nullable(),

@@ -1,5 +1,5 @@
 import type { LogEntry } from '../blocker';
-import type { ProtectedApp } from '../model';
+import type { ClockReading, ProtectedApp } from '../model';
 import { isKnownZone } from '../time/zones';
 import { termsOf } from './access';
 import { followClock } from './clock';
@@ -43,9 +43,14 @@ function noteTested(calendar: Calendar, { packageId }: LogEntry): Calendar {
   return withCheckpoint(calendar, { lockTest: { ...lockTest, wasCovered: true } });
 }
 
+/** A last sign of life is logged late, so it can be from before a reading of the same instant. */
+const isPast = (entry: LogEntry, last: ClockReading | null) =>
+  last !== null && (entry.kind === 'stopped' ? !isEarlier(last, entry) : isEarlier(entry, last));
+
 function importEntry(stored: Calendar, entry: LogEntry, zone: string): Calendar {
-  const isPast = isEarlier(entry, stored.checkpoint.reading);
-  const calendar = isPast ? stored : followClock(stored, entry, zone);
+  const calendar = isPast(entry, stored.checkpoint.reading)
+    ? stored
+    : followClock(stored, entry, zone);
   switch (entry.kind) {
     case 'attempt':
     case 'covered':

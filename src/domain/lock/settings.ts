@@ -1,4 +1,6 @@
 import type { Instant, Limits, LocalTime, Profile, ResetSetting, Rule, TraderType } from '../model';
+import { isCurrencyCode } from '../money/currencies';
+import { Refusal } from '../refusal';
 import { addDays } from '../time/dates';
 import { termsOf } from './access';
 import { closeIfLimitMet } from './closing';
@@ -53,6 +55,9 @@ export function applySettings(
   const { traderType = profile.traderType, currency = profile.currency } = change;
   const { limits, rules, strict, reset } = change;
   const { zone } = localTime.region;
+
+  if (currency !== null && !isCurrencyCode(currency))
+    throw new Refusal('That currency is not known.');
 
   let ledger = { ...stored, profile: { ...profile, ...reset, traderType, currency } };
   if (rules) ledger = { ...ledger, rules: toRules(ledger, rules, localTime.now) };

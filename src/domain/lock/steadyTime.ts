@@ -10,9 +10,8 @@ export function realTimeBetween(last: ClockReading, { wall, elapsed, boot }: Clo
   return stayedOn ? elapsed - last.elapsed : Math.max(wall - last.wall, elapsed);
 }
 
-export const isEarlier = (reading: ClockReading, than: ClockReading | null): boolean =>
-  than !== null &&
-  (reading.boot < than.boot || (reading.boot === than.boot && reading.elapsed < than.elapsed));
+export const isEarlier = (reading: ClockReading, than: ClockReading): boolean =>
+  reading.boot < than.boot || (reading.boot === than.boot && reading.elapsed < than.elapsed);
 
 /** The app's time at the latest reading. `now` is later if the clocks could not be read since. */
 export const timeOfReading = ({ reading, clockOffset, now }: Checkpoint): Instant =>

@@ -25,7 +25,7 @@ export const reminderMessage = (reminder: Reminder) => ({
   body: 'Tap to see where your day stands.',
 });
 
-function describeWeekdays(weekdays: number[]): string {
+export function describeWeekdays(weekdays: number[]): string {
   const [first, second] = weekdays;
   if (first && !second) return `${weekdayName(first)}s`;
   return NAMED_SETS[weekdays.join('')] ?? weekdays.map(shortWeekdayName).join(', ');

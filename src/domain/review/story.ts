@@ -1,12 +1,6 @@
-import { closeWords } from '../lock/limitTable';
-import type { DayEvent, DaySession, Instant, Verdict } from '../model';
-import { blockedAttempts, verdictOf } from './verdict';
-
-export interface Happening {
-  at: Instant;
-  kind: DayEvent['kind'] | 'checklist' | 'close';
-  words: string;
-}
+import type { DaySession, Verdict } from '../model';
+import { type Happening, happeningsOf, howOften } from './happenings';
+import { blockedAttempts, countEvents, verdictOf } from './verdict';
 
 export interface Story {
   verdict: Verdict;
@@ -17,36 +11,10 @@ export interface Story {
   happenings: Happening[];
 }
 
-const OUTAGE_WORDS = {
-  switched_off: 'The blocker was switched off',
-  found_off: 'The blocker was not running',
-  restarted: 'The blocker came back after a stop',
-};
-
-function happeningsOf(day: DaySession): Happening[] {
-  const { checklistCompletedAt, closedAt, closeReason, events } = day;
-  const happenings: Happening[] = [];
-  if (checklistCompletedAt !== null) {
-    happenings.push({ at: checklistCompletedAt, kind: 'checklist', words: 'Checklist done' });
-  }
-  if (closeReason && closedAt !== null) {
-    happenings.push({ at: closedAt, kind: 'close', words: closeWords(closeReason).ended });
-  }
-  for (const { at, kind, appLabel } of events) {
-    const words =
-      kind === 'attempt' ? `Tried to open ${appLabel ?? 'a protected app'}` : OUTAGE_WORDS[kind];
-    happenings.push({ at, kind, words });
-  }
-  return happenings.sort((a, b) => a.at - b.at);
-}
-
 function whatBroke(day: DaySession): string {
   const attempts = blockedAttempts(day);
-  const often = attempts > 2 ? ` ${attempts} times` : attempts === 2 ? ' twice' : '';
-  const causes = attempts ? [`You tried to open a locked app${often}.`] : [];
-  if (day.events.some(({ kind }) => kind === 'switched_off')) {
-    causes.push('The blocker was switched off after the close.');
-  }
+  const causes = attempts ? [`You tried to open a locked app${howOften(attempts)}.`] : [];
+  if (countEvents(day, 'switched_off')) causes.push('The blocker was switched off during a lock.');
   return causes.join(' ');
 }
 
@@ -66,6 +34,7 @@ function judge(day: DaySession | null, verdict: Verdict, isToday: boolean): [str
       'You did your checklist and left your locked apps alone.',
     ];
   }
+  if (day && countEvents(day, 'day_off')) return ['Day off', 'It leaves the streak as it was.'];
   return isToday
     ? ['No checklist yet', 'Today joins your streak once the checklist is done.']
     : ['No checklist', 'A day off leaves the streak as it was.'];
