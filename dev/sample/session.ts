@@ -27,7 +27,7 @@ export function createSession(stored: Ledger, { now, region }: LocalTime) {
   function command(decide: Decide, entries: LogEntry[] = [], health: BlockerHealth = 'running') {
     const [localTime, news] = [
       { now, region },
-      { entries, reading: reading() },
+      { entries, stoppedAt: null, reading: reading() },
     ];
     const current = { ...ledger, ...catchUpCalendar(ledger, news, localTime) };
     ledger = settle(decide(current, localTime), { health, news, tradingApps: null }, region);

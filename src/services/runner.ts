@@ -8,9 +8,9 @@ import { type DayVerdict, replaceVerdicts } from '@/domain/review/streak';
 
 import { CATCH_UP } from './command';
 import type { Overview } from './overview';
-import { type Command, execute } from './runner/execute';
+import { type Command, execute, type Memory } from './runner/execute';
 import { dropSnapshot } from './runner/publish';
-import type { Unsaved } from './runner/unsaved';
+
 
 export type { Command };
 
@@ -37,7 +37,7 @@ export function createRunner(
   const mutex = new Mutex();
   let opening: Promise<Repository> | null = null;
   let storedVerdicts: DayVerdict[] | null = null;
-  let unsaved: Unsaved | null = null;
+  let memory: Memory = { unsaved: null, logCursor: 0 };
 
   const repository = () =>
     (opening ??= openRepository(databaseName).catch((error: unknown) => {
@@ -48,10 +48,10 @@ export function createRunner(
   async function runAndShow(command: Command) {
     const store = await repository();
     storedVerdicts ??= await store.readVerdicts();
-    const outcome = await execute(device, store, command, unsaved);
-    const { before, inForce, region, failure } = outcome;
+    const outcome = await execute(device, store, command, memory);
+    const { before, inForce, region, failure, unsaved } = outcome;
     const { ledger } = inForce;
-    unsaved = outcome.unsaved;
+    memory = { unsaved, logCursor: (failure ? before : inForce).logCursor };
 
     const verdicts = ledger
       ? replaceVerdicts(storedVerdicts, before.ledger?.days ?? [], ledger.days)

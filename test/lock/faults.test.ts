@@ -27,17 +27,17 @@ async function afterRestart({ phone, openApp }) {
   await catchUp(openApp());
   const { query } = phone.database;
   const names = query("SELECT name FROM sqlite_master WHERE type = 'table'").map((t) => t.name);
-  const { blocker_log, ...tables } = Object.fromEntries(
+  const { sync, ...tables } = Object.fromEntries(
     names.map((name) => [name, query(`SELECT * FROM ${name} ORDER BY 1`)]),
   );
   // The profile's id is random, and real time has no fixed zero.
   const profile = tables.profile.map(({ id, ...chosen }) => chosen);
-  const watch = tables.watch.map(({ date, details }) => ({
+  const checkpoint = tables.checkpoint.map(({ date, details }) => ({
     ...JSON.parse(details),
     date,
     steady: 0,
   }));
-  return { ...tables, profile, watch, covered: await coveredApps(phone) };
+  return { ...tables, profile, checkpoint, covered: await coveredApps(phone) };
 }
 
 it.each(COMMANDS)('%s is all or nothing, and fails locked', async (_name, before, command) => {

@@ -4,7 +4,7 @@ import { dropStaleTicks } from './checklist';
 import type { Checkpoint } from './checkpoint';
 import { followClock, timeWithoutReading } from './clock';
 import { capDeadlines } from './deadlines';
-import { importLog } from './importLog';
+import { importLog, noteStopped } from './importLog';
 import { type Calendar, dayInForce, type Ledger, withCheckpoint, withToday } from './ledger';
 import { noteInstalledApps } from './newApps';
 import { noteHealth } from './outages';
@@ -14,6 +14,8 @@ import { realTimeBetween } from './steadyTime';
 /** What the blocker has to tell: its new log entries, and the clocks as read after them. */
 export interface BlockerNews {
   entries: LogEntry[];
+  /** Its last sign of life, if it is not running. It can log that only once it starts again. */
+  stoppedAt: ClockReading | null;
   reading: ClockReading;
 }
 
@@ -56,7 +58,9 @@ export function catchUpCalendar(
     const unread = { missedLog: true, now: timeWithoutReading(stored, now) };
     return settleDay(withCheckpoint(stored, unread), zone);
   }
-  const followed = followClock(importLog(stored, news.entries, zone), news.reading, zone);
+  const imported = importLog(stored, news.entries, zone);
+  const known = news.stoppedAt ? noteStopped(imported, news.stoppedAt, zone) : imported;
+  const followed = followClock(known, news.reading, zone);
   const calendar = withCheckpoint(keepProgress(stored, followed), { missedLog: false });
   return settleDay(capDeadlines(calendar), zone);
 }

@@ -43,14 +43,19 @@ function noteTested(calendar: Calendar, { packageId }: LogEntry): Calendar {
   return withCheckpoint(calendar, { lockTest: { ...lockTest, wasCovered: true } });
 }
 
-/** A last sign of life is logged late, so it can be from before a reading of the same instant. */
-const isPast = (entry: LogEntry, last: ClockReading | null) =>
-  last !== null && (entry.kind === 'stopped' ? !isEarlier(last, entry) : isEarlier(entry, last));
+/** A last sign of life comes late, so it can be from before a reading of the same instant. */
+export function noteStopped(stored: Calendar, sign: ClockReading, phoneZone: string): Calendar {
+  const { reading, zone, blockerDown } = stored.checkpoint;
+  // With no reading yet the journal has just been restored, and no time before that counts.
+  const isNews = reading !== null && isEarlier(reading, sign);
+  const calendar = isNews ? followClock(stored, sign, zone ?? phoneZone) : stored;
+  return withCheckpoint(calendar, { blockerDown: blockerDown ?? 'stopped' });
+}
 
 function importEntry(stored: Calendar, entry: LogEntry, zone: string): Calendar {
-  const calendar = isPast(entry, stored.checkpoint.reading)
-    ? stored
-    : followClock(stored, entry, zone);
+  if (entry.kind === 'stopped') return noteStopped(stored, entry, zone);
+  const { reading } = stored.checkpoint;
+  const calendar = reading && isEarlier(entry, reading) ? stored : followClock(stored, entry, zone);
   switch (entry.kind) {
     case 'attempt':
     case 'covered':
@@ -62,10 +67,6 @@ function importEntry(stored: Calendar, entry: LogEntry, zone: string): Calendar 
       return noteTested(calendar, entry);
     case 'switched_off':
       return noteSwitchedOff(calendar);
-    case 'stopped':
-      return withCheckpoint(calendar, {
-        blockerDown: calendar.checkpoint.blockerDown ?? 'stopped',
-      });
     case 'started':
       return withCheckpoint(calendar, { blockerDown: null });
     case 'clock_changed':

@@ -35,24 +35,29 @@ const inCurrencyOf = (ledger: Ledger | null, region: Region): Region => ({
   currency: ledger?.profile.currency ?? null,
 });
 
-/** One command, from asking the blocker to publishing. `known` is null until it has been read. */
-export async function execute(
-  { blocker, clock }: Device,
-  repository: Repository,
-  command: Command,
-  known: Unsaved | null,
-) {
+/** What one command leaves for the next. */
+export interface Memory {
+  /** Null until it has been read. */
+  unsaved: Unsaved | null;
+  /** The database holds the log at least this far. */
+  logCursor: number;
+}
+
+/** One command, from asking the blocker to publishing. */
+export async function execute({ blocker, clock }: Device, repository: Repository, command: Command, memory: Memory) {
   const phoneRegion = clock.region();
-  const [sync, settings] = await Promise.all([repository.readSync(), repository.readSettings()]);
-  const unsaved = known ?? (await readUnsaved(blocker, sync, settings?.profile.id));
+  const [report, sync, settings] = await Promise.all([
+    askBlocker(blocker, memory.logCursor, command.findsApps ?? false),
+    repository.readSync(),
+    repository.readSettings(),
+  ]);
+  const { health } = report;
+  const unsaved = memory.unsaved ?? (report.news && (await readUnsaved(blocker, sync, settings?.profile.id)));
   const seen = unsaved?.spare ?? sync;
-  const zone = settings?.checkpoint.zone ?? phoneRegion.zone;
-  const report = await askBlocker(blocker, {
-    after: seen.logCursor,
-    zone,
-    findsApps: command.findsApps ?? false,
-  });
-  const { news, health } = report;
+  const news = report.news && {
+    ...report.news,
+    entries: report.news.entries.filter((entry) => entry.number > seen.logCursor),
+  };
 
   const localTime = { now: news?.reading.wall ?? clock.now(), region: phoneRegion };
   const loaded =
