@@ -40,6 +40,7 @@
             android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
             android:exported="true"
             android:launchMode="singleTask"
+            android:screenOrientation="portrait"
             android:theme="@style/Theme.Dawnlatch.Splash"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>

@@ -9,6 +9,8 @@
         <item name="android:windowLightStatusBar">@bool/light_system_bars</item>
         <item name="android:windowLightNavigationBar">@bool/light_system_bars</item>
         <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
+        <!-- React Native measures text without it, so on Android 15 a tight label would lose its last word. -->
+        <item name="android:useBoundsForWidth" tools:targetApi="35">false</item>
         <!-- AppCompat's own background can crash React Native's TextInput. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
