@@ -27,7 +27,7 @@
   width: 32px;
   height: 32px;
 }
-.overlay :is(h1, [role='timer']) {
+.overlay :is(h1, .overlay-figure) {
   padding-bottom: 0.13em;
   font: calc(28 * var(--sp)) / 1.26 Outfit-SemiBold;
 }
@@ -40,7 +40,7 @@
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 3;
 }
-.overlay :is(p, small, h2) {
+.overlay :is(p, small, strong, h2) {
   padding-block: 0.14em 0.08em;
 }
 .overlay p {
@@ -54,11 +54,21 @@
 .overlay button {
   flex: none;
   min-height: 52px;
-  margin-block: 8px 4px;
   border-radius: 26px;
-  background: #f4a62a;
-  color: #241a05;
   font: calc(16 * var(--sp)) Inter-SemiBold;
+
+  &.overlay-action {
+    margin-top: 8px;
+    background: #f4a62a;
+    color: #241a05;
+  }
+  &.overlay-answer {
+    margin-top: 12px;
+    border: 1px solid;
+  }
+  &.overlay-help {
+    min-height: 48px;
+  }
 }
 
 .overlay-body {
@@ -69,11 +79,43 @@
   padding-block: 12px;
   overflow: hidden auto;
 }
-.overlay-body .overlay-help {
-  margin-top: 16px;
-}
 .overlay-note {
   margin-top: 8px;
+}
+
+.overlay-panel {
+  display: grid;
+  justify-self: stretch;
+  margin-top: 24px;
+  padding: 14px 20px;
+  border-radius: 22px;
+  background: #2a3651;
+}
+.overlay .overlay-panel .overlay-figure {
+  font-size: 40px;
+}
+.overlay-card {
+  grid-template-columns: 40px 1fr;
+  align-items: center;
+  gap: 12px;
+  font-variant-numeric: tabular-nums;
+  text-align: start;
+
+  div {
+    display: grid;
+  }
+  strong {
+    font: calc(15 * var(--sp)) / 1.21 Inter-SemiBold;
+  }
+  svg {
+    border-radius: 50%;
+    background: #f4a62a;
+    fill: none;
+    stroke: #241a05;
+    stroke-linecap: round;
+    stroke-linejoin: round;
+    stroke-width: 1.8;
+  }
 }
 
 .overlay-countdown {
@@ -105,7 +147,7 @@
   letter-spacing: 0.1em;
   text-transform: uppercase;
 }
-.overlay [role='timer'] {
+.overlay .overlay-figure {
   font-variant-numeric: tabular-nums;
   letter-spacing: 0.01em;
 }
@@ -127,16 +169,13 @@
     height: 256px;
     margin-top: 24px;
   }
-  [role='timer'] {
+  .overlay-countdown .overlay-figure {
     color: #f4f7f3;
     font-size: 44px;
   }
   .overlay-note {
     margin-top: 24px;
     font-size: calc(15 * var(--sp));
-  }
-  button {
-    margin-block: 12px 8px;
   }
 }
 
@@ -160,11 +199,10 @@
   h1 span {
     -webkit-line-clamp: 2;
   }
-  .overlay-countdown,
-  .overlay-help {
+  .overlay-countdown {
     margin-top: 8px;
   }
-  [role='timer'] {
+  .overlay-countdown .overlay-figure {
     font-size: 28px;
   }
 }

@@ -1,7 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!-- For a window with no room for a button: the whole cover is one. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
-    android:id="@+id/overlay_back"
+    android:id="@+id/overlay_badge"
     style="@style/overlay_column"
     android:background="@color/night"
     android:foreground="?android:attr/selectableItemBackground"

@@ -22,7 +22,6 @@
                 android:id="@+id/overlay_title"
                 style="@style/overlay_heading"
                 android:layout_marginTop="8dp"
-                android:text="@string/overlay_title_unnamed"
                 android:textSize="28dp" />
 
             <TextView
@@ -50,10 +49,7 @@
                     style="@style/overlay_caption" />
             </LinearLayout>
 
-            <TextView
-                style="@style/overlay_caption"
-                android:layout_marginTop="16dp"
-                android:text="@string/overlay_help" />
+            <include layout="@layout/overlay_panels" />
 
             <TextView
                 android:id="@+id/overlay_note"
@@ -62,13 +58,5 @@
         </LinearLayout>
     </ScrollView>
 
-    <Button
-        android:id="@+id/overlay_back"
-        style="@style/overlay_action"
-        android:layout_marginTop="8dp" />
-
-    <TextView
-        style="@style/overlay_caption"
-        android:layout_marginTop="4dp"
-        android:text="@string/overlay_back_hint" />
+    <include layout="@layout/overlay_buttons" />
 </LinearLayout>

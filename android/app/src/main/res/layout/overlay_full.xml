@@ -41,8 +41,7 @@
             <TextView
                 android:id="@+id/overlay_title"
                 style="@style/overlay_heading"
-                android:layout_marginTop="12dp"
-                android:text="@string/overlay_title_unnamed" />
+                android:layout_marginTop="12dp" />
 
             <TextView
                 android:id="@+id/overlay_reason"
@@ -81,6 +80,8 @@
                 </LinearLayout>
             </FrameLayout>
 
+            <include layout="@layout/overlay_panels" />
+
             <TextView
                 android:id="@+id/overlay_note"
                 style="@style/overlay_body"
@@ -88,17 +89,5 @@
         </LinearLayout>
     </ScrollView>
 
-    <TextView
-        style="@style/overlay_caption"
-        android:text="@string/overlay_help" />
-
-    <Button
-        android:id="@+id/overlay_back"
-        style="@style/overlay_action"
-        android:layout_marginTop="12dp" />
-
-    <TextView
-        style="@style/overlay_caption"
-        android:layout_marginTop="8dp"
-        android:text="@string/overlay_back_hint" />
+    <include layout="@layout/overlay_buttons" />
 </LinearLayout>

@@ -38,10 +38,7 @@
                     android:textSize="28dp" />
             </LinearLayout>
 
-            <TextView
-                style="@style/overlay_caption"
-                android:layout_marginTop="8dp"
-                android:text="@string/overlay_help" />
+            <include layout="@layout/overlay_panels" />
 
             <TextView
                 android:id="@+id/overlay_note"
@@ -50,13 +47,5 @@
         </LinearLayout>
     </ScrollView>
 
-    <Button
-        android:id="@+id/overlay_back"
-        style="@style/overlay_action"
-        android:layout_marginTop="8dp" />
-
-    <TextView
-        style="@style/overlay_caption"
-        android:layout_marginTop="4dp"
-        android:text="@string/overlay_back_hint" />
+    <include layout="@layout/overlay_buttons" />
 </LinearLayout>

@@ -33,7 +33,6 @@
 
     <style name="overlay_small_title" parent="overlay_heading">
         <item name="android:maxLines">2</item>
-        <item name="android:text">@string/overlay_title_unnamed</item>
         <item name="android:textSize">15sp</item>
     </style>
 
@@ -43,14 +42,12 @@
         <item name="android:maxLines">1</item>
     </style>
 
-    <style name="overlay_action" parent="overlay_body">
-        <item name="android:background">@drawable/overlay_action</item>
+    <style name="overlay_button" parent="overlay_body">
         <item name="android:minHeight">52dp</item>
         <item name="android:stateListAnimator">@null</item>
         <item name="android:tag">Inter-SemiBold</item>
-        <item name="android:text">@string/overlay_back</item>
         <item name="android:textAllCaps">false</item>
-        <item name="android:textColor">@color/on_action</item>
+        <item name="android:textColor">@color/on_night</item>
         <item name="android:textSize">16sp</item>
     </style>
 
@@ -61,7 +58,14 @@
         <item name="android:orientation">vertical</item>
     </style>
 
-    <!-- Takes the room above the button, and scrolls when large text needs more. -->
+    <style name="overlay_panel" parent="overlay_column">
+        <item name="android:layout_marginTop">24dp</item>
+        <item name="android:background">@drawable/overlay_panel</item>
+        <item name="android:paddingHorizontal">20dp</item>
+        <item name="android:paddingVertical">14dp</item>
+    </style>
+
+    <!-- Takes the room above the buttons, and scrolls when large text needs more. -->
     <style name="overlay_scroller" parent="">
         <item name="android:layout_width">match_parent</item>
         <item name="android:layout_height">0dp</item>

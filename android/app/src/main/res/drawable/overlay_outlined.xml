@@ -1,0 +1,13 @@
+<?xml version="1.0" encoding="utf-8"?>
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+    android:color="@color/on_night_soft">
+    <item>
+        <shape android:shape="rectangle">
+            <corners android:radius="30dp" />
+            <solid android:color="@color/night" />
+            <stroke
+                android:width="1dp"
+                android:color="@color/on_night" />
+        </shape>
+    </item>
+</ripple>
