@@ -3,7 +3,7 @@ package app.dawnlatch.blocker.core
 import kotlin.test.assertEquals
 
 class CountdownTest {
-    private val countdown = Countdown("New day in", RESET - 4 * HOUR, RESET)
+    private val countdown = Countdown(RESET - 4 * HOUR, RESET)
 
     private fun <T> withLeft(vararg times: Long, read: (Long) -> T) = times.map { read(RESET - it) }
 

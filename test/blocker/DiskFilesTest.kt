@@ -20,13 +20,13 @@ class DiskFilesTest {
         }
     }
 
-    fun `the folder holds four files, and no backup`() = onDisk {
+    fun `the folder holds no backup or half-written file`() = onDisk {
         publish(day("closed"))
         launch(BROKER)
         expect(BROKER, attempts = 1)
-        assertEquals(setOf("snapshot", "packages", "log", "counter"), folder.list()!!.toSet())
-        repeat(2) { mailbox.eraseLog() }
-        assertEquals(emptyList(), mailbox.readLog())
+        assertEquals(setOf("snapshot", "packages", "log", "counter", "sign", "timings"), folder.list()!!.toSet())
+        repeat(2) { mailbox.eraseRecords() }
+        assertEquals(emptyList(), mailbox.readLog(0, 10) + mailbox.readCoverTimings())
     }
 
     fun `an unfinished write does not revive a deleted snapshot`() = onDisk {

@@ -52,18 +52,21 @@ class FuzzTest {
 
     fun `nonsense under a true checksum is refused`() {
         val nonsense = listOf("x", "1.5", "-", "1e3", "99999999999999999999", "OPEN")
-        val snapshot = unseal("snapshot", 8, openSnapshot)!!
+        val snapshot = openSnapshot.split("\t").drop(2).dropLast(1)
+        val notFreeText = snapshot.indices.filter { snapshot[it].matches(Regex("\\d+|true|false|ring|card|plain")) }
         val entry = listOf("1", "attempt", BROKER, "2", "3", "4", "UTC")
         val files = MemoryFiles()
         for (word in nonsense) {
             fun List<String>.spoiltAt(index: Int) = toMutableList().also { it[index] = word }
-            for (index in listOf(0, 2, 3, 4, 5, 6)) {
-                assertNull(decodeSnapshot(seal("snapshot", snapshot.spoiltAt(index))))
+            for (index in notFreeText) {
+                assertNull(decodeSnapshot(encodeLine("snapshot", snapshot.spoiltAt(index))))
             }
-            for (index in listOf(0, 1, 3, 4, 5)) files.append(LOG_FILE, "\n" + seal("entry", entry.spoiltAt(index)))
-            assertNull(decodeSnapshot(seal("snapshot", snapshot + word)))
+            for (index in listOf(0, 1, 3, 4, 5)) {
+                files.append(LOG_FILE, "\n" + encodeLine("entry", entry.spoiltAt(index)))
+            }
+            assertNull(decodeSnapshot(encodeLine("snapshot", snapshot + word)))
         }
-        assertEquals(emptyList(), files.logEntries())
+        assertEquals(emptyList(), files.logEntries().toList())
     }
 
     fun `a damaged package list gives exactly its whole lines`() {
@@ -75,17 +78,21 @@ class FuzzTest {
         }
     }
 
-    fun `a damaged log gives exactly its whole lines, and takes the next entry`() {
-        val entries = (1L..8).map { LogEntry(it, LogKind.entries.random(random), BROKER, MIDNIGHT + it, it, 1, "UTC") }
+    fun `a damaged log gives exactly its whole lines from any number on, and takes the next entry`() {
+        val entries = (1L..8).map { LogEntry(it, LogKind.entries.random(random), BROKER, Clocks(it, it, 1), "UTC") }
         val files = MemoryFiles()
         repeat(ROUNDS) {
             val text = damage(entries.joinToString("", transform = ::encodeEntry))
             val lines = text.split("\n")
             files.replace(LOG_FILE, text)
-            files.replace(COUNTER_FILE, seal("counter", listOf("8")))
+            files.replace(COUNTER_FILE, encodeLine("counter", listOf("8")))
             LogWriter(files).append { entries[0].copy(number = it) }
-            val whole = entries.filter { encodeEntry(it).drop(1) in lines }
-            assertEquals(whole + entries[0].copy(number = 9), files.logEntries())
+            val whole = entries.filter { encodeEntry(it).drop(1) in lines } + entries[0].copy(number = 9)
+            assertEquals(whole, files.logEntries().toList())
+            val cursor = random.nextLong(11)
+            assertEquals(whole.filter { it.number > cursor }, files.logEntries(cursor).toList())
+            LogWriter(files).trim(cursor)
+            assertEquals(whole.filter { it.number > cursor }, files.logEntries().toList())
         }
     }
 
@@ -95,7 +102,7 @@ class FuzzTest {
             when (random.nextInt(5)) {
                 0 -> publish(day("closed", cursor = random.nextInt(highest.toInt() + 1)))
                 1 -> files.delete(SNAPSHOT_FILE)
-                2 -> mailbox.eraseLog()
+                2 -> mailbox.eraseRecords()
                 3 -> files.replace(LOG_FILE, damage(files.read(LOG_FILE).orEmpty()))
                 else -> publish(day("closed", cursor = highest.toInt()))
             }

@@ -7,9 +7,12 @@ class LogTest {
 
     private fun TestPhone.attempt() = listOf(BROKER, LAUNCHER).forEach(::launch)
 
-    private fun TestPhone.numbers() = files.logEntries().map { it.number.toInt() }
+    private fun TestPhone.numbers() = files.logEntries().map { it.number.toInt() }.toList()
 
-    private fun TestPhone.kinds() = mailbox.readLog().map { it["kind"] }
+    private fun TestPhone.restart() {
+        guard.shuttingDown()
+        reboot()
+    }
 
     fun `an entry crosses the bridge with its clocks`() = with(phone) {
         attempt()
@@ -22,20 +25,20 @@ class LogTest {
             "boot" to 7.0,
             "zone" to "Europe/London",
         )
-        assertEquals(expected, mailbox.readLog().last())
+        assertEquals(expected, mailbox.readLog(1, 10).single())
     }
 
     fun `switching off is logged, and a shutdown is not`() = with(phone) {
         guard.disconnect(stillEnabled = true)
-        restartService()
+        restart()
         guard.disconnect(stillEnabled = false)
-        assertEquals(listOf("started", "started", "switched_off"), kinds())
+        expectLog("started", "switched_off")
     }
 
     fun `a change of the clock is logged with the new time`() = with(phone) {
         setClock(RESET + HOUR)
-        assertEquals(listOf("started", "clock_changed"), kinds())
-        assertEquals(RESET + HOUR, files.logEntries().last().wall)
+        expectLog("clock_changed")
+        assertEquals(RESET + HOUR, files.logEntries().last().clocks.wall)
     }
 
     fun `trimming keeps what the app has not imported`() = with(phone) {
@@ -49,14 +52,14 @@ class LogTest {
         publish(day("closed", cursor = 2))
         assertEquals(emptyList(), numbers())
         files.delete(SNAPSHOT_FILE)
-        restartService()
+        restart()
         assertEquals(listOf(3), numbers())
     }
 
     fun `numbers go on after the log is erased`() = with(phone) {
         attempt()
-        mailbox.eraseLog()
-        restartService()
+        mailbox.eraseRecords()
+        restart()
         attempt()
         assertEquals(listOf(3, 4), numbers())
     }
@@ -64,11 +67,11 @@ class LogTest {
     fun `without the counter, numbers go on from the log or the cursor`() = with(phone) {
         attempt()
         files.replace(COUNTER_FILE, "damaged")
-        restartService()
+        restart()
         assertEquals(listOf(1, 2, 3), numbers())
         mailbox.publish(day("closed", cursor = 40))
         files.delete(COUNTER_FILE)
-        restartService()
+        restart()
         assertEquals(listOf(41), numbers())
     }
 
@@ -79,9 +82,18 @@ class LogTest {
             with(TestPhone()) {
                 attempt()
                 files.replace(LOG_FILE, log.take(length))
-                restartService()
+                restart()
                 assertEquals(listOf(1, 3), numbers(), "Torn at $length")
             }
         }
+    }
+
+    fun `a long log is read in pages, with no entry lost or repeated`() = with(phone) {
+        files.replace(LOG_FILE, longLog(146_000))
+        val pages = generateSequence(mailbox.readLog(0, 5000)) { page ->
+            mailbox.readLog((page.last()["number"] as Double).toLong(), 5000).ifEmpty { null }
+        }.toList()
+        assertEquals(30, pages.size)
+        assertEquals((1..146_000).map { it.toDouble() }, pages.flatten().map { it["number"] })
     }
 }

@@ -15,7 +15,7 @@ class PromptnessTest {
             memory.uses = 0
             onShow = { usesAtCover += memory.uses }
             windows = listOf(window(BROKER))
-            event(BROKER, windows[0].id)
+            event(BROKER, windows[0].id, 0)
             assertEquals(listOf(0), usesAtCover)
         }
         expect(BROKER, attempts = 2)
@@ -29,7 +29,7 @@ class PromptnessTest {
         expect(BROKER, attempts = 0)
         pass(500)
         waiting.forEach { it() }
-        assertEquals(launchedAt, logged(LogKind.ATTEMPT).single().wall)
+        assertEquals(launchedAt, logged(LogKind.ATTEMPT).single().clocks.wall)
     }
 
     fun `content events from ordinary, covered and allowed apps cost no look`() = with(phone) {
@@ -93,5 +93,37 @@ class PromptnessTest {
         val broker = launch(BROKER)
         repeat(10) { guard.windowsChanged(BROKER, broker.id) }
         assertEquals(1, ownerReads)
+    }
+
+    fun `a busy app is covered before it is asked, and counted only after`() = with(phone) {
+        val afterDrawing = mutableListOf<() -> Unit>()
+        drawing = { afterDrawing += it }
+        ownerReads = 0
+        launch(BROKER)
+        guard.look()
+        expect(BROKER, attempts = 0)
+        assertEquals(0, ownerReads)
+        afterDrawing.single()()
+        expect(BROKER, attempts = 1)
+    }
+
+    fun `a cover that an event misled is taken down, and counts nothing`() = with(phone) {
+        val shown = mutableListOf<Int>()
+        onShow = { shown += it.size }
+        windows = listOf(window(NOTES))
+        guard.windowsChanged(BROKER, windows[0].id)
+        assertEquals(listOf(1, 0), shown)
+        expectLog()
+    }
+
+    fun `the last ten covers are timed from their events, newest first`() = with(phone) {
+        onShow = { elapsed += 5 }
+        for (age in 1L..12) {
+            windows = listOf(window(BROKER))
+            repeat(2) { guard.windowsChanged(BROKER, windows[0].id, age) }
+            launch(LAUNCHER)
+        }
+        val expected = (17 downTo 8).map { plain("packageId" to BROKER, "wall" to TEN, "delay" to it) }
+        assertEquals(expected, mailbox.readCoverTimings())
     }
 }

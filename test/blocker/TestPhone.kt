@@ -11,12 +11,6 @@ const val DIALLER = "com.google.android.dialer"
 const val SETTINGS = "com.android.settings"
 const val SYSTEM_UI = "com.android.systemui"
 
-const val HOUR = 3_600_000L
-const val DAY = 24 * HOUR
-const val MIDNIGHT = 1_799_712_000_000L
-const val RESET = MIDNIGHT + DAY
-const val LOSS = "Your first loss ended the day at 09:00."
-
 val WHOLE = Bounds(0, 0, 1080, 2400)
 val SIDEWAYS = Bounds(0, 0, 2400, 1080)
 val TOP = Bounds(0, 0, 1080, 1190)
@@ -26,26 +20,20 @@ val CORNER = Bounds(500, 1900, 1040, 2204)
 
 val EXEMPT = setOf(DAWNLATCH, LAUNCHER, DIALLER, SETTINGS)
 
-/** A snapshot as it crosses the bridge. */
-fun day(state: String, packages: List<String> = listOf(BROKER, CHARTS), cursor: Int = 0): Map<String, Any?> = mapOf(
-    "packages" to packages,
-    "state" to state,
-    "reason" to if (state == "closed") LOSS else "",
-    "validFrom" to MIDNIGHT.toDouble(),
-    "validUntil" to RESET.toDouble(),
-    "ringFrom" to (if (state == "closed") MIDNIGHT + 9 * HOUR else MIDNIGHT).toDouble(),
-    "resets" to (1..35).map { (RESET + it * DAY).toDouble() },
-    "logCursor" to cursor.toDouble(),
-)
+val LABELS = mapOf(BROKER to "MetaTrader 5", CHARTS to "TradingView", NOTES to "Notes")
+
+class DiskFull : Exception()
 
 class MemoryFiles : Files {
     val texts = mutableMapOf<String, String>()
     var uses = 0
+    var full = false
 
     override fun read(name: String) = texts[name].also { uses++ }
 
     override fun replace(name: String, text: String) {
         uses++
+        if (full) throw DiskFull()
         texts[name] = text
     }
 
@@ -57,18 +45,21 @@ class MemoryFiles : Files {
 }
 
 /** A phone at 10:00, on its launcher, with the service connected. Its events are modelled, not recorded. */
-internal class TestPhone(published: Map<String, Any?>? = day("closed"), val files: Files = MemoryFiles()) : Phone {
+internal class TestPhone(published: Plain? = day("closed"), val files: Files = MemoryFiles()) : Phone {
     val mailbox = Mailbox(files)
-    var wall = MIDNIGHT + 10 * HOUR
+    var wall = TEN
     var elapsed = HOUR
     var boot = 7
     var fontScale = 1f
+    var screenOn = true
     var unlocked = true
+    var clearOfBars = Bounds(0, 0, 2400, 2400)
     var ownerReads = 0
     var appStarts = 0
     var coverLimit = Int.MAX_VALUE
     var onShow: (List<Cover>) -> Unit = {}
-    var background: (() -> Unit) -> Unit = { it() }
+    var background: (() -> Unit) -> Unit = { work -> runCatching(work).onFailure { if (it !is DiskFull) throw it } }
+    var drawing: (() -> Unit) -> Unit = { it() }
     var covers = emptyList<Cover>()
     var timer: Long? = null
     private var lastId = 0
@@ -82,11 +73,13 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
 
     override fun isExempt(packageId: String) = packageId in EXEMPT
 
-    override fun wall() = wall
+    override fun isHome(packageId: String) = packageId == LAUNCHER || packageId == DAWNLATCH
 
-    override fun elapsed() = elapsed
+    override fun labelOf(packageId: String) = LABELS[packageId]
 
-    override fun boot() = boot
+    override fun clocks() = Clocks(wall, elapsed, boot)
+
+    override fun timeOfDay(wall: Long) = "%02d:%02d".format(wall / HOUR % 24, wall / MINUTE % 60)
 
     override fun zone() = "Europe/London"
 
@@ -94,7 +87,11 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
 
     override fun fontScale() = fontScale
 
-    override fun inUse() = unlocked
+    override fun insideSystemBars() = clearOfBars
+
+    override fun isScreenOn() = screenOn
+
+    override fun isOnLockScreen() = !unlocked
 
     override fun listWindows() = windows
 
@@ -112,12 +109,20 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
         timer = elapsed
     }
 
+    override fun afterDrawing(work: () -> Unit) = drawing(work)
+
     override fun inBackground(work: () -> Unit) = background(work)
 
-    fun window(owner: String?, bounds: Bounds = WHOLE, pip: Boolean = false, id: Int = ++lastId) =
-        ListedWindow(id, true, bounds, pip) { owner.also { ownerReads++ } }
+    fun window(
+        owner: String?,
+        bounds: Bounds = WHOLE,
+        pip: Boolean = false,
+        id: Int = ++lastId,
+        title: String? = null,
+    ) = ListedWindow(id, true, bounds, pip, title) { owner.also { ownerReads++ } }
 
-    fun systemWindow(owner: String, bounds: Bounds = WHOLE) = ListedWindow(++lastId, false, bounds, false) { owner }
+    fun systemWindow(owner: String, bounds: Bounds = WHOLE) =
+        ListedWindow(++lastId, false, bounds, false, null) { owner }
 
     /** Puts exactly these windows on screen, with an event that names no app. */
     fun display(vararg shown: ListedWindow) {
@@ -130,8 +135,8 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
         guard.windowsChanged(packageId, it.id)
     }
 
-    fun publish(fields: Map<String, Any?>) {
-        mailbox.publish(fields)
+    fun publish(fields: Plain) {
+        mailbox.publish(fields + plain("clocks" to clocks().toPlain(), "now" to wall))
         guard.look()
     }
 
@@ -139,6 +144,19 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
         covers = emptyList()
         guard = Guard(this, files)
         guard.connect()
+    }
+
+    fun reboot(offFor: Long = 0) {
+        boot++
+        wall += offFor
+        elapsed = 0
+        windows = listOf(window(LAUNCHER))
+        restartService()
+    }
+
+    fun switchScreen(on: Boolean) {
+        screenOn = on
+        guard.screenSwitched()
     }
 
     fun setClock(to: Long) {
@@ -157,10 +175,20 @@ internal class TestPhone(published: Map<String, Any?>? = day("closed"), val file
         }
     }
 
-    fun logged(kind: LogKind) = files.logEntries().filter { it.kind == kind }
+    val cover get() = covers.single()
+
+    fun logged(kind: LogKind) = files.logEntries().filter { it.kind == kind }.toList()
+
+    /** Since the service first started. */
+    fun expectLog(vararg kinds: String) =
+        assertEquals(listOf("started", *kinds), files.logEntries().map { it.kind.id }.toList())
 
     fun expect(vararg covered: String, attempts: Int) {
         assertEquals(covered.toList(), covers.map { it.packageId }, "Covers")
         assertEquals(attempts, logged(LogKind.ATTEMPT).size, "Attempts")
     }
+}
+
+fun longLog(length: Long) = (1..length).joinToString("") {
+    encodeEntry(LogEntry(it, LogKind.ATTEMPT, BROKER, Clocks(TEN + it, HOUR + it, 7), "Europe/London"))
 }

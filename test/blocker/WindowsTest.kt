@@ -120,6 +120,7 @@ class WindowsTest {
 
     fun `its widget, or its card swiped out of Recents, is not the app`() = with(phone) {
         val recents = launch(LAUNCHER)
+        onShow = { error("A cover flashed.") }
         guard.contentChanged(BROKER, recents.id)
         guard.windowsChanged(BROKER, recents.id)
         guard.windowsChanged(BROKER, 99)
@@ -192,5 +193,32 @@ class WindowsTest {
         assertFalse(guard.isStuckWithout(DAWNLATCH))
         launch(NOTES)
         assertFalse(guard.isStuckWithout(DAWNLATCH))
+    }
+
+    fun `a cover is placed again when the display turns or the bars hide`() = with(phone) {
+        clearOfBars = Bounds(0, 80, 1080, 2300)
+        display(window(BROKER, SIDEWAYS))
+        assertEquals(Bounds(0, 80, 1080, 1080), cover.bounds)
+        for (area in listOf(Bounds(0, 80, 2300, 1080), SIDEWAYS)) {
+            clearOfBars = area
+            guard.look()
+            assertEquals(area, cover.bounds)
+        }
+    }
+
+    fun `a nameless window with a protected app's label is covered, and not counted`() = with(phone) {
+        display(window(null, title = "MetaTrader 5"))
+        pass(HOUR)
+        expect(BROKER, attempts = 0)
+        display(window(null, title = "Notes"))
+        expect(attempts = 0)
+        display(window(NOTES, title = "MetaTrader 5"))
+        expect(attempts = 0)
+    }
+
+    fun `a window known by its title counts once an event names it`() = with(phone) {
+        display(window(null, title = "MetaTrader 5"))
+        guard.windowsChanged(BROKER, windows[0].id)
+        expect(BROKER, attempts = 1)
     }
 }

@@ -78,7 +78,7 @@ export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardwa
     /** The service, while the system sends it events. */
     bound,
     health,
-    readLog: () => service.readLog(),
+    readLog: (after?: number, limit?: number) => service.readLog(after, limit),
     lastPublished: () => state.published,
     /** Each write to the blocker's files asks this first, and fails if it says no. */
     limitDisk(check: typeof hasRoomFor) {

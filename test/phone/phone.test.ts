@@ -1,11 +1,11 @@
 import { sampleSnapshot } from '../support/sampleSnapshot';
-import { HOUR, testPhone } from '../support/testPhone';
+import { HOUR, MINUTE, testPhone } from '../support/testPhone';
 import { DAWNLATCH, MESSAGES, METATRADER } from './apps';
 
 async function phoneWith(state: 'open' | 'closed') {
   const phone = await testPhone();
   const { blocker, flags } = phone.openApp().device;
-  await blocker.publish(sampleSnapshot(state, phone.now()));
+  await blocker.publish(sampleSnapshot(state, phone.clocks()));
   const covered = () => phone.covers().map((cover) => cover.packageId);
   const logged = () => phone.service.readLog().map((entry) => entry.kind);
   return { phone, blocker, flags, covered, logged };
@@ -60,7 +60,7 @@ test('a stalled service covers nothing and logs nothing until it is revived', as
   expect([await blocker.health(), covered()]).toEqual(['running', [METATRADER]]);
   phone.switchService(false);
   expect([await blocker.health(), covered()]).toEqual(['off', []]);
-  expect(logged()).toEqual(['started', 'started', 'switched_off']);
+  expect(logged()).toEqual(['started', 'stopped', 'started', 'switched_off']);
 });
 
 test('a reboot ends the app and restarts the service, which is no switch-off', async () => {
@@ -70,6 +70,57 @@ test('a reboot ends the app and restarts the service, which is no switch-off', a
   expect(phone.clocks()).toEqual({ wall: wall + HOUR, elapsed: 0, boot: boot + 1 });
   expect(phone.app()).toBeUndefined();
   expect(logged()).toEqual(['started', 'started']);
+});
+
+test.each([
+  ['a reboot', (phone) => phone.reboot()],
+  ['its switch', (phone) => phone.switchService(true)],
+])('a stalled service that %s starts again logs when it stopped', async (_way, start) => {
+  const { phone } = await phoneWith('closed');
+  phone.wait(10 * MINUTE);
+  const stalledAt = phone.clocks();
+  phone.stallService();
+  phone.wait(HOUR);
+  start(phone);
+  expect(phone.service.readLog(1)).toMatchObject([
+    { kind: 'stopped', ...stalledAt },
+    { kind: 'started' },
+  ]);
+});
+
+test('a call and a dark screen hand a locked app back with no second attempt', async () => {
+  const { phone, covered, logged } = await phoneWith('closed');
+  phone.launch(METATRADER);
+  phone.switchScreen(false);
+  expect(covered()).toEqual([]);
+  phone.install('com.example.calls');
+  phone.interrupt('com.example.calls');
+  phone.endInterruption();
+  expect([covered(), logged()]).toEqual([[METATRADER], ['started', 'attempt']]);
+});
+
+test('the log prompt names the first visit, and its answer uncovers the app', async () => {
+  const { phone, blocker, covered } = await phoneWith('open');
+  const words = { title: 'Anything to log?', reason: '{app} at {time}', figure: '', caption: '' };
+  const prompt = { after: MINUTE, startedAt: null, startedIn: '', ...words };
+  await blocker.publish({ ...sampleSnapshot('open', phone.clocks()), prompt });
+  phone.launch(METATRADER);
+  phone.goHome();
+  phone.wait(MINUTE);
+  phone.launch(METATRADER);
+  expect(phone.covers()).toMatchObject([
+    { isPrompt: true, reason: expect.stringMatching(/^MetaTrader 5 at 9:00\sAM$/) },
+  ]);
+  phone.answerPrompt();
+  expect(covered()).toEqual([]);
+});
+
+test('a full disk refuses a publish, and stops no cover', async () => {
+  const { phone, blocker, covered, logged } = await phoneWith('closed');
+  phone.service.limitDisk(() => false);
+  await expect(blocker.publish(sampleSnapshot('open', phone.clocks()))).rejects.toThrow('ENOSPC');
+  phone.launch(METATRADER);
+  expect([covered(), logged()]).toEqual([[METATRADER], ['started']]);
 });
 
 test('Back from a settings page returns to the app that opened it', async () => {
@@ -85,11 +136,11 @@ test("a killed process's calls change nothing, and not even a timeout answers th
   jest.useFakeTimers();
   const answered = jest.fn();
   phone.faults.inject({ name: 'publish', effect: 'kill' });
-  blocker.publish(sampleSnapshot('open', phone.now())).then(answered, answered);
+  blocker.publish(sampleSnapshot('open', phone.clocks())).then(answered, answered);
   flags.setItem('late', 'yes').then(answered, answered);
   await jest.runAllTimersAsync();
   expect(answered).not.toHaveBeenCalled();
-  expect(phone.service.lastPublished()?.state).toBe('closed');
+  expect(phone.service.lastPublished()?.periods).toMatchObject([{ words: 0 }]);
   expect(await phone.openApp().device.flags.getItem('late')).toBeNull();
 });
 
@@ -108,13 +159,13 @@ test('a hung call times out, and can still land late', async () => {
   const { phone, blocker } = await phoneWith('closed');
   jest.useFakeTimers();
   phone.faults.inject({ name: 'publish', effect: 'hang' });
-  const outcome = blocker.publish(sampleSnapshot('open', phone.now())).catch(String);
+  const outcome = blocker.publish(sampleSnapshot('open', phone.clocks())).catch(String);
   await jest.runAllTimersAsync();
   expect(await outcome).toMatch('did not answer');
-  expect(phone.service.lastPublished()?.state).toBe('closed');
+  expect(phone.service.lastPublished()?.periods).toMatchObject([{ words: 0 }]);
   phone.faults.release();
   await jest.runAllTimersAsync();
-  expect(phone.service.lastPublished()?.state).toBe('open');
+  expect(phone.service.lastPublished()?.periods).toMatchObject([{ words: null }]);
 });
 
 test('a saved phone carries on with its clock, flags and lock', async () => {

@@ -166,6 +166,8 @@ export async function createPhone(options: PhoneOptions) {
     faults,
 
     app: () => app,
+    /** Starts the process with no window, as an alarm does. */
+    startApp,
     openApp,
     kill,
     goHome,

@@ -1,0 +1,45 @@
+package app.dawnlatch.blocker.core
+
+import kotlin.test.assertEquals
+import kotlin.test.assertFails
+import kotlin.test.assertFalse
+import kotlin.test.assertTrue
+
+class MailboxTest {
+    private val disk = MemoryFiles()
+    private val phone = TestPhone(day("open"), disk)
+
+    fun `the snapshot's state is what the service makes of it`() = with(phone) {
+        assertEquals("open", mailbox.readSnapshotState(clocks()))
+        listOf(RESET, TEN).forEach(::setClock)
+        assertEquals("covered", mailbox.readSnapshotState(clocks()))
+        files.replace(SNAPSHOT_FILE, "")
+        assertEquals("damaged", mailbox.readSnapshotState(clocks()))
+        files.delete(SNAPSHOT_FILE)
+        assertEquals("missing", mailbox.readSnapshotState(clocks()))
+    }
+
+    fun `the packages outlive the snapshot`() = with(phone) {
+        files.delete(SNAPSHOT_FILE)
+        assertEquals(listOf(BROKER, CHARTS), mailbox.readPackages())
+    }
+
+    fun `the spare text is kept whole, and can be cleared on a full disk`() = with(phone.mailbox) {
+        writeSpare("a\tloss\n🌙")
+        disk.full = true
+        assertFails { writeSpare("another") }
+        assertEquals("a\tloss\n🌙", readSpare())
+        writeSpare("")
+        assertEquals("", readSpare())
+    }
+
+    fun `a seal that is intact needs no room, and one that is deleted stays broken`() = with(phone.mailbox) {
+        makeSeal()
+        disk.full = true
+        makeSeal()
+        assertTrue(isSealIntact())
+        disk.delete("seal")
+        assertFails { makeSeal() }
+        assertFalse(isSealIntact())
+    }
+}
