@@ -7,17 +7,17 @@ const POINTS: HelpPoint[] = [
   {
     icon: 'shield-lock-outline',
     title: 'What it does',
-    text: 'Dawnlatch uses Android’s accessibility service to notice when an app that you protect is on screen, and to cover it while your session is locked.',
+    text: 'Dawnlatch uses Android’s accessibility service to notice when an app that you protect is on screen, and to cover it when your rules say so.',
   },
   {
     icon: 'eye-outline',
     title: 'What it sees',
-    text: 'It reads only which app owns each window and where the window is, and notes when you open a protected app.',
+    text: 'It reads only which app owns each window, where the window is and its title, and notes when you open a protected app.',
   },
   {
     icon: 'cellphone-lock',
     title: 'What stays private',
-    text: 'It reads no text, and nothing leaves this phone. You can switch it off at any time.',
+    text: 'It reads nothing inside a window, and nothing leaves this phone. You can switch it off at any time.',
   },
 ];
 
