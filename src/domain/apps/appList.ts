@@ -1,5 +1,5 @@
 import type { InstalledApp } from '../blocker';
-import type { AppChoice } from '../lock/protectedApps';
+import type { AppChoice } from '../model';
 import { foldForSearch } from '../searchText';
 import { isTradingApp } from './tradingApps';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AppChoice } from '../lock/protectedApps';
+import type { AppChoice } from '../model';
 import type { NumberMarks } from '../money/amount';
 import { DEFAULT_SETTINGS, type SettingsFormValues, settingsSchema } from './settingsForm';
 

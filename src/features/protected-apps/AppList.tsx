@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/ScreenList';
 import { listApps, type ListedApp, searchApps } from '@/domain/apps/appList';
 import type { InstalledApp } from '@/domain/blocker';
-import type { AppChoice } from '@/domain/lock/protectedApps';
+import type { AppChoice } from '@/domain/model';
 import { useOverview } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 

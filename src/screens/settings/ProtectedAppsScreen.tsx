@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
-import type { AppChoice } from '@/domain/lock/protectedApps';
+import type { AppChoice } from '@/domain/model';
 import { AppPicker } from '@/features/protected-apps/AppPicker';
 import type { StackProps } from '@/screens/routes';
 import { protectApps } from '@/services/settings';
