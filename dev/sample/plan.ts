@@ -37,6 +37,7 @@ function challengeLimits(pace: number): Limits {
   const scale = Math.max(1, pace / FIRST_LOSS_PACE);
   const count = (usual: number) => Math.min(COUNT_RANGE.max, Math.round(usual * scale));
   return {
+    ...DEFAULT_LIMITS,
     firstLossEndsDay: false,
     maxTradesPerDay: count(4),
     maxLosses: count(2),

@@ -11,7 +11,6 @@ import type { Overview } from './overview';
 import { type Command, execute, type Memory } from './runner/execute';
 import { dropSnapshot } from './runner/publish';
 
-
 export type { Command };
 
 export interface Host {

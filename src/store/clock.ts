@@ -9,7 +9,8 @@ const minuteOf = (at: number) => Math.floor(at / (60 * SECOND));
 
 /** The app's time, twice: as of the latest second, and as of the latest minute or command. */
 export function createClockStore(clock: Clock, overviewStore: OverviewStore) {
-  const readNow = () => clock.now();
+  const offset = () => overviewStore.getState().overview?.session?.ledger.checkpoint.clockOffset;
+  const readNow = () => clock.now() - (offset() ?? 0);
   const bothAt = (now: number) => ({ bySecond: now, byMinute: now });
   const store = createStore(() => bothAt(readNow()));
 

@@ -9,7 +9,10 @@ import { useAppStore } from './appStore';
 const HEALTH_RETRY_MS = 3000;
 
 function isOutOfDate({ session, health }: Overview, now: number, caughtUpAt: number): boolean {
-  if (now < caughtUpAt || (session && now >= session.today.endsAt)) return true;
+  const changesAt = session
+    ? Math.min(session.today.day.endsAt, session.today.access.until)
+    : Infinity;
+  if (now < caughtUpAt || now >= changesAt) return true;
   return (health === 'stalled' || health === 'unreachable') && now - caughtUpAt >= HEALTH_RETRY_MS;
 }
 

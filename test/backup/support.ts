@@ -29,7 +29,7 @@ export function restoreOn(
 /** Every row and file, straight from storage, but for what the app remembers of the phone itself. */
 export function contentsOf({ phone: { database, pictures } }) {
   const tables = database.query(
-    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT IN ('watch', 'blocker_log', 'android_metadata')",
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT IN ('checkpoint', 'sync', 'android_metadata')",
   );
   const rows = tables.map(({ name }) => [
     name,

@@ -24,7 +24,8 @@ async function useRepository() {
   await repository.startStaging();
   await repository.stage(await repository.readBackupDays(filter.range));
   await repository.swapInStaged(calendar, reminders);
-  await repository.save({ ledger: {}, logCursor }, { ledger: null, logCursor });
+  const sync = await repository.readSync();
+  await repository.save({ ...sync, ledger: {} }, { ...sync, ledger: null });
   phone.dispose();
 }
 
@@ -69,7 +70,8 @@ it('is SQLite 3.11', () => {
 });
 
 it('accepts every whole statement in src/db', () => {
-  expect(whole.flatMap(refusalOf)).toEqual([]);
+  // A migration's statement has run already, on tables that are now gone.
+  expect(whole.filter((sql) => !ran.has(sql)).flatMap(refusalOf)).toEqual([]);
 });
 
 it('has been given every piece of SQL in src/db', () => {

@@ -1,6 +1,7 @@
-import { spanInForce } from '@/domain/lock/ledger';
-import { applySettings, limitMetByChanging } from '@/domain/lock/settings';
-import { limitMetByDeleting, limitMetBySaving } from '@/domain/lock/trades';
+import { lockAhead } from '@/domain/lock/outlook';
+import { resetOutlook } from '@/domain/lock/resetOutlook';
+import { applySettings } from '@/domain/lock/settings';
+import { removeTrade, withEntry } from '@/domain/lock/trades';
 import { catchUp } from '@/services/session';
 
 import { checklist, entry, loss, MIDNIGHT, onboard, traderAfter } from '../lock/trader';
@@ -10,7 +11,11 @@ const limits = { firstLoss: false, maxTrades: 4, lossLimit: 70, maxLosses: 2, pr
 
 async function viewAfter(steps) {
   const { session, region } = await catchUp((await traderAfter(steps)).openApp());
-  return { ...session, region };
+  const localTime = { now: session.ledger.checkpoint.now + HOUR, region };
+  const limitMetBy = (command, argument) =>
+    lockAhead(session.ledger, localTime, (ledger, at) => command(ledger, argument, at))?.limit
+      .reason;
+  return { ...session, localTime, limitMetBy };
 }
 
 const thirtyDown = () =>
@@ -34,28 +39,23 @@ it.each([
   ['loss', '-39.99', 'max_losses'],
   ['loss', '-40', 'loss_limit'],
 ])('a form holding a %s of %s warns of %s', async (result, pnl, reason) => {
-  const { ledger } = await thirtyDown();
-  expect(limitMetBySaving(ledger, entry('new', result, pnl))?.reason).toBe(reason);
+  const { limitMetBy } = await thirtyDown();
+  expect(limitMetBy(withEntry, entry('new', result, pnl))).toBe(reason);
 });
 
 it('a deletion or a tighter limit that would lock is known beforehand', async () => {
-  const { ledger, today } = await thirtyDown();
+  const { ledger, today, limitMetBy } = await thirtyDown();
   const byMax = (maxTradesPerDay) =>
-    limitMetByChanging(ledger, { ...today.limits, maxTradesPerDay });
-  expect(ledger.trades.map((trade) => limitMetByDeleting(ledger, trade)?.reason)).toEqual([
+    limitMetBy(applySettings, { limits: { ...today.limits, maxTradesPerDay } });
+  expect(ledger.trades.map(({ id }) => limitMetBy(removeTrade, id))).toEqual([
     'loss_limit',
     undefined,
   ]);
-  expect([byMax(2)?.reason, byMax(3)]).toEqual(['max_trades', null]);
+  expect([byMax(2), byMax(3)]).toEqual(['max_trades', undefined]);
 });
 
 it("a form that stays open on a strict closed day shows the day's true end", async () => {
-  const { ledger, region } = await viewAfter([onboard({ strict: true }), checklist, loss]);
+  const { ledger, localTime } = await viewAfter([onboard({ strict: true }), checklist, loss]);
   const reset = { resetTime: '17:00', resetZone: null };
-  const asSaved = applySettings(
-    ledger,
-    { reset },
-    { now: ledger.checkpoint.seenAt + HOUR, region },
-  );
-  expect(spanInForce(asSaved).endsAt).toBe(Date.parse(MIDNIGHT));
+  expect(resetOutlook(ledger, reset, localTime).endsAt).toBe(Date.parse(MIDNIGHT));
 });

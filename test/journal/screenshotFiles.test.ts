@@ -15,6 +15,8 @@ const ENTRY = {
   result: 'win',
   pnl: null,
   note: null,
+  tags: [],
+  at: null,
 } as const;
 
 /** A trade with these charts already attached. */

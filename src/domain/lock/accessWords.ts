@@ -2,7 +2,16 @@ import type { CoverWords } from '../blocker';
 import type { Region } from '../model';
 import { formatTime } from '../time/words';
 import type { Access } from './access';
+import type { AccessKind } from './accessTable';
 import { closeWords } from './limitTable';
+
+export const STATE_SENTENCES: Record<AccessKind, string> = {
+  checklist: 'Your session has not started.',
+  open: 'Your session is open.',
+  paused: 'Your session is paused.',
+  day_off: 'Today is a day off.',
+  closed: 'Your session is closed.',
+};
 
 const DAY_OFF_REASONS = {
   weekday: 'Today is not one of your trading days.',

@@ -12,8 +12,9 @@ export interface SessionNotice extends Message {
 
 /** Null unless the session is open. */
 export function sessionNoticeOf(today: Today, now: Instant): SessionNotice | null {
-  const { day, endsAt, used, limits } = today;
-  if (day.state !== 'open' || now >= endsAt) return null;
+  const { access, used, limits } = today;
+  const { endsAt } = today.day;
+  if (!access.inSession || now >= endsAt) return null;
   return {
     title: `${used} / ${limits.maxTradesPerDay} trades`,
     body: 'Your session is open. Tap to log a trade.',
@@ -21,8 +22,11 @@ export function sessionNoticeOf(today: Today, now: Instant): SessionNotice | nul
   };
 }
 
-export function sessionAlertsOf({ day, endsAt }: Today, { region }: LocalTime): Alert[] {
-  if (day.state !== 'open') return [];
+export function sessionAlertsOf(
+  { access, day: { endsAt } }: Today,
+  { region }: LocalTime,
+): Alert[] {
+  if (!access.inSession) return [];
   return [
     {
       kind: 'reset',

@@ -6,7 +6,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { ChecklistItem, DayDate } from '@/domain/model';
 import { formatTimeIn } from '@/domain/review/dateWords';
-import type { Happening } from '@/domain/review/story';
+import type { Happening } from '@/domain/review/happenings';
 import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import type { TextColor } from '@/theme/themes';
@@ -19,6 +19,15 @@ const ICONS: Record<Happening['kind'], { name: IconName; color: TextColor }> = {
   checklist: { name: 'lock-open-variant-outline', color: 'brand' },
   close: { name: 'weather-night', color: 'ink' },
   attempt: { name: 'hand-back-left-outline', color: 'loss' },
+  visit: { name: 'cellphone', color: 'inkSoft' },
+  covered: { name: 'cellphone-lock', color: 'inkSoft' },
+  answered: { name: 'notebook-check-outline', color: 'inkSoft' },
+  losses: { name: 'pause-circle-outline', color: 'ink' },
+  break: { name: 'pause-circle-outline', color: 'ink' },
+  day_off: { name: 'calendar-blank-outline', color: 'ink' },
+  clock_moved: { name: 'clock-edit-outline', color: 'caution' },
+  outage: { name: 'shield-alert-outline', color: 'caution' },
+  outage_while_closed: { name: 'shield-alert-outline', color: 'caution' },
   switched_off: { name: 'shield-off-outline', color: 'loss' },
   found_off: { name: 'shield-alert-outline', color: 'caution' },
   restarted: { name: 'shield-refresh-outline', color: 'caution' },

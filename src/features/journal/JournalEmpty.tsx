@@ -12,7 +12,7 @@ interface Props extends EmptyActions {
 }
 
 export function JournalEmpty({ filter: { search, result, range }, onClearFilter, onStart }: Props) {
-  const needsChecklist = useSession(({ today }) => today.day.state === 'pre_checklist');
+  const needsChecklist = useSession(({ today }) => !!today.access.refuses.logTrade);
   const showAll = { label: 'Show all trades', onPress: onClearFilter };
 
   if (search.trim() || result) {

@@ -13,7 +13,7 @@ import { ProtectedAppIcon } from './AppIcon';
 /** For while the blocker is running. */
 export function AppsCard({ onPress }: { onPress: () => void }) {
   const apps = useSession(({ ledger }) => ledger.apps);
-  const isOpen = useSession(({ today }) => today.day.state === 'open');
+  const isOpen = useSession(({ today }) => !today.access.covered);
   const [cramped, narrow] = [useCramped(), useNarrow()];
   const pictured = apps.slice(0, cramped ? 1 : narrow ? 2 : 3);
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { STATE_SENTENCES } from '@/domain/lock/accessWords';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { useLocalTime } from '@/store/useClock';
@@ -17,18 +18,18 @@ export function PickerNotices() {
   const session = useOverview((overview) => overview.session);
   const localTime = useLocalTime();
   const cramped = useCramped();
-  const isClosed = session?.today.day.state === 'closed';
+  const access = session?.today.access;
 
   return (
     <Stack gap="md" style={styles.notices}>
       <BlockerWarning brief />
-      {isClosed && (
+      {!!access?.holding && (
         <Notice
           icon="lock-outline"
-          message={`Your session is closed. You can add apps now, and remove them after ${formatTimeAndDay(session.today.endsAt, localTime)}.`}
+          message={`${STATE_SENTENCES[access.kind]} You can add apps now, and remove them after ${formatTimeAndDay(access.until, localTime)}.`}
         />
       )}
-      {!isClosed && session?.ledger.profile.strict && (
+      {!access?.holding && session?.ledger.profile.strict && (
         <Notice
           kind="info"
           icon="shield-lock-outline"

@@ -1,4 +1,5 @@
 import { protectedUntil } from '@/domain/apps/protectedUntil';
+import { STATE_SENTENCES } from '@/domain/lock/accessWords';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useLocalTime } from '@/store/useClock';
 import { useOverview } from '@/store/useOverview';
@@ -21,11 +22,13 @@ export function useRemovalTerms() {
     const { ledger, today } = session;
 
     if (checked) {
-      if (today.day.state !== 'closed' || saved.leavesAt !== null) return {};
-      const reopens = formatTimeAndDay(today.endsAt, localTime);
-      return { lockedReason: `Your session is closed. You can remove this app after ${reopens}.` };
+      if (!today.access.holding || saved.leavesAt !== null) return {};
+      const reopens = formatTimeAndDay(today.access.until, localTime);
+      return {
+        lockedReason: `${STATE_SENTENCES[today.access.kind]} You can remove this app after ${reopens}.`,
+      };
     }
-    const until = protectedUntil(ledger, saved, localTime.now);
+    const until = protectedUntil(ledger, saved, localTime);
     return until === null ? {} : { note: `Protected until ${formatTimeAndDay(until, localTime)}` };
   };
 }

@@ -39,7 +39,7 @@ export function NotificationUpkeep({ onOpenHome, onLogTrade }: Props) {
 
     function onTap(destination: Destination | null) {
       // Android hands an old tap over again when it restores the app from Recents.
-      const isOpen = overviewStore.getState().overview?.session?.today.day.state === 'open';
+      const isOpen = overviewStore.getState().overview?.session?.today.access.inSession;
       if (destination === 'logTrade' && isOpen) onLogTrade();
       else if (destination) onOpenHome();
     }

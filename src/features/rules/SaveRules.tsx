@@ -1,11 +1,11 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Limit } from '@/domain/lock/limitTable';
+import type { NewLock } from '@/domain/lock/newLock';
 import { LockWarning } from '@/features/shared/LockWarning';
-import { useSession } from '@/store/useOverview';
 
 interface Props {
-  limitMet: Limit | null;
+  lock: NewLock | null;
   /** The limit that stopped the last try. Its field may have scrolled out of sight. */
   atFault: Limit | undefined;
   busy: boolean;
@@ -13,17 +13,19 @@ interface Props {
   onSave: () => void;
 }
 
-export function SaveRules({ limitMet, atFault, busy, error, onSave }: Props) {
-  const today = useSession((session) => session.today);
+export function SaveRules({ lock, atFault, busy, error, onSave }: Props) {
   const problem = atFault ? `Not saved yet. Check “${atFault.title}”.` : error;
 
   return (
     <>
       {!!problem && <Notice kind="error" message={problem} />}
-      {limitMet && !atFault && (
-        <LockWarning cause={`Today’s trades already meet “${limitMet.title}”.`} today={today} />
+      {lock && !atFault && (
+        <LockWarning
+          lock={lock}
+          cause={lock.limit ? `Today’s trades already meet “${lock.limit.title}”.` : undefined}
+        />
       )}
-      <Button label={limitMet ? 'Save and lock' : 'Save'} busy={busy} onPress={onSave} />
+      <Button label={lock ? 'Save and lock' : 'Save'} busy={busy} onPress={onSave} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { Today } from '@/domain/lock/today';
 import { useSession, useOverview } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
-import { isGuarding } from './isGuarding';
+import { isGuarding } from '@/features/shared/isGuarding';
 
 const NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 

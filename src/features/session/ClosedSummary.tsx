@@ -5,7 +5,7 @@ import { QuietLine } from '@/components/QuietLine';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
-import { closeSentence } from '@/domain/lock/closing';
+import { lockWordsOf } from '@/domain/lock/accessWords';
 import type { Today } from '@/domain/lock/today';
 import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
@@ -55,7 +55,7 @@ export function ClosedSummary() {
         <Text header variant={cramped ? 'heading' : 'title'} color="onNight">
           Done for today
         </Text>
-        <Text color="onNightSoft">{closeSentence(today.day, region)}</Text>
+        <Text color="onNightSoft">{lockWordsOf(today.access, region)?.reason}</Text>
       </Stack>
       <Countdown />
       <Stack gap="sm" style={!cramped && styles.remarks}>

@@ -7,8 +7,8 @@ import { useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 export function Countdown() {
-  const endsAt = useSession(({ today }) => today.endsAt);
-  const ringFrom = useSession(({ today }) => today.ringFrom);
+  const endsAt = useSession(({ today }) => today.access.until);
+  const ringFrom = useSession(({ today }) => today.access.since);
   const now = useNow('bySecond');
   const localTime = useLocalTime();
   const cramped = useCramped();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { lockConsequence } from '@/features/shared/lockWords';
+import { useLockConsequence } from '@/features/shared/useLockConsequence';
 import { endDay } from '@/services/session';
-import { useLocalTime } from '@/store/useClock';
+
 import { useCommand } from '@/store/useCommand';
 import { useSession } from '@/store/useOverview';
 
@@ -11,14 +11,14 @@ import { HeroLink } from './HeroLink';
 
 function Confirmation({ onDismiss }: { onDismiss: () => void }) {
   const today = useSession((session) => session.today);
-  const localTime = useLocalTime();
+  const consequenceOf = useLockConsequence();
   const { run, busy, error } = useCommand(endDay);
 
   return (
     <ConfirmDialog
       visible
       title="End your day?"
-      message={`${lockConsequence(today, localTime)} This cannot be undone.`}
+      message={`${consequenceOf(today.day.endsAt).full} This cannot be undone.`}
       confirmLabel="End and lock"
       dismissLabel="Not yet"
       busy={busy}

@@ -21,7 +21,7 @@ export function LogNudge({ onLog }: { onLog: () => void }) {
           icon="notebook-edit-outline"
           iconTone="caution"
           title="Anything to log?"
-          subtitle={`${visit.appLabel}, opened ${formatTime(visit.at, region)}`}
+          subtitle={`${visit.label}, opened ${formatTime(visit.at, region)}`}
           onPress={onLog}
           control={
             <IconButton icon="close" label="Nothing to log" onPress={() => void dismiss.run()} />

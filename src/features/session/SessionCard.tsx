@@ -7,12 +7,12 @@ import { ClosedSummary } from './ClosedSummary';
 import { EndMyDay } from './EndMyDay';
 import { HeroLink } from './HeroLink';
 import { OpenFigures } from './OpenFigures';
-import { isGuarding } from './isGuarding';
+import { isGuarding } from '@/features/shared/isGuarding';
 
 /** Each state returns a HeroCard from here, so that one card stays mounted and eases its colour. */
 export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) {
   const state = useSession(({ today }) => today.day.state);
-  const endsAt = useSession(({ today }) => today.endsAt);
+  const endsAt = useSession(({ today }) => today.access.until);
   const used = useSession(({ today }) => `${today.used} / ${today.limits.maxTradesPerDay} trades`);
   const region = useRegion();
   const guarding = useOverview(isGuarding);

@@ -1,6 +1,6 @@
 import { QuietLine } from '@/components/QuietLine';
 import { Stack } from '@/components/Stack';
-import { wallTimeOf } from '@/domain/lock/steadyTime';
+import { timeOf } from '@/domain/lock/steadyTime';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useLocalTime } from '@/store/useClock';
 import { useSession } from '@/store/useOverview';
@@ -13,7 +13,7 @@ export function StrictSign() {
   const until =
     profile.strictEndsAt === null
       ? ''
-      : ` until ${formatTimeAndDay(wallTimeOf(checkpoint, profile.strictEndsAt), localTime)}`;
+      : ` until ${formatTimeAndDay(timeOf(checkpoint, profile.strictEndsAt), localTime)}`;
   return (
     <Stack align="center">
       <QuietLine icon="shield-lock-outline" color="inkSoft" text={`Strict mode is on${until}`} />

@@ -4,7 +4,7 @@ import { showToast } from '@/components/Toast';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useAppStore } from '@/store/appStore';
 
-import { isGuarding } from './isGuarding';
+import { isGuarding } from '@/features/shared/isGuarding';
 
 /** Shows a toast and vibrates when the day closes. Home calls it, since it is always mounted. */
 export function useAnnounceClose(): void {
@@ -15,11 +15,11 @@ export function useAnnounceClose(): void {
       overviewStore.subscribe(({ overview }, previous) => {
         const before = previous.overview?.session?.today.day;
         if (!overview?.session || !before || before.state === 'closed') return;
-        const { day, endsAt } = overview.session.today;
+        const { day } = overview.session.today;
         if (day.state !== 'closed' || day.date !== before.date) return;
 
         const now = clockStore.getState().bySecond;
-        const end = formatTimeAndDay(endsAt, { now, region: overview.region });
+        const end = formatTimeAndDay(day.endsAt, { now, region: overview.region });
         runner.device.haptics.firm();
         showToast({
           kind: 'locked',

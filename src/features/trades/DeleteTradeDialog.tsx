@@ -2,9 +2,11 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showToast } from '@/components/Toast';
-import { limitMetByDeleting } from '@/domain/lock/trades';
+import { lockAhead } from '@/domain/lock/outlook';
+import { removeTrade } from '@/domain/lock/trades';
 import type { Trade } from '@/domain/model';
-import { changeCaveat, lockConsequence } from '@/features/shared/lockWords';
+import { changeCaveat } from '@/features/shared/lockWords';
+import { useLockConsequence } from '@/features/shared/useLockConsequence';
 import { deleteTrade } from '@/services/trades';
 import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
@@ -25,13 +27,14 @@ export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
   const { ledger, today } = useSession((session) => session);
   const localTime = useLocalTime();
   const command = useCommand(deleteTrade);
-  const limit = limitMetByDeleting(ledger, trade);
-  const effect = limit
-    ? `${limit.warning} ${lockConsequence(today, localTime)}`
+  const consequenceOf = useLockConsequence();
+  const lock = lockAhead(ledger, localTime, (stored, at) => removeTrade(stored, trade.id, at));
+  const effect = lock
+    ? `${lock.warning} ${consequenceOf(lock.until).full}`
     : changeCaveat(trade, today, ledger.profile.strict);
   const words = {
     message: [whatGoes(trade), effect].filter(Boolean).join('\n\n'),
-    confirmLabel: limit ? 'Delete and lock' : 'Delete',
+    confirmLabel: lock ? 'Delete and lock' : 'Delete',
   };
   // The deletion changes the session a moment before the dialog closes.
   const [agreedTo, setAgreedTo] = useState<typeof words | null>(null);
@@ -39,7 +42,7 @@ export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
   async function confirm() {
     setAgreedTo(words);
     if (!(await command.run(trade.id))) return;
-    if (!limit) showToast({ title: 'Trade deleted' });
+    if (!lock) showToast({ title: 'Trade deleted' });
     onDeleted();
   }
 

@@ -8,11 +8,13 @@ import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { readPnl, type TradeFormValues, tradeSchema } from '@/domain/forms/tradeForm';
 import type { Ledger } from '@/domain/lock/ledger';
 import { needsAmounts } from '@/domain/lock/limits';
-import { limitMetBySaving, type TradeEntry } from '@/domain/lock/trades';
-import type { Region, Trade } from '@/domain/model';
+import { lockAhead } from '@/domain/lock/outlook';
+import { type TradeEntry, withEntry } from '@/domain/lock/trades';
+import type { LocalTime, Trade } from '@/domain/model';
 import { editTrade, logTrade } from '@/services/trades';
+import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
-import { useRegion, useSession } from '@/store/useOverview';
+import { useSession } from '@/store/useOverview';
 
 import { useScreenshotDraft } from './useScreenshotDraft';
 
@@ -28,14 +30,21 @@ interface Options {
 }
 
 /** Warns as soon as the result is chosen, whatever else is still to be typed. */
-function limitAhead(ledger: Ledger, { result, ...values }: TradeFormValues, region: Region) {
+function lockBySaving(
+  ledger: Ledger,
+  { result, ...values }: TradeFormValues,
+  localTime: LocalTime,
+) {
   if (!result) return null;
-  const read = readPnl(values.pnl, result, region);
-  return limitMetBySaving(ledger, {
+  const read = readPnl(values.pnl, result, localTime.region);
+  const entry = {
     ...values,
     result,
     pnl: 'amount' in read ? read.amount : null,
-  });
+    tags: [],
+    at: null,
+  };
+  return lockAhead(ledger, localTime, (stored, at) => withEntry(stored, entry, at));
 }
 
 /** A field's handlers. They stay the same, so that typing in one field draws no other. */
@@ -55,7 +64,8 @@ const useInputs = (form: FieldSetters) => ({
 });
 
 export function useTradeForm({ initialValues, stored, onSaved }: Options) {
-  const region = useRegion();
+  const localTime = useLocalTime();
+  const { region } = localTime;
   const live = useSession((session) => session);
   const screenshots = useScreenshotDraft(stored?.screenshots);
   // A save changes the session, and the form must not redraw itself for that as it slides away.
@@ -80,8 +90,7 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     const overview = await command.run(entry);
     if (!overview) return;
     void screenshots.attachTo(entry.id);
-    const closedTheDay =
-      today.day.state === 'open' && overview.session?.today.day.state === 'closed';
+    const closedTheDay = today.access.inSession && !overview.session?.today.access.inSession;
     if (!closedTheDay) showToast({ title: stored ? 'Trade updated' : 'Trade logged' });
     guard.leave(onSaved);
   }
@@ -95,7 +104,7 @@ export function useTradeForm({ initialValues, stored, onSaved }: Options) {
     errorOf: (name: keyof TradeFormValues) => shownErrors[name],
     inputs,
     // The ledger holds only today's trades, and would take an earlier one for a new one.
-    limitAhead: isTodays ? limitAhead(ledger, values, region) : null,
+    lock: isTodays ? lockBySaving(ledger, values, localTime) : null,
     busy: command.busy,
     failure: command.error,
     forgetFailure: command.clearError,

@@ -8,7 +8,7 @@ import { WarningCard } from '@/features/blocker/WarningCard';
 import { StreakButton } from '@/features/history/StreakButton';
 import { WeekStrip } from '@/features/history/WeekStrip';
 import { AppsCard } from '@/features/protected-apps/AppsCard';
-import { isGuarding } from '@/features/session/isGuarding';
+import { isGuarding } from '@/features/shared/isGuarding';
 import { LimitsLeft } from '@/features/session/LimitsLeft';
 import { LogNudge } from '@/features/session/LogNudge';
 import { SessionCard } from '@/features/session/SessionCard';

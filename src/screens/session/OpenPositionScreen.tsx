@@ -13,8 +13,8 @@ import { useLocalTime } from '@/store/useClock';
 import { useSession } from '@/store/useOverview';
 
 export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
-  const { day, endsAt } = useSession(({ today }) => today);
-  const end = formatTimeAndDay(endsAt, useLocalTime());
+  const { day } = useSession(({ today }) => today);
+  const end = formatTimeAndDay(day.endsAt, useLocalTime());
   const situation = {
     pre_checklist: 'Your apps open as soon as your checklist is done.',
     open: `Your session is open until ${end}, or until you reach a limit.`,

@@ -30,7 +30,7 @@ export function ResetTimeScreen({ navigation }: StackProps<'ResetTime'>) {
   async function save() {
     const today = (await run({ reset }))?.session?.today;
     if (!today) return;
-    showToast({ title: 'Reset time saved', message: dayEndSentence(today.endsAt, localTime) });
+    showToast({ title: 'Reset time saved', message: dayEndSentence(today.day.endsAt, localTime) });
     leave();
   }
 

@@ -25,9 +25,9 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
   const setRules = (rules: RuleEntry[]) => void setFieldValue('rules', rules);
 
   async function save(change: Partial<Settings>): Promise<void> {
-    const state = (await run(change))?.session?.today.day.state;
-    if (!state) return;
-    if (outlook.limitMet && state === 'closed') {
+    const access = (await run(change))?.session?.today.access;
+    if (!access) return;
+    if (outlook.lock && access.holding) {
       leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
     } else {
       showToast({ title: 'Rules saved' });
@@ -40,7 +40,7 @@ export function RulesScreen({ navigation }: StackProps<'Rules'>) {
     <SaveRules
       busy={busy}
       error={error}
-      limitMet={outlook.limitMet}
+      lock={outlook.lock}
       atFault={atFault}
       onSave={form.submitForm}
     />

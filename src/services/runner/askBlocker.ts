@@ -3,7 +3,11 @@ import { TRADING_PACKAGES } from '@/domain/apps/tradingApps';
 import type { BlockerReport } from '@/domain/lock/catchUp';
 
 /** The bridge answers in order, so the clocks are read after the log's last entry. */
-export async function askBlocker(blocker: Blocker, logCursor: number, findsApps: boolean): Promise<BlockerReport> {
+export async function askBlocker(
+  blocker: Blocker,
+  logCursor: number,
+  findsApps: boolean,
+): Promise<BlockerReport> {
   try {
     const [entries, lastSign, reading, health, tradingApps] = await Promise.all([
       blocker.readLog(logCursor),

@@ -44,7 +44,12 @@ export interface Memory {
 }
 
 /** One command, from asking the blocker to publishing. */
-export async function execute({ blocker, clock }: Device, repository: Repository, command: Command, memory: Memory) {
+export async function execute(
+  { blocker, clock }: Device,
+  repository: Repository,
+  command: Command,
+  memory: Memory,
+) {
   const phoneRegion = clock.region();
   const [report, sync, settings] = await Promise.all([
     askBlocker(blocker, memory.logCursor, command.findsApps ?? false),
@@ -52,7 +57,8 @@ export async function execute({ blocker, clock }: Device, repository: Repository
     repository.readSettings(),
   ]);
   const { health } = report;
-  const unsaved = memory.unsaved ?? (report.news && (await readUnsaved(blocker, sync, settings?.profile.id)));
+  const unsaved =
+    memory.unsaved ?? (report.news && (await readUnsaved(blocker, sync, settings?.profile.id)));
   const seen = unsaved?.spare ?? sync;
   const news = report.news && {
     ...report.news,
