@@ -201,3 +201,12 @@ test.each([
   const rows = nets.map((net) => ({ key: net, net, costs: null, openedAt: null, closedAt: 1 }));
   expect(tradeOf(rows)).toMatchObject({ pnl, result });
 });
+
+test('a report’s rows read the same however they are marked up, and not from a comment', () => {
+  const report = fixtureText('mt4.htm');
+  const plain = read(report);
+  expect(read(report.replaceAll('</td>', '<i></i></TD>'))).toEqual(plain);
+  expect(read(report.replace(/<tr.*>6002<.*\s+.*>6003<.*/, '<!-- $& -->')).trades).toEqual(
+    plain.trades.slice(0, 1),
+  );
+});

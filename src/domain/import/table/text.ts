@@ -1,5 +1,4 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { type Handler, Parser, type ParserOptions } from 'htmlparser2';
 
 import type { Work } from '../work';
 
@@ -23,15 +22,4 @@ export function* eachTextPiece(
     take(decoder.decode(bytes.subarray(start, end), { stream: !isLast }), isLast);
     yield end / bytes.length;
   }
-}
-
-export function parseMarkup(
-  bytes: Uint8Array,
-  handler: Partial<Handler>,
-  options: ParserOptions = {},
-): Work<void> {
-  const parser = new Parser(handler, options);
-  // Ending the parser would close the open tags of a file that was cut short, and pass half a
-  // figure off as a whole one.
-  return eachTextPiece(bytes, (text) => parser.write(text));
 }

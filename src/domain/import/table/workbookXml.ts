@@ -1,7 +1,7 @@
 import { type Handler, Parser } from 'htmlparser2';
 
 import type { Work } from '../work';
-import { parseMarkup } from './text';
+import { eachTextPiece } from './text';
 
 interface Listener {
   open?(tag: string, attributes: Partial<Record<string, string>>): void;
@@ -39,7 +39,10 @@ function handlerFor(on: Listener): Partial<Handler> {
   };
 }
 
-const parsePart = (part: Uint8Array, on: Listener) => parseMarkup(part, handlerFor(on), AS_XML);
+function parsePart(part: Uint8Array, on: Listener): Work<void> {
+  const parser = new Parser(handlerFor(on), AS_XML);
+  return eachTextPiece(part, (text) => parser.write(text));
+}
 
 /** Excel writes a carriage return as _x000D_. */
 const unescaped = (text: string) =>
