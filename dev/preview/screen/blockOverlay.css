@@ -86,13 +86,13 @@
 .overlay-panel {
   display: grid;
   justify-self: stretch;
-  margin-top: 24px;
-  padding: 14px 20px;
+  margin-top: 8px;
+  padding: 12px 20px;
   border-radius: 22px;
   background: #2a3651;
 }
 .overlay .overlay-panel .overlay-figure {
-  font-size: 40px;
+  font-size: 36px;
 }
 .overlay-card {
   grid-template-columns: 40px 1fr;
@@ -172,6 +172,9 @@
   .overlay-countdown .overlay-figure {
     color: #f4f7f3;
     font-size: 44px;
+  }
+  .overlay-panel {
+    margin-top: 24px;
   }
   .overlay-note {
     margin-top: 24px;

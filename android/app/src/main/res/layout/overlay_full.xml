@@ -80,12 +80,16 @@
                 </LinearLayout>
             </FrameLayout>
 
-            <include layout="@layout/overlay_panels" />
+            <include
+                layout="@layout/overlay_panels"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content"
+                android:layout_marginTop="16dp" />
 
             <TextView
                 android:id="@+id/overlay_note"
                 style="@style/overlay_body"
-                android:layout_marginTop="24dp" />
+                android:layout_marginTop="8dp" />
         </LinearLayout>
     </ScrollView>
 

@@ -41,7 +41,7 @@
         <TextView
             android:id="@+id/overlay_figure"
             style="@style/overlay_figure"
-            android:textSize="40dp" />
+            android:textSize="36dp" />
 
         <TextView
             android:id="@+id/overlay_caption"

@@ -59,10 +59,10 @@
     </style>
 
     <style name="overlay_panel" parent="overlay_column">
-        <item name="android:layout_marginTop">24dp</item>
+        <item name="android:layout_marginTop">8dp</item>
         <item name="android:background">@drawable/overlay_panel</item>
         <item name="android:paddingHorizontal">20dp</item>
-        <item name="android:paddingVertical">14dp</item>
+        <item name="android:paddingVertical">12dp</item>
     </style>
 
     <!-- Takes the room above the buttons, and scrolls when large text needs more. -->
