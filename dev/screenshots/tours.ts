@@ -2,6 +2,7 @@ import { extremes } from './scenes/extremes';
 import { failures } from './scenes/failures';
 import { lockCycle } from './scenes/lockCycle';
 import { newPhone } from './scenes/newPhone';
+import { realDays } from './scenes/realDays';
 import { review } from './scenes/review';
 import { rules } from './scenes/rules';
 import { settings, times } from './scenes/settings';
@@ -17,6 +18,7 @@ export const TOURS = [
   rules,
   settings,
   times,
+  realDays,
   failures,
 ];
 

@@ -55,7 +55,11 @@ test.each(['open', 'closed'])(
   async (state) => {
     const app = await openResetTime(INTO[state]);
     await app.press('Forex', 'radio');
-    expect(screen.getByText('This trading day ends at 00:00 tomorrow.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'This trading day ends at 00:00 tomorrow. The reset at 17:00 today will be skipped.',
+      ),
+    ).toBeOnTheScreen();
     expect(
       screen.getByText(/from the next day, which will run until 17:00 tomorrow/),
     ).toBeOnTheScreen();

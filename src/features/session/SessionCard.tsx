@@ -1,6 +1,7 @@
 import { HeroCard } from '@/components/HeroCard';
-import { formatTime } from '@/domain/time/words';
-import { useRegion, useSession, useOverview } from '@/store/useOverview';
+import { formatTimeFromNow } from '@/domain/time/words';
+import { useLocalTime } from '@/store/useClock';
+import { useSession, useOverview } from '@/store/useOverview';
 
 import { CheckInPrompt } from './CheckInPrompt';
 import { ClosedSummary } from './ClosedSummary';
@@ -14,7 +15,7 @@ export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) 
   const state = useSession(({ today }) => today.day.state);
   const endsAt = useSession(({ today }) => today.access.until);
   const used = useSession(({ today }) => `${today.used} / ${today.limits.maxTradesPerDay} trades`);
-  const region = useRegion();
+  const localTime = useLocalTime();
   const guarding = useOverview(isGuarding);
 
   switch (state) {
@@ -34,7 +35,7 @@ export function SessionCard({ onPositionHelp }: { onPositionHelp: () => void }) 
           tone="brand"
           icon="lock-open-variant-outline"
           eyebrow="Session open"
-          trailing={`Locks at ${formatTime(endsAt, region)}`}
+          trailing={`Locks at ${formatTimeFromNow(endsAt, localTime)}`}
         >
           <OpenFigures />
           <EndMyDay />

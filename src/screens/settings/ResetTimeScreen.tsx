@@ -25,7 +25,7 @@ export function ResetTimeScreen({ navigation }: StackProps<'ResetTime'>) {
 
   const outlook = resetOutlook(ledger, reset, localTime);
   const endsToday = outlook.effect === 'ends_today';
-  const { summary, ...effect } = outlookWords(outlook, localTime);
+  const { summary, ...effect } = outlookWords(reset, outlook, localTime);
 
   async function save() {
     const today = (await run({ reset }))?.session?.today;
