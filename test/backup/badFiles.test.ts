@@ -1,6 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { BACKUP_LIMITS } from '@/domain/backup/format';
+import { BACKUP_LIMITS, FORMAT_VERSION } from '@/domain/backup/format';
 import { Refusal } from '@/domain/refusal';
 import { restore } from '@/services/backup/restore';
 
@@ -43,7 +43,10 @@ it.each([
   ],
   [
     'a newer format',
-    adding('manifest.json', strToU8('{"format":"dawnlatch-backup","version":2}')),
+    adding(
+      'manifest.json',
+      strToU8(`{"format":"dawnlatch-backup","version":${FORMAT_VERSION + 1}}`),
+    ),
     /newer version/,
   ],
   ['a password', listing(8, 1), /password/],

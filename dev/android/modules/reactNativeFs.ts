@@ -1,4 +1,4 @@
-import { CACHE, FILES, FREE_BYTES, nameOf } from '../system/disk';
+import { CACHE, FILES, nameOf } from '../system/disk';
 import type { ModuleContext } from './context';
 
 const FILE = 0;
@@ -25,7 +25,6 @@ export function reactNativeFs({ engine, system: { disk } }: ModuleContext) {
     addListener: () => undefined,
     removeListeners: () => undefined,
     ...engine.promising({
-      getFSInfo: () => ({ freeSpace: FREE_BYTES }),
       exists: (path: string) => disk.exists(asPath(path)),
       stat: (path: string) => stat(asPath(path)),
       readDir: (path: string) => disk.list(asPath(path)).map(stat),

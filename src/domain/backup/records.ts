@@ -18,7 +18,7 @@ import {
   TRADER_TYPES,
 } from '../model';
 import { isCurrencyCode } from '../money/currencies';
-import { damaged } from './problems';
+import { notValid } from './problems';
 
 /** A day with all that belongs to it. Its tally and verdict are worked out again on restoring. */
 export interface BackupDay extends Omit<DaySession, 'tally'> {
@@ -176,6 +176,5 @@ export type BackupSettings = z.infer<typeof backupSettingsSchema>;
 export function checked<T>(schema: z.ZodType<T>, value: unknown, path: string): T {
   const { data, error } = schema.safeParse(value);
   if (!error) return data;
-  const field = error.issues[0]?.path.join('.');
-  throw damaged(`${path} has a record that is not valid${field ? ` (${field})` : ''}`);
+  throw notValid(path, error.issues[0]?.path.join('.'));
 }

@@ -10,7 +10,7 @@ export function BlockerFirst() {
   return (
     <WarningCard
       title={health === 'off' ? 'Turn on the blocker first' : 'Switch the blocker off and on first'}
-      message="Today is closed in this backup. Without the blocker, the day counts as unguarded and your streak ends."
+      message="Today is closed in this backup. Without the blocker it is unguarded, and does not add to your streak."
     >
       <TurnOnBlocker brief />
     </WarningCard>

@@ -88,7 +88,7 @@ export async function restore(
   confirm: Confirm,
 ): Promise<Restored | null> {
   const { documents } = runner.device;
-  await refuseUnlessRestorable(runner, await runner.run(CATCH_UP));
+  refuseUnlessRestorable(await runner.run(CATCH_UP));
   const picked = await documents.pickFile('zip');
   if (!picked) return null;
   refusePastLimits({ bytes: picked.size });

@@ -9,7 +9,7 @@ import type { Runner } from '../runner';
 import { createPublisher } from '../runner/publish';
 
 /** Takes the overview of a catching up that has just run. */
-export function refuseUnlessRestorable(_runner: Runner, { session, health, saveFailure }: Overview): void {
+export function refuseUnlessRestorable({ session, health, saveFailure }: Overview): void {
   const reason = session && whyNotRestore(session.ledger);
   if (reason) throw new Refusal(`${reason}.`);
   if (saveFailure) throw saveFailure.cause;
@@ -22,7 +22,7 @@ export function refuseUnlessRestorable(_runner: Runner, { session, health, saveF
 export const swapIn = (runner: Runner, settings: BackupSettings, days: DaySession[]) =>
   runner.exclusively(async (run) => {
     const overview = await run(CATCH_UP);
-    refuseUnlessRestorable(runner, overview);
+    refuseUnlessRestorable(overview);
 
     const { blocker, clock } = runner.device;
     const { region, session } = overview;
