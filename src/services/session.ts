@@ -1,6 +1,7 @@
 import { markItem, openSession } from '@/domain/lock/checklist';
 import { closeByHand, takeTimeOff } from '@/domain/lock/closing';
 import { noteAnswer } from '@/domain/lock/importLog';
+import { answerNewApp } from '@/domain/lock/newApps';
 import { takeBreak } from '@/domain/lock/pauses';
 import type { DayDate } from '@/domain/model';
 
@@ -25,3 +26,6 @@ export const bookTimeOff = (runner: Runner, until: DayDate) =>
   runner.run(onceSetUp((ledger, localTime) => takeTimeOff(ledger, until, localTime)));
 
 export const dismissNudge = (runner: Runner) => runner.run(onceSetUp(noteAnswer));
+
+export const settleNewApp = (runner: Runner, packageId: string, protect: boolean) =>
+  runner.run(onceSetUp((ledger) => answerNewApp(ledger, packageId, protect)));

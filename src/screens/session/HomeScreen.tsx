@@ -10,7 +10,6 @@ import { WeekStrip } from '@/features/history/WeekStrip';
 import { AppsCard } from '@/features/protected-apps/AppsCard';
 import { isGuarding } from '@/features/shared/isGuarding';
 import { LimitsLeft } from '@/features/session/LimitsLeft';
-import { LogNudge } from '@/features/session/LogNudge';
 import { SessionCard } from '@/features/session/SessionCard';
 import { StrictSign } from '@/features/session/StrictSign';
 import { TodaysRules } from '@/features/session/TodaysRules';
@@ -21,6 +20,8 @@ import type { TabProps } from '@/screens/routes';
 import { useOpenDates } from '@/store/useJournalFilter';
 import { useSession, useOverview } from '@/store/useOverview';
 import { useCramped, useNarrow } from '@/theme/useCramped';
+
+import { Suggestions } from './Suggestions';
 
 const MAIN_ACTIONS = {
   pre_checklist: {
@@ -67,9 +68,9 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       )}
       <SessionCard onPositionHelp={() => navigation.navigate('OpenPosition')} />
       <StrictSign />
+      <Suggestions navigation={navigation} />
       {state === 'open' && (
         <>
-          <LogNudge onLog={() => navigation.navigate('LogTrade')} />
           <LimitsLeft />
           <TodaysRules />
         </>

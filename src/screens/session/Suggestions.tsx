@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { NewAppQuestion } from '@/features/protected-apps/NewAppQuestion';
+import { LogNudge } from '@/features/session/LogNudge';
+import type { TabProps } from '@/screens/routes';
+
+/** Shows one suggestion at most. Those below it are not mounted, so they read nothing. */
+export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>, 'navigation'>) {
+  const mostPressingFirst: ((otherwise: ReactNode) => ReactNode)[] = [
+    (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
+    (otherwise) => <NewAppQuestion otherwise={otherwise} />,
+  ];
+  return mostPressingFirst.reduceRight<ReactNode>((rest, suggest) => suggest(rest), null);
+}
