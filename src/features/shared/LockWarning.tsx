@@ -11,13 +11,9 @@ import { useLockConsequence } from './useLockConsequence';
  * Stands above any "Save and lock". With large text or the keyboard up it is shorter, or it would
  * hide the form.
  */
-export function LockWarning({
-  lock,
-  cause = lock.warning,
-}: {
-  lock: NewLock;
-  cause?: string | undefined;
-}) {
+export function LockWarning(props: { lock: NewLock; cause?: string | undefined }) {
+  const { lock } = props;
+  const cause = props.cause ?? lock.warning;
   const { full, brief, advice } = useLockConsequence()(lock.until);
   const cramped = useCramped();
   const short = useShort();
