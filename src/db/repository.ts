@@ -11,7 +11,9 @@ import type {
   Verdict,
 } from '@/domain/model';
 import type { DateRange, JournalFilter, TradeKey } from '@/domain/review/journalFilter';
+import type { JournalTotals } from '@/domain/review/journalTotals';
 import type { DayVerdict } from '@/domain/review/streak';
+import type { UsedTag } from '@/domain/tags';
 
 /** How the database stands to the blocker's files. It outlives "Delete all data" and a restore. */
 export interface Sync {
@@ -46,12 +48,30 @@ export interface JournalReader {
   readTradesOn(date: DayDate): Promise<Trade[]>;
   /** Newest first, going on from `after`. */
   readJournal(filter: JournalFilter, after: TradeKey | null, limit: number): Promise<Trade[]>;
-  /** Newest first. */
-  readLatestTrades(limit: number): Promise<Pick<Trade, 'instrument' | 'direction'>[]>;
-  /** From each day's stored tally. */
-  readDayNets(dates: DayDate[]): Promise<Record<DayDate, Amount | null>>;
+  /** The last saved first, leaving out the days after `upTo`. */
+  readLatestTrades(
+    upTo: DayDate,
+    limit: number,
+  ): Promise<Pick<Trade, 'instrument' | 'direction' | 'tags'>[]>;
   countScreenshots(): Promise<number>;
   readScreenshotNames(): Promise<string[]>;
+}
+
+export interface TotalsReader {
+  /** From each day's stored tally. */
+  sumDays(range: DateRange): Promise<JournalTotals>;
+  /** Goes from the earliest day that has a match, and says where it stopped if it took `mostDays`. */
+  sumMatches(
+    filter: JournalFilter,
+    mostDays: number,
+  ): Promise<{ totals: JournalTotals; stoppedAt: DayDate | null }>;
+}
+
+export interface TagStore {
+  /** The most used first. */
+  readTags(): Promise<UsedTag[]>;
+  /** Gives a tag a new name on every trade, or with none removes it. All or nothing. */
+  retag(tag: string, name: string | null): Promise<void>;
 }
 
 export interface HistoryReader {
@@ -85,4 +105,10 @@ export interface ArchiveStore {
   dropStaged(): Promise<void>;
 }
 
-export type Repository = LedgerStore & JournalReader & HistoryReader & ReminderStore & ArchiveStore;
+export type Repository = LedgerStore &
+  JournalReader &
+  TotalsReader &
+  TagStore &
+  HistoryReader &
+  ReminderStore &
+  ArchiveStore;

@@ -1,17 +1,29 @@
 import type { Amount, DayDate, Direction, Trade } from '@/domain/model';
-import type { JournalFilter, TradeKey } from '@/domain/review/journalFilter';
+import { sumAmounts } from '@/domain/money/amount';
 import { distinctInstruments } from '@/domain/review/instruments';
+import {
+  BEFORE_EVERY_DATE,
+  type JournalFilter,
+  splitsDays,
+  type TradeKey,
+} from '@/domain/review/journalFilter';
+import { addTotals, type JournalTotals, NO_TOTALS } from '@/domain/review/journalTotals';
+import { distinctTags } from '@/domain/tags';
+import { addDays } from '@/domain/time/dates';
 
 import type { Runner } from './runner';
 
 const TRADES_A_PAGE = 50;
+/** The database answers one query at a time, so a command may have to wait for this many. */
+const DAYS_A_SUM = 100;
 const RECENT_TRADES = 100;
 const RECENT_INSTRUMENTS = 4;
+const RECENT_TAGS = 5;
 
 export interface JournalPage {
   /** Newest first. */
   trades: Trade[];
-  /** Each whole day's net, whatever the filter leaves of the day. */
+  /** For each day that starts on this page, the net of its matches. */
   nets: Record<DayDate, Amount | null>;
   /** Where the next page goes on from; null on the last one. */
   next: TradeKey | null;
@@ -23,29 +35,60 @@ export async function readJournalPage(
   after: TradeKey | null,
 ): Promise<JournalPage> {
   const repository = await runner.repository();
-  const read = await repository.readJournal(filter, after, TRADES_A_PAGE + 1);
-  const trades = read.slice(0, TRADES_A_PAGE);
-  const last = read.length > TRADES_A_PAGE ? trades.at(-1) : undefined;
-  return {
-    trades,
-    nets: await repository.readDayNets([...new Set(trades.map((trade) => trade.sessionDate))]),
-    next: last ? { sessionDate: last.sessionDate, position: last.position } : null,
-  };
+  const trades = await repository.readJournal(filter, after, TRADES_A_PAGE + 1);
+  const [following] = trades.splice(TRADES_A_PAGE);
+  const nets: JournalPage['nets'] = {};
+  for (const { sessionDate: date, pnl } of trades) {
+    if (date !== after?.sessionDate) nets[date] = sumAmounts([nets[date] ?? null, pnl]);
+  }
+  const last = trades.at(-1);
+  if (!last || !following) return { trades, nets, next: null };
+
+  const { sessionDate, loggedAt, position } = last;
+  if (following.sessionDate in nets) {
+    const range = { from: sessionDate, to: sessionDate };
+    nets[sessionDate] = (await repository.sumMatches({ ...filter, range }, 1)).totals.net;
+  }
+  return { trades, nets, next: { sessionDate, loggedAt, position } };
+}
+
+/** Leaves out the days after `today`. An abort stops the sum, with an error. */
+export async function readJournalTotals(
+  runner: Runner,
+  filter: JournalFilter,
+  today: DayDate,
+  signal?: AbortSignal,
+): Promise<JournalTotals> {
+  const repository = await runner.repository();
+  const { from = BEFORE_EVERY_DATE, to = today } = filter.range ?? {};
+  let range = { from, to: to < today ? to : today };
+  if (!splitsDays(filter)) return repository.sumDays(range);
+
+  let sum = NO_TOTALS;
+  while (!signal?.aborted) {
+    const { totals, stoppedAt } = await repository.sumMatches({ ...filter, range }, DAYS_A_SUM);
+    sum = addTotals(sum, totals);
+    if (!stoppedAt) return sum;
+    range = { ...range, from: addDays(stoppedAt, 1) };
+  }
+  throw new Error('The totals are no longer wanted.');
 }
 
 export const readTrade = async (runner: Runner, id: string): Promise<Trade | null> =>
   (await runner.repository()).readTrade(id);
 
+/** What a new trade's form starts from. The latest come first. */
 export interface Habits {
-  /** The latest first. */
   instruments: string[];
+  tags: string[];
   lastDirection: Direction | null;
 }
 
-export async function readHabits(runner: Runner): Promise<Habits> {
-  const latest = await (await runner.repository()).readLatestTrades(RECENT_TRADES);
+export async function readHabits(runner: Runner, today: DayDate): Promise<Habits> {
+  const latest = await (await runner.repository()).readLatestTrades(today, RECENT_TRADES);
   return {
     instruments: distinctInstruments(latest).slice(0, RECENT_INSTRUMENTS),
+    tags: distinctTags([...new Set(latest.flatMap(({ tags }) => tags))]).slice(0, RECENT_TAGS),
     lastDirection: latest[0]?.direction ?? null,
   };
 }

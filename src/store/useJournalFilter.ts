@@ -10,11 +10,16 @@ export function useJournalFilter(): [JournalFilter, (change: Partial<JournalFilt
   return [useStore(journalFilterStore), journalFilterStore.setState];
 }
 
-/** Dates replace the whole filter, so that an old search hides none of their trades. */
-export function useOpenDates(openJournal: () => void) {
+/** Replaces the whole filter, so that an old search hides none of the trades that are asked for. */
+export function useOpenTrades(openJournal: () => void) {
   const { journalFilterStore } = useAppStore();
-  return (range: DateRange) => {
-    journalFilterStore.setState({ ...NO_FILTER, range });
+  return (filter: Partial<JournalFilter>) => {
+    journalFilterStore.setState({ ...NO_FILTER, ...filter });
     openJournal();
   };
+}
+
+export function useOpenDates(openJournal: () => void) {
+  const openTrades = useOpenTrades(openJournal);
+  return (range: DateRange) => openTrades({ range });
 }

@@ -5,6 +5,9 @@ import glob from 'fast-glob';
 import { Database } from 'sql.js-legacy';
 import ts from 'typescript';
 
+import { connect } from '@/db/sqlite/connection';
+import { journalFilters } from '@/db/sqlite/migrations/003-journal';
+
 import { everyRecord, fillEveryTable } from '../../dev/replay/fillEveryTable';
 import { sqliteModule } from '../phone/sqliteModule';
 
@@ -20,7 +23,13 @@ async function useRepository() {
   const filter = { search: 'nq', result: 'win', range: { from: '2027-01-11', to: '2027-01-17' } };
   await repository.readJournal(filter, null, 10);
   await repository.readJournal(filter, trades[0], 10);
-  await repository.readDayNets(['2027-01-11', '2027-01-12']);
+  for (const part of [{ tag: 'a' }, { tag: 'a', search: '' }, { instrument: 'NQ', search: '' }]) {
+    await repository.readJournal({ ...filter, ...part }, trades[0], 10);
+    await repository.sumMatches({ ...filter, ...part }, 10);
+  }
+  await repository.sumDays(filter.range);
+  // A new database has no trades for its migration to fold.
+  await journalFilters(await connect(phone.openApp().databaseName));
   await repository.startStaging();
   await repository.stage(await repository.readBackupDays(filter.range));
   await repository.swapInStaged(calendar, reminders);

@@ -8,7 +8,7 @@ import { journalReader } from './journalReader';
 import { DELETE_EVERY_RECORD } from './ledgerStore';
 import { insertInto, type RowOf, type Table } from './table';
 import { checklistTable, dayTable, toChecklistItem } from './tables/days';
-import { FILL_DAY_SEARCH } from './tables/daySearch';
+import { RENEW_ALL_LOOKUPS } from './tables/lookups';
 import {
   appTable,
   pendingTable,
@@ -66,7 +66,9 @@ export function archiveStore(connection: Connection): ArchiveStore {
       return days.map(({ tally, ...day }) => ({
         ...day,
         checklist: items.filter((item) => item.sessionDate === day.date).map(toChecklistItem),
-        trades: trades.filter((trade) => trade.sessionDate === day.date).reverse(),
+        trades: trades
+          .filter((trade) => trade.sessionDate === day.date)
+          .sort((a, b) => a.position - b.position),
       }));
     },
 
@@ -86,7 +88,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
         ...DELETE_EVERY_RECORD,
         ...COPY_STAGED,
         ...DROP_STAGED,
-        FILL_DAY_SEARCH,
+        ...RENEW_ALL_LOOKUPS,
         ...insertInto(profileTable, profile),
         ...insertAll(pendingTable, pending ? [pending] : []),
         ...insertAll(ruleTable, rules),

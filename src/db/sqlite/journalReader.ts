@@ -1,36 +1,30 @@
-import type { Amount, DayDate, Trade } from '@/domain/model';
-import { searchWords } from '@/domain/searchText';
+import type { Trade } from '@/domain/model';
+import { BEFORE_EVERY_DATE } from '@/domain/review/journalFilter';
 
 import type { JournalReader } from '../repository';
 import type { Connection } from './connection';
-import { toTrade, type TradeRow } from './tables/trades';
+import { toTags, toTrade, type TradeRow } from './tables/trades';
+import { ALL_TRADES, type Condition, type Matches, matchesOf, whereOf } from './tradeMatches';
 
-type Condition = [sql: string, ...params: (string | number)[]];
 type JoinedRow = TradeRow & { shotId: string | null; fileUri: string; createdAt: number };
 
 const NO_LIMIT = -1;
 
-const EVERY_DAY = { from: 'trades', date: 'sessionDate' };
-// CROSS JOIN makes SQLite go by the days, so it skips whole ones and stops when the page is full.
-const SEARCHED_DAYS = {
-  from: 'day_search CROSS JOIN trades USING (sessionDate)',
-  date: 'day_search.sessionDate',
-};
+const tradesWhere = (...condition: Condition) => ({ ...ALL_TRADES, conditions: [condition] });
 
 async function selectTrades(
   { query }: Connection,
-  conditions: Condition[],
+  { from, date, conditions }: Matches,
   limit: number,
-  { from, date } = EVERY_DAY,
 ): Promise<Trade[]> {
-  const where = conditions.map(([sql]) => sql).join(' AND ') || '1';
+  const { where, params } = whereOf(conditions);
   const rows = await query<JoinedRow>(
     `SELECT page.*, shot.id AS shotId, shot.fileUri, shot.createdAt
      FROM (SELECT trades.* FROM ${from} WHERE ${where}
-       ORDER BY ${date} DESC, position DESC LIMIT ?) AS page
+       ORDER BY ${date} DESC, loggedAt DESC, trades.position DESC LIMIT ?) AS page
      LEFT JOIN screenshots AS shot ON shot.tradeId = page.id
-     ORDER BY page.sessionDate DESC, page.position DESC, shot.position`,
-    [...conditions.flatMap(([, ...params]) => params), limit],
+     ORDER BY page.sessionDate DESC, page.loggedAt DESC, page.position DESC, shot.position`,
+    [...params, limit],
   );
 
   const trades = new Map<string, Trade>();
@@ -43,42 +37,31 @@ async function selectTrades(
 }
 
 export const journalReader = (connection: Connection): JournalReader => ({
-  readTrade: async (id) => (await selectTrades(connection, [['id = ?', id]], 1))[0] ?? null,
+  readTrade: async (id) =>
+    (await selectTrades(connection, tradesWhere('id = ?', id), 1))[0] ?? null,
 
-  readTradesOn: async (date) =>
-    (await selectTrades(connection, [['sessionDate = ?', date]], NO_LIMIT)).reverse(),
-
-  readJournal({ search, result, range }, after, limit) {
-    const words = searchWords(search);
-    // instr() has no wildcards, so % and _ are plain text.
-    const conditions = words.flatMap((word): Condition[] => [
-      ['instr(dayText, ?)', word],
-      ['instr(searchText, ?)', word],
-    ]);
-    if (result) conditions.unshift(['result = ?', result]);
-    if (range) conditions.push(['sessionDate >= ?', range.from]);
-    if (after) {
-      const { sessionDate, position } = after;
-      conditions.push(['sessionDate <= ?', sessionDate]);
-      conditions.push(['(sessionDate < ? OR position < ?)', sessionDate, position]);
-    } else if (range) {
-      conditions.push(['sessionDate <= ?', range.to]);
-    }
-    return selectTrades(connection, conditions, limit, words.length ? SEARCHED_DAYS : EVERY_DAY);
+  async readTradesOn(date) {
+    const trades = await selectTrades(connection, tradesWhere('sessionDate = ?', date), NO_LIMIT);
+    return trades.sort((a, b) => a.position - b.position);
   },
 
-  readLatestTrades: (limit) =>
-    connection.query(
-      'SELECT instrument, direction FROM trades ORDER BY sessionDate DESC, position DESC LIMIT ?',
-      [limit],
-    ),
+  readJournal(filter, after, limit) {
+    if (!after) return selectTrades(connection, matchesOf(filter), limit);
+    const { sessionDate, loggedAt, position } = after;
+    const range = { from: filter.range?.from ?? BEFORE_EVERY_DATE, to: sessionDate };
+    const matches = matchesOf({ ...filter, range });
+    const isEarlier = '(sessionDate < ? OR loggedAt < ? OR (loggedAt = ? AND position < ?))';
+    matches.conditions.push([isEarlier, sessionDate, loggedAt, loggedAt, position]);
+    return selectTrades(connection, matches, limit);
+  },
 
-  async readDayNets(dates) {
-    const days = await connection.query<{ date: DayDate; net: Amount | null }>(
-      `SELECT date, net FROM day_sessions WHERE date IN (${dates.map(() => '?')})`,
-      dates,
+  async readLatestTrades(upTo, limit) {
+    const rows = await connection.query<Pick<TradeRow, 'instrument' | 'direction' | 'tags'>>(
+      `SELECT instrument, direction, tags FROM trades WHERE sessionDate <= ?
+       ORDER BY sessionDate DESC, position DESC LIMIT ?`,
+      [upTo, limit],
     );
-    return Object.fromEntries(days.map(({ date, net }) => [date, net]));
+    return rows.map((row) => ({ ...row, tags: toTags(row.tags) }));
   },
 
   async countScreenshots() {

@@ -5,8 +5,8 @@ import type { LedgerStore, Sync } from '../repository';
 import type { Connection, Statement } from './connection';
 import { changesTo, missingFrom, type RowOf, type Table } from './table';
 import { checklistTable, type DayRow, dayTable, toChecklistItem, toDay } from './tables/days';
-import { CLEAR_DAY_SEARCH, renewDaySearch } from './tables/daySearch';
 import { withLimits } from './tables/limitColumns';
+import { CLEAR_LOOKUPS, renewLookups } from './tables/lookups';
 import {
   appTable,
   type PendingRow,
@@ -43,17 +43,18 @@ const LEDGER_PARTS = [
 
 export const DELETE_EVERY_RECORD = [
   ...[...LEDGER_PARTS, reminderTable].map(({ name }): Statement => [`DELETE FROM ${name}`, []]),
-  CLEAR_DAY_SEARCH,
+  ...CLEAR_LOOKUPS,
 ];
 
-function searchChanges(before: Trade[], after: Trade[]) {
+function lookupChanges(before: Trade[], after: Trade[]) {
   const changed = [...missingFrom(after, before), ...missingFrom(before, after)];
-  return [...new Set(changed.map((trade) => trade.sessionDate))].flatMap(renewDaySearch);
+  const dates = new Set(changed.map((trade) => trade.sessionDate));
+  return [...dates].flatMap((date) => renewLookups('?', [date]));
 }
 
 const ledgerChanges = (before: Ledger | null, after: Ledger) => [
   ...LEDGER_PARTS.flatMap(({ changes }) => changes(before, after)),
-  ...searchChanges(before?.trades ?? [], after.trades),
+  ...lookupChanges(before?.trades ?? [], after.trades),
 ];
 
 // Moving a day's start can put an instant in its neighbour, which must then fit beside its own.

@@ -1,6 +1,7 @@
 import type { Connection, Statement } from './connection';
 import { firstRelease } from './migrations/001-first-release';
 import { daySearch } from './migrations/002-day-search';
+import { journalFilters } from './migrations/003-journal';
 import { timedRules } from './migrations/003-timed-rules';
 
 type Steps = (string | Statement)[];
@@ -9,7 +10,7 @@ type Steps = (string | Statement)[];
 const MIGRATIONS: ((connection: Connection) => Steps | Promise<Steps>)[] = [
   () => firstRelease,
   () => daySearch,
-  timedRules,
+  async (connection) => [...(await timedRules(connection)), ...(await journalFilters(connection))],
 ];
 
 export async function migrate(connection: Connection): Promise<void> {

@@ -6,6 +6,8 @@ import { journalReader } from './journalReader';
 import { ledgerStore } from './ledgerStore';
 import { migrate } from './migrate';
 import { reminderStore } from './reminderStore';
+import { tagStore } from './tagStore';
+import { totalsReader } from './totalsReader';
 
 export async function openRepository(name: string): Promise<Repository> {
   const connection = await connect(name);
@@ -13,6 +15,8 @@ export async function openRepository(name: string): Promise<Repository> {
   return {
     ...ledgerStore(connection),
     ...journalReader(connection),
+    ...totalsReader(connection),
+    ...tagStore(connection),
     ...historyReader(connection),
     ...reminderStore(connection),
     ...archiveStore(connection),

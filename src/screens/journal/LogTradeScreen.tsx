@@ -14,7 +14,7 @@ import { closeToHome } from '../closeToHome';
 import type { StackProps } from '../routes';
 
 const TITLE = 'Log trade';
-const NO_HABITS: Habits = { instruments: [], lastDirection: null };
+const NO_HABITS: Habits = { instruments: [], tags: [], lastDirection: null };
 
 type Props = StackProps<'LogTrade'>;
 

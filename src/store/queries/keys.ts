@@ -4,6 +4,9 @@ import type { PeriodUnit } from '@/domain/review/periods';
 
 export const keys = {
   journal: (filter: JournalFilter) => ['journal', filter],
+  journalTotals: (filter: JournalFilter, today: DayDate) => ['journalTotals', filter, today],
+  tags: ['tags'],
+  tradeOutlook: (tradeId: string, at: number | null) => ['tradeOutlook', tradeId, at],
   trade: (tradeId: string) => ['trade', tradeId],
   habits: ['habits'],
   journalSize: ['journalSize'],

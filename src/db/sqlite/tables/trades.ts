@@ -1,19 +1,31 @@
 import type { Screenshot, Trade } from '@/domain/model';
 import { foldForSearch } from '@/domain/searchText';
+import { distinctTags, tagKey } from '@/domain/tags';
 
 import type { RowOf, Table } from '../table';
 
-export type TradeRow = RowOf<Omit<Trade, 'screenshots'>, 'tags'> & { searchText: string };
+/** SQLite folds only ASCII, so what is searched and filtered by is folded before it is stored. */
+type FoldedColumns = Record<'searchText' | 'instrumentKey' | 'tagKeys' | 'tagText', string>;
+
+export type TradeRow = RowOf<Omit<Trade, 'screenshots'>, 'tags'> & FoldedColumns;
+
+export const tagColumns = (tags: string[]) => ({
+  tags: JSON.stringify(tags),
+  tagKeys: distinctTags(tags).reduce((keys, tag) => `${keys}${tagKey(tag)},`, ''),
+  tagText: foldForSearch(tags.join(' ')),
+});
+
+export const toTags = (column: string) => JSON.parse(column) as string[];
 
 export const tradeTable: Table<Trade> = {
   name: 'trades',
   key: 'id',
   toRows: ({ screenshots, ...trade }) => [
-    // SQLite folds only ASCII, so the text to search is folded before it is stored.
     {
       ...trade,
-      tags: JSON.stringify(trade.tags),
+      ...tagColumns(trade.tags),
       searchText: foldForSearch(`${trade.instrument} ${trade.note ?? ''}`),
+      instrumentKey: foldForSearch(trade.instrument),
     },
   ],
 };
@@ -24,9 +36,12 @@ export const screenshotTable: Table<Trade> = {
   toRows: (trade) => trade.screenshots.map((screenshot, position) => ({ ...screenshot, position })),
 };
 
-export const toTrade = ({ searchText, ...row }: TradeRow, screenshots: Screenshot[]): Trade => ({
+export const toTrade = (
+  { searchText, instrumentKey, tagKeys, tagText, ...row }: TradeRow,
+  screenshots: Screenshot[],
+): Trade => ({
   ...row,
-  tags: JSON.parse(row.tags) as string[],
+  tags: toTags(row.tags),
   afterClose: Boolean(row.afterClose),
   addedLater: Boolean(row.addedLater),
   notLogged: Boolean(row.notLogged),

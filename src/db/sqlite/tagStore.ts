@@ -1,0 +1,47 @@
+import { retagged, tagKey } from '@/domain/tags';
+
+import type { TagStore } from '../repository';
+import type { Connection, Statement } from './connection';
+import { renewLookups } from './tables/lookups';
+import { tagColumns, toTags } from './tables/trades';
+
+// Beside max(), SQLite takes the other columns from the row that has it: a trade of the last day.
+const USED_TAGS = `
+  SELECT tagKey, uses, tags FROM (
+    SELECT tagKey, count(*) AS uses, max(sessionDate) AS sessionDate, position
+    FROM trade_tags GROUP BY tagKey)
+  CROSS JOIN trades USING (sessionDate, position) ORDER BY uses DESC, tagKey`;
+
+const SETS_WITH_TAG = `
+  SELECT tags, min(sessionDate) AS first, max(sessionDate) AS last
+  FROM trade_tags CROSS JOIN trades USING (sessionDate, position) WHERE tagKey = ? GROUP BY tags`;
+
+// The last condition lets SQLite use the index of tagged trades.
+const REPLACE_SET = `UPDATE trades SET tags = ?, tagKeys = ?, tagText = ? WHERE tags = ? AND tags <> '[]'`;
+
+export const tagStore = ({ query, batch }: Connection): TagStore => ({
+  async readTags() {
+    const rows = await query<{ tagKey: string; uses: number; tags: string }>(USED_TAGS);
+    return rows.map((row) => ({
+      name: toTags(row.tags).find((tag) => tagKey(tag) === row.tagKey) ?? row.tagKey,
+      trades: row.uses,
+    }));
+  },
+
+  async retag(tag, name) {
+    // Thousands of trades share a few sets of tags, and each set takes one statement.
+    const sets = await query<{ tags: string; first: string; last: string }>(SETS_WITH_TAG, [
+      tagKey(tag),
+    ]);
+    const dates = sets.flatMap(({ first, last }) => [first, last]).sort();
+    const [from, to] = [dates[0], dates.at(-1)];
+    if (!from || !to) return;
+    await batch([
+      ...sets.map((set): Statement => {
+        const { tags, tagKeys, tagText } = tagColumns(retagged(toTags(set.tags), tag, name));
+        return [REPLACE_SET, [tags, tagKeys, tagText, set.tags]];
+      }),
+      ...renewLookups('SELECT date FROM day_sessions WHERE date BETWEEN ? AND ?', [from, to]),
+    ]);
+  },
+});
