@@ -1,6 +1,6 @@
 import { Refusal } from './refusal';
 
-const LONGEST_CAUSE = 160;
+const LONGEST_CAUSE = 100;
 const FULL_DISK = /SQLITE_FULL|disk is full|ENOSPC|no space left/i;
 
 /** The SQLite library rejects with strings and plain `{ message }` objects, as well as errors. */
@@ -12,7 +12,8 @@ function messageOf(error: unknown): string {
 /** What went wrong, in one short line, less any part that matches a pattern in `hidden`. */
 export function causeOf(error: unknown, hidden: RegExp[] = []): string {
   const line = messageOf(error).replace(/\s+/g, ' ').trim() || 'No reason was given';
-  return hidden.reduce((text, part) => text.replace(part, '…'), line).slice(0, LONGEST_CAUSE);
+  const cause = hidden.reduce((text, part) => text.replace(part, '…'), line);
+  return cause.length > LONGEST_CAUSE ? `${cause.slice(0, LONGEST_CAUSE)}…` : cause;
 }
 
 export const isDiskFull = (error: unknown): boolean => FULL_DISK.test(messageOf(error));

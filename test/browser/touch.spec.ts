@@ -23,8 +23,8 @@ test('Back works beneath a toast', async ({ page, openPreview }) => {
 test('on a tablet, content and the tabs keep to a column', async ({ page, openPreview }) => {
   await openPreview();
   await traderOn(page).play(onboard(), CHECKLIST);
-  await page.setViewportSize({ width: 1000, height: 800 });
+  await page.setViewportSize({ width: 740, height: 800 });
 
   for (const part of [page.getByRole('button', { name: 'Log trade' }), page.getByRole('tablist')])
-    await expect.poll(() => part.boundingBox()).toMatchObject({ x: 224, width: 552 });
+    await expect.poll(() => part.boundingBox()).toMatchObject({ x: 94, width: 552 });
 });
