@@ -7,6 +7,7 @@ import { playSteps } from '../../test/support/playSteps';
 import type { Step } from '../replay/caseFile';
 import { loadSample, type SampleOptions } from '../sample/loadSample';
 import { readAddress } from './address';
+import { wakeOnAlarms } from './backgroundWake';
 import { keepSaving, loadSaved } from './persistence';
 import { applyTextScale } from './textScale';
 
@@ -37,6 +38,7 @@ export async function startPhone() {
   const fitWindow = () => phone.resize(innerWidth, innerHeight);
   addEventListener('resize', fitWindow);
   fitWindow();
+  const hasScreens = wakeOnAlarms(phone);
   if (running) {
     if (saved) phone.wait(Math.max(0, Date.now() - saved.savedAt));
     setInterval(phone.tick, TICK_MS);
@@ -62,7 +64,7 @@ export async function startPhone() {
     ...phone,
     ...connectSystem(phone),
     textScale,
-    drawnApp: () => (drawsApp ? phone.app() : undefined),
+    drawnApp: () => (drawsApp && hasScreens() ? phone.app() : undefined),
     withoutScreens,
     play: (steps: Step[]) => withoutScreens(() => playSteps(phone, steps)),
     loadSample: (options?: SampleOptions) => withoutScreens(() => loadSample(phone, options)),

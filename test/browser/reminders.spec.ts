@@ -24,3 +24,31 @@ test('a reminder is set, arrives and opens Home', async ({ page, openPreview }) 
   await press(/8:30 AM Morning checklist Tap/);
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
+
+test('a reminder wakes a killed app with no screen, which moves it for daylight saving', async ({
+  page,
+  openPreview,
+}) => {
+  await openPreview({ clock: 'stopped', start: '2027-03-07T12:00-05:00' });
+  await page.evaluate(() => {
+    window.phone.notifications.allow({ notifications: true, exactAlarms: true });
+    return window.phone.play([{ do: 'onboard', apps: [] }]);
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  for (const name of [/^Reminders/, 'Add reminder', 'Save']) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+  const times = () =>
+    page.evaluate(() => window.phone.notifications.triggers().map(({ at }) => at));
+  await expect.poll(times).toHaveLength(5);
+
+  await page.evaluate(() => {
+    window.phone.kill();
+    window.phone.wait(24 * 3_600_000);
+  });
+
+  await expect.poll(times).toContain(Date.parse('2027-03-15T08:30-04:00'));
+  await expect(page.locator('#app')).toHaveCount(0);
+  await page.getByRole('button', { name: /Session reminder Tap/ }).click();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
