@@ -13,6 +13,8 @@ it('trims text, and stores nothing for an empty amount or note', () => {
     ...form,
     pnl: null,
     note: null,
+    at: null,
+    tags: [],
   });
 });
 
