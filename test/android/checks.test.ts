@@ -61,7 +61,12 @@ describe.each([
   {
     check: checkCodegen,
     faults: [
-      ['does not override readLog(Promise)', MODULE, 'override fun readLog', 'fun readLog'],
+      [
+        'does not override readLog(Double,Double,Promise)',
+        MODULE,
+        'override fun readLog',
+        'fun readLog',
+      ],
       ['overrides status(Promise)', MODULE, 'override fun health', 'override fun status'],
       ['overrides publish(ReadableMap?,Promise)', MODULE, /: ReadableMap,/g, ': ReadableMap?,'],
       ['No Kotlin class extends', 'package.json', 'app.dawnlatch.specs', 'app.dawnlatch.spec'],

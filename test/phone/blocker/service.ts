@@ -110,7 +110,7 @@ export function createBlockerService(system: BlockerSystem, files: BlockerFiles 
     eraseRecords: (): void => mailbox.eraseLog(),
     /** As on a phone, the service is not told: it finds out at its next look. */
     deleteFile(name: string) {
-      delete files[name];
+      Reflect.deleteProperty(files, name);
     },
   };
 }
