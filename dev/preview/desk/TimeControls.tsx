@@ -1,6 +1,9 @@
 import moment from 'moment-timezone';
 import { useState } from 'react';
 
+import type { ResetSetting } from '@/domain/model';
+import { dateAt, endOfDate, resetOf } from '@/domain/time/reset';
+
 import type { Phone } from '../../../test/phone/phone';
 import { usePhone } from '../../../test/support/usePhone';
 import { localTime } from '../phoneTime';
@@ -9,15 +12,15 @@ import { Control, Group } from './controls';
 const HOUR = 3_600_000;
 const zoneOptions = moment.tz.names().map((zone) => <option key={zone}>{zone}</option>);
 
-/** The phone knows of resets only what the app has told its blocker. */
-function nextReset(phone: Phone) {
-  const snapshot = phone.service.lastPublished();
-  const resets = snapshot ? [snapshot.validUntil, ...snapshot.resets] : [];
-  return resets.find((reset) => reset > phone.now());
+function waitForReset(phone: Phone) {
+  const [setting] = phone.database.query('SELECT resetTime, resetZone FROM profile');
+  const reset = resetOf(setting as unknown as ResetSetting, phone.zone());
+  const now = phone.now();
+  phone.wait(endOfDate(dateAt(now, reset), reset) - now);
 }
 
 export function TimeControls({ phone }: { phone: Phone }) {
-  const reset = usePhone(phone, () => nextReset(phone));
+  const isSetUp = usePhone(phone, () => !!phone.service.lastPublished()?.periods.length);
   const zone = usePhone(phone, phone.zone);
   const shown = usePhone(phone, () => localTime(phone).format(moment.HTML5_FMT.DATETIME_LOCAL));
   const [typed, setTyped] = useState<string>();
@@ -28,11 +31,7 @@ export function TimeControls({ phone }: { phone: Phone }) {
         <Control icon="timer-sand" onClick={() => phone.wait(HOUR)}>
           One hour
         </Control>
-        <Control
-          icon="weather-sunset-up"
-          disabled={!reset}
-          onClick={() => reset && phone.wait(Math.max(0, reset - phone.now()))}
-        >
+        <Control icon="weather-sunset-up" disabled={!isSetUp} onClick={() => waitForReset(phone)}>
           To the next reset
         </Control>
       </Group>
