@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,8 @@ interface Props extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Off when the content is a `ScreenList`, which scrolls by itself. */
   scroll?: boolean;
+  /** The scroller of a screen without fields. */
+  scrollRef?: Ref<ScrollView>;
   /** Follows the keyboard, which is too much work for a screen that never opens it. */
   hasFields?: boolean;
   children: ReactNode;
@@ -32,7 +34,15 @@ function noticeTouch() {
   return false;
 }
 
-export function Screen({ pinned, footer, scroll = true, hasFields, children, ...header }: Props) {
+export function Screen({
+  pinned,
+  footer,
+  scroll = true,
+  scrollRef,
+  hasFields,
+  children,
+  ...header
+}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomBars = useContext(BottomTabBarHeightContext) ?? insets.bottom + space.xs;
@@ -55,7 +65,7 @@ export function Screen({ pinned, footer, scroll = true, hasFields, children, ...
       if (hasFields) return <FormScroll {...scroller} footer={footerBar} bottomBars={bottomBars} />;
       return (
         <>
-          <ScrollView {...scroller} />
+          <ScrollView {...scroller} ref={scrollRef} />
           {footerBar}
         </>
       );

@@ -4,6 +4,7 @@ import { noteAnswer } from '@/domain/lock/importLog';
 import { answerNewApp } from '@/domain/lock/newApps';
 import { takeBreak } from '@/domain/lock/pauses';
 import type { DayDate } from '@/domain/model';
+import { Refusal } from '@/domain/refusal';
 
 import { CATCH_UP, onceSetUp } from './command';
 import type { Runner } from './runner';
@@ -29,3 +30,10 @@ export const dismissNudge = (runner: Runner) => runner.run(onceSetUp(noteAnswer)
 
 export const settleNewApp = (runner: Runner, packageId: string, protect: boolean) =>
   runner.run(onceSetUp((ledger) => answerNewApp(ledger, packageId, protect)));
+
+/** Catches up first, since opening an app that has just locked could be an attempt. */
+export async function returnToBroker(runner: Runner, packageId: string): Promise<void> {
+  const { session } = await catchUp(runner);
+  if (session?.today.access.covered) throw new Refusal('Your apps have just locked.');
+  await runner.device.blocker.openApp(packageId);
+}

@@ -2,13 +2,16 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { FlagStorage } from '@/device/device';
-import type { Instant } from '@/domain/model';
+import type { DayDate, Instant } from '@/domain/model';
 
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   /** The trader agreed to the accessibility disclosure. */
   disclosureAgreed: boolean;
   exactAlarmsOffered: boolean;
+  lockTestPassed: boolean;
+  /** Home does not offer the lock test before this day. */
+  lockTestPutOffUntil: DayDate | null;
   /** Show the ongoing notification while the session is open. */
   sessionNotice: boolean;
   lastBackupAt: Instant | null;
@@ -18,6 +21,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   disclosureAgreed: false,
   exactAlarmsOffered: false,
+  lockTestPassed: false,
+  lockTestPutOffUntil: null,
   sessionNotice: false,
   lastBackupAt: null,
 };

@@ -1,6 +1,7 @@
 import { accessOf } from '../lock/access';
 import type { Ledger } from '../lock/ledger';
 import { asOf } from '../lock/outlook';
+import { reopeningOf } from '../lock/reopening';
 import { timeOf } from '../lock/steadyTime';
 import { afterCoolingOff } from '../lock/strictMode';
 import type { Instant, LocalTime, ProtectedApp } from '../model';
@@ -13,6 +14,7 @@ export function protectedUntil(
 ): Instant | null {
   if (app.leavesAt === null && !ledger.profile.strict) return null;
   const due = timeOf(ledger.checkpoint, app.leavesAt ?? afterCoolingOff(asOf(ledger, localTime)));
-  const { holding, until } = accessOf(ledger, localTime.region.zone);
-  return holding ? Math.max(due, until) : due;
+  const { zone } = localTime.region;
+  const access = accessOf(ledger, zone);
+  return access.holding ? Math.max(due, reopeningOf(ledger, access, zone)) : due;
 }

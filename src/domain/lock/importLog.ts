@@ -21,11 +21,17 @@ function noteVisit(calendar: Calendar, { packageId, label }: ProtectedApp): Cale
 export const noteAnswer = <T extends Calendar>(calendar: T): T =>
   withCheckpoint(noteEvent(calendar, { kind: 'answered' }), { unloggedVisit: null });
 
+const noteSeen = (calendar: Calendar, packageId: string): Calendar => ({
+  ...calendar,
+  apps: calendar.apps.map((app) =>
+    app.packageId === packageId ? { ...app, lastSeenAt: calendar.checkpoint.now } : app,
+  ),
+});
+
 function noteArrival(stored: Calendar, { kind, packageId }: LogEntry): Calendar {
   const app = stored.apps.find((other) => other.packageId === packageId);
   if (!app) return stored;
-  const seen = { ...app, lastSeenAt: stored.checkpoint.now };
-  const calendar = { ...stored, apps: stored.apps.map((other) => (other === app ? seen : other)) };
+  const calendar = noteSeen(stored, packageId);
   if (hasLeft(calendar, app)) return calendar;
 
   const { covered, countsAttempts, inSession } = termsOf(calendar);
@@ -40,7 +46,9 @@ function noteArrival(stored: Calendar, { kind, packageId }: LogEntry): Calendar 
 function noteTested(calendar: Calendar, { packageId }: LogEntry): Calendar {
   const { lockTest } = calendar.checkpoint;
   if (lockTest?.packageId !== packageId) return calendar;
-  return withCheckpoint(calendar, { lockTest: { ...lockTest, wasCovered: true } });
+  return withCheckpoint(noteSeen(calendar, packageId), {
+    lockTest: { ...lockTest, wasCovered: true },
+  });
 }
 
 /** A last sign of life comes late, so it can be from before a reading of the same instant. */

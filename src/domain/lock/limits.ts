@@ -23,13 +23,13 @@ export const DEFAULT_LIMITS: Limits = {
 };
 
 /** Null when the limit is off. */
-function thresholdOf({ key }: Limit, limits: Limits): Big | null {
+export function thresholdOf({ key }: Limit, limits: Limits): Big | null {
   const value = limits[key];
   if (value === null || value === false) return null;
   return Big(value === true ? 1 : value);
 }
 
-const inUnits = ({ unit }: Limit, value: Big, marks: NumberMarks) =>
+export const inUnits = ({ unit }: Limit, value: Big, marks: NumberMarks) =>
   unit === 'money' ? formatSize(toAmount(value), marks) : value.toFixed();
 
 export const limitsOn = (limits: Limits): Limit[] =>
@@ -71,29 +71,3 @@ export const tighterOf = (current: Limits, next: Limits, phoneZone: string): Lim
   ].reduce((limits, key) => ({ ...limits, [key]: next[key] }), current);
 
 export const sameLimits: (a: Limits, b: Limits) => boolean = isEqual;
-
-export interface Headroom {
-  limit: Limit;
-  value: string;
-  left: string;
-  /** More is left than the limit itself, because the day has gone the other way. */
-  isWidened: boolean;
-  /** From 0 to 1. */
-  used: number;
-}
-
-/** What is left of each limit that is on. */
-export const headroomOf = (limits: Limits, usage: LimitUsage, marks: NumberMarks): Headroom[] =>
-  LISTED_LIMITS.flatMap((limit) => {
-    const threshold = thresholdOf(limit, limits);
-    if (!threshold) return [];
-    const measured = Big(limit.measure(usage));
-    const reached = measured.gt(threshold) ? threshold : measured;
-    return {
-      limit,
-      value: inUnits(limit, threshold, marks),
-      left: inUnits(limit, threshold.minus(reached), marks),
-      isWidened: measured.lt(0),
-      used: Math.max(0, reached.div(threshold).toNumber()),
-    };
-  });

@@ -4,12 +4,13 @@ import { type Access, accessOf, nextTradingStart } from './access';
 import type { Ledger } from './ledger';
 import { type Limit, LIMIT_TABLE } from './limitTable';
 import { limitUsageOf } from './limitUsage';
+import { reopeningOf } from './reopening';
 import { runningTimeOff } from './timeOff';
 
 /** A lock that a command starts or lengthens. */
 export interface NewLock {
   access: Access;
-  /** When access returns, which time off puts after today's end. */
+  /** When access returns, which days off put after today's end. */
   until: Instant;
   /** The limit that closes the day. */
   limit: Limit | null;
@@ -19,7 +20,8 @@ export interface NewLock {
   warning: string;
 }
 
-const returnOf = (ledger: Ledger, { until }: Access, zone: string) =>
+/** Leaves out the trading days, since a change to those starts no lock before the next day. */
+const endOf = (ledger: Ledger, { until }: Access, zone: string) =>
   runningTimeOff(ledger) ? nextTradingStart(ledger, zone) : until;
 
 const weeklyEndOf = ({ checkpoint }: Ledger) =>
@@ -35,9 +37,10 @@ const WARNINGS: Partial<Record<NonNullable<Access['cause']>, string>> = {
 export function newLockOf(before: Ledger, after: Ledger, region: Region): NewLock | null {
   const [was, access] = [accessOf(before, region.zone), accessOf(after, region.zone)];
   if (!access.holding) return null;
-  const until = returnOf(after, access, region.zone);
-  if (was.kind === access.kind && until <= returnOf(before, was, region.zone)) return null;
+  const isLonger = endOf(after, access, region.zone) > endOf(before, was, region.zone);
+  if (was.kind === access.kind && !isLonger) return null;
 
+  const until = reopeningOf(after, access, region.zone);
   const closes = access.kind === 'closed' && was.kind !== 'closed';
   const limit = LIMIT_TABLE.find(({ reason }) => closes && reason === access.cause) ?? null;
   if (weeklyEndOf(after) === weeklyEndOf(before)) {

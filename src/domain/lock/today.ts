@@ -1,17 +1,20 @@
-import type { ChecklistItem, DaySession, Limits, Region, Trade, Verdict } from '../model';
+import type { ChecklistItem, DaySession, Instant, Limits, Region, Trade, Verdict } from '../model';
 import { type DayVerdict, type Streak, streakOf, weekVerdicts } from '../review/streak';
 import { blockedAttempts, verdictOf } from '../review/verdict';
 import { type Access, accessOf } from './access';
 import { checklistOf } from './checklist';
 import { isClockMoved } from './clock';
+import { type Headroom, headroomOf } from './headroom';
 import { dayInForce, type Ledger, limitsInForce, tradesOn } from './ledger';
-import { type Headroom, headroomOf } from './limits';
 import { limitUsageOf } from './limitUsage';
+import { reopeningOf } from './reopening';
 
 /** The day in force, as the screens show it. Its instants are in the app's time. */
 export interface Today {
   day: DaySession;
   access: Access;
+  /** `access.until`, or later if days off follow a lock. */
+  reopensAt: Instant;
   /** The phone's clock was moved, and the day goes on as if it had not been. */
   isClockMoved: boolean;
   limits: Limits;
@@ -31,9 +34,11 @@ export function todayOf(ledger: Ledger, verdicts: readonly DayVerdict[], region:
   const day = dayInForce(ledger);
   const limits = limitsInForce(ledger);
   const usage = limitUsageOf(ledger);
+  const access = accessOf(ledger, region.zone);
   return {
     day,
-    access: accessOf(ledger, region.zone),
+    access,
+    reopensAt: reopeningOf(ledger, access, region.zone),
     isClockMoved: isClockMoved(ledger.checkpoint),
     limits,
     used: usage.trades,

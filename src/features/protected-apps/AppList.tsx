@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/ScreenList';
@@ -39,11 +39,22 @@ function useToggle(choice: AppChoiceProps) {
 
 const packageOf = (app: AppChoice) => app.packageId;
 
+/** Sorted only when the phone's apps change, so that no row moves with a tick or a save. */
+function useListedApps(installed: InstalledApp[], chosen: AppChoice[]): ListedApp[] {
+  const saved = useOverview((overview) => overview.session?.ledger.apps);
+
+  function list() {
+    const wanted = new Map([...(saved ?? []), ...chosen].map((app) => [app.packageId, app]));
+    return { installed, apps: listApps(installed, [...wanted.values()]) };
+  }
+
+  const [listed, setListed] = useState(list);
+  if (listed.installed !== installed) setListed(list());
+  return listed.apps;
+}
+
 export function AppList({ installed, query, ...choice }: Props) {
-  // As of opening, so that a save does not reorder the list as it slides away.
-  const [saved] = useState(useOverview((overview) => overview.session?.ledger.apps));
-  // The Compiler would sort the apps again for each search.
-  const listed = useMemo(() => listApps(installed, saved ?? []), [installed, saved]);
+  const listed = useListedApps(installed, choice.chosen);
   const found = searchApps(listed, query);
   const chosenIds = new Set(choice.chosen.map(packageOf));
   const termsOf = useRemovalTerms();

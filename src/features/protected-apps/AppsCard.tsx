@@ -4,6 +4,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Stack } from '@/components/Stack';
 import { counted } from '@/domain/counted';
+import { useProtectedApps } from '@/store/queries/apps';
 import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { useCramped, useNarrow } from '@/theme/useCramped';
@@ -12,7 +13,7 @@ import { ProtectedAppIcon } from './AppIcon';
 
 /** For while the blocker is running. */
 export function AppsCard({ onPress }: { onPress: () => void }) {
-  const apps = useSession(({ ledger }) => ledger.apps);
+  const apps = useProtectedApps().installed;
   const isOpen = useSession(({ today }) => !today.access.covered);
   const [cramped, narrow] = [useCramped(), useNarrow()];
   const pictured = apps.slice(0, cramped ? 1 : narrow ? 2 : 3);
@@ -27,7 +28,7 @@ export function AppsCard({ onPress }: { onPress: () => void }) {
             ))}
           </Stack>
         }
-        title={`${counted(apps.length, 'app')} ${isOpen ? 'open' : 'locked'}`}
+        title={`${counted(apps.length, 'app')} ${isOpen ? 'unlocked' : 'locked'}`}
         subtitle="Blocker is on"
         onPress={onPress}
       />

@@ -23,10 +23,10 @@ export function PickerNotices() {
   return (
     <Stack gap="md" style={styles.notices}>
       <BlockerWarning brief />
-      {!!access?.holding && (
+      {session && !!access?.holding && (
         <Notice
           icon="lock-outline"
-          message={`${STATE_SENTENCES[access.kind]} You can add apps now, and remove them after ${formatTimeAndDay(access.until, localTime)}.`}
+          message={`${STATE_SENTENCES[access.kind]} You can add apps now, and remove them after ${formatTimeAndDay(session.today.reopensAt, localTime)}.`}
         />
       )}
       {!access?.holding && session?.ledger.profile.strict && (

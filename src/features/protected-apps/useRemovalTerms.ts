@@ -23,7 +23,7 @@ export function useRemovalTerms() {
 
     if (checked) {
       if (!today.access.holding || saved.leavesAt !== null) return {};
-      const reopens = formatTimeAndDay(today.access.until, localTime);
+      const reopens = formatTimeAndDay(today.reopensAt, localTime);
       return {
         lockedReason: `${STATE_SENTENCES[today.access.kind]} You can remove this app after ${reopens}.`,
       };

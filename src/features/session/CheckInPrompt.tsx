@@ -2,24 +2,31 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { Today } from '@/domain/lock/today';
-import { useSession, useOverview } from '@/store/useOverview';
+import { lockAfterChecklist } from '@/features/checklist/useLockAfterChecklist';
+import { useGuard } from '@/features/shared/useGuard';
+import { useLocalTime } from '@/store/useClock';
+import { useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
-
-import { isGuarding } from '@/features/shared/isGuarding';
 
 const NUMBERS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
-function promptFor({ checklist: { length }, blockedAttempts }: Today, guarding: boolean): string {
+function promptFor(
+  { checklist: { length }, blockedAttempts }: Today,
+  guarding: boolean,
+  opensApps: boolean,
+): string {
   const things = `${NUMBERS[length - 1] ?? length} ${length === 1 ? 'thing' : 'things'}`;
-  const task = `${things} to confirm, then your ${guarding ? 'apps open' : 'session opens'}.`;
+  const task = `${things} to confirm, then your ${guarding && opensApps ? 'apps open' : 'session starts'}.`;
   if (blockedAttempts > 0)
     return `${task} A locked app was opened today, so your next clean day starts a new streak.`;
   return `${task} ${guarding ? 'Opening one first ends your streak.' : 'It only takes a moment.'}`;
 }
 
 export function CheckInPrompt() {
-  const guarding = useOverview(isGuarding);
-  const prompt = useSession(({ today }) => promptFor(today, guarding));
+  const { isGuarding } = useGuard();
+  const localTime = useLocalTime();
+  const opensApps = useSession((session) => !lockAfterChecklist(session, localTime));
+  const prompt = useSession(({ today }) => promptFor(today, isGuarding, opensApps));
   const cramped = useCramped();
 
   return (

@@ -6,16 +6,16 @@ import { Spread } from '@/components/Spread';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { DOT } from '@/domain/lineBreaks';
-import type { Headroom } from '@/domain/lock/limits';
+import type { Headroom } from '@/domain/lock/headroom';
 import { useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { radius } from '@/theme/tokens';
 
 /** The trade limit is already shown on the hero card, and an on/off limit has no amount left. */
-export const hasGauge = ({ limit }: Headroom): boolean =>
-  !limit.required && limit.unit !== 'switch';
+export const hasGauge = ({ limit, left }: Headroom): boolean =>
+  left !== null && !limit.required && limit.unit !== 'switch';
 
-function Gauge({ limit, value, left, isWidened, used }: Headroom) {
+function Gauge({ limit, value, left, note, used }: Headroom) {
   const styles = useStyles();
 
   return (
@@ -29,11 +29,10 @@ function Gauge({ limit, value, left, isWidened, used }: Headroom) {
         </Text>
         <Text tabular variant="controlStrong">{`${left} left`}</Text>
       </Spread>
-      {isWidened && (
-        <Text
-          variant="caption"
-          color="inkSoft"
-        >{`Includes today’s ${limit.negative ? 'profit' : 'loss'}`}</Text>
+      {!!note && (
+        <Text variant="caption" color="inkSoft">
+          {note}
+        </Text>
       )}
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${used * 100}%` }]} />

@@ -3,16 +3,20 @@ import { LeadingIcon } from '@/components/LeadingIcon';
 import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useSession } from '@/store/useOverview';
+import { timeRulePledges } from '@/domain/lock/limits';
+import { useRegion, useSession } from '@/store/useOverview';
 
 import { hasGauge } from './LimitsLeft';
 
 export function TodaysRules() {
   const headroom = useSession(({ today }) => today.headroom);
   const checklist = useSession(({ today }) => today.checklist);
+  const limits = useSession(({ today }) => today.limits);
+  const region = useRegion();
   // A limit can be tightened after the checklist, so limits are shown as they are in force.
   const rules = [
     ...headroom.filter((each) => !hasGauge(each)).map(({ limit, value }) => limit.pledge(value)),
+    ...timeRulePledges(limits, region),
     ...checklist.filter((item) => item.ruleId !== null).map((item) => item.label),
   ];
 

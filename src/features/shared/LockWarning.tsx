@@ -7,6 +7,9 @@ import { useCramped, useShort } from '@/theme/useCramped';
 
 import { useLockConsequence } from './useLockConsequence';
 
+/** Said of a lock that is taken by hand, which has no cause to give. */
+const FINAL = 'This cannot be undone.';
+
 /**
  * Stands above any "Save and lock". With large text or the keyboard up it is shorter, or it would
  * hide the form.
@@ -14,13 +17,24 @@ import { useLockConsequence } from './useLockConsequence';
 export function LockWarning(props: { lock: NewLock; cause?: string | undefined }) {
   const { lock } = props;
   const cause = props.cause ?? lock.warning;
-  const { full, brief, advice } = useLockConsequence()(lock.until);
+  const { full, outcome, brief, advice } = useLockConsequence()(lock.until);
   const cramped = useCramped();
   const short = useShort();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  if (!isTyping && !cramped) return <Notice icon="lock-clock" lead={cause} message={full} />;
-  const sentences = [!(isTyping ? cramped : short) && cause, brief, !isTyping && advice];
+  if (!isTyping && !cramped) {
+    return cause ? (
+      <Notice icon="lock-clock" lead={cause} message={full} />
+    ) : (
+      <Notice icon="lock-clock" lead={outcome} message={`${FINAL} ${advice}`.trim()} />
+    );
+  }
+  const sentences = [
+    !(isTyping ? cramped : short) && cause,
+    brief,
+    !cause && FINAL,
+    !isTyping && advice,
+  ];
   return (
     <Text variant="captionStrong" color="caution" align="center" accessibilityLiveRegion="polite">
       {sentences.filter(Boolean).join(' ')}

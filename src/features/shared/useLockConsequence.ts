@@ -1,27 +1,24 @@
 import type { Instant } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useLocalTime } from '@/store/useClock';
-import { useOverview } from '@/store/useOverview';
 
-import { whyUnguarded } from './isGuarding';
+import { useGuard } from './useGuard';
 
-/** Says what a lock until an instant will do: in full, and for where there is little room. */
+/** Says what a lock until an instant will do: in full, in two parts, and for little room. */
 export function useLockConsequence() {
   const localTime = useLocalTime();
-  const hindrance = useOverview(whyUnguarded);
+  const { hindrance } = useGuard();
 
   return (until: Instant) => {
     const end = formatTimeAndDay(until, localTime);
     if (hindrance) {
-      const brief = 'Nothing will be covered.';
-      return {
-        full: `The lock runs until ${end}, but ${hindrance}, so nothing will be covered.`,
-        brief,
-        advice: '',
-      };
+      const outcome = `The lock runs until ${end}, but ${hindrance}, so nothing will be covered.`;
+      return { full: outcome, outcome, brief: 'Nothing will be covered.', advice: '' };
     }
+    const outcome = `Your apps lock until ${end}.`;
     return {
-      full: `Your apps lock until ${end}. Close open positions or set their stops first.`,
+      full: `${outcome} Close open positions or set their stops first.`,
+      outcome,
       brief: `Locks until ${end}.`,
       advice: 'Close open positions or set stops first.',
     };

@@ -9,24 +9,31 @@ import { SegmentBar } from '@/components/SegmentBar';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { ChecklistCard } from '@/features/checklist/ChecklistCard';
+import { useLockAfterChecklist } from '@/features/checklist/useLockAfterChecklist';
 import { useTicks } from '@/features/checklist/useTicks';
-import { closeToHome } from '../closeToHome';
+import { useWeeklyQuestion } from '@/features/shared/useWeeklyQuestion';
 import type { StackProps } from '@/screens/routes';
 import { submitChecklist } from '@/services/session';
 import { useDevice } from '@/store/appStore';
 import { useCommand } from '@/store/useCommand';
 import { useSession } from '@/store/useOverview';
+import { useCramped } from '@/theme/useCramped';
+
+import { closeToHome } from '../closeToHome';
 
 export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
   const { haptics } = useDevice();
   const { items, tick, error: tickError } = useTicks();
   const submit = useCommand(submitChecklist);
+  const ahead = useLockAfterChecklist();
+  const weekly = useWeeklyQuestion();
+  const cramped = useCramped();
   const ticked = items.filter((item) => item.checked).length;
   const left = items.length - ticked;
   const error = tickError ?? submit.error;
 
   // It stops being due once it is submitted, or if the clock moves into a closed day.
-  const isDue = useSession(({ today }) => today.day.state === 'pre_checklist');
+  const isDue = useSession(({ today }) => !today.access.refuses.checklist);
   useFocusEffect(
     useCallback(() => {
       if (isDue) return;
@@ -37,9 +44,12 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
   );
 
   async function unlock() {
+    if (!(await weekly.confirm(ahead?.lock ?? null))) return;
     const overview = await submit.run();
-    if (overview?.session?.today.day.state === 'open') haptics.firm();
+    if (overview?.session?.today.access.inSession) haptics.firm();
   }
+
+  const staysLocked = ahead && <Notice icon="lock-clock" lead={ahead.why} message={ahead.until} />;
 
   return (
     <Screen
@@ -49,16 +59,17 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
       pinned={<SegmentBar label="Items ticked" value={ticked} total={items.length} />}
       footer={
         <>
+          {!cramped && staysLocked}
           {error ? (
             <Notice kind="error" message={error} />
           ) : (
             <Text variant="caption" color="inkSoft" align="center">
-              {left > 0 ? `${left} left to tick` : 'All ticked. Trade your plan.'}
+              {left > 0 ? `${left} left to tick` : `All ticked.${ahead ? '' : ' Trade your plan.'}`}
             </Text>
           )}
           <Button
-            icon="lock-open-variant-outline"
-            label="Submit and unlock"
+            icon={ahead ? 'check' : 'lock-open-variant-outline'}
+            label={ahead ? 'Submit checklist' : 'Submit and unlock'}
             disabled={left > 0}
             busy={submit.busy}
             onPress={() => void unlock()}
@@ -66,12 +77,14 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
         </>
       }
     >
+      {cramped && staysLocked}
       <Text color="inkSoft">Read each one, and tick it if you mean it.</Text>
       <Stack gap="sm">
         {items.map(({ key, label, checked }) => (
           <ChecklistCard key={key} itemKey={key} title={label} checked={checked} onTick={tick} />
         ))}
       </Stack>
+      {weekly.dialog}
     </Screen>
   );
 }

@@ -6,27 +6,27 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatTimeAndDay } from '@/domain/time/words';
 import { WAYS_TO_A_POSITION } from '@/features/blocker/help';
+import { AFTERWARDS, costOfSwitchingOff, describeAccess } from '@/features/blocker/positionWords';
+import { useLockAfterChecklist } from '@/features/checklist/useLockAfterChecklist';
 import type { StackProps } from '@/screens/routes';
 import { useLocalTime } from '@/store/useClock';
 import { useSession } from '@/store/useOverview';
 
 export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
-  const { day } = useSession(({ today }) => today);
-  const end = formatTimeAndDay(day.endsAt, useLocalTime());
-  const situation = {
-    pre_checklist: 'Your apps open as soon as your checklist is done.',
-    open: `Your session is open until ${end}, or until you reach a limit.`,
-    closed: `Your session is closed until ${end}.`,
-  }[day.state];
+  const today = useSession((session) => session.today);
+  const isStrict = useSession(({ ledger }) => ledger.profile.strict);
+  const localTime = useLocalTime();
+  const ahead = useLockAfterChecklist();
+  const { kind, refuses } = today.access;
+  const checklistHelps = !refuses.checklist && (!ahead || ahead.lock.access.endsToday);
 
   return (
     <Screen
       title="Position still open?"
       onBack={navigation.goBack}
       footer={
-        day.state === 'pre_checklist' && (
+        checklistHelps && (
           <Button
             icon="format-list-checks"
             label="Go to the checklist"
@@ -36,7 +36,9 @@ export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
       }
     >
       <Stack gap="xs">
-        <Text variant="bodyStrong">{situation}</Text>
+        <Text variant="bodyStrong">
+          {ahead ? `${ahead.why} ${ahead.until}` : describeAccess(today, localTime)}
+        </Text>
         <Text color="inkSoft">
           A lock never touches your account. Positions stay open, and orders held by your broker
           keep working.
@@ -50,14 +52,11 @@ export function OpenPositionScreen({ navigation }: StackProps<'OpenPosition'>) {
       <Section label="If nothing else works">
         <Notice
           lead="Your money comes before your streak."
-          message="You can switch Dawnlatch off in your phone’s accessibility settings. While your session is closed, that ends your streak. Close the position, then switch it back on."
+          message={`You can switch Dawnlatch off in your phone’s accessibility settings. ${costOfSwitchingOff(kind, isStrict)} Close the position, then switch it back on.`}
         />
       </Section>
       <Section label="Afterwards">
-        <Text color="inkSoft">
-          Log the trade from Home. One logged after the close goes in your journal, and does not
-          spoil a clean day.
-        </Text>
+        <Text color="inkSoft">{AFTERWARDS[kind]}</Text>
       </Section>
     </Screen>
   );

@@ -20,4 +20,6 @@ export const keys = {
   delivery: ['delivery'],
 
   installedApps: ['installedApps'],
+  missingApps: (packageIds: string[]) => ['missingApps', packageIds],
+  diagnostics: ['diagnostics'],
 };

@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '@/theme/themedStyles';
+import { radius, size, space } from '@/theme/tokens';
+import { largestScale } from '@/theme/typography';
+
+import { IconButton } from './IconButton';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useTap } from './useTap';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer: ReactNode;
+  /** Called by Close, by Back and by a tap outside. */
+  onDismiss: () => void;
+}
+
+/** A choice at the foot of the screen. Like a dialog, it waits while another screen is in front. */
+export function Sheet({ title, children, footer, onDismiss }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  const onTapOutside = useTap(onDismiss);
+  if (!useIsFocused()) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={animation}
+      onRequestClose={onDismiss}
+    >
+      <View style={[styles.scrim, { paddingTop: insets.top + space.sm }]}>
+        <Pressable
+          aria-hidden
+          accessibilityRole="none"
+          tabIndex={-1}
+          onPress={onTapOutside}
+          style={StyleSheet.absoluteFill}
+          testID="dialog-backdrop"
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]} testID="dialog">
+          <Stack row justify="space-between" style={styles.header}>
+            <Text header variant="heading" maxFontSizeMultiplier={largestScale.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onDismiss} />
+          </Stack>
+          <ScrollView tabIndex={0}>{children}</ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    flexShrink: 1,
+    // Rows bring the rest of the gutter with them.
+    paddingHorizontal: space.sm,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingTop: space.md, paddingStart: space.lg, paddingEnd: space.xs },
+  footer: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+}));

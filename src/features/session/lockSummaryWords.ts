@@ -1,0 +1,65 @@
+import type { IconName } from '@/components/Icon';
+import { counted } from '@/domain/counted';
+import type { Access } from '@/domain/lock/access';
+import type { Today } from '@/domain/lock/today';
+import { HOUR } from '@/domain/time/units';
+
+interface Remark {
+  icon: IconName;
+  text: string;
+}
+
+const reassurance = (text: string): Remark => ({ icon: 'check-circle-outline', text });
+
+/** Time off runs on real time, so a corrected clock can leave its end a little past a reset. */
+const daysOffFollow = ({ reopensAt, day }: Today) => reopensAt - day.endsAt > HOUR;
+
+export function headlineOf({ kind, cause, endsToday }: Access): string {
+  if (kind === 'day_off') return 'No trading today';
+  if (kind !== 'paused') return 'Done for today';
+  if (cause !== 'hours') return 'Step away for a bit';
+  return endsToday ? 'Not time yet' : 'That’s it for today';
+}
+
+/** What the countdown runs to. */
+export function awaitedEvent(today: Today): string {
+  if (today.access.endsToday) return 'Apps open';
+  return today.access.kind === 'day_off' || daysOffFollow(today) ? 'Trading resumes' : 'New day';
+}
+
+function whyNotClean({ verdict, blockedAttempts }: Today): string | null {
+  if (verdict === 'unguarded')
+    return 'The blocker was not on throughout, so today adds nothing to your streak.';
+  if (verdict !== 'broken') return null;
+  const cause = blockedAttempts > 0 ? 'A locked app was opened' : 'The blocker was switched off';
+  return `${cause}. Your next clean day starts a new streak.`;
+}
+
+function blemishesOf(today: Today): Remark[] {
+  const remarks: Remark[] = [];
+  const notClean = whyNotClean(today);
+  const closedAt = today.day.closedAt ?? Infinity;
+  const late = today.trades.filter((trade) => trade.afterClose || trade.loggedAt > closedAt).length;
+  if (notClean) remarks.push({ icon: 'information-outline', text: notClean });
+  if (late > 0) {
+    const when = today.access.kind === 'day_off' ? 'on a day off' : 'after the close';
+    remarks.push({ icon: 'clock-outline', text: `${counted(late, 'trade')} logged ${when}.` });
+  }
+  return remarks;
+}
+
+export function remarksOn(today: Today, missedLog: boolean): Remark[] {
+  const { kind, endsToday } = today.access;
+  if (kind === 'paused')
+    return [reassurance(endsToday ? 'Your session is still open.' : 'You can still log trades.')];
+
+  const remarks = blemishesOf(today);
+  if (kind === 'day_off')
+    return remarks.length > 0 ? remarks : [reassurance('A day off leaves your streak alone.')];
+
+  // No praise while the blocker's log is unread: it may show that a locked app was opened.
+  if (remarks.length === 0 && !missedLog && today.access.cause !== 'precaution')
+    remarks.push(reassurance('Still a clean day. Your rules worked.'));
+  if (daysOffFollow(today)) remarks.push({ icon: 'beach', text: 'Time off follows.' });
+  return remarks;
+}
