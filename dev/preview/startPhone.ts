@@ -3,6 +3,7 @@ import sqliteUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { loadSqlite } from '../../test/phone/database';
 import { createPhone } from '../../test/phone/phone';
 import { connectSystem } from '../../test/support/connectSystem';
+import { passLockTest } from '../../test/support/passLockTest';
 import { playSteps } from '../../test/support/playSteps';
 import type { Step } from '../replay/caseFile';
 import { loadSample, type SampleOptions } from '../sample/loadSample';
@@ -67,7 +68,8 @@ export async function startPhone() {
     drawnApp: () => (drawsApp && hasScreens() ? phone.app() : undefined),
     withoutScreens,
     play: (steps: Step[]) => withoutScreens(() => playSteps(phone, steps)),
-    loadSample: (options?: SampleOptions) => withoutScreens(() => loadSample(phone, options)),
+    loadSample: (options?: SampleOptions) =>
+      withoutScreens(() => loadSample(phone, options).then(() => passLockTest(phone))),
     async startAfresh() {
       await erase?.();
       location.reload();

@@ -4,6 +4,7 @@ import type { Blocker } from './blocker/blocker';
 import type { Documents } from './documents/documentDevice';
 import type { NotificationDevice } from './notifications/notificationDevice';
 import type { PictureDevice } from './pictures/pictureDevice';
+import type { PhoneSystem } from './system/systemDevice';
 
 export interface Clock {
   now(): Instant;
@@ -31,6 +32,7 @@ export interface Device extends PictureDevice, NotificationDevice {
   documents: Documents;
   flags: FlagStorage;
   haptics: Haptics;
+  system: PhoneSystem;
 }
 
 export const localTimeOn = ({ clock }: Device): LocalTime => ({

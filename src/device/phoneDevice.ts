@@ -7,6 +7,7 @@ import { phoneDocuments } from './documents/phoneDocuments';
 import { phoneNotifications } from './notifications/phoneNotifications';
 import { phoneClock } from './phoneClock';
 import { phonePictures } from './pictures/phonePictures';
+import { phoneSystem } from './system/phoneSystem';
 
 export const phoneDevice: Device = {
   ...phonePictures,
@@ -15,6 +16,7 @@ export const phoneDevice: Device = {
   blocker: phoneBlocker,
   documents: phoneDocuments,
   flags: AsyncStorage,
+  system: phoneSystem,
   haptics: {
     light: () => void impactAsync(ImpactFeedbackStyle.Light),
     firm: () => void impactAsync(ImpactFeedbackStyle.Heavy),

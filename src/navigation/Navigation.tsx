@@ -3,18 +3,17 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { Linking } from 'react-native';
+import { useCallback, useState } from 'react';
 
+import { LockTestVerdict } from '@/features/blocker/LockTestVerdict';
 import { NotificationUpkeep } from '@/features/reminders/NotificationUpkeep';
+import { ErrandContext } from '@/features/session/BackToBroker';
 import type { StackRoutes } from '@/screens/routes';
 import { useAppStore } from '@/store/appStore';
 import { useTheme } from '@/theme/useTheme';
 
 import { RootStack } from './RootStack';
-
-/** Sent by the Block Overlay's "Back to the app". */
-const HOME_LINK = 'dawnlatch://home';
+import { type Entrance, useLinks } from './useLinks';
 
 export function Navigation() {
   const navigation = useNavigationContainerRef<StackRoutes>();
@@ -23,23 +22,15 @@ export function Navigation() {
   // The navigators draw no header or tab bar of their own, only the ground behind a screen.
   const colors = { ...DefaultTheme.colors, background: useTheme().colors.canvas };
 
-  const openHome = useCallback(() => {
-    if (overviewStore.getState().overview?.session) {
-      navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
-    }
-  }, [navigation, overviewStore]);
-
-  const openLogTrade = useCallback(() => {
-    if (overviewStore.getState().overview?.session)
-      navigation.navigate('LogTrade', undefined, { pop: true });
-  }, [navigation, overviewStore]);
-
-  useEffect(() => {
-    const links = Linking.addEventListener('url', ({ url }) => {
-      if (url === HOME_LINK) openHome();
-    });
-    return () => links.remove();
-  }, [openHome]);
+  const open = useCallback(
+    (entrance: Entrance) => {
+      if (!overviewStore.getState().overview?.session) return;
+      if (entrance === 'Home') navigation.navigate('Tabs', { screen: entrance }, { pop: true });
+      else navigation.navigate(entrance, undefined, { pop: true });
+    },
+    [navigation, overviewStore],
+  );
+  const errand = useLinks(isReady, open);
 
   return (
     <NavigationContainer
@@ -48,8 +39,11 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <RootStack />
-      {isReady && <NotificationUpkeep onOpenHome={openHome} onLogTrade={openLogTrade} />}
+      <ErrandContext value={errand}>
+        <RootStack />
+      </ErrandContext>
+      {isReady && <NotificationUpkeep onOpen={open} />}
+      <LockTestVerdict />
     </NavigationContainer>
   );
 }

@@ -37,7 +37,7 @@ export async function deleteAllData(runner: Runner): Promise<Overview> {
     device.flags.clear(),
     sweepScreenshots(runner),
     syncReminders(runner),
-    syncSessionNotice(device, null),
+    syncSessionNotice(device, []),
   ]);
   return overview;
 }

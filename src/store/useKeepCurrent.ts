@@ -1,48 +1,49 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { hasPhoneChanged } from '@/services/phoneWatch';
 import type { Overview } from '@/services/overview';
 
 import { useAppStore } from './appStore';
 
-/** A service that was just switched on takes a few seconds to be listed as running. */
-const HEALTH_RETRY_MS = 3000;
+const LOOK_EVERY_MS = 3000;
 
-function isOutOfDate({ session, health }: Overview, now: number, caughtUpAt: number): boolean {
-  const changesAt = session
-    ? Math.min(session.today.day.endsAt, session.today.access.until)
-    : Infinity;
-  if (now < caughtUpAt || now >= changesAt) return true;
-  return (health === 'stalled' || health === 'unreachable') && now - caughtUpAt >= HEALTH_RETRY_MS;
-}
+const changesAt = ({ session }: Overview) =>
+  session ? Math.min(session.today.day.endsAt, session.today.access.until) : Infinity;
+
+/** Only a whole command can mend these. */
+const needsRetry = ({ health, saveFailure }: Overview) => health === 'unreachable' || !!saveFailure;
 
 /**
  * Runs the clock while the app is in front. Catches up at the start, on each return to the front,
- * and when the day ends on screen.
+ * when a day or a pause ends on screen, and when a look at the phone finds a change.
  */
 export function useKeepCurrent(): void {
-  const { catchUpOrShowFault, overviewStore, clockStore } = useAppStore();
+  const { catchUpOrShowFault, overviewStore, clockStore, runner } = useAppStore();
 
   useEffect(() => {
-    let caughtUpAt = 0;
+    let lookedAt = 0;
     let running = 0;
 
     async function catchUp() {
       running += 1;
       await catchUpOrShowFault();
       running -= 1;
-      caughtUpAt = clockStore.getState().bySecond;
+      lookedAt = clockStore.getState().bySecond;
     }
 
-    function onTick(now: number) {
+    async function onTick(now: number) {
       const { overview, fault } = overviewStore.getState();
       if (running > 0 || !overview || fault) return;
-      if (isOutOfDate(overview, now, caughtUpAt)) void catchUp();
+      if (now >= changesAt(overview)) return catchUp();
+      if (now >= lookedAt && now < lookedAt + LOOK_EVERY_MS) return;
+      lookedAt = now;
+      if (needsRetry(overview) || (await hasPhoneChanged(runner.device, overview))) await catchUp();
     }
 
     function resume() {
       void catchUp();
-      clockStore.start(onTick);
+      clockStore.start((now) => void onTick(now));
     }
 
     const changes = AppState.addEventListener('change', (state) => {
@@ -55,5 +56,5 @@ export function useKeepCurrent(): void {
       changes.remove();
       clockStore.stop();
     };
-  }, [catchUpOrShowFault, overviewStore, clockStore]);
+  }, [catchUpOrShowFault, overviewStore, clockStore, runner]);
 }

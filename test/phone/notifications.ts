@@ -4,7 +4,7 @@ import type {
   ShadeListener,
 } from '@/device/notifications/notificationDevice';
 import type { Reminder } from '@/domain/model';
-import { type Alert, alertId } from '@/domain/reminders/alerts';
+import { type Alert, alertId, NOTICE_KIND } from '@/domain/reminders/alerts';
 import type { SessionNotice } from '@/domain/reminders/sessionNotice';
 import { isReminderTrigger, triggersOf } from '@/domain/reminders/triggers';
 import { reminderMessage } from '@/domain/reminders/words';
@@ -23,6 +23,9 @@ interface System {
 
 /** After this many, Android stops showing the prompt. */
 const MOST_REFUSALS = 2;
+
+const ongoingUntil = (countsDownTo: number) =>
+  ({ opens: 'logTrade', ongoing: true, countsDownTo }) as const;
 
 /** Starts as Android 14 does, with neither notifications nor exact alarms allowed. */
 export function createNotifications(keep: Keep, { clock, changed, openApp, openSettings }: System) {
@@ -65,8 +68,9 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
   const alerts = {
     schedule(alert: Alert) {
       const { title, body, at, endsAt } = alert;
+      const look = alert.kind === NOTICE_KIND ? ongoingUntil(endsAt) : { opens: 'home' as const };
       shade.setAlarm({
-        notification: { id: alertId(alert), title, body, opens: 'home', timeoutAfter: endsAt - at },
+        notification: { id: alertId(alert), title, body, ...look, timeoutAfter: endsAt - at },
         at,
         exact: access.exactAlarms,
         weekly: false,
@@ -76,9 +80,9 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
   };
 
   const sessionNotifier = {
-    show({ endsAt, ...message }: SessionNotice) {
+    show({ title, body, endsAt }: SessionNotice) {
       const timeoutAfter = endsAt - clock.now();
-      shade.post({ id: 'session', ...message, opens: 'logTrade', ongoing: true, timeoutAfter });
+      shade.post({ id: 'session', title, body, ...ongoingUntil(endsAt), timeoutAfter });
     },
     hide: () => shade.cancel(['session']),
   };
@@ -153,6 +157,7 @@ export function createNotifications(keep: Keep, { clock, changed, openApp, openS
           ...process.module('notifications', {
             waitingTriggers: shade.alarms,
             shownIds: () => shade.shown().map(({ id }) => id),
+            readShown: (id: string) => shade.shown().find((shown) => shown.id === id) ?? null,
             dismiss: (ids: string[]) => ids.forEach(shade.remove),
             openingTap: () => openingTap,
           }),

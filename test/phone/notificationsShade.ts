@@ -9,6 +9,7 @@ export interface Notification {
   body: string;
   opens: Destination;
   ongoing?: boolean;
+  countsDownTo?: number;
   timeoutAfter?: number;
 }
 

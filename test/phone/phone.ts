@@ -15,6 +15,7 @@ import { createPictures } from './pictures';
 import { type AppProcess, createProcess } from './process';
 import { connectDatabase } from './sqliteModule';
 import { keepIn, type Stored } from './storage';
+import { createSystem } from './system';
 import { createWindows } from './windows';
 
 const MINUTE = 60_000;
@@ -62,6 +63,7 @@ export async function createPhone(options: PhoneOptions) {
     documents: createDocuments(changed),
     flags: createFlags(keep),
     haptics: createHaptics(),
+    system: createSystem(changed),
     pictures: createPictures(keep, changed),
     notifications: createNotifications(keep, { clock, changed, openApp, openSettings }),
   };
@@ -77,6 +79,7 @@ export async function createPhone(options: PhoneOptions) {
     documents: parts.documents.connect(process),
     flags: parts.flags.connect(process),
     haptics: parts.haptics.connect(process),
+    system: parts.system.connect(process),
     ...parts.pictures.connect(process),
     ...parts.notifications.connect(process),
   });

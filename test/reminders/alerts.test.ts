@@ -1,4 +1,5 @@
 import { MOST_ALERTS, planAlerts } from '@/domain/reminders/alerts';
+import { sessionAlertsOf } from '@/domain/reminders/sessionAlerts';
 import { setAlerts } from '@/services/alerts';
 import { catchUp } from '@/services/session';
 import { syncSessionNotice } from '@/services/sessionNotice';
@@ -80,7 +81,8 @@ test.each([
     const { phone, openApp } = await traderAfter([onboard(), checklist]);
     allowEverything(phone);
     const runner = openApp();
-    await syncSessionNotice(runner.device, (await catchUp(runner)).session.today);
+    const { session, region } = await catchUp(runner);
+    await syncSessionNotice(runner.device, sessionAlertsOf(session, region, true));
     expect(timesSet(phone)).toEqual(['Thu 7 Jan 23:50']);
 
     await withoutOpening(phone, () => phone.reboot({ offFor }));

@@ -1,6 +1,7 @@
 import './panel.css';
 
 import mark from '../../../assets/mark.svg';
+import { drawIcon } from '../../../test/phone/appIcons';
 import { usePhone } from '../../../test/support/usePhone';
 import { reloadWith } from '../address';
 import { localTime, timeFormat } from '../phoneTime';
@@ -10,10 +11,19 @@ import { TimeControls } from './TimeControls';
 
 const HEALTH = { running: 'Blocker running', stalled: 'Blocker stalled', off: 'Blocker off' };
 
+const NEW_APP = {
+  packageId: 'com.spotware.ct',
+  label: 'cTrader',
+  iconUri: drawIcon('candles', '#B8372B'),
+};
+
 export function Panel({ phone }: { phone: PreviewPhone }) {
   const time = usePhone(phone, () => localTime(phone).format(`ddd D MMM, ${timeFormat(phone)}`));
   const health = usePhone(phone, phone.service.health);
   const app = usePhone(phone, phone.app);
+  const hasNewApp = usePhone(phone, () =>
+    phone.apps().some(({ packageId }) => packageId === NEW_APP.packageId),
+  );
   const dark = usePhone(phone, phone.colorScheme) === 'dark';
   const large = phone.textScale > 1;
 
@@ -47,6 +57,12 @@ export function Panel({ phone }: { phone: PreviewPhone }) {
           onClick={() => phone.stallService()}
         >
           Stall the blocker
+        </Control>
+        <Control
+          icon="download-outline"
+          onClick={() => (hasNewApp ? phone.uninstall(NEW_APP.packageId) : phone.install(NEW_APP))}
+        >
+          {hasNewApp ? 'Uninstall' : 'Install'} {NEW_APP.label}
         </Control>
       </Group>
       <Group title="Display">

@@ -70,7 +70,7 @@ function Buttons({ phone, cover }: Props) {
   const open = (screen: string) => () => phone.pressOverlayButton(`dawnlatch://${screen}`);
   return cover.isPrompt ? (
     <>
-      <button className="overlay-action" onClick={open('log')}>
+      <button className="overlay-action" onClick={open(`log?app=${cover.packageId}`)}>
         Log a trade
       </button>
       <button className="overlay-answer" onClick={() => phone.answerPrompt()}>

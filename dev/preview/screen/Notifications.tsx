@@ -2,6 +2,8 @@ import './notifications.css';
 
 import { useEffect, useState } from 'react';
 
+import { formatCountdown } from '@/domain/time/words';
+
 import mark from '../../../assets/mark.svg';
 import type { Shown } from '../../../test/phone/notificationsShade';
 import type { Phone } from '../../../test/phone/phone';
@@ -26,15 +28,18 @@ function PermissionPrompt({ phone }: { phone: Phone }) {
 }
 
 function Notification({ phone, shown, onTap }: { phone: Phone; shown: Shown; onTap(): void }) {
-  const { id, title, body, at, ongoing } = shown;
+  const { id, title, body, at, ongoing, countsDownTo } = shown;
+  const time = usePhone(phone, () =>
+    countsDownTo
+      ? formatCountdown(countsDownTo - phone.now())
+      : localTime(phone, at).format(timeFormat(phone)),
+  );
   return (
     <li className="notification">
       <button onClick={onTap}>
         <img src={mark} alt="" />
         <span>
-          <small>
-            Dawnlatch{!ongoing && ` · ${localTime(phone, at).format(timeFormat(phone))}`}
-          </small>
+          <small>Dawnlatch · {time}</small>
           <strong>{title}</strong>
           {body}
         </span>

@@ -16,6 +16,7 @@ import { Launcher } from './Launcher';
 import { NavigationBar } from './NavigationBar';
 import { Notifications } from './Notifications';
 import { OtherApp } from './OtherApp';
+import { ShareSheet } from './ShareSheet';
 import { StatusBar } from './StatusBar';
 import { SystemSettings } from './SystemSettings';
 
@@ -72,6 +73,7 @@ export function Screen({ phone, withPanel }: { phone: PreviewPhone; withPanel: b
         ))}
       <GalleryPicker phone={phone} />
       <DocumentPicker phone={phone} />
+      <ShareSheet phone={phone} />
       <Notifications phone={phone} />
       <StatusBar phone={phone} onDark={isDark(windows[0])} />
       <NavigationBar phone={phone} onDark={isDark(windows.at(-1))} withPanel={withPanel} />

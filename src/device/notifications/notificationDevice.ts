@@ -1,5 +1,5 @@
 import type { Reminder } from '@/domain/model';
-import type { Alert } from '@/domain/reminders/alerts';
+import type { Alert, Message } from '@/domain/reminders/alerts';
 import type { SessionNotice } from '@/domain/reminders/sessionNotice';
 import type { WaitingTrigger } from '@/domain/reminders/triggers';
 
@@ -39,6 +39,8 @@ export interface ShadeListener {
 export interface NotificationShade {
   waitingTriggers(): Promise<WaitingTrigger[]>;
   shownIds(): Promise<string[]>;
+  /** Null if it is not in the shade. */
+  readShown(id: string): Promise<Message | null>;
   /** Takes these out of the shade, and leaves their triggers. */
   dismiss(ids: string[]): Promise<void>;
   /** The tap that started the app, if one did. */
@@ -48,7 +50,7 @@ export interface NotificationShade {
 }
 
 export interface SessionNotifier {
-  /** Android takes it away at `endsAt`, without the app. */
+  /** Android counts down to `endsAt` and then takes it away, without the app. */
   show(notice: SessionNotice): Promise<void>;
   hide(): Promise<void>;
 }

@@ -30,6 +30,12 @@ export const phoneShade: NotificationShade = {
 
   shownIds: async () => (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
 
+  async readShown(id) {
+    const shown = await notifee.getDisplayedNotifications();
+    const { title, body } = shown.find((each) => each.id === id)?.notification ?? {};
+    return title && body ? { title, body } : null;
+  },
+
   dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),
 
   async openingTap() {

@@ -5,7 +5,7 @@ export interface Message {
   body: string;
 }
 
-/** A notification that comes once, at a set time, and opens Home. */
+/** A notification that comes once, at a set time. */
 export interface Alert extends Message {
   /** Tells it from another alert that ends at the same time. */
   kind: string;
@@ -17,6 +17,9 @@ export interface Alert extends Message {
 /** With the reminders' 280, well within the 500 alarms that Android allows an app. */
 export const MOST_ALERTS = 100;
 
+/** This kind is a session notice: it makes no sound, and opens Log trade and not Home. */
+export const NOTICE_KIND = 'notice';
+
 const ID_PREFIX = 'alert:';
 /** An update can find this one waiting: it was the only alert up to 1.0.2. */
 const EARLIER_ID = 'reset-warning';
@@ -26,7 +29,11 @@ export const alertId = ({ kind, endsAt }: Alert): string => `${ID_PREFIX}${kind}
 
 export const isAlert = (id: string): boolean => id.startsWith(ID_PREFIX) || id === EARLIER_ID;
 
-export const hasEnded = (id: string, now: Instant): boolean => now >= Number(id.split(':').at(-1));
+export const isNotice = (id: string): boolean => id.startsWith(`${ID_PREFIX}${NOTICE_KIND}:`);
+
+export const endOfAlert = (id: string): Instant => Number(id.split(':').at(-1));
+
+export const hasEnded = (id: string, now: Instant): boolean => now >= endOfAlert(id);
 
 /** What to cancel and schedule so that the phone's alerts, waiting or shown, are `alerts`. */
 export function planAlerts(alerts: Alert[], idsOnPhone: string[], now: Instant) {

@@ -1,40 +1,45 @@
+import { type Access, byTheHours } from '../lock/access';
+import { lockWordsOf } from '../lock/accessWords';
 import type { Today } from '../lock/today';
-import type { Instant, LocalTime } from '../model';
+import type { Instant, Region } from '../model';
 import { formatTime } from '../time/words';
-import type { Alert, Message } from './alerts';
+import { type Alert, type Message, NOTICE_KIND } from './alerts';
 
-const WARNING_LEAD_MS = 10 * 60 * 1000;
-
-/** What the notification shade says about an open session. */
+/** What the notification shade says about a session, with a countdown to `endsAt`. */
 export interface SessionNotice extends Message {
   endsAt: Instant;
 }
 
-/** Null unless the session is open. */
-export function sessionNoticeOf(today: Today, now: Instant): SessionNotice | null {
-  const { access, used, limits } = today;
-  const { endsAt } = today.day;
-  if (!access.inSession || now >= endsAt) return null;
-  return {
-    title: `${used} / ${limits.maxTradesPerDay} trades`,
-    body: 'Your session is open. Tap to log a trade.',
-    endsAt,
-  };
+/** An open or a paused part of the session. Its ends are by the phone's clock, as alarms are. */
+export interface Stretch {
+  access: Access;
+  startsAt: Instant;
+  endsAt: Instant;
 }
 
-export function sessionAlertsOf(
-  { access, day: { endsAt } }: Today,
-  { region }: LocalTime,
-): Alert[] {
-  if (!access.inSession) return [];
-  return [
-    {
-      kind: 'reset',
-      // The time and not "in ten minutes", because Android may deliver it late.
-      title: `Your apps lock at ${formatTime(endsAt, region)}`,
-      body: 'Check your open positions and log your trades.',
-      at: endsAt - WARNING_LEAD_MS,
-      endsAt,
-    },
-  ];
+/** The rest of the session, if nothing more is logged. */
+export function stretchesOf({ access: current, day }: Today, clockOffset: number): Stretch[] {
+  const stretches: Stretch[] = [];
+  let access = current.inSession ? current : null;
+  while (access) {
+    const startsAt = stretches.at(-1)?.endsAt ?? access.since + clockOffset;
+    stretches.push({ access, startsAt, endsAt: access.until + clockOffset });
+    access = access.endsToday ? byTheHours(day, access.until) : null;
+  }
+  return stretches;
+}
+
+/** Each names its end, so that its words stay true if Android is late to replace it. */
+export function noticeFor(stretch: Stretch, { used, limits }: Today, region: Region): Alert {
+  const { access, startsAt: at, endsAt } = stretch;
+  const trades = `${used} / ${limits.maxTradesPerDay} trades`;
+  const until = `until ${formatTime(endsAt, region)}`;
+  const pause = lockWordsOf(access, region);
+  return {
+    kind: NOTICE_KIND,
+    title: pause ? `Paused ${access.endsToday ? until : 'for today'} · ${trades}` : trades,
+    body: `${pause?.reason ?? `Your session is open ${until}.`} Tap to log a trade.`,
+    at,
+    endsAt,
+  };
 }

@@ -12,9 +12,37 @@ export const KEEPING_IT_ON: HelpPoint[] = [
     text: 'Battery savers stop services. In App info, set Dawnlatch’s battery use to Unrestricted, and allow autostart if your phone offers it.',
   },
   {
+    icon: 'close-octagon-outline',
+    title: 'If it switches itself off',
+    text: 'Force stop switches it off, and so does clearing Recents on some Xiaomi phones. Switch it on again, and lock Dawnlatch in Recents if your phone offers that.',
+  },
+  {
+    icon: 'download-outline',
+    title: 'If an update will not install',
+    text: 'Play Protect can refuse a file that came by mail or chat. Install from Google Play, or from a computer. Do not uninstall first: that erases your journal.',
+  },
+  {
     icon: 'bank-outline',
     title: 'If a bank app objects',
-    text: 'Some will not run beside any accessibility service. Switch the blocker off only while your session is open: doing so once it has closed ends your streak.',
+    text: 'Some will not run beside any accessibility service. Switch the blocker off only while your apps are unlocked. Doing so ends your streak once your session has closed, and in strict mode during any lock.',
+  },
+];
+
+export const AFTER_A_FAILED_TEST: HelpPoint[] = [
+  {
+    icon: 'restart',
+    title: 'Restart the blocker',
+    text: 'At a time when your apps are unlocked, switch Dawnlatch off and on in accessibility settings. Or restart your phone.',
+  },
+  {
+    icon: 'battery-alert-variant-outline',
+    title: 'Let it run',
+    text: 'In App info, set Dawnlatch’s battery use to Unrestricted.',
+  },
+  {
+    icon: 'stethoscope',
+    title: 'Ask for help',
+    text: 'In Settings, open Blocker and share its Diagnostics.',
   },
 ];
 
@@ -42,7 +70,7 @@ export const LIMITS_OF_THE_LOCK: HelpPoint[] = [
   {
     icon: 'clock-outline',
     title: 'Setting the clock forward',
-    text: 'That starts a new day, unless strict mode is holding a closed one. If you end that future day, it stays closed when it arrives.',
+    text: 'That starts a new day, unless strict mode is on. Even then, it can skip a day off that has not begun.',
   },
 ];
 

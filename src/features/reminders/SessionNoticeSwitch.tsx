@@ -26,8 +26,8 @@ export function SessionNoticeSwitch() {
         />
       </RowGroup>
       <Text variant="caption" color="inkSoft">
-        It shows the trades you have used, and warns you ten minutes before the reset locks your
-        apps.
+        It shows the trades you have used and any pause, and warns you ten minutes before the reset
+        locks your apps.
       </Text>
     </Section>
   );

@@ -9,8 +9,8 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
 import { KEEPING_IT_ON, LIMITS_OF_THE_LOCK } from '@/features/blocker/help';
-import { LastSeen } from '@/features/blocker/LastSeen';
 import { showDirections } from '@/features/blocker/showDirections';
+import { WatchedApps } from '@/features/blocker/WatchedApps';
 import type { StackProps } from '@/screens/routes';
 import { useDevice } from '@/store/appStore';
 import { useOverview } from '@/store/useOverview';
@@ -45,7 +45,7 @@ export function BlockerScreen({ navigation }: StackProps<'Blocker'>) {
           onPress={() => navigation.navigate('OpenPosition')}
         />
       </RowGroup>
-      <LastSeen onChooseApps={() => navigation.navigate('ProtectedApps')} />
+      <WatchedApps onChooseApps={() => navigation.navigate('ProtectedApps')} />
       <Section label="Keeping it running">
         <Card>
           <HelpPoints points={KEEPING_IT_ON} />
