@@ -32,6 +32,10 @@ body {
   font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
+/* On Android a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}
 pre {
   margin: 0;
   padding: 48px 24px;

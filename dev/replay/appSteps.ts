@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS, settingsFormValues, settingsSchema } from '@/domain/forms/settingsForm';
-import { tradeFormValues, tradeSchema, withResult } from '@/domain/forms/tradeForm';
+import { BLANK_TRADE, tradeFormValues, tradeSchema, withResult } from '@/domain/forms/tradeForm';
 import { itemKey } from '@/domain/lock/checklist';
 import { Refusal } from '@/domain/refusal';
 import { deleteAllData } from '@/services/deleteAllData';
@@ -48,12 +48,11 @@ function enterSettings(form, step, region) {
   });
 }
 
-function enterTrade(form, { instrument, direction, result, pnl, note, at }, region) {
+function enterTrade(form, { instrument, direction, result, pnl, note, tags, at }, region) {
   const chosen = result === undefined ? form : withResult(form, result, region);
-  const fields = given({ instrument, direction, note, pnl: pnl === null ? '' : typed(pnl) });
-  // The rules beneath the form refuse a missing amount as well.
-  const entry = validated(tradeSchema(region, false), { ...chosen, ...fields });
-  return { ...entry, at: at ? Date.parse(at) : null };
+  const fields = given({ instrument, direction, note, tags, pnl: pnl === null ? '' : typed(pnl) });
+  // The rules beneath the form refuse a missing amount or a wrong time as well.
+  return validated(tradeSchema(region), { ...chosen, ...fields, at: at ? Date.parse(at) : null });
 }
 
 const choices = (phone, packageIds) =>
@@ -89,7 +88,7 @@ export const appSteps = {
 
   async trade({ runner, overview, tradeIds }, step) {
     const id = newId();
-    const form = { id, instrument: 'NQ', direction: 'long', result: null, pnl: '', note: '' };
+    const form = { ...BLANK_TRADE, id, instrument: 'NQ', direction: 'long' };
     await logTrade(runner, enterTrade(form, step, overview.region));
     tradeIds.push(id);
   },

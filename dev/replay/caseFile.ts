@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { RESULTS } from '@/domain/model';
 import { isKnownZone } from '@/domain/time/zones';
 
 const instant = z.iso
@@ -59,6 +60,13 @@ const stepSchema = z.discriminatedUnion('do', [
   step('deleteAll', {}),
   step('home', {}),
   step('history', { by: z.enum(['day', 'week']) }),
+  step('journal', {
+    search: z.string().optional(),
+    result: z.enum(RESULTS).optional(),
+    tag: z.string().optional(),
+    from: z.iso.date().optional(),
+    to: z.iso.date().optional(),
+  }),
   step('launch', { app: z.string(), answer: z.boolean().optional() }),
   step('wait', { until: instant }),
   step('setClock', { to: instant }),

@@ -1,7 +1,9 @@
 import { plainAmount } from '@/domain/money/amount';
+import { BEFORE_EVERY_DATE, NO_FILTER } from '@/domain/review/journalFilter';
 import { verdictOf } from '@/domain/review/verdict';
 import { formatCountdown } from '@/domain/time/words';
 import { readDayPage, readWeekPage } from '@/services/history';
+import { readJournalTotals } from '@/services/journal';
 
 function figures({ date, tally: { trades, wins, losses, breakevens, net } }) {
   return { date, trades, wins, losses, breakevens, net: net && plainAmount(net) };
@@ -41,6 +43,15 @@ export const lookSteps = {
       apps: ledger.apps.map((app) => app.packageId).sort(),
       blockerWarning: health !== 'running',
     };
+  },
+
+  async journal({ runner, overview: { session } }, step) {
+    if (!session) return { trades: 0, net: null };
+    const today = session.today.day.date;
+    const { search = '', result = null, tag = null, from = BEFORE_EVERY_DATE, to = today } = step;
+    const filter = { ...NO_FILTER, search, result, tag, range: { from, to } };
+    const { trades, net } = await readJournalTotals(runner, filter, today);
+    return { trades, net: net && plainAmount(net) };
   },
 
   async history({ runner }, { by }) {

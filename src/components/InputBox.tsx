@@ -100,7 +100,6 @@ const useStyles = themedStyles(({ colors }) => ({
   multiline: {
     ...typography.lead,
     minHeight: 76,
-    maxHeight: 172,
     paddingVertical: 14,
     textAlignVertical: 'top',
   },

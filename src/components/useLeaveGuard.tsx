@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before a changed form is left. Render `dialog`; after a save, go through `leave`. */
-export function useLeaveGuard(changed: boolean) {
+export function useLeaveGuard(changed: boolean, onDiscard?: () => void) {
   const { dispatch, goBack } = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   // A form that has just saved leaves before it renders again as unchanged.
@@ -31,6 +31,7 @@ export function useLeaveGuard(changed: boolean) {
       onDismiss={() => setHeldBack(null)}
       onConfirm={() => {
         setHeldBack(null);
+        onDiscard?.();
         dispatch(heldBack);
       }}
     />

@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { StreakScreen } from '@/screens/history/StreakScreen';
+import { AddTradeScreen } from '@/screens/journal/AddTradeScreen';
 import { EditTradeScreen } from '@/screens/journal/EditTradeScreen';
 import { LogTradeScreen } from '@/screens/journal/LogTradeScreen';
 import { ScreenshotsScreen } from '@/screens/journal/ScreenshotsScreen';
+import { TagsScreen } from '@/screens/journal/TagsScreen';
 import { TradeDetailScreen } from '@/screens/journal/TradeDetailScreen';
 import { SetUpScreen } from '@/screens/onboarding/SetUpScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
@@ -37,6 +39,8 @@ export function RootStack() {
           <Screen name="Checklist" component={ChecklistScreen} />
           <Screen name="OpenPosition" component={OpenPositionScreen} />
           <Screen name="LogTrade" component={LogTradeScreen} />
+          <Screen name="AddTrade" component={AddTradeScreen} />
+          <Screen name="Tags" component={TagsScreen} />
           <Screen name="TradeDetail" component={TradeDetailScreen} />
           <Screen name="EditTrade" component={EditTradeScreen} />
           <Screen name="Screenshots" component={ScreenshotsScreen} />

@@ -18,6 +18,8 @@ export type StackRoutes = {
   Checklist: undefined;
   LogTrade: undefined;
   OpenPosition: undefined;
+  AddTrade: undefined;
+  Tags: undefined;
   TradeDetail: { tradeId: string };
   EditTrade: { tradeId: string };
   Screenshots: { tradeId: string; index: number };

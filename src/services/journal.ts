@@ -77,12 +77,17 @@ export async function readJournalTotals(
 export const readTrade = async (runner: Runner, id: string): Promise<Trade | null> =>
   (await runner.repository()).readTrade(id);
 
+export const readTradesOn = async (runner: Runner, date: DayDate): Promise<Trade[]> =>
+  (await runner.repository()).readTradesOn(date);
+
 /** What a new trade's form starts from. The latest come first. */
 export interface Habits {
   instruments: string[];
   tags: string[];
   lastDirection: Direction | null;
 }
+
+export const NO_HABITS: Habits = { instruments: [], tags: [], lastDirection: null };
 
 export async function readHabits(runner: Runner, today: DayDate): Promise<Habits> {
   const latest = await (await runner.repository()).readLatestTrades(today, RECENT_TRADES);

@@ -8,6 +8,7 @@ import { readTrade } from './journal';
 import { newId } from './newId';
 import { perRun } from './perRun';
 import type { Runner } from './runner';
+import { readDrafts } from './tradeDrafts';
 
 const LAST_SWEEP = 'screenshotsSwept';
 
@@ -17,11 +18,12 @@ const inUse = perRun(() => ({ names: new Set<string>(), pickHolds: 0 }));
 const leaveToNextSweep = () => undefined;
 
 async function clearIdlePicks(runner: Runner) {
-  if (inUse(runner).pickHolds === 0)
-    await runner.device.gallery.clearPicks().catch(leaveToNextSweep);
+  const drafts = await readDrafts(runner).catch(leaveToNextSweep);
+  const isIdle = inUse(runner).pickHolds === 0 && drafts?.every(({ picked }) => !picked.length);
+  if (isIdle) await runner.device.gallery.clearPicks().catch(leaveToNextSweep);
 }
 
-/** Keeps the picker's temporary copies. They are deleted when the last hold is released. */
+/** Keeps the picker's temporary copies. They go with the last hold, unless a draft has some. */
 export function holdPicks(runner: Runner): () => Promise<void> {
   inUse(runner).pickHolds++;
   return () => {
@@ -68,12 +70,13 @@ const record = (runner: Runner, tradeId: string, files: { id: string; fileUri: s
 export async function attachScreenshots(
   runner: Runner,
   tradeId: string,
-  pictures: PickedPicture[],
+  pictures: (PickedPicture & { id?: string })[],
 ): Promise<number> {
-  const files = pictures.map((picture) => {
-    const id = newId();
-    return { picture, id, fileUri: `${id}.${picture.extension}` };
-  });
+  const files = pictures.map(({ id = newId(), ...picture }) => ({
+    picture,
+    id,
+    fileUri: `${id}.${picture.extension}`,
+  }));
   const names = files.map(({ fileUri }) => fileUri);
 
   async function attach() {

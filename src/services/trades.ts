@@ -9,6 +9,7 @@ import {
 import type { LocalTime, Screenshot } from '@/domain/model';
 
 import { onceSetUp } from './command';
+import type { Overview } from './overview';
 import type { Runner } from './runner';
 import { removeFiles } from './screenshots';
 
@@ -18,6 +19,10 @@ const onTrade = (tradeId: string, decide: (ledger: Ledger, localTime: LocalTime)
 });
 
 const namesOf = (screenshots: Screenshot[]) => screenshots.map(({ fileUri }) => fileUri);
+
+/** After a failed save the database still has the files' records. A later sweep takes them. */
+const removeUnlessRecorded = (runner: Runner, { saveFailure }: Overview, names: string[]) =>
+  removeFiles(runner, saveFailure ? [] : names);
 
 export const logTrade = (runner: Runner, entry: TradeEntry) =>
   runner.run({
@@ -36,7 +41,7 @@ export async function editTrade(runner: Runner, entry: TradeEntry, dropped: Scre
       ),
     ),
   });
-  await removeFiles(runner, names);
+  await removeUnlessRecorded(runner, overview, names);
   return overview;
 }
 
@@ -48,6 +53,6 @@ export async function deleteTrade(runner: Runner, tradeId: string) {
       return removeTrade(ledger, tradeId, localTime);
     }),
   );
-  await removeFiles(runner, namesOf(screenshots));
+  await removeUnlessRecorded(runner, overview, namesOf(screenshots));
   return overview;
 }

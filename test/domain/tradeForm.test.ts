@@ -3,10 +3,24 @@ import { tradeFormValues, tradeSchema, withResult } from '@/domain/forms/tradeFo
 
 import { COMMA, POINT } from './marks';
 
-const form = { id: 'a', instrument: 'NQ', direction: 'long', result: 'win', pnl: '', note: '' };
-const saved = (values, marks = POINT) => tradeSchema(marks, false).parse({ ...form, ...values });
+const form = {
+  id: 'a',
+  instrument: 'NQ',
+  direction: 'long',
+  result: 'win',
+  pnl: '',
+  note: '',
+  tags: [],
+  at: null,
+};
+const saved = (values, marks = POINT) => tradeSchema(marks).parse({ ...form, ...values });
 const faultyFields = (values, amountNeeded = false) =>
-  Object.keys(fieldErrors(tradeSchema(POINT, amountNeeded), { ...form, ...values })).sort();
+  Object.keys(
+    fieldErrors(
+      tradeSchema(POINT, () => ({ amountNeeded, refusal: null })),
+      { ...form, ...values },
+    ),
+  ).sort();
 
 it('trims text, and stores nothing for an empty amount or note', () => {
   expect(saved({ instrument: ' NQ ', pnl: ' ', note: '\n' })).toEqual({

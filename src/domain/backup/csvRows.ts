@@ -12,6 +12,10 @@ export const CSV_HEADINGS = [
   'P&L',
   'After close',
   'Note',
+  'Tags',
+  'Opened',
+  'Added later',
+  'Not logged',
 ];
 
 /** LibreOffice can be set to split at all three of these at once. */
@@ -48,6 +52,8 @@ function timeWithOffset(at: Instant, zone: string): string {
   return `${local}${ahead < 0 ? '-' : '+'}${offset}`;
 }
 
+const yesOrNo = (isSo: boolean) => (isSo ? 'yes' : 'no');
+
 export const csvRow = (trade: Trade, region: Region): string[] => [
   trade.sessionDate,
   timeWithOffset(trade.loggedAt, region.zone),
@@ -55,6 +61,10 @@ export const csvRow = (trade: Trade, region: Region): string[] => [
   trade.direction,
   trade.result,
   typedAmount(trade.pnl, region),
-  trade.afterClose ? 'yes' : 'no',
+  yesOrNo(trade.afterClose),
   asText(trade.note ?? ''),
+  asText(trade.tags.join(', ')),
+  trade.openedAt === null ? '' : timeWithOffset(trade.openedAt, region.zone),
+  yesOrNo(trade.addedLater),
+  yesOrNo(trade.notLogged),
 ];

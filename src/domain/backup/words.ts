@@ -3,8 +3,9 @@ import moment from 'moment-timezone';
 import { counted } from '../counted';
 import type { DayDate, Instant, LocalTime, Region } from '../model';
 import { formatCount } from '../money/amount';
+import { datesLabel } from '../review/journalDates';
 import type { JournalFilter } from '../review/journalFilter';
-import { rangeLabel } from '../review/journalWords';
+import { RESULT_PLURALS } from '../review/journalWords';
 
 const stamp = ({ now, region }: LocalTime) =>
   moment.tz(now, region.zone).format('YYYY-MM-DD-HHmmss');
@@ -30,12 +31,17 @@ export function backupAge(at: Instant, { now, region }: LocalTime) {
   return { words, isOld: days > OLD_AFTER_DAYS };
 }
 
-const RESULT_NAMES = { win: 'Wins', loss: 'Losses', breakeven: 'Breakeven' };
-
 /** "Losses · 4 – 10 Jan · “gold”". Empty when the filter leaves nothing out. */
-export function describeFilter({ result, range, search }: JournalFilter, today: DayDate): string {
-  const words = search.trim();
-  return [result && RESULT_NAMES[result], range && rangeLabel(range, today), words && `“${words}”`]
+export function describeFilter(filter: JournalFilter, today: DayDate): string {
+  const { instrument, result, range, tag } = filter;
+  const words = filter.search.trim();
+  return [
+    instrument,
+    result && RESULT_PLURALS[result],
+    range && datesLabel(range, today),
+    tag && `Tagged ${tag}`,
+    words && `“${words}”`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -2,9 +2,17 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import { AMOUNT_NEEDED, lacksAmount, type TradeEntry } from '../lock/trades';
-import { type Amount, type Direction, DIRECTIONS, RESULTS, type TradeResult } from '../model';
+import {
+  type Amount,
+  type Direction,
+  DIRECTIONS,
+  type Instant,
+  RESULTS,
+  type TradeResult,
+} from '../model';
 import { type NumberMarks, signOf, toAmount, typedAmount } from '../money/amount';
 import { parseAmount, type ParsedAmount } from '../money/parseAmount';
+import { tagsSchema } from './tagForm';
 
 export const MAX_INSTRUMENT_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 1000;
@@ -17,7 +25,13 @@ export interface TradeFormValues {
   result: TradeResult | null;
   pnl: string;
   note: string;
+  tags: string[];
+  /** Null is now for a new trade, and unchanged for an edit. */
+  at: Instant | null;
 }
+
+/** The parts that a new trade never takes from the last one. */
+export const BLANK_TRADE = { result: null, pnl: '', note: '', tags: [], at: null };
 
 /** A loss is negative however it is typed, because some number pads have no minus key. */
 export function readPnl(
@@ -60,6 +74,8 @@ export const tradeFormValues = (
   result: trade.result,
   pnl: typedPnl(trade.pnl, trade.result, marks),
   note: trade.note ?? '',
+  tags: trade.tags,
+  at: null,
 });
 
 const fields = z.object({
@@ -73,21 +89,28 @@ const fields = z.object({
   result: z.enum(RESULTS, 'Choose win, loss or breakeven.'),
   pnl: z.string(),
   note: z.string().trim().max(MAX_NOTE_LENGTH, 'Use at most 1,000 characters.'),
+  tags: tagsSchema,
+  at: z.number().nullable(),
 });
 
-export function tradeSchema(marks: NumberMarks, amountNeeded: boolean): z.ZodType<TradeEntry> {
-  const read = ({ pnl, result }: z.output<typeof fields>): ParsedAmount => {
+/** What depends on when the trade happened. */
+type TermsAt = (at: Instant | null) => { amountNeeded: boolean; refusal: string | null };
+
+export function tradeSchema(marks: NumberMarks, termsAt?: TermsAt): z.ZodType<TradeEntry> {
+  const read = ({ pnl, result, at }: z.output<typeof fields>): ParsedAmount => {
     const parsed = readPnl(pnl, result, marks);
     const isMissing = 'amount' in parsed && lacksAmount({ result, pnl: parsed.amount });
-    return amountNeeded && isMissing ? { error: AMOUNT_NEEDED } : parsed;
+    return isMissing && termsAt?.(at).amountNeeded ? { error: AMOUNT_NEEDED } : parsed;
   };
   return fields
     .superRefine(
       (values, context) => {
         const pnl = read(values);
         if ('error' in pnl) context.addIssue({ code: 'custom', path: ['pnl'], message: pnl.error });
+        const refusal = termsAt?.(values.at).refusal;
+        if (refusal) context.addIssue({ code: 'custom', path: ['at'], message: refusal });
       },
-      // The amount's error shows beside the others, not after they are mended.
+      // These errors show beside the others, not after those are mended.
       { when: () => true },
     )
     .transform((values) => {
@@ -96,8 +119,6 @@ export function tradeSchema(marks: NumberMarks, amountNeeded: boolean): z.ZodTyp
         ...values,
         pnl: 'amount' in pnl ? pnl.amount : z.NEVER,
         note: values.note || null,
-        tags: [],
-        at: null,
       };
     });
 }

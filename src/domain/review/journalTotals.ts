@@ -12,3 +12,7 @@ export const addTotals = (a: JournalTotals, b: JournalTotals): JournalTotals => 
   losses: a.losses + b.losses,
   net: sumAmounts([a.net, b.net]),
 });
+
+/** The whole percentage of all trades that won. Null with no trades. */
+export const winRateOf = ({ trades, wins }: Pick<Tally, 'trades' | 'wins'>): number | null =>
+  trades ? Math.round((100 * wins) / trades) : null;

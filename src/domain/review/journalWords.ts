@@ -1,5 +1,5 @@
 import { DOT } from '../lineBreaks';
-import type { DayDate, Instant, LocalTime } from '../model';
+import type { DayDate, Instant, LocalTime, TradeResult } from '../model';
 import { calendarDate } from '../time/dates';
 import { calendarDateAt, formatLongDate, formatTime } from '../time/words';
 import { formatDay, formatShortDate, weekdayOfDate } from './dateWords';
@@ -26,3 +26,9 @@ export function rangeLabel({ from, to }: DateRange, today: DayDate): string {
   const start = inOneMonth ? calendarDate(from).date() : formatShortDate(from, from);
   return `${start} – ${formatShortDate(to, today)}`;
 }
+
+export const RESULT_PLURALS: Record<TradeResult, string> = {
+  win: 'Wins',
+  loss: 'Losses',
+  breakeven: 'Breakevens',
+};

@@ -20,10 +20,13 @@ export function DayHeading({ date, net, first }: Props) {
   const nameOf = useNarrow() && date !== today ? formatDay : dayHeading;
 
   return (
-    <View style={!first && styles.apart}>
+    <View style={[styles.heading, !first && styles.apart]}>
       <SectionLabel label={nameOf(date, today)} trailing={formatAmount(net, useRegion())} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ apart: { paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  heading: { paddingBottom: space.sm },
+  apart: { paddingTop: space.lg },
+});

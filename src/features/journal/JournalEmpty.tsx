@@ -1,5 +1,5 @@
 import { EmptyState } from '@/components/EmptyState';
-import type { JournalFilter } from '@/domain/review/journalFilter';
+import { type JournalFilter, splitsDays } from '@/domain/review/journalFilter';
 import { useSession } from '@/store/useOverview';
 
 export interface EmptyActions {
@@ -11,11 +11,12 @@ interface Props extends EmptyActions {
   filter: JournalFilter;
 }
 
-export function JournalEmpty({ filter: { search, result, range }, onClearFilter, onStart }: Props) {
+export function JournalEmpty({ filter, onClearFilter, onStart }: Props) {
+  const { range } = filter;
   const needsChecklist = useSession(({ today }) => !!today.access.refuses.logTrade);
   const showAll = { label: 'Show all trades', onPress: onClearFilter };
 
-  if (search.trim() || result) {
+  if (splitsDays(filter)) {
     return (
       <EmptyState
         icon="magnify"
@@ -32,7 +33,7 @@ export function JournalEmpty({ filter: { search, result, range }, onClearFilter,
         icon="calendar-blank-outline"
         tone="neutral"
         title={range.from === range.to ? 'No trades on this day' : 'No trades on these days'}
-        message="Sitting out is part of trading too."
+        message="If you made one, you can still add it with the plus above."
         action={showAll}
       />
     );

@@ -1,19 +1,22 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
+import { RowGroupSlice } from '@/components/RowGroup';
 import { ScreenList } from '@/components/ScreenList';
-import { Skeleton, SkeletonCards, SkeletonRows } from '@/components/Skeleton';
+import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { type JournalFilter, storyDateOf } from '@/domain/review/journalFilter';
 import { type JournalRow, journalRows } from '@/domain/review/journalRows';
 import { StoryContent } from '@/features/history/StoryContent';
-import { TradeCard } from '@/features/shared/TradeCard';
+import { TradeRow } from '@/features/shared/TradeRow';
 import { useJournalPages } from '@/store/queries/journal';
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 import { DayHeading } from './DayHeading';
 import { type EmptyActions, JournalEmpty } from './JournalEmpty';
+import { TotalsCard } from './TotalsCard';
 
 interface Props extends EmptyActions {
   filter: JournalFilter;
@@ -25,9 +28,9 @@ const kindOf = (row: JournalRow) => row.kind;
 
 const LoadingTrades = ({ count }: { count: number }) => (
   <Skeleton>
-    <SkeletonCards count={count}>
-      <SkeletonRows count={1} picture={size.control} />
-    </SkeletonCards>
+    <Card>
+      <SkeletonRows count={count} />
+    </Card>
   </Skeleton>
 );
 
@@ -36,17 +39,19 @@ export function JournalList({ filter, onOpen, ...actions }: Props) {
   // Rows that could not be brought up to date may show a trade that has since changed.
   const pages = read.isRefetchError ? undefined : read.data?.pages;
   const rows = journalRows(pages ?? []);
+  // Rows that wait for the next search are not drawn again for each key.
+  const [rowsSearch, setRowsSearch] = useState(filter.search);
+  if (!read.isPlaceholderData && rowsSearch !== filter.search) setRowsSearch(filter.search);
   const storyDate = storyDateOf(filter);
 
-  const drawRow = ({ item, index }: ListRenderItemInfo<JournalRow>) => (
-    <View style={styles.row}>
-      {item.kind === 'day' ? (
-        <DayHeading date={item.date} net={item.net} first={index === 0} />
-      ) : (
-        <TradeCard trade={item.trade} onOpen={onOpen} />
-      )}
-    </View>
-  );
+  const drawRow = ({ item, index }: ListRenderItemInfo<JournalRow>) =>
+    item.kind === 'day' ? (
+      <DayHeading date={item.date} net={item.net} first={index === 0} />
+    ) : (
+      <RowGroupSlice first={item.first} last={item.last}>
+        <TradeRow trade={item.trade} search={rowsSearch} onOpen={onOpen} />
+      </RowGroupSlice>
+    );
 
   function drawEnd() {
     if (read.isError) {
@@ -70,20 +75,24 @@ export function JournalList({ filter, onOpen, ...actions }: Props) {
       onEndReached={readMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        storyDate ? (
-          <View style={styles.story}>
-            <Card aria-label="The story of the day">
-              <StoryContent date={storyDate} />
-            </Card>
-          </View>
-        ) : null
+        <>
+          {storyDate !== null && (
+            <View style={styles.above}>
+              <Card aria-label="The story of the day">
+                <StoryContent date={storyDate} />
+              </Card>
+            </View>
+          )}
+          {rows.length > 0 && (
+            <View style={styles.above}>
+              <TotalsCard filter={filter} isDue={!read.isFetching} />
+            </View>
+          )}
+        </>
       }
       ListFooterComponent={drawEnd()}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingBottom: space.sm },
-  story: { paddingBottom: space.lg },
-});
+const styles = StyleSheet.create({ above: { paddingBottom: space.lg } });

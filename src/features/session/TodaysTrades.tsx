@@ -1,6 +1,7 @@
 import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import { TradeCard } from '@/features/shared/TradeCard';
+import { TradeRow } from '@/features/shared/TradeRow';
 import { useSession } from '@/store/useOverview';
 
 const MOST_SHOWN = 5;
@@ -16,9 +17,11 @@ export function TodaysTrades({ onOpen, onSeeAll }: Props) {
 
   return (
     <Section label="Today’s trades">
-      {trades.slice(0, MOST_SHOWN).map((trade) => (
-        <TradeCard key={trade.id} trade={trade} onOpen={onOpen} />
-      ))}
+      <RowGroup>
+        {trades.slice(0, MOST_SHOWN).map((trade) => (
+          <TradeRow key={trade.id} trade={trade} onOpen={onOpen} />
+        ))}
+      </RowGroup>
       {trades.length > MOST_SHOWN && (
         <Button variant="quiet" label={`See all ${trades.length} trades`} onPress={onSeeAll} />
       )}

@@ -9,8 +9,11 @@ import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
 import { tones } from '@/theme/themes';
 import { radius, size, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { useWindow } from '@/theme/useWindow';
 
 export const DAY_WIDTH = `${100 / 7}%` as const;
+/** The narrowest screen on which a day's two digits fit at their usual size. */
+const WIDTH_FOR_TWO_DIGITS = 220;
 
 interface Props {
   date: DayDate;
@@ -21,6 +24,7 @@ interface Props {
 
 export function CalendarDay({ date, verdict, isToday, onPress }: Props) {
   const { colors } = useTheme();
+  const { width } = useWindow();
   const { name, icon, tone } = VERDICT_LOOKS[verdict];
   const { fill, text } = tones[tone];
   const isMarked = verdict !== 'neutral';
@@ -38,6 +42,7 @@ export function CalendarDay({ date, verdict, isToday, onPress }: Props) {
       <Text
         tabular
         numberOfLines={1}
+        maxFontSizeMultiplier={width / WIDTH_FOR_TWO_DIGITS}
         variant={isMarked || isToday ? 'captionStrong' : 'caption'}
         color={text}
       >

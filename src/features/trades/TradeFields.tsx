@@ -1,42 +1,81 @@
+import { useState } from 'react';
+
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChoiceChips';
+import { Notice } from '@/components/Notice';
+import { ScrolledTo } from '@/components/ScrolledTo';
 import { Segmented } from '@/components/Segmented';
 import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { MAX_INSTRUMENT_LENGTH, MAX_NOTE_LENGTH, withResult } from '@/domain/forms/tradeForm';
+import { latestTimeOn } from '@/domain/forms/tradeOutlook';
+import type { TradeResult } from '@/domain/model';
 import { sameInstrument } from '@/domain/review/instruments';
+import { dayHeading } from '@/domain/review/journalWords';
 import { DIRECTION_LOOKS, RESULT_LOOKS } from '@/features/shared/tradeLooks';
+import type { Habits } from '@/services/journal';
 import { useRegion } from '@/store/useOverview';
 
 import { PnlField } from './PnlField';
 import { ScreenshotField } from './ScreenshotField';
-import type { TradeForm } from './useTradeForm';
+import { TagField } from './TagField';
+import type { TradeField, TradeForm } from './useTradeForm';
+import { WhenField } from './WhenField';
 
 interface Props {
   form: TradeForm;
-  recentInstruments?: string[];
+  habits: Habits;
+  asksWhenFirst?: boolean;
 }
 
-export function TradeFields({ form, recentInstruments = [] }: Props) {
+export function TradeFields({ form, habits, asksWhenFirst = false }: Props) {
   const region = useRegion();
-  const { values, inputs, change, errorOf } = form;
+  const { values, inputs, change, errorOf, refused, date, today } = form;
+  const [chosenResult, setChosenResult] = useState<TradeResult | null>(null);
+  const cueOf = (field: TradeField) => refused?.field === field && !!errorOf(field) && refused;
+
+  const when = (
+    <ScrolledTo cue={cueOf('at')}>
+      <WhenField
+        value={form.time}
+        latest={latestTimeOn(today)}
+        error={errorOf('at')}
+        hint={
+          form.isMovedBack
+            ? `It goes on ${dayHeading(date, today.day.date)}, marked “added later”.`
+            : undefined
+        }
+        onChange={(at) => change((typed) => ({ ...typed, at }))}
+      />
+    </ScrolledTo>
+  );
 
   return (
     <Stack gap="md">
-      <Stack gap="xs">
-        <TextField
-          {...inputs.instrument}
-          value={values.instrument}
-          error={errorOf('instrument')}
-          label="Instrument"
-          placeholder="EURUSD, NQ, AAPL…"
-          limit={MAX_INSTRUMENT_LENGTH}
-          autoCapitalize="characters"
-          autoCorrect={false}
+      {form.isResumed && (
+        <Notice
+          kind="info"
+          icon="history"
+          message="This is what you had typed. It is not saved yet."
         />
-        {recentInstruments.length > 0 && (
+      )}
+      {asksWhenFirst && when}
+      <Stack gap="xs">
+        <ScrolledTo cue={cueOf('instrument')}>
+          <TextField
+            {...inputs.instrument}
+            value={values.instrument}
+            error={errorOf('instrument')}
+            label="Instrument"
+            placeholder="EURUSD, NQ, AAPL…"
+            limit={MAX_INSTRUMENT_LENGTH}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </ScrolledTo>
+        {habits.instruments.length > 0 && (
           <ChipGroup role="radiogroup" aria-label="Recently traded">
-            {recentInstruments.map((instrument) => (
+            {habits.instruments.map((instrument) => (
               <Chip
                 key={instrument}
                 role="radio"
@@ -55,32 +94,51 @@ export function TradeFields({ form, recentInstruments = [] }: Props) {
           value={values.direction}
           onChange={(direction) => change((typed) => ({ ...typed, direction }))}
         />
-        <Segmented
-          label="Result"
-          options={Object.values(RESULT_LOOKS)}
-          value={values.result}
-          error={errorOf('result')}
-          onChange={(result) => change((typed) => withResult(typed, result, region))}
-        />
+        {/* A result can bring up a warning, which on a small screen would cover it. */}
+        <ScrolledTo cue={cueOf('result') || chosenResult}>
+          <Segmented
+            label="Result"
+            options={Object.values(RESULT_LOOKS)}
+            value={values.result}
+            error={errorOf('result')}
+            onChange={(result) => {
+              setChosenResult(result);
+              change((typed) => withResult(typed, result, region));
+            }}
+          />
+        </ScrolledTo>
       </Stack>
-      <PnlField
-        {...inputs.pnl}
-        value={values.pnl}
-        error={errorOf('pnl')}
-        result={values.result}
-        needed={form.amountNeeded && values.result !== 'breakeven'}
-      />
-      <TextField
-        {...inputs.note}
-        value={values.note}
-        error={errorOf('note')}
-        multiline
-        label="Note (optional)"
-        placeholder="What did you see, and feel?"
-        limit={MAX_NOTE_LENGTH}
-      />
+      <ScrolledTo cue={cueOf('pnl')}>
+        <PnlField
+          {...inputs.pnl}
+          value={values.pnl}
+          error={errorOf('pnl')}
+          result={values.result}
+          needed={form.amountNeeded && values.result !== 'breakeven'}
+        />
+      </ScrolledTo>
+      {!asksWhenFirst && when}
+      <ScrolledTo cue={cueOf('tags')}>
+        <TagField
+          value={values.tags}
+          recent={habits.tags}
+          error={errorOf('tags')}
+          onChange={(tags) => change((typed) => ({ ...typed, tags }))}
+        />
+      </ScrolledTo>
+      <ScrolledTo cue={cueOf('note')}>
+        <TextField
+          {...inputs.note}
+          value={values.note}
+          error={errorOf('note')}
+          multiline
+          label="Note (optional)"
+          placeholder="What did you see, and feel?"
+          limit={MAX_NOTE_LENGTH}
+        />
+      </ScrolledTo>
       <ScreenshotField draft={form.screenshots} />
-      {form.leaveDialog}
+      {form.dialog}
     </Stack>
   );
 }

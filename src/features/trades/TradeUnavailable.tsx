@@ -13,9 +13,11 @@ interface Props {
 
 /** Stands in for a trade's screen while the trade is loading, unreadable or gone. */
 export function TradeUnavailable({ read, ...header }: Props) {
+  const isGone = read.isSuccess && read.data === null;
+
   return (
     <Screen {...header}>
-      {read.isPending && (
+      {!read.isError && !isGone && (
         <Skeleton>
           <Card>
             <SkeletonFigure />
@@ -24,7 +26,7 @@ export function TradeUnavailable({ read, ...header }: Props) {
         </Skeleton>
       )}
       {read.isError && <ErrorState title="This trade could not be read" read={read} />}
-      {read.isSuccess && (
+      {isGone && (
         <EmptyState
           icon="notebook-remove-outline"
           tone="neutral"

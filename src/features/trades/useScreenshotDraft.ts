@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import type { PickedPicture, PickOutcome } from '@/device/pictures/pictureDevice';
+import type { PickOutcome } from '@/device/pictures/pictureDevice';
+import type { TradeDraft } from '@/domain/forms/tradeDraft';
 import { MAX_SCREENSHOTS } from '@/domain/forms/tradeForm';
 import type { Screenshot } from '@/domain/model';
-import { attachScreenshots, holdPicks } from '@/services/screenshots';
+import { newId } from '@/services/newId';
+import { holdPicks } from '@/services/screenshots';
 import { useAppStore } from '@/store/appStore';
 import { useOneAtATime } from '@/store/useOneAtATime';
 
@@ -16,11 +18,11 @@ const NONE: Screenshot[] = [];
 const UNREADABLE: PickOutcome = { pictures: [], problem: 'unreadable' };
 
 /** A form's screenshots. No file is copied or deleted until the trade has been saved. */
-export function useScreenshotDraft(stored = NONE) {
-  const { runner, lostScreenshotsStore } = useAppStore();
+export function useScreenshotDraft(resumed: TradeDraft | null, stored = NONE) {
+  const { runner } = useAppStore();
   const { gallery, screenshots } = runner.device;
-  const [picked, setPicked] = useState<PickedPicture[]>([]);
-  const [dropped, setDropped] = useState<Screenshot[]>([]);
+  const [picked, setPicked] = useState(resumed?.picked ?? []);
+  const [dropped, setDropped] = useState(resumed?.dropped ?? []);
   const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
   const oneAtATime = useOneAtATime();
 
@@ -31,10 +33,10 @@ export function useScreenshotDraft(stored = NONE) {
 
   const tiles = [
     ...stored
-      .filter((screenshot) => !dropped.some(({ id }) => id === screenshot.id))
+      .filter((screenshot) => !dropped.includes(screenshot.id))
       .map((screenshot) => ({
         uri: screenshots.uriOf(screenshot.fileUri),
-        drop: () => setDropped((others) => [...others, screenshot]),
+        drop: () => setDropped((others) => [...others, screenshot.id]),
       })),
     ...picked.map((picture) => ({
       uri: picture.uri,
@@ -46,7 +48,8 @@ export function useScreenshotDraft(stored = NONE) {
   async function add() {
     const outcome = await oneAtATime(() => gallery.pick(room)).catch(() => UNREADABLE);
     if (!outcome) return;
-    setPicked((others) => [...others, ...outcome.pictures.slice(0, room)]);
+    const added = outcome.pictures.slice(0, room).map((picture) => ({ ...picture, id: newId() }));
+    setPicked((others) => [...others, ...added]);
     setProblem(outcome.pictures.length > room ? 'tooMany' : outcome.problem);
   }
 
@@ -55,22 +58,15 @@ export function useScreenshotDraft(stored = NONE) {
     setProblem(null);
   }
 
-  /** Goes on after the form has closed. */
-  async function attachTo(tradeId: string) {
-    if (picked.length === 0) return;
-    const lost = await attachScreenshots(runner, tradeId, picked);
-    if (lost > 0) lostScreenshotsStore.setState(({ count }) => ({ count: count + lost }));
-  }
-
   return {
     uris: tiles.map(({ uri }) => uri),
     hasRoom: room > 0,
     changed: picked.length + dropped.length > 0,
     message: problem && PROBLEMS[problem],
+    picked,
     dropped,
     add,
     remove,
-    attachTo,
   };
 }
 

@@ -1,120 +1,132 @@
-import type { FormikHelpers } from 'formik';
-import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useState } from 'react';
 
 import { showToast } from '@/components/Toast';
 import { useForm } from '@/components/useForm';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
-import { readPnl, type TradeFormValues, tradeSchema } from '@/domain/forms/tradeForm';
-import type { Ledger } from '@/domain/lock/ledger';
+import type { TradeDraft } from '@/domain/forms/tradeDraft';
+import { type TradeFormValues, tradeSchema } from '@/domain/forms/tradeForm';
+import { lockBySaving, tradingDateAt, whyNotAt } from '@/domain/forms/tradeOutlook';
 import { needsAmounts } from '@/domain/lock/limits';
-import { lockAhead } from '@/domain/lock/outlook';
-import { type TradeEntry, withEntry } from '@/domain/lock/trades';
-import type { LocalTime, Trade } from '@/domain/model';
+import type { TradeEntry } from '@/domain/lock/trades';
+import type { Instant, Trade } from '@/domain/model';
+import { useWeeklyQuestion } from '@/features/shared/useWeeklyQuestion';
 import { editTrade, logTrade } from '@/services/trades';
+import { useTradesOn } from '@/store/queries/journal';
 import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
 import { useSession } from '@/store/useOverview';
 
+import { savedToast } from './savedToast';
+import { useKeptDraft } from './useKeptDraft';
 import { useScreenshotDraft } from './useScreenshotDraft';
+import { useTradeInputs } from './useTradeInputs';
 
-const TYPED_FIELDS = ['instrument', 'pnl', 'note'] as const;
-type TypedField = (typeof TYPED_FIELDS)[number];
-type FieldSetters = Pick<FormikHelpers<unknown>, 'setFieldValue' | 'setFieldTouched'>;
+const FROM_THE_TOP = ['instrument', 'result', 'pnl', 'at', 'tags', 'note'] as const;
+export type TradeField = (typeof FROM_THE_TOP)[number];
 
 interface Options {
   initialValues: TradeFormValues;
+  /** The form as it stood when the app was ended. */
+  resumed: TradeDraft | null;
   /** The trade that is being edited. */
   stored?: Trade;
-  onSaved: () => void;
+  onSaved: (hasLocked: boolean) => void;
 }
 
-/** Warns as soon as the result is chosen, whatever else is still to be typed. */
-function lockBySaving(
-  ledger: Ledger,
-  { result, ...values }: TradeFormValues,
-  localTime: LocalTime,
-) {
-  if (!result) return null;
-  const read = readPnl(values.pnl, result, localTime.region);
-  const entry = {
-    ...values,
-    result,
-    pnl: 'amount' in read ? read.amount : null,
-    tags: [],
-    at: null,
-  };
-  return lockAhead(ledger, localTime, (stored, at) => withEntry(stored, entry, at));
-}
-
-/** A field's handlers. They stay the same, so that typing in one field draws no other. */
-function useInput({ setFieldValue, setFieldTouched }: FieldSetters, name: TypedField) {
-  const ref = useRef<TextInput>(null);
-  return {
-    ref,
-    onChangeText: (text: string) => void setFieldValue(name, text),
-    onBlur: () => void setFieldTouched(name),
-  };
-}
-
-const useInputs = (form: FieldSetters) => ({
-  instrument: useInput(form, 'instrument'),
-  pnl: useInput(form, 'pnl'),
-  note: useInput(form, 'note'),
-});
-
-export function useTradeForm({ initialValues, stored, onSaved }: Options) {
+export function useTradeForm({ initialValues, resumed, stored, onSaved }: Options) {
   const localTime = useLocalTime();
-  const { region } = localTime;
+  const { now, region } = localTime;
   const live = useSession((session) => session);
-  const screenshots = useScreenshotDraft(stored?.screenshots);
+  const screenshots = useScreenshotDraft(resumed, stored?.screenshots);
+  const { picked, dropped } = screenshots;
   // A save changes the session, and the form must not redraw itself for that as it slides away.
   const [beforeSave, setBeforeSave] = useState(live);
   const command = useCommand(
     (runner, entry: TradeEntry) => {
       setBeforeSave(live);
-      return stored ? editTrade(runner, entry, screenshots.dropped) : logTrade(runner, entry);
+      const removed = stored?.screenshots.filter(({ id }) => dropped.includes(id));
+      return removed ? editTrade(runner, entry, removed) : logTrade(runner, entry);
     },
     { once: true },
   );
   const { ledger, today } = command.busy || command.isDone ? beforeSave : live;
+  const { date: todaysDate, startsAt } = today.day;
 
-  const isTodays = !stored || stored.sessionDate === today.day.date;
-  const amountNeeded = isTodays && needsAmounts(today.limits);
-  const form = useForm(tradeSchema(region, amountNeeded), initialValues, save);
+  const [editOf] = useState(stored?.updatedAt ?? null);
+  const beginningNow = Math.max(now, startsAt);
+  const [openedAt] = useState(resumed?.begunAt ?? beginningNow);
+  const [begunAt, setBegunAt] = useState(openedAt);
+  /** A trade that was begun before the reset stays there, unless the trader says otherwise. */
+  const unsetTime = !stored && begunAt < startsAt ? begunAt : null;
+  const fromDate = stored?.sessionDate ?? todaysDate;
+  const dateAt = (time: Instant | null) =>
+    time === null ? fromDate : tradingDateAt(ledger, time, region.zone);
+  const termsAt = (chosen: Instant | null) => ({
+    amountNeeded: dateAt(chosen ?? unsetTime) === todaysDate && needsAmounts(today.limits),
+    refusal: chosen === null ? null : whyNotAt(chosen, today, now),
+  });
+
+  const schema = tradeSchema(region, termsAt);
+  const form = useForm(schema, resumed?.values ?? initialValues, save);
   const { values, errors, shownErrors, setValues, submitForm } = form;
-  const inputs = useInputs(form);
-  const guard = useLeaveGuard(form.dirty || screenshots.changed);
+  const inputs = useTradeInputs(form);
+  const [refused, setRefused] = useState<{ field: TradeField } | null>(null);
+
+  const changed = form.dirty || screenshots.changed || resumed !== null;
+  if (!changed && begunAt !== beginningNow) setBegunAt(beginningNow);
+  const draft = useKeptDraft({ values, picked, dropped, begunAt, editOf }, changed);
+  const guard = useLeaveGuard(changed, draft.discard);
+
+  const at = values.at ?? unsetTime;
+  const date = dateAt(at);
+  const dates = stored ? [fromDate, date] : [date];
+  const touchesToday = dates.includes(todaysDate);
+  const otherDay = useTradesOn(dates.find((one) => touchesToday && one !== todaysDate) ?? null);
+  const lock = touchesToday ? lockBySaving(ledger, otherDay, values, localTime) : null;
+  const weekly = useWeeklyQuestion();
 
   async function save(entry: TradeEntry): Promise<void> {
-    const overview = await command.run(entry);
+    const overview = (await weekly.confirm(lock)) && (await command.run({ ...entry, at }));
     if (!overview) return;
-    void screenshots.attachTo(entry.id);
-    const closedTheDay = today.access.inSession && !overview.session?.today.access.inSession;
-    if (!closedTheDay) showToast({ title: stored ? 'Trade updated' : 'Trade logged' });
-    guard.leave(onSaved);
+    void draft.finish(!overview.saveFailure?.hasUnsaved);
+    const toast = savedToast({ overview, before: today, date, isEdit: !!stored });
+    if (toast) showToast(toast);
+    guard.leave(() => onSaved(lock !== null));
+  }
+
+  function submit() {
+    const field = FROM_THE_TOP.find((name) => errors[name]);
+    if (field) setRefused({ field });
+    if (field === 'instrument' || field === 'pnl' || field === 'note')
+      inputs[field].ref.current?.focus();
+    void submitForm();
   }
 
   return {
     today,
-    amountNeeded,
+    isResumed: resumed !== null,
     screenshots,
     values,
     change: (next: (values: TradeFormValues) => TradeFormValues) => void setValues(next),
-    errorOf: (name: keyof TradeFormValues) => shownErrors[name],
+    errorOf: (name: TradeField) => (name === 'at' ? errors : shownErrors)[name],
+    /** The first wrong field. It is a new object each time that a save is refused. */
+    refused: form.wasRefused ? refused : null,
     inputs,
-    // The ledger holds only today's trades, and would take an earlier one for a new one.
-    lock: isTodays ? lockBySaving(ledger, values, localTime) : null,
+    amountNeeded: termsAt(values.at).amountNeeded,
+    /** Null is now. */
+    time: at ?? stored?.loggedAt ?? null,
+    /** The trading day that the trade goes on. */
+    date,
+    isMovedBack: date < todaysDate && date !== stored?.sessionDate,
+    /** When the form was opened, if that was before the reset and no time has been chosen. */
+    openSince: values.at === null && openedAt < startsAt ? openedAt : null,
+    beginAgainNow: () => setBegunAt(beginningNow),
+    lock,
     busy: command.busy,
     failure: command.error,
     forgetFailure: command.clearError,
-    submit() {
-      // Focus scrolls to a message that is out of sight.
-      const wrong = TYPED_FIELDS.find((name) => errors[name]);
-      if (wrong) inputs[wrong].ref.current?.focus();
-      void submitForm();
-    },
-    leaveDialog: guard.dialog,
+    submit,
+    dialog: weekly.dialog ?? guard.dialog,
   };
 }
 

@@ -1,3 +1,4 @@
+import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 import { JournalFilters } from '@/features/journal/JournalFilters';
@@ -14,7 +15,20 @@ export function JournalScreen({ navigation }: TabProps<'Journal'>) {
       hasFields
       title="Journal"
       scroll={false}
-      pinned={<JournalFilters filter={filter} onChange={changeFilter} />}
+      trailing={
+        <HeaderButton
+          icon="plus"
+          label="Add an earlier trade"
+          onPress={() => navigation.navigate('AddTrade')}
+        />
+      }
+      pinned={
+        <JournalFilters
+          filter={filter}
+          onChange={changeFilter}
+          onEditTags={() => navigation.navigate('Tags')}
+        />
+      }
     >
       <JournalList
         // Other dates start from a skeleton. A search keeps its rows until the next are read.

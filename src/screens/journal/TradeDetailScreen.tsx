@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Trade } from '@/domain/model';
 import { ChangeCaveat } from '@/features/trades/ChangeCaveat';
@@ -50,6 +52,15 @@ export function TradeDetailScreen({ navigation, route }: StackProps<'TradeDetail
     >
       <TradeSummary trade={trade} />
       <ChangeCaveat trade={trade} today={today} />
+      {trade.tags.length > 0 && (
+        <Section label="Tags">
+          <Stack row wrap gap="sm">
+            {trade.tags.map((tag, index) => (
+              <Badge key={index} label={tag} icon="tag-outline" tone="neutral" />
+            ))}
+          </Stack>
+        </Section>
+      )}
       {trade.note !== null && (
         <Section label="Note">
           <Card>

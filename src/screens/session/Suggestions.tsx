@@ -2,11 +2,19 @@ import type { ReactNode } from 'react';
 
 import { NewAppQuestion } from '@/features/protected-apps/NewAppQuestion';
 import { LogNudge } from '@/features/session/LogNudge';
+import { UnfinishedTrade } from '@/features/trades/UnfinishedTrade';
 import type { TabProps } from '@/screens/routes';
 
 /** Shows one suggestion at most. Those below it are not mounted, so they read nothing. */
 export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>, 'navigation'>) {
   const mostPressingFirst: ((otherwise: ReactNode) => ReactNode)[] = [
+    (otherwise) => (
+      <UnfinishedTrade
+        otherwise={otherwise}
+        onLog={() => navigate('LogTrade')}
+        onEdit={(tradeId) => navigate('EditTrade', { tradeId })}
+      />
+    ),
     (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
     (otherwise) => <NewAppQuestion otherwise={otherwise} />,
   ];
