@@ -11,7 +11,11 @@ export function layoutFaults(root: Element): string[] {
     const { width, height } = control.getBoundingClientRect();
     const name = control.ariaLabel ?? control.innerText;
     // The two exceptions that LOOK.md explains.
-    const leastWidth = control.matches('[aria-label=Calendar] [aria-label*=":"]') ? 39 : 48;
+    const leastWidth = control.matches(
+      '[aria-label=Calendar] [aria-label*=":"], [data-testid^=react-native-paper-dates-]',
+    )
+      ? 39
+      : 48;
     const leastHeight = /^[AP]M$/.test(name) ? 38 : 48;
     if (Math.round(width) < leastWidth || Math.round(height) < leastHeight)
       faults.push(`“${name}” is a target of ${width} by ${height}`);

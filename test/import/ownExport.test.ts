@@ -46,6 +46,9 @@ test('whatever is exported reads back the same', () => {
         ),
         direction: fc.constantFrom('long', 'short'),
         afterClose: fc.boolean(),
+        notLogged: fc.boolean(),
+        tags: fc.subarray(['+1R', 'late entry', '0700']),
+        openedAt: fc.constantFrom(null, Date.parse('2027-01-05T14:10:00Z')),
       }),
     )
     .map(([outcome, details]) => ({ ...outcome, ...details }));

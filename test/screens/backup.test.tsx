@@ -160,7 +160,8 @@ it('exports all trades, or those that the Journal shows', async () => {
 
   await app.press('Back');
   await app.press('Journal', 'tab');
-  await app.user.press(screen.getByText('Losses'));
+  await app.press('Result: any');
+  await app.press('Losses', 'radio');
   await app.press('Settings', 'tab');
   await app.press(/^Backup and export/);
   expect(button(/^Filtered trades/)).toHaveTextContent(/Losses/);

@@ -108,6 +108,7 @@ test('it returns to a Log Trade form that was left open over the reset', async (
   const app = await renderSession({ steps: openDay() });
   await app.fillTrade('Win', '40');
   await app.wait(15 * HOUR);
+  await app.press('Put it on today');
   await app.press('Complete checklist first');
   await app.tickAll();
   await app.press('Submit and unlock');

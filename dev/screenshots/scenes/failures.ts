@@ -40,7 +40,7 @@ export const failures: Tour = {
       await t.type(/^P&L/, '1,2,3');
       await t.press('Save');
     }),
-    scene('log-trade-not-saved', /try again/i, async (t) => {
+    scene('log-trade-not-saved', 'This trade is not saved yet', async (t) => {
       await t.restart();
       await t.press('Log trade');
       await t.press('Loss', 'radio');

@@ -27,7 +27,7 @@ export const review: Tour = {
     scene('journal-no-match', 'No trades found', async (t) => {
       await t.press('Back');
       await t.press('Back');
-      await t.type('Search instrument or note', 'cocoa');
+      await t.type(/^Search/, 'cocoa');
     }),
     scene('history', 'Net P&L · 14 trading days', (t) => t.press('History', 'tab')),
     scene('history-weeks', /Net P&L · \d+ weeks/, (t) => t.press('Week', 'radio')),

@@ -9,6 +9,7 @@ interface Save {
   /** The trading day that the trade went on. */
   date: DayDate;
   isEdit: boolean;
+  locks: boolean;
 }
 
 const NOT_SAVED_YET = {
@@ -17,10 +18,10 @@ const NOT_SAVED_YET = {
   message: 'It is kept, and it counts. Dawnlatch will save it as soon as it can.',
 } as const;
 
-/** Null when the save closed the day, which Home announces. */
-export function savedToast({ overview, before, date, isEdit }: Save) {
+/** Null when the save started a lock, which Home announces. */
+export function savedToast({ overview, before, date, isEdit, locks }: Save) {
   if (overview.saveFailure?.hasUnsaved) return NOT_SAVED_YET;
-  if (before.access.inSession && !overview.session?.today.access.inSession) return null;
+  if (locks || overview.session?.today.access.kind !== before.access.kind) return null;
   if (isEdit) return { title: 'Trade updated' };
   const today = before.day.date;
   return { title: date === today ? 'Trade logged' : `Trade added to ${formatDay(date, today)}` };

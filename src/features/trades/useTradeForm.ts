@@ -89,9 +89,10 @@ export function useTradeForm({ initialValues, resumed, stored, onSaved }: Option
     const overview = (await weekly.confirm(lock)) && (await command.run({ ...entry, at }));
     if (!overview) return;
     void draft.finish(!overview.saveFailure?.hasUnsaved);
-    const toast = savedToast({ overview, before: today, date, isEdit: !!stored });
+    const locks = lock !== null;
+    const toast = savedToast({ overview, before: today, date, isEdit: !!stored, locks });
     if (toast) showToast(toast);
-    guard.leave(() => onSaved(lock !== null));
+    guard.leave(() => onSaved(locks));
   }
 
   function submit() {
