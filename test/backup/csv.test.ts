@@ -24,12 +24,12 @@ const column = (csv: string, name: string) =>
 it('writes UTF-8 with a byte order mark, newest first', async () => {
   const csv = await csvOf([
     { result: 'loss', pnl: '1,280.1', direction: 'short', note: 'Société "A+";\nheld, too long' },
-    { result: 'breakeven', pnl: '' },
+    { result: 'breakeven', pnl: '', tags: ['late', 'FTMO 100k'] },
   ]);
   expect(csv.split('\r\n')).toEqual([
-    '\uFEFFTrading day,Time,Instrument,Direction,Result,P&L,After close,Note',
-    '2027-01-07,2027-01-07T09:00:00-05:00,NQ,long,breakeven,,yes,',
-    '2027-01-07,2027-01-07T09:00:00-05:00,NQ,short,loss,-1280.10,no,"Société ""A+"";\nheld, too long"',
+    '\uFEFFTrading day,Time,Instrument,Direction,Result,P&L,After close,Note,Tags,Opened,Added later,Not logged',
+    '2027-01-07,2027-01-07T09:00:00-05:00,NQ,long,breakeven,,yes,,"late, FTMO 100k",,no,no',
+    '2027-01-07,2027-01-07T09:00:00-05:00,NQ,short,loss,-1280.10,no,"Société ""A+"";\nheld, too long",,,no,no',
     '',
   ]);
 });

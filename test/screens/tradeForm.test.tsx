@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { SWEEP_DELAY_MS } from '@/features/trades/ScreenshotUpkeep';
+
 import { METATRADER } from '../phone/apps';
 import { DAY } from '../support/testPhone';
-import { button, listed, openDay, radio, renderJournal, trade } from './journalSteps';
+import { button, dialog, listed, openDay, radio, renderJournal, trade } from './journalSteps';
 
 async function openForm(steps = openDay(), options = {}) {
   const app = await renderJournal({ steps, ...options });
@@ -55,7 +57,12 @@ test('each mistake is named, and what was typed stays', async () => {
   await app.enter('Note (optional)', 'n'.repeat(1001));
   await app.press('Save');
 
-  for (const message of [/Enter the instrument/, /Choose win/, /not an amount/, /at most 1,000/]) {
+  for (const message of [
+    /Enter the instrument/,
+    /Choose win/,
+    /Remove “x”|not an amount/,
+    /at most 1,000/,
+  ]) {
     expect(screen.getByText(message)).toBeVisible();
   }
   expect(screen.getByLabelText('P&L (optional)')).toHaveDisplayValue('12x');
@@ -108,12 +115,13 @@ test('a money limit needs the amount of a win, but not of a breakeven', async ()
   expect(app.stored()).toMatchObject([{ result: 'breakeven', pnl: null }]);
 });
 
-test('a form left open over the reset keeps what was typed and asks for the checklist', async () => {
+test('a form left open over the reset can go on the new day, after its checklist', async () => {
   const app = await openForm();
   await app.enter('Instrument', 'GBPJPY');
   await app.choose('Win');
   await app.pick(0);
   await app.wait(DAY);
+  await app.press('Put it on today');
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 
   await app.press('Complete checklist first');
@@ -140,19 +148,79 @@ test('two quick taps make one trade, with one set of screenshots', async () => {
   expect(app.phone.pictures.files.size).toBe(1);
 });
 
-test('a failed save is shown, loses nothing, and can be tried again', async () => {
+test('a trade that cannot be saved yet says so, and gets its picture once it is', async () => {
   const app = await openForm();
   await app.enter('Instrument', 'NQ');
   await app.choose('Win');
   await app.pick(0);
-  app.phone.faults.inject({ kind: 'write', effect: 'fail' });
+  app.phone.faults.inject({ kind: 'write', effect: 'fail', times: Infinity });
   await app.press('Save');
-  expect(screen.getByText(/That was not saved/)).toBeVisible();
-  expect(app.phone.pictures.files.size).toBe(0);
+  expect(screen.getByText('This trade is not saved yet')).toBeOnTheScreen();
+  expect(listed()).toEqual(['NQ']);
 
-  await app.press('Save');
+  await app.restart();
+  await app.wait(SWEEP_DELAY_MS);
+  expect(screen.queryByText('Finish your trade')).toBeNull();
+  app.phone.faults.clear();
+  await app.tryApp(METATRADER);
   expect(app.stored()).toMatchObject([{ instrument: 'NQ' }]);
   expect(app.phone.pictures.files.size).toBe(1);
+});
+
+test('if its picture cannot be kept either, the trader is told', async () => {
+  const app = await openForm([...openDay(), trade('NQ', 'win')]);
+  await app.choose('Win');
+  await app.pick(0);
+  app.phone.faults.inject({ kind: 'write', effect: 'fail', times: Infinity });
+  app.phone.faults.inject({ name: 'setItem', effect: 'fail', times: Infinity });
+  await app.press('Save');
+  expect(screen.getByText('A screenshot could not be added')).toBeOnTheScreen();
+});
+
+test('with the blocker off, a loss says that nothing will be covered', async () => {
+  const app = await openForm([...openDay(), { do: 'service', on: false }]);
+  await app.choose('Loss');
+  expect(screen.getByText(/nothing will be covered/)).toBeVisible();
+  expect(screen.queryByText(/Your apps lock/)).toBeNull();
+});
+
+test('a loss that starts a pause says until when', async () => {
+  const app = await openForm(openDay({ firstLoss: false, pauseAfter: { losses: 1, minutes: 15 } }));
+  await app.enter('Instrument', 'NQ');
+  await app.choose('Loss');
+  expect(screen.getByText(/This loss starts a pause.*until 9:15\sAM/)).toBeVisible();
+  await app.press('Save and pause');
+  expect(screen.queryByText('Trade logged')).toBeNull();
+  expect(await app.tryApp(METATRADER)).not.toBeNull();
+});
+
+test('a loss that meets the weekly limit asks first', async () => {
+  const app = await openForm(openDay({ firstLoss: false, weeklyLoss: '500' }));
+  await app.enter('Instrument', 'NQ');
+  await app.choose('Loss');
+  await app.enter('P&L', '8550');
+  await app.press('Save and lock');
+  expect(dialog().getByText(/−8,550\.00.*Mon 11 Jan/)).toBeOnTheScreen();
+  await app.press('Check the amounts');
+  expect(app.stored()).toEqual([]);
+
+  await app.press('Save and lock');
+  await app.press('Lock the week');
+  expect(app.stored()).toMatchObject([{ pnl: '-8550' }]);
+});
+
+test('tags are picked or typed, case makes no new one, and a trade holds five', async () => {
+  const app = await openForm([...openDay(), trade('NQ', 'win', { tags: ['Chased', 'news'] })]);
+  await app.press('news', 'checkbox');
+  await app.press('Add tag');
+  await app.enter('Tag', 'a, b, c, d, e');
+  await app.press('Add');
+  expect(screen.getByText('A trade holds at most 5 tags.')).toBeOnTheScreen();
+  await app.enter('Tag', ' CHASED, late  entry ,News,');
+  await app.press('Add');
+  await app.choose('Win');
+  await app.press('Save');
+  expect(JSON.parse(app.stored()[1].tags)).toEqual(['news', 'Chased', 'late entry']);
 });
 
 test('a late trade says so, is marked, and leaves the apps locked', async () => {

@@ -118,17 +118,32 @@ test('an open form keeps its picks through a sweep, and an abandoned one leaves 
   expect([app.files.size, app.cache.size, app.stored().length]).toEqual([0, 0, 0]);
 });
 
-test('what a kill leaves behind is swept after start-up, once Home is up', async () => {
+test.each([
+  { name: 'copyIn', when: 'before' },
+  { name: 'copyIn', when: 'after' },
+  { name: 'removeItem', when: 'before' },
+] as const)('a copy that is killed $when $name is finished at the next start', async (step) => {
   const app = await fillForm();
-  await app.pick(0);
-  app.phone.faults.inject({ name: 'copyIn', effect: 'kill', when: 'after' });
+  await app.pick(0, 1);
+  app.phone.faults.inject({ ...step, effect: 'kill' });
   await app.press('Save');
+  expect(listed()).toEqual([]);
   await app.open();
   expect(listed()).toEqual(['NQ']);
-  expect([app.files.size, app.cache.size]).toEqual([1, 1]);
+  expect(screen.queryByText('Finish your trade')).toBeNull();
 
   await app.wait(SWEEP_DELAY_MS);
-  expect([app.files.size, app.cache.size]).toEqual([0, 0]);
+  expect([chartsIn(app.files), app.cache.size]).toEqual([[0, 1], 0]);
+});
+
+test('if the phone has emptied its cache by then, the trader is told', async () => {
+  const app = await fillForm();
+  await app.pick(0);
+  app.phone.faults.inject({ name: 'copyIn', effect: 'kill' });
+  await app.press('Save');
+  app.cache.clear();
+  await app.open();
+  expect(dialog().getByText('A screenshot could not be added')).toBeOnTheScreen();
 });
 
 test('an edit changes files only when it is saved', async () => {
