@@ -88,6 +88,12 @@ it.each([
   ['Asia/Kathmandu', '2027-01-07T00:00:00+05:45'],
   ['Europe/London', '2027-01-07T12:00:00+00:00'],
 ])('gives a time in %s as %s', (zone, time) => {
-  const trade = { loggedAt: Date.parse(time), instrument: 'NQ', pnl: null };
+  const trade = {
+    loggedAt: Date.parse(time),
+    instrument: 'NQ',
+    tags: [],
+    openedAt: null,
+    pnl: null,
+  };
   expect(csvRow(trade, { zone })[1]).toBe(time);
 });
