@@ -1,0 +1,70 @@
+import { wasAfterClose } from '../../lock/tradeChanges';
+import type { DaySession, Trade } from '../../model';
+import type { FileTrade, TradeFigures } from '../fileTrade';
+import type { Draft } from './draft';
+import { isOwn } from './ownExport';
+
+const hadChecklist = (day: DaySession) => day.checklistCompletedAt !== null;
+
+const openedAfterClose = (day: DaySession, { openedAt, closedAt }: TradeFigures) =>
+  wasAfterClose(day, openedAt ?? closedAt);
+
+export function newTrade(draft: Draft, id: string, imported: FileTrade): Trade {
+  const day = draft.days.of(imported);
+  // No mark in a file keeps a trade from counting towards today's limits.
+  const keepsMark = imported.afterClose && day.date !== draft.today;
+  return {
+    id,
+    sessionDate: day.date,
+    position: draft.nextPosition(day.date),
+    loggedAt: imported.closedAt,
+    openedAt: imported.openedAt,
+    instrument: imported.instrument,
+    direction: imported.direction,
+    result: imported.result,
+    pnl: imported.pnl,
+    note: imported.note,
+    tags: imported.tags,
+    afterClose: keepsMark || openedAfterClose(day, imported),
+    addedLater: imported.addedLater,
+    notLogged: isOwn(imported) ? imported.notLogged : hadChecklist(day),
+    updatedAt: draft.now,
+    screenshots: [],
+  };
+}
+
+export const pairedTrade = (draft: Draft, logged: Trade, imported: FileTrade): Trade => ({
+  ...logged,
+  pnl: imported.pnl ?? logged.pnl,
+  loggedAt: imported.closedAt,
+  openedAt: imported.openedAt ?? logged.openedAt,
+  afterClose: logged.afterClose || openedAfterClose(draft.days.on(logged.sessionDate), imported),
+  updatedAt: draft.now,
+});
+
+function retimed(draft: Draft, trade: Trade, figures: TradeFigures): Trade {
+  const day = draft.days.at(figures.closedAt);
+  const stays = day.date === trade.sessionDate;
+  const wasLogged =
+    trade.addedLater || (!trade.notLogged && hadChecklist(draft.days.on(trade.sessionDate)));
+  return {
+    ...trade,
+    sessionDate: day.date,
+    position: stays ? trade.position : draft.nextPosition(day.date),
+    loggedAt: figures.closedAt,
+    openedAt: figures.openedAt,
+    afterClose: (wasLogged && stays && trade.afterClose) || openedAfterClose(day, figures),
+    notLogged: !wasLogged && hadChecklist(day),
+    updatedAt: draft.now,
+  };
+}
+
+/** Takes only what the broker has changed, so that the trader's other edits stay. */
+export function updatedTrade(draft: Draft, trade: Trade, was: TradeFigures, is: TradeFigures): Trade {
+  const hasNewTimes = was.closedAt !== is.closedAt || was.openedAt !== is.openedAt;
+  const timed = hasNewTimes ? retimed(draft, trade, is) : trade;
+  if (was.pnl === is.pnl) return timed;
+  const isCalledBreakeven = trade.result === 'breakeven' && was.result !== 'breakeven';
+  const result = isCalledBreakeven ? trade.result : is.result;
+  return { ...timed, pnl: is.pnl, result, updatedAt: draft.now };
+}
