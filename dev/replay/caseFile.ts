@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
 import { z } from 'zod';
 
 import { RESULTS } from '@/domain/model';
@@ -58,6 +61,12 @@ const stepSchema = z.discriminatedUnion('do', [
   step('break', { minutes: entered }),
   step('timeOff', { until: z.iso.date() }),
   step('deleteAll', {}),
+  step('import', {
+    file: z.string(),
+    zone: zone.or(z.literal('server')).optional(),
+    dayFirst: z.boolean().optional(),
+  }),
+  step('undoImport', {}),
   step('home', {}),
   step('history', { by: z.enum(['day', 'week']) }),
   step('journal', {
@@ -89,9 +98,14 @@ const caseSchema = z.object({
 export type Step = z.infer<typeof stepSchema>;
 export type ReplayCase = z.infer<typeof caseSchema>;
 
-export function readCases(text: string): ReplayCase[] {
+/** Also reads the files that steps import, from `folder`, since the player runs in browsers too. */
+export function readCases(text: string, folder = '.'): ReplayCase[] {
   const parsed = z.array(caseSchema).safeParse(JSON.parse(text));
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+  for (const one of parsed.data.flatMap(({ steps }) => steps)) {
+    if (one.do !== 'import') continue;
+    Object.assign(one, { bytes: new Uint8Array(readFileSync(resolve(folder, one.file))) });
+  }
   return parsed.data;
 }
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 
 import { readCases } from './caseFile';
 import { unmetExpectations } from './expectations';
@@ -7,9 +7,10 @@ import { playCase } from './player';
 
 async function replay(file: string | undefined) {
   if (!file) throw new Error('Usage: npm run -s replay -- FILE');
-  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  const text = new TextDecoder().decode(readFileSync(path));
   const everyResult: unknown[][] = [];
-  for (const replayCase of readCases(new TextDecoder().decode(bytes))) {
+  for (const replayCase of readCases(text, dirname(path))) {
     const results = await playCase(replayCase);
     everyResult.push(results);
     for (const unmet of unmetExpectations(replayCase, results)) {

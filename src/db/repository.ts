@@ -1,4 +1,11 @@
 import type { BackupDay } from '@/domain/backup/records';
+import type {
+  BulkChanges,
+  ImportedRow,
+  LastImport,
+  Revision,
+  UndoStep,
+} from '@/domain/import/plan/records';
 import type { Calendar, Ledger } from '@/domain/lock/ledger';
 import type {
   Amount,
@@ -97,12 +104,26 @@ export interface ArchiveStore {
   countJournal(): Promise<{ days: number; trades: number }>;
   readBackupDays(range: DateRange): Promise<BackupDay[]>;
   startStaging(): Promise<void>;
-  /** Their checklists, trades and screenshots. The days themselves come with the calendar. */
+  /** All that belongs to them. The days themselves come with the calendar. */
   stage(records: BackupDay[]): Promise<void>;
   /** Replaces every record and ends the staging, all or nothing. */
   swapInStaged(calendar: Calendar, reminders: Reminder[]): Promise<void>;
   isStaging(): Promise<boolean>;
   dropStaged(): Promise<void>;
+}
+
+/** An import, or its undoing, is staged as a restore is. */
+export interface ImportStore {
+  /** The ids of the trades that were made from these rows, deleted ones too. */
+  readHoldersOf(keys: string[]): Promise<string[]>;
+  readImportedRows(tradeIds: string[]): Promise<ImportedRow[]>;
+  readDatesOf(tradeIds: string[]): Promise<DayDate[]>;
+  readLastImport(): Promise<LastImport | null>;
+  /** Pieces count from 0. Null after the last. */
+  readUndoSteps(piece: number): Promise<UndoStep[] | null>;
+  stageChanges(changes: BulkChanges): Promise<void>;
+  /** Writes the ledger's difference and what is staged, and ends the staging, all or nothing. */
+  saveWithStaged(before: Stored, after: Stored, lastImport: Revision['lastImport']): Promise<void>;
 }
 
 export type Repository = LedgerStore &
@@ -111,4 +132,5 @@ export type Repository = LedgerStore &
   TagStore &
   HistoryReader &
   ReminderStore &
-  ArchiveStore;
+  ArchiveStore &
+  ImportStore;

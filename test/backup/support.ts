@@ -33,7 +33,9 @@ export function contentsOf({ phone: { database, pictures } }) {
   );
   const rows = tables.map(({ name }) => [
     name,
-    database.query(`SELECT * FROM ${name} ORDER BY 1, 2`),
+    database.query(
+      `SELECT * FROM ${name} ORDER BY ${database.query(`PRAGMA table_info(${name})`).map((_, at) => at + 1)}`,
+    ),
   ]);
   const files = [...pictures.files].map(([name, bytes]) => [
     name,

@@ -34,6 +34,9 @@ async function useRepository() {
   await repository.stage(await repository.readBackupDays(filter.range));
   await repository.swapInStaged(calendar, reminders);
   const sync = await repository.readSync();
+  await repository.startStaging();
+  await repository.saveWithStaged({ ...sync, ledger: null }, { ...sync, ledger: null }, null);
+  await repository.readImportedRows([trades[0].id]);
   await repository.save({ ...sync, ledger: {} }, { ...sync, ledger: null });
   phone.dispose();
 }

@@ -49,7 +49,10 @@ export function read(contents: Contents, given: Answers = {}) {
   const asked: string[] = [];
   for (let answers = given; ;) {
     const reading = atOnce(readTrades(file, answers, local));
-    if (!('question' in reading)) return { ...reading, asked, format: file.format.id };
+    if (!('question' in reading)) {
+      const answered = reading.answered.map(({ about }) => about);
+      return { ...reading, answered, asked, format: file.format.id };
+    }
     const { about, likely } = reading.question;
     if (asked.includes(about)) throw new Error(`The likely ${about} would not do.`);
     asked.push(about);

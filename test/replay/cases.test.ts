@@ -8,8 +8,11 @@ import { playCase } from '../../dev/replay/player';
 const folder = join(__dirname, 'cases');
 
 describe.each(readdirSync(folder))('%s', (file) => {
-  it.each(readCases(readFileSync(join(folder, file), 'utf8')))('$name', async (replayCase) => {
-    expect(replayCase.steps.some((step) => step.expect)).toBe(true);
-    expect(unmetExpectations(replayCase, await playCase(replayCase))).toEqual([]);
-  });
+  it.each(readCases(readFileSync(join(folder, file), 'utf8'), folder))(
+    '$name',
+    async (replayCase) => {
+      expect(replayCase.steps.some((step) => step.expect)).toBe(true);
+      expect(unmetExpectations(replayCase, await playCase(replayCase))).toEqual([]);
+    },
+  );
 });

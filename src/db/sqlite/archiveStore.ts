@@ -1,3 +1,4 @@
+import type { ImportedRow } from '@/domain/import/plan/records';
 import type { ChecklistItem, DayDate } from '@/domain/model';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 
@@ -6,8 +7,10 @@ import type { Connection, Statement } from './connection';
 import { historyReader } from './historyReader';
 import { journalReader } from './journalReader';
 import { DELETE_EVERY_RECORD } from './ledgerStore';
-import { insertInto, type RowOf, type Table } from './table';
+import { COPY_STAGED, CREATE_STAGED, DROP_STAGED, staged, stagedName } from './staging';
+import { insertAll, type RowOf } from './table';
 import { checklistTable, dayTable, toChecklistItem } from './tables/days';
+import { importedRowTable } from './tables/imports';
 import { RENEW_ALL_LOOKUPS } from './tables/lookups';
 import {
   appTable,
@@ -20,25 +23,6 @@ import {
 import { screenshotTable, tradeTable } from './tables/trades';
 
 const NO_LIMIT = -1;
-
-// Ordinary tables, because SQLite may keep temporary ones in memory.
-const stagedName = (name: string) => `staged_${name}`;
-const staged = <T>(table: Table<T>): Table<T> => ({ ...table, name: stagedName(table.name) });
-
-const forEachStaged = (sql: (copy: string, live: string) => string) =>
-  [checklistTable, tradeTable, screenshotTable].map(({ name }): Statement => [
-    sql(stagedName(name), name),
-    [],
-  ]);
-
-const CREATE_STAGED = forEachStaged(
-  (copy, live) => `CREATE TABLE ${copy} AS SELECT * FROM ${live} LIMIT 0`,
-);
-const COPY_STAGED = forEachStaged((copy, live) => `INSERT INTO ${live} SELECT * FROM ${copy}`);
-const DROP_STAGED = forEachStaged((copy) => `DROP TABLE IF EXISTS ${copy}`);
-
-const insertAll = <T>(table: Table<T>, records: T[]) =>
-  records.flatMap((record) => insertInto(table, record));
 
 export function archiveStore(connection: Connection): ArchiveStore {
   const { query, batch } = connection;
@@ -55,13 +39,17 @@ export function archiveStore(connection: Connection): ArchiveStore {
     },
 
     async readBackupDays(range) {
-      const [days, trades, items] = await Promise.all([
+      const [days, trades, items, importedRows] = await Promise.all([
         readDays(range),
         readJournal({ ...NO_FILTER, range }, null, NO_LIMIT),
         query<RowOf<ChecklistItem> & { sessionDate: DayDate }>(
           'SELECT * FROM checklist_items WHERE sessionDate BETWEEN ? AND ? ORDER BY position',
           [range.from, range.to],
         ),
+        query<ImportedRow>('SELECT * FROM imported_rows WHERE sessionDate BETWEEN ? AND ?', [
+          range.from,
+          range.to,
+        ]),
       ]);
       return days.map(({ tally, ...day }) => ({
         ...day,
@@ -69,19 +57,23 @@ export function archiveStore(connection: Connection): ArchiveStore {
         trades: trades
           .filter((trade) => trade.sessionDate === day.date)
           .sort((a, b) => a.position - b.position),
+        importedRows: importedRows.filter((row) => row.sessionDate === day.date),
       }));
     },
 
     startStaging: () => batch([...DROP_STAGED, ...CREATE_STAGED]),
 
-    stage: (records) =>
-      batch(
-        records.flatMap(({ date, checklist, trades }) => [
-          ...insertInto(staged(checklistTable), { sessionDate: date, items: checklist }),
-          ...insertAll(staged(tradeTable), trades),
-          ...insertAll(staged(screenshotTable), trades),
-        ]),
-      ),
+    stage(records) {
+      const checklists = records.map((day) => ({ sessionDate: day.date, items: day.checklist }));
+      const trades = records.flatMap((day) => day.trades);
+      const importedRows = records.flatMap((day) => day.importedRows);
+      return batch([
+        ...insertAll(staged(checklistTable), checklists),
+        ...insertAll(staged(tradeTable), trades),
+        ...insertAll(staged(screenshotTable), trades),
+        ...insertAll(staged(importedRowTable), importedRows),
+      ]);
+    },
 
     swapInStaged: ({ profile, pending, rules, apps, days, checkpoint }, reminders) =>
       batch([
@@ -89,12 +81,12 @@ export function archiveStore(connection: Connection): ArchiveStore {
         ...COPY_STAGED,
         ...DROP_STAGED,
         ...RENEW_ALL_LOOKUPS,
-        ...insertInto(profileTable, profile),
+        ...insertAll(profileTable, [profile]),
         ...insertAll(pendingTable, pending ? [pending] : []),
         ...insertAll(ruleTable, rules),
         ...insertAll(appTable, apps),
         ...insertAll(dayTable, days),
-        ...insertInto(checkpointTable, checkpoint),
+        ...insertAll(checkpointTable, [checkpoint]),
         ...insertAll(reminderTable, reminders),
       ]),
 

@@ -1,10 +1,11 @@
 import type { Ledger } from '@/domain/lock/ledger';
 import type { ChecklistItem, ProtectedApp, Rule, Trade } from '@/domain/model';
 
-import type { LedgerStore, Sync } from '../repository';
+import type { LedgerStore, Stored, Sync } from '../repository';
 import type { Connection, Statement } from './connection';
 import { changesTo, missingFrom, type RowOf, type Table } from './table';
 import { checklistTable, type DayRow, dayTable, toChecklistItem, toDay } from './tables/days';
+import { IMPORT_TABLES } from './tables/imports';
 import { withLimits } from './tables/limitColumns';
 import { CLEAR_LOOKUPS, renewLookups } from './tables/lookups';
 import {
@@ -42,7 +43,10 @@ const LEDGER_PARTS = [
 ];
 
 export const DELETE_EVERY_RECORD = [
-  ...[...LEDGER_PARTS, reminderTable].map(({ name }): Statement => [`DELETE FROM ${name}`, []]),
+  ...[...LEDGER_PARTS, reminderTable, ...IMPORT_TABLES].map(({ name }): Statement => [
+    `DELETE FROM ${name}`,
+    [],
+  ]),
   ...CLEAR_LOOKUPS,
 ];
 
@@ -56,6 +60,17 @@ const ledgerChanges = (before: Ledger | null, after: Ledger) => [
   ...LEDGER_PARTS.flatMap(({ changes }) => changes(before, after)),
   ...lookupChanges(before?.trades ?? [], after.trades),
 ];
+
+export function saving(
+  before: Stored,
+  { ledger, logCursor, revision, isSealed }: Stored,
+): Statement[] {
+  const erasing = before.ledger ? DELETE_EVERY_RECORD : [];
+  return [
+    ...(ledger ? ledgerChanges(before.ledger, ledger) : erasing),
+    ['UPDATE sync SET logCursor = ?, revision = ?, isSealed = ?', [logCursor, revision, isSealed]],
+  ];
+}
 
 // Moving a day's start can put an instant in its neighbour, which must then fit beside its own.
 const DAYS_AROUND = `
@@ -105,11 +120,5 @@ export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
     return (await query<RowOf<ChecklistItem>>(sql, [date])).map(toChecklistItem);
   },
 
-  async save(before, { ledger, logCursor, revision, isSealed }) {
-    const statements: Statement[] = [];
-    if (ledger) statements.push(...ledgerChanges(before.ledger, ledger));
-    else if (before.ledger) statements.push(...DELETE_EVERY_RECORD);
-    const sql = 'UPDATE sync SET logCursor = ?, revision = ?, isSealed = ?';
-    await batch([...statements, [sql, [logCursor, revision, isSealed]]]);
-  },
+  save: (before, after) => batch(saving(before, after)),
 });

@@ -1,6 +1,7 @@
 import type { Connection, Statement } from './connection';
 import { firstRelease } from './migrations/001-first-release';
 import { daySearch } from './migrations/002-day-search';
+import { importRecords } from './migrations/003-import';
 import { journalFilters } from './migrations/003-journal';
 import { timedRules } from './migrations/003-timed-rules';
 
@@ -10,7 +11,11 @@ type Steps = (string | Statement)[];
 const MIGRATIONS: ((connection: Connection) => Steps | Promise<Steps>)[] = [
   () => firstRelease,
   () => daySearch,
-  async (connection) => [...(await timedRules(connection)), ...(await journalFilters(connection))],
+  async (connection) => [
+    ...(await timedRules(connection)),
+    ...(await journalFilters(connection)),
+    ...importRecords,
+  ],
 ];
 
 export async function migrate(connection: Connection): Promise<void> {

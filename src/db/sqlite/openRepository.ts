@@ -2,6 +2,7 @@ import type { Repository } from '../repository';
 import { archiveStore } from './archiveStore';
 import { connect } from './connection';
 import { historyReader } from './historyReader';
+import { importStore } from './importStore';
 import { journalReader } from './journalReader';
 import { ledgerStore } from './ledgerStore';
 import { migrate } from './migrate';
@@ -20,5 +21,6 @@ export async function openRepository(name: string): Promise<Repository> {
     ...historyReader(connection),
     ...reminderStore(connection),
     ...archiveStore(connection),
+    ...importStore(connection),
   };
 }

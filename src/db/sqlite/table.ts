@@ -14,12 +14,25 @@ export interface Table<T> {
   toRows(record: T): Record<string, SqlValue>[];
 }
 
-export const insertInto = <T>(table: Table<T>, record: T): Statement[] =>
-  table.toRows(record).map((row) => {
-    const columns = Object.keys(row);
-    const marks = columns.map(() => '?');
-    return [`INSERT INTO ${table.name} (${columns}) VALUES (${marks})`, Object.values(row)];
-  });
+/** The most that SQLite 3.22 takes in one statement. */
+const MOST = { values: 999, rows: 500 };
+
+/** Many rows to a statement, since each statement is a piece of work for the bridge. */
+export function insertAll<T>(table: Table<T>, records: readonly T[]): Statement[] {
+  const rows = records.flatMap((record) => table.toRows(record));
+  const columns = Object.keys(rows[0] ?? {});
+  const marks = `(${columns.map(() => '?')})`;
+  const size = Math.min(MOST.rows, Math.floor(MOST.values / columns.length));
+  const statements: Statement[] = [];
+  for (let done = 0; done < rows.length; done += size) {
+    const some = rows.slice(done, done + size);
+    statements.push([
+      `INSERT INTO ${table.name} (${columns}) VALUES ${some.map(() => marks)}`,
+      some.flatMap((row) => columns.map((column) => row[column] ?? null)),
+    ]);
+  }
+  return statements;
+}
 
 export const deleteFrom = <T>(table: Table<T>, key: SqlValue): Statement => [
   `DELETE FROM ${table.name} WHERE ${table.key} = ?`,
@@ -42,6 +55,6 @@ export function changesTo<T>(
   const keys = new Set(gone.map((row) => row[table.key] ?? null));
   return [
     ...[...keys].map((key) => deleteFrom(table, key)),
-    ...missingFrom(before, after).flatMap((record) => insertInto(table, record)),
+    ...insertAll(table, missingFrom(before, after)),
   ];
 }

@@ -34,14 +34,16 @@ function addOnce(seen: Set<string>, key: string, what: string) {
 export function createJournalAudit() {
   const days: DaySession[] = [];
   const tradeIds = new Set<string>();
+  const rowKeys = new Set<string>();
   const screenshotNames = new Set<string>();
 
-  function add({ checklist, trades, ...day }: BackupDay) {
+  function add({ checklist, trades, importedRows, ...day }: BackupDay) {
     const last = days.at(-1);
     if (last && (day.date <= last.date || day.startsAt < last.endsAt)) {
       throw damaged(`its days are out of order at ${day.date}`);
     }
     days.push({ ...day, tally: tallyOf(trades) });
+    for (const { key } of importedRows) addOnce(rowKeys, key, 'imported row');
     for (const { id, screenshots } of trades) {
       addOnce(tradeIds, id, 'trade');
       for (const { fileUri } of screenshots) addOnce(screenshotNames, fileUri, 'screenshot');

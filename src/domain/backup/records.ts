@@ -4,6 +4,7 @@ import { limitsWith } from '../forms/limitsForm';
 import { reminderSchema } from '../forms/reminderForm';
 import { resetSchema } from '../forms/settingsForm';
 import { zoneSchema } from '../forms/timeRulesForm';
+import type { ImportedRow } from '../import/plan/records';
 import { CLOSE_REASONS } from '../lock/limitTable';
 import {
   type ChecklistItem,
@@ -25,6 +26,7 @@ export interface BackupDay extends Omit<DaySession, 'tally'> {
   checklist: ChecklistItem[];
   /** In the order saved. */
   trades: Trade[];
+  importedRows: ImportedRow[];
 }
 
 /** Far more than changes of zone and reset can stretch a day to. No file can lock for longer. */
@@ -73,6 +75,18 @@ const trade = outcome
     path: ['screenshots'],
   });
 
+const importedRow = z.object({
+  key: id,
+  tradeId: id,
+  sessionDate: date,
+  net: z
+    .string()
+    .regex(/^-?\d{1,10}(\.\d+)?$/)
+    .nullable(),
+  openedAt: instant.nullable(),
+  closedAt: instant,
+});
+
 const day = z
   .object({
     date,
@@ -104,6 +118,7 @@ const day = z
       z.object({ label: z.string(), ruleId: id.nullable(), checked: z.boolean() }),
     ),
     trades: distinct(trade, ({ position }) => position),
+    importedRows: z.array(importedRow).default([]),
   })
   .refine(({ startsAt, endsAt }) => startsAt <= endsAt && endsAt - startsAt <= LONGEST_DAY_MS, {
     path: ['endsAt'],

@@ -2,6 +2,8 @@ import Big from 'big.js';
 
 import type { Amount, DayDate, Direction, Instant, TradeResult } from '../model';
 import { MAX_PLACES, signOf, sumAmounts, toAmount } from '../money/amount';
+import { AMOUNT_CEILING } from '../money/parseAmount';
+import { Refusal } from '../refusal';
 
 /** What must be kept of a row, since a later file may change it or add another to its trade. */
 export interface TradeRow {
@@ -29,9 +31,10 @@ export interface TradeDetails {
   direction: Direction;
   note: string | null;
   tags: string[];
-  /** Only Dawnlatch's own export states the day and the two marks. */
+  /** Only Dawnlatch's own export states the day and the three marks. */
   tradingDay: DayDate | null;
   afterClose: boolean;
+  addedLater: boolean;
   notLogged: boolean;
 }
 
@@ -47,6 +50,9 @@ const RESULT_BY_SIGN = { [-1]: 'loss', 0: 'breakeven', 1: 'win' } as const;
 /** Makes a trade of one row or more, which may have come from several files. */
 export function tradeOf(rows: TradeRow[], statedResult: TradeResult | null = null): TradeFigures {
   const pnl = roundedSum(rows.map(({ net }) => net));
+  if (pnl && Big(pnl).abs().gte(AMOUNT_CEILING)) {
+    throw new Refusal('A trade in this file comes to ten billion or more. Check its amounts.');
+  }
   const openedAt = rows.reduce((first, row) => Math.min(first, row.openedAt ?? first), Infinity);
   return {
     rows,

@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal';
 
-const MAX_BYTES = 50 * 1024 * 1024;
+export const MAX_BYTES = 50e6;
 const MAX_ROWS = 200_000;
 /** Far more than any report has. Cells beyond it are left out. */
 export const MAX_COLUMNS = 256;

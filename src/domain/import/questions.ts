@@ -1,4 +1,5 @@
 import type { LocalTime } from '../model';
+import { Refusal } from '../refusal';
 import { clockIn } from './cells/fileZone';
 import type { DecimalMark } from './cells/numberCell';
 import { DAY_MS } from './cells/timeCell';
@@ -48,7 +49,7 @@ function sampleOf(row: TableRow, file: BrokerFile, assumed: Assumptions): FileTr
     const read = readRow(row, file, dialectOf(assumed));
     return { ...read.details, ...tradeOf([read.row], read.statedResult) };
   } catch (error) {
-    if (error instanceof Unreadable) return null;
+    if (error instanceof Unreadable || error instanceof Refusal) return null;
     throw error;
   }
 }

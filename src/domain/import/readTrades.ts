@@ -24,10 +24,13 @@ export interface FileTrades {
   unread: UnreadRow[];
   /** Sentences for the preview. */
   notes: string[];
+  /** The questions that `answers` settled, so that the trader can go back to them. */
+  answered: Question[];
 }
 
 const NO_TIME_NOTE = 'Trades that have a date but no time are placed at midday.';
-const SHORTENED_NOTE = 'Some instruments or notes are too long for the journal, and are shortened.';
+const SHORTENED_NOTE =
+  'Some instruments, notes or tags are too long for the journal, and are shortened.';
 
 /** Rows that are alike may be separate fills, and are numbered. With an id, they are one row. */
 function createKeyCounter() {
@@ -50,7 +53,7 @@ function* summarise(
   rows: ReadRow[],
   unread: UnreadRow[],
   { format, sheetCount }: BrokerFile,
-): Work<FileTrades> {
+): Work<Omit<FileTrades, 'answered'>> {
   const trades = yield* between(0, 0.9, joinRows(rows, format.joins));
   const accounts = new Set<string>();
   const currencies = new Set<string>();
@@ -92,21 +95,26 @@ export function* readTrades(
 
   const spelling = yield* between(0.05, 0.25, spellingOf(file));
   const assumed = assume(file, spelling, answers, local);
-  const unanswered = (about: 'dayFirst' | 'decimalMark') =>
-    answers[about] === undefined ? spelling[about].unsettled : [];
-  const aboutSpelling =
-    ask('dayFirst', unanswered('dayFirst'), file, assumed) ??
-    ask('decimalMark', unanswered('decimalMark'), file, assumed);
-  if (aboutSpelling) return { question: aboutSpelling };
+  const aboutSpelling = [
+    ask('dayFirst', spelling.dayFirst.unsettled, file, assumed),
+    ask('decimalMark', spelling.decimalMark.unsettled, file, assumed),
+  ].filter((question) => question !== null);
+  const unanswered = aboutSpelling.find(({ about }) => answers[about] === undefined);
+  if (unanswered) return { question: unanswered };
 
   const dialect = dialectOf(assumed);
   const withCountedKey = createKeyCounter();
   const rows: ReadRow[] = [];
   const unread: UnreadRow[] = [];
+  let lastWithoutZone = { rows: [] as TableRow[], closedAt: -Infinity };
   const takeOrAsk = (row: TableRow) => {
     try {
       const read = readRow(row, file, dialect);
       if (read.needsZone && answers.zone === undefined) return ask('zone', [row], file, assumed);
+      const { closedAt } = read.row;
+      if (read.needsZone && closedAt > lastWithoutZone.closedAt) {
+        lastWithoutZone = { rows: [row], closedAt };
+      }
       rows.push({ ...read, row: withCountedKey(read, row.number) });
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
@@ -116,5 +124,10 @@ export function* readTrades(
   };
   const aboutZone = yield* between(0.25, 0.75, findIn(file.rows, takeOrAsk));
   if (aboutZone) return { question: aboutZone };
-  return yield* between(0.75, 1, summarise(rows, unread, file));
+  const answered = [
+    isUnknown ? askForColumns(opened, answers, local) : null,
+    ...aboutSpelling,
+    ask('zone', lastWithoutZone.rows, file, assumed),
+  ].filter((question) => question !== null);
+  return { ...(yield* between(0.75, 1, summarise(rows, unread, file))), answered };
 }

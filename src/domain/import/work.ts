@@ -4,7 +4,7 @@
  */
 export type Work<Result> = Generator<number, Result, void>;
 
-const ITEMS_A_PIECE = 200;
+const ITEMS_A_PIECE = 25;
 
 /** Runs a job as the part of a larger one between two shares. */
 export function* between<Result>(from: number, to: number, work: Work<Result>): Work<Result> {

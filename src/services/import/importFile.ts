@@ -24,7 +24,10 @@ export interface ChosenFile {
   answers: Answers;
 }
 
-export type ImportPreview = Previewed<ImportPlan> & { request: ImportRequest; summary: FileSummary };
+export type ImportPreview = Previewed<ImportPlan> & {
+  request: ImportRequest;
+  summary: FileSummary;
+};
 
 const answersSchema: z.ZodType<Answers> = z.object({
   columns: z

@@ -20,13 +20,13 @@ export const partOf =
 
 /** Does the work, stopping often enough for the screen to draw and take a tap. */
 export async function paced<Result>(work: Work<Result>, report: Report): Promise<Result> {
-  for (let since = performance.now(); ; ) {
+  for (let since = Date.now(); ;) {
     const step = work.next();
     if (step.done) return step.value;
-    if (performance.now() - since < LONGEST_STRETCH_MS) continue;
+    if (Math.abs(Date.now() - since) < LONGEST_STRETCH_MS) continue;
     report(step.value);
     await new Promise<void>((resume) => setTimeout(resume));
-    since = performance.now();
+    since = Date.now();
   }
 }
 

@@ -22,7 +22,10 @@ interface Moment {
 }
 
 /** Works out an import or an undo, from the journal as it is. */
-export type Planner<Plan> = (moment: Moment, report: Report) => Promise<Plan & { revision: Revision }>;
+export type Planner<Plan> = (
+  moment: Moment,
+  report: Report,
+) => Promise<Plan & { revision: Revision }>;
 
 /** A plan, with the lock that it would start. */
 export type Previewed<Plan> = Plan & { lock: NewLock | null };
@@ -95,7 +98,10 @@ export const revise = <Plan>(
       const planning = workOut(repository, overview, planner, partOf(report, 0, 0.3));
       const { ledger, revised, plan } = await planning;
       const { lock, revision } = plan;
-      if (lock && (lock.access.kind !== warnedOf?.access.kind || lock.weekNet !== warnedOf.weekNet)) {
+      if (
+        lock &&
+        (lock.access.kind !== warnedOf?.access.kind || lock.weekNet !== warnedOf.weekNet)
+      ) {
         throw new Refusal('Your day has changed since the preview. Look it over and try again.');
       }
       await stage(repository, revision.bulk, partOf(report, 0.3, 1));

@@ -13,9 +13,6 @@ export function readResult(text: string): TradeResult | null {
 
 export const readYes = (text: string): boolean => /^(yes|y|true|1)$/i.test(text);
 
-export const readTags = (text: string): string[] =>
-  text === '' ? [] : [...new Set(text.split(',').map((tag) => tag.trim()))].filter(Boolean);
-
 const CURRENCY =
   /\b(USD[TC]?|EUR|GBP|JPY|AUD|CAD|CHF|NZD|INR|SGD|HKD|ZAR|PLN|CZK|SEK|NOK|BRL|MXN)\b|[$€£¥₹]/;
 const CODES: Partial<Record<string, string>> = { '€': 'EUR', '£': 'GBP', '₹': 'INR' };

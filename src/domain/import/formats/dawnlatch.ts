@@ -14,6 +14,7 @@ export const dawnlatch: Format = {
     result: 'Result',
     net: 'P&L',
     afterClose: 'After close',
+    addedLater: 'Added later',
     notLogged: 'Not logged',
     tags: 'Tags',
     note: 'Note',

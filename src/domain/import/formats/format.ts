@@ -24,6 +24,7 @@ export type Field =
   | 'tags'
   | 'tradingDay'
   | 'afterClose'
+  | 'addedLater'
   | 'notLogged'
   // With no direction, `id` and `opened` are the buy's, and `sellId` and `closed` the sale's.
   | 'sellId';

@@ -17,7 +17,7 @@ export function createDayFinder(stored: readonly DaySession[], reset: Reset, tod
 
   function countStartedBy(instant: Instant): number {
     let low = 0;
-    for (let high = days.length; low < high; ) {
+    for (let high = days.length; low < high;) {
       const middle = Math.floor((low + high) / 2);
       if ((days[middle]?.startsAt ?? Infinity) <= instant) low = middle + 1;
       else high = middle;

@@ -60,7 +60,12 @@ function retimed(draft: Draft, trade: Trade, figures: TradeFigures): Trade {
 }
 
 /** Takes only what the broker has changed, so that the trader's other edits stay. */
-export function updatedTrade(draft: Draft, trade: Trade, was: TradeFigures, is: TradeFigures): Trade {
+export function updatedTrade(
+  draft: Draft,
+  trade: Trade,
+  was: TradeFigures,
+  is: TradeFigures,
+): Trade {
   const hasNewTimes = was.closedAt !== is.closedAt || was.openedAt !== is.openedAt;
   const timed = hasNewTimes ? retimed(draft, trade, is) : trade;
   if (was.pnl === is.pnl) return timed;

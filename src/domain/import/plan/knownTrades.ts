@@ -72,7 +72,9 @@ export function* updateKnown(
   const updated = new Set<FileTrade>();
   const updating = eachOf([...updates], ([trade, { rows, absorbs, from }]) => {
     const earlier = [trade, ...absorbs].flatMap((holder) => brokerRowsOf(draft, holder));
-    const figures = tradeOf([...new Map([...earlier, ...rows].map((row) => [row.key, row])).values()]);
+    const figures = tradeOf([
+      ...new Map([...earlier, ...rows].map((row) => [row.key, row])).values(),
+    ]);
     const was = tradeOf(brokerRowsOf(draft, trade));
     absorbs.forEach(recorder.mergeAway);
     recorder.take(updatedTrade(draft, trade, was, figures), figures.rows);

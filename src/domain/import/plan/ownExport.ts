@@ -20,7 +20,10 @@ const LIKENESSES: Likeness[] = [
 ];
 
 /** Our own export has no ids, so its trades are found in the journal by the second they bear. */
-export function* findOriginals(exported: FileTrade[], journal: Trade[]): Work<Map<FileTrade, Trade>> {
+export function* findOriginals(
+  exported: FileTrade[],
+  journal: Trade[],
+): Work<Map<FileTrade, Trade>> {
   const originals = new Map<FileTrade, Trade>();
   const taken = new Set<Trade>();
   for (const likeness of LIKENESSES) {

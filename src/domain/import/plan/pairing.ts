@@ -49,8 +49,16 @@ export function* pairUp(logged: Trade[], imported: FileTrade[]): Work<Map<FileTr
     }
     yield 0;
   }
-  const byTime = yield* between(0, 0, sortedBy(candidates, ({ timeGap }) => timeGap));
-  const closestFirst = yield* between(0, 0, sortedBy(byTime, ({ amountGap }) => amountGap));
+  const byTime = yield* between(
+    0,
+    0,
+    sortedBy(candidates, ({ timeGap }) => timeGap),
+  );
+  const closestFirst = yield* between(
+    0,
+    0,
+    sortedBy(byTime, ({ amountGap }) => amountGap),
+  );
 
   const taken = new Set<Trade>();
   yield* eachOf(closestFirst, (pair) => {

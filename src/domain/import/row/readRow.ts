@@ -1,8 +1,9 @@
 import { MAX_INSTRUMENT_LENGTH, MAX_NOTE_LENGTH } from '../../forms/tradeForm';
 import type { TradeResult } from '../../model';
+import { distinctTags, MAX_TAG_LENGTH, MAX_TAGS, splitTags } from '../../tags';
 import { readNumber } from '../cells/numberCell';
 import { MINUTE_MS, type WrittenTime } from '../cells/timeCell';
-import { currencyIn, readTags, readYes } from '../cells/wordCell';
+import { currencyIn, readYes } from '../cells/wordCell';
 import type { TradeDetails, TradeRow } from '../fileTrade';
 import type { Field } from '../formats/format';
 import type { BrokerFile } from '../openFile';
@@ -23,6 +24,8 @@ export interface ReadRow {
   hasTimeOfDay: boolean;
   isShortened: boolean;
 }
+
+const LONGEST_KEY = 500;
 
 /** A separator too many or too few puts every later cell under the wrong heading. */
 function checkWidth({ cells }: TableRow, { kind, headings, columns }: BrokerFile): void {
@@ -79,6 +82,7 @@ export function readRow(tableRow: TableRow, file: BrokerFile, dialect: Dialect):
   const { net, costs, statedResult } = rowMoney(cells, dialect);
   const account = cells.text('account') || file.account;
   const note = words('note');
+  const tags = cells.text('tags') ? splitTags(words('tags')) : [];
 
   const position = `${nameKey(`${account ?? ''}|${instrument}`)}|${direction}`;
   const id = idIn(cells, 'id') + (cells.has('sellId') ? `|${idIn(cells, 'sellId')}` : '');
@@ -95,6 +99,8 @@ export function readRow(tableRow: TableRow, file: BrokerFile, dialect: Dialect):
       ];
   // With a date alone, little else tells one day's trades apart.
   if (!id && !closed.hasTimeOfDay) identity.push(net ?? '');
+  const key = `${format.id}|${identity.join('|')}`;
+  if (key.length > LONGEST_KEY) throw new Unreadable('One of its cells is far too long.');
 
   const amountField = cells.has('net') ? 'net' : 'gross';
   const currency =
@@ -105,16 +111,17 @@ export function readRow(tableRow: TableRow, file: BrokerFile, dialect: Dialect):
     );
 
   return {
-    row: { key: `${format.id}|${identity.join('|')}`, net, costs, openedAt, closedAt },
+    row: { key, net, costs, openedAt, closedAt },
     details: {
       account,
       currency,
       instrument: cutTo(MAX_INSTRUMENT_LENGTH, instrument),
       direction,
       note: cutTo(MAX_NOTE_LENGTH, note) || null,
-      tags: readTags(words('tags')),
+      tags: distinctTags(tags.slice(0, MAX_TAGS).map((tag) => cutTo(MAX_TAG_LENGTH, tag))),
       tradingDay: rowTradingDay(cells, dialect),
       afterClose: readYes(cells.text('afterClose')),
+      addedLater: readYes(cells.text('addedLater')),
       notLogged: readYes(cells.text('notLogged')),
     },
     statedResult,
@@ -122,6 +129,10 @@ export function readRow(tableRow: TableRow, file: BrokerFile, dialect: Dialect):
     hasId: id !== '',
     needsZone: closed.minutesAhead === null || opened?.minutesAhead === null,
     hasTimeOfDay: closed.hasTimeOfDay,
-    isShortened: instrument.length > MAX_INSTRUMENT_LENGTH || note.length > MAX_NOTE_LENGTH,
+    isShortened:
+      instrument.length > MAX_INSTRUMENT_LENGTH ||
+      note.length > MAX_NOTE_LENGTH ||
+      tags.length > MAX_TAGS ||
+      tags.some((tag) => tag.length > MAX_TAG_LENGTH),
   };
 }
