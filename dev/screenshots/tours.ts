@@ -2,6 +2,7 @@ import { extremes } from './scenes/extremes';
 import { failures } from './scenes/failures';
 import { lockCycle } from './scenes/lockCycle';
 import { newPhone } from './scenes/newPhone';
+import { firstDay, pauses } from './scenes/pauses';
 import { realDays } from './scenes/realDays';
 import { review } from './scenes/review';
 import { rules } from './scenes/rules';
@@ -11,6 +12,8 @@ import { setUp } from './scenes/setUp';
 /** Every screen and state. `npm run screenshots` pictures them, and the browser tests audit them. */
 export const TOURS = [
   lockCycle,
+  pauses,
+  firstDay,
   extremes,
   review,
   setUp,

@@ -149,6 +149,29 @@ describe('the session notice', () => {
     expect(native.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual([notice.id]);
   });
 
+  test('can be set to come later, as quietly, with a countdown to its end', async () => {
+    await alerts.schedule({ ...NOTICE, kind: 'notice', at: NOW + 15 * MINUTE });
+
+    expect(native.createChannel.mock.lastCall).toMatchObject([{ id: 'session' }]);
+    expect(native.createTriggerNotification.mock.lastCall[0]).toMatchObject({
+      data: { opens: 'logTrade' },
+      android: {
+        channelId: 'session',
+        ongoing: true,
+        showChronometer: true,
+        chronometerDirection: 'down',
+        timestamp: NOTICE.endsAt,
+        timeoutAfter: 45 * MINUTE,
+      },
+    });
+  });
+
+  test('can be read back while it is in the shade', async () => {
+    native.getDisplayedNotifications.mockResolvedValue([{ id: 'shown', notification: NOTICE }]);
+    expect(await shade.readShown('shown')).toEqual({ title: '1 / 3 trades', body: 'Open' });
+    expect(await shade.readShown('gone')).toBeNull();
+  });
+
   test('rejects when Android fails to show it', async () => {
     native.displayNotification.mockRejectedValueOnce(new Error('No valid small icon'));
     await expect(sessionNotifier.show(NOTICE)).rejects.toThrow('No valid small icon');

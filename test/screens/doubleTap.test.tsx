@@ -44,8 +44,8 @@ test.each([
   const app = await renderSession({ steps: openDay() });
   await tap(app, button('End my day'));
   await tap(app, underFinger(), { after: 150 });
-  expectText('End your day?');
+  expectText('End and lock');
 
   await tap(app, underFinger());
-  expect(screen.queryByText('End your day?')).toBeNull();
+  expect(screen.queryByText('End and lock')).toBeNull();
 });

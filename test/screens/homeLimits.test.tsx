@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { METATRADER } from '../phone/apps';
 import { openDay, trade } from './journalSteps';
 import { checkbox, expectNoText, expectText, renderSession } from './sessionSteps';
@@ -53,7 +55,7 @@ test.each([
 
 test('a win widens what is left of the loss limit', async () => {
   await renderSession({
-    steps: [...openDay({ lossLimit: '500' }), trade('NQ', 'win', { pnl: '120' })],
+    steps: [...openDay({ lossLimit: '500', firstLoss: false }), trade('NQ', 'win', { pnl: '120' })],
   });
   expectText('620.00 left');
   expectText('Includes today’s profit');
@@ -68,6 +70,37 @@ test('a loss widens what is left to the profit target', async () => {
   });
   expectText('620.00 left');
   expectText('Includes today’s loss');
+});
+
+test('with the first loss ending the day, the day’s other loss limits show no room', async () => {
+  await renderSession({
+    steps: openDay({ maxLosses: 2, lossLimit: '500', giveBack: '300', weeklyLoss: '900' }),
+  });
+  expect(screen.getByText(/ left$/)).toHaveTextContent('900.00 left');
+  expectText('I know my daily loss limit: 500.00');
+});
+
+test.each([
+  [
+    { lossLimit: '500', weeklyLoss: '300' },
+    ['-200'],
+    '100.00 left',
+    'Weekly loss limit comes first',
+  ],
+  [
+    { lossLimit: '500', giveBack: '300' },
+    ['400', '-50'],
+    '250.00 left',
+    'Give-back limit comes first',
+  ],
+  [{ maxLosses: 4 }, ['10', '-10'], '1 left', 'Max trades per day comes first'],
+  [{ giveBack: '300' }, ['-50'], '300.00 left', 'Starts once today is in profit'],
+  [{ weeklyLoss: '300' }, ['50'], '350.00 left', 'Includes this week’s profit'],
+])('%j after %j has %s', async (limits, amounts, left, note) => {
+  const trades = amounts.map((pnl) => trade('NQ', pnl.startsWith('-') ? 'loss' : 'win', { pnl }));
+  await renderSession({ steps: [...openDay({ firstLoss: false, ...limits }), ...trades] });
+  screen.getAllByText(/ left$/).forEach((gauge) => expect(gauge).toHaveTextContent(left));
+  expectText(note);
 });
 
 test('today’s rules follow a tighter limit, but not a rule added after the checklist', async () => {

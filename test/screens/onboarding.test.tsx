@@ -166,3 +166,16 @@ test('a failed save is shown, and can be tried again', async () => {
   await app.press('Save');
   expect(screen.getByRole('button', { name: 'Complete checklist to unlock' })).toBeOnTheScreen();
 });
+
+test('an app that is uninstalled after its tick can be unticked', async () => {
+  const app = await begin();
+  for (const step of ['Continue', 'Continue', 'Not now']) await app.press(step);
+  await app.press('MetaTrader 5', 'checkbox');
+  await app.onPhone((phone) => phone.goHome());
+  await app.onPhone((phone) => phone.uninstall(METATRADER));
+  await app.open();
+  expect(screen.getByText('Not installed')).toBeOnTheScreen();
+
+  await app.press('MetaTrader 5', 'checkbox');
+  expect(screen.getByText('0 selected')).toBeOnTheScreen();
+});

@@ -51,7 +51,7 @@ test('while open an app can be removed; leaving asks, and a failed save keeps th
   expect(published(app)).toHaveLength(2);
 
   await app.press('Save');
-  expect(button('1 app open')).toBeOnTheScreen();
+  expect(button('1 app unlocked')).toBeOnTheScreen();
   expect(published(app)).toEqual([METATRADER]);
 });
 

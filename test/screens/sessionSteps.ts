@@ -2,6 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { renderJournal } from './journalSteps';
 
+export const HOURS = {
+  windows: [
+    ['09:30', '11:30'],
+    ['14:00', '15:00'],
+  ],
+};
+export const WEEKDAYS = [1, 2, 3, 4, 5];
+
 export const checkbox = (name) => screen.getByRole('checkbox', { name });
 export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 export const expectNoText = (text) => expect(screen.queryByText(text)).not.toBeOnTheScreen();

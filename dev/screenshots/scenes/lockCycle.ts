@@ -40,9 +40,9 @@ export const lockCycle: Tour = {
       await t.press('Save');
     }),
     scene('home-open', 'Session open', (t) => t.play(at('10:42'))),
-    scene('end-my-day', 'End your day?', (t) => t.press('End my day')),
+    scene('end-my-day', 'End and lock', (t) => t.press('End my day')),
     scene('log-trade-locks', 'Save and lock', async (t) => {
-      await t.press('Not yet');
+      await t.press('Close');
       await t.press('Log trade');
       await fillInTrade(t, ['EURUSD', 'Short', 'Loss', '85.50', 'Chart 2']);
     }),
@@ -62,7 +62,7 @@ export const lockCycle: Tour = {
     scene('home-closed-broken', 'logged after the close', (t) =>
       t.play({ do: 'trade', result: 'breakeven' }),
     ),
-    scene('overlay-before-checklist', /checklist to unlock it/, async (t) => {
+    scene('overlay-before-checklist', 'Checklist first', async (t) => {
       await t.play({ do: 'wait', until: '2027-01-08T08:19-05:00' });
       await openMetaTrader(t);
     }),

@@ -37,7 +37,8 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
   useFocusEffect(
     useCallback(() => {
       if (isDue) return;
-      const tradeIsWaiting = navigation.getState().routes.at(-2)?.name === 'LogTrade';
+      const beneath = navigation.getState().routes.at(-2)?.name;
+      const tradeIsWaiting = beneath === 'LogTrade' || beneath === 'AddTrade';
       if (tradeIsWaiting) navigation.goBack();
       else closeToHome(navigation);
     }, [isDue, navigation]),
