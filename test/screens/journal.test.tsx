@@ -35,6 +35,7 @@ test('trades are newest first, under their day and its net', async () => {
   expect(button('EURUSD, Short, Loss, 10:42 AM')).toBeVisible();
   const headings = screen.getAllByText(/^(Today|Thursday 7 January|—|\+0\.30)$/);
   expect(headings.map(({ props }) => props.children)).toEqual([
+    '+0.30',
     'Today',
     '—',
     'Thursday 7 January',
