@@ -102,12 +102,14 @@ export interface ReminderStore {
 export interface ArchiveStore {
   /** The days that History lists, and every trade. */
   countJournal(): Promise<{ days: number; trades: number }>;
+  /** Those saved or edited after the span's start and by its end, counting no further than `limit`. */
+  countTradesChanged(span: Span, limit: number): Promise<number>;
   readBackupDays(range: DateRange): Promise<BackupDay[]>;
   startStaging(): Promise<void>;
   /** All that belongs to them. The days themselves come with the calendar. */
   stage(records: BackupDay[]): Promise<void>;
   /** Replaces every record and ends the staging, all or nothing. */
-  swapInStaged(calendar: Calendar, reminders: Reminder[]): Promise<void>;
+  swapInStaged(calendar: Calendar, reminders: Reminder[], sync?: Sync): Promise<void>;
   isStaging(): Promise<boolean>;
   dropStaged(): Promise<void>;
 }

@@ -5,6 +5,7 @@ import type { Documents } from './documents/documentDevice';
 import type { NotificationDevice } from './notifications/notificationDevice';
 import type { PictureDevice } from './pictures/pictureDevice';
 import type { PhoneSystem } from './system/systemDevice';
+import type { Storage } from './storage/storageDevice';
 
 export interface Clock {
   now(): Instant;
@@ -33,6 +34,7 @@ export interface Device extends PictureDevice, NotificationDevice {
   flags: FlagStorage;
   haptics: Haptics;
   system: PhoneSystem;
+  storage: Storage;
 }
 
 export const localTimeOn = ({ clock }: Device): LocalTime => ({

@@ -8,6 +8,7 @@ import { phoneNotifications } from './notifications/phoneNotifications';
 import { phoneClock } from './phoneClock';
 import { phonePictures } from './pictures/phonePictures';
 import { phoneSystem } from './system/phoneSystem';
+import { phoneStorage } from './storage/phoneStorage';
 
 export const phoneDevice: Device = {
   ...phonePictures,
@@ -17,6 +18,7 @@ export const phoneDevice: Device = {
   documents: phoneDocuments,
   flags: AsyncStorage,
   system: phoneSystem,
+  storage: phoneStorage,
   haptics: {
     light: () => void impactAsync(ImpactFeedbackStyle.Light),
     firm: () => void impactAsync(ImpactFeedbackStyle.Heavy),

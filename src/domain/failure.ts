@@ -1,7 +1,8 @@
 import { Refusal } from './refusal';
 
 const LONGEST_CAUSE = 100;
-const FULL_DISK = /SQLITE_FULL|disk is full|ENOSPC|no space left/i;
+// SHMSIZE is how a full disk stops a database from opening.
+const FULL_DISK = /SQLITE_FULL|SQLITE_IOERR_SHMSIZE|disk is full|ENOSPC|no space left/i;
 
 /** The SQLite library rejects with strings and plain `{ message }` objects, as well as errors. */
 function messageOf(error: unknown): string {

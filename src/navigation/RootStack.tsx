@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { DamageScreen } from '@/screens/FailureScreens';
 import { StreakScreen } from '@/screens/history/StreakScreen';
 import { AddTradeScreen } from '@/screens/journal/AddTradeScreen';
 import { EditTradeScreen } from '@/screens/journal/EditTradeScreen';
@@ -30,6 +31,7 @@ const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack() {
   const isSetUp = useOverview((overview) => overview.session !== null);
+  const isDamaged = useOverview((overview) => overview.damage !== null);
 
   return (
     <Navigator screenOptions={{ headerShown: false }}>
@@ -56,6 +58,8 @@ export function RootStack() {
           <Screen name="About" component={AboutScreen} />
           <Screen name="Licences" component={LicencesScreen} />
         </>
+      ) : isDamaged ? (
+        <Screen name="Damage" component={DamageScreen} />
       ) : (
         <>
           <Screen name="Welcome" component={WelcomeScreen} />

@@ -12,6 +12,7 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
+  Damage: undefined;
   Welcome: undefined;
   SetUp: { draft: SetUpDraft };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

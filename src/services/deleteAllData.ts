@@ -35,6 +35,7 @@ export async function deleteAllData(runner: Runner): Promise<Overview> {
   await Promise.allSettled([
     device.blocker.eraseRecords(),
     device.flags.clear(),
+    device.storage.deleteAside(),
     sweepScreenshots(runner),
     syncReminders(runner),
     syncSessionNotice(device, []),

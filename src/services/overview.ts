@@ -1,4 +1,5 @@
 import type { BlockerHealth } from '@/domain/blocker';
+import type { Damage } from '@/domain/damage';
 import type { Ledger } from '@/domain/lock/ledger';
 import type { Today } from '@/domain/lock/today';
 import type { Region } from '@/domain/model';
@@ -13,8 +14,11 @@ export interface Session {
 export interface Overview {
   region: Region;
   health: BlockerHealth;
-  /** Set while the database takes no writes. `hasUnsaved` is a trade or a lock that waits for it. */
-  saveFailure: { cause: unknown; hasUnsaved: boolean } | null;
-  /** Null before onboarding. */
+  damage: Damage | null;
+  /** Set while the database takes no writes. Its unsaved trades count, and wait to be saved. */
+  saveFailure: { cause: unknown; unsavedTrades: number } | null;
+  /** The reserve is spent, and there is no room to take it again. */
+  isLowOnRoom: boolean;
+  /** Null before onboarding, and while there is damage. */
   session: Session | null;
 }

@@ -1,15 +1,18 @@
 import { Mutex } from 'async-mutex';
 
 import type { Repository } from '@/db/repository';
-import { openRepository } from '@/db/sqlite/openRepository';
 import type { Device } from '@/device/device';
 import { todayOf } from '@/domain/lock/today';
+import { Refusal } from '@/domain/refusal';
 import { type DayVerdict, replaceVerdicts } from '@/domain/review/streak';
 
 import { CATCH_UP } from './command';
 import type { Overview } from './overview';
+import { createDatabase } from './runner/database';
 import { type Command, execute, type Memory } from './runner/execute';
 import { dropSnapshot } from './runner/publish';
+import { createReserve } from './runner/reserve';
+import type { Spare } from './runner/spare';
 
 export type { Command };
 
@@ -22,32 +25,49 @@ type Run = (command: Command) => Promise<Overview>;
 
 export interface Runner {
   device: Device;
+  /** This and `run` reject from the moment that damage is met, until `retry` or `rebuild`. */
   repository(): Promise<Repository>;
   /** Catches up, decides, saves and publishes, one command at a time. */
   run: Run;
   /** Holds back other commands while `work` writes to the repository by itself. */
   exclusively<T>(work: (run: Run) => Promise<T>): Promise<T>;
+  /** What is in force and is not in the database. */
+  unsaved(): Spare | null;
+  /** Gives a damaged database another try. */
+  retry(): void;
+  /** Moves a damaged database and its screenshots into `folder`, and has `fill` make the next. */
+  rebuild(folder: string, fill: (blank: Repository) => Promise<void>): Promise<void>;
 }
+
+const NO_MEMORY: Memory = { unsaved: null, logCursor: 0 };
 
 export function createRunner(
   { device, databaseName }: Host,
   onOverview?: (overview: Overview) => void,
 ): Runner {
   const mutex = new Mutex();
-  let opening: Promise<Repository> | null = null;
+  const reserve = createReserve(device.storage);
+  const onDamage = () => void mutex.runExclusive(showDamage);
+  const database = createDatabase(databaseName, device, reserve, onDamage);
   let storedVerdicts: DayVerdict[] | null = null;
-  let memory: Memory = { unsaved: null, logCursor: 0 };
+  let memory = NO_MEMORY;
 
-  const repository = () =>
-    (opening ??= openRepository(databaseName).catch((error: unknown) => {
-      opening = null;
-      throw error;
-    }));
+  /** No loss can be logged meanwhile, so the blocker locks. */
+  async function showDamage() {
+    const [health] = await Promise.all([
+      device.blocker.health().catch(() => 'unreachable' as const),
+      dropSnapshot(device.blocker),
+    ]);
+    const damage = database.damage();
+    if (!damage) return;
+    const region = device.clock.region();
+    onOverview?.({ region, health, damage, saveFailure: null, isLowOnRoom: false, session: null });
+  }
 
   async function runAndShow(command: Command) {
-    const store = await repository();
-    storedVerdicts ??= await store.readVerdicts();
-    const outcome = await execute(device, store, command, memory);
+    const repository = await database.forWriting();
+    storedVerdicts ??= await repository.readVerdicts();
+    const outcome = await execute({ device, repository, reserve }, command, memory);
     const { before, inForce, region, failure, unsaved } = outcome;
     const { ledger } = inForce;
     memory = { unsaved, logCursor: (failure ? before : inForce).logCursor };
@@ -58,11 +78,13 @@ export function createRunner(
     storedVerdicts = failure ? null : verdicts;
     const overview: Overview = {
       region,
-      health: outcome.isPublished ? outcome.health : 'unreachable',
-      saveFailure: failure && { ...failure, hasUnsaved: !!unsaved?.spare },
+      health: outcome.health,
+      damage: null,
+      saveFailure: failure && { ...failure, unsavedTrades: outcome.unsavedTrades },
+      isLowOnRoom: reserve.isSpent(),
       session: ledger && { ledger, today: todayOf(ledger, verdicts, region) },
     };
-    onOverview?.(overview);
+    if (!database.damage()) onOverview?.(overview);
     return { overview, error: outcome.error };
   }
 
@@ -89,8 +111,16 @@ export function createRunner(
 
   return {
     device,
-    repository,
+    repository: database.repository,
     run: (command) => mutex.runExclusive(() => run(command)),
     exclusively: (work) => mutex.runExclusive(() => work(runAfresh)),
+    unsaved: () => memory.unsaved?.spare ?? null,
+    retry: database.forgetDamage,
+    rebuild: (folder, fill) =>
+      mutex.runExclusive(async () => {
+        if (!database.damage()) throw new Refusal('Your data is not damaged.');
+        await database.replace(folder, fill);
+        [storedVerdicts, memory] = [null, NO_MEMORY];
+      }),
   };
 }

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore } from 'zustand';
 
+import { Damage } from '@/domain/damage';
 import { causeOf } from '@/domain/failure';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 import { recordError } from '@/services/errorLog';
@@ -29,6 +30,7 @@ export function createAppStore(host: Host) {
     const before = overviewStore.getState().overview;
     // Unchanged parts keep their identity, so only the components that show a change render.
     overviewStore.setState({ overview: replaceEqualDeep(before, overview), fault: null });
+    if (overview.damage) return recordError(runner, overview.damage);
     const wasErased = before?.session && !overview.session;
     if (wasErased) {
       preferencesStore.setState(DEFAULT_PREFERENCES);
@@ -43,6 +45,8 @@ export function createAppStore(host: Host) {
       if (!preferencesStore.persist.hasHydrated()) await preferencesStore.persist.rehydrate();
       await catchUp(runner);
     } catch (error) {
+      // The runner shows damage by itself.
+      if (error instanceof Damage) return;
       recordError(runner, error);
       overviewStore.setState({ fault: causeOf(error) });
     }

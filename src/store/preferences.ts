@@ -15,6 +15,8 @@ export interface Preferences {
   /** Show the ongoing notification while the session is open. */
   sessionNotice: boolean;
   lastBackupAt: Instant | null;
+  /** The start of the day on which Home’s suggestion of a backup was last dismissed. */
+  backupDismissedAt: Instant | null;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -25,6 +27,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   lockTestPutOffUntil: null,
   sessionNotice: false,
   lastBackupAt: null,
+  backupDismissedAt: null,
 };
 
 export const createPreferencesStore = (flags: FlagStorage) =>

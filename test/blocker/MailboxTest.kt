@@ -2,8 +2,7 @@ package app.dawnlatch.blocker.core
 
 import kotlin.test.assertEquals
 import kotlin.test.assertFails
-import kotlin.test.assertFalse
-import kotlin.test.assertTrue
+import kotlin.test.assertNull
 
 class MailboxTest {
     private val disk = MemoryFiles()
@@ -28,18 +27,18 @@ class MailboxTest {
         writeSpare("a\tloss\n🌙")
         disk.full = true
         assertFails { writeSpare("another") }
-        assertEquals("a\tloss\n🌙", readSpare())
+        assertEquals("a\tloss\n🌙", disk.read("spare"))
         writeSpare("")
-        assertEquals("", readSpare())
+        assertNull(disk.read("spare"))
     }
 
     fun `a seal that is intact needs no room, and one that is deleted stays broken`() = with(phone.mailbox) {
         makeSeal()
         disk.full = true
         makeSeal()
-        assertTrue(isSealIntact())
+        assertEquals("", disk.read("seal"))
         disk.delete("seal")
         assertFails { makeSeal() }
-        assertFalse(isSealIntact())
+        assertNull(disk.read("seal"))
     }
 }

@@ -40,6 +40,9 @@ export class File extends Entry {
   create() {
     fs.writeFileSync(this.uri, '', { flag: 'wx' });
   }
+  write(bytes: Uint8Array) {
+    fs.writeFileSync(this.uri, bytes);
+  }
   async copy(to: Entry) {
     const target = to instanceof Directory ? new File(to, this.name) : to;
     if (target.exists) {

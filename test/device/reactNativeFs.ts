@@ -1,4 +1,4 @@
-import { existsSync, promises } from 'node:fs';
+import { existsSync, promises, statSync } from 'node:fs';
 
 import { Paths } from './expoFileSystem';
 
@@ -13,3 +13,11 @@ export const { readdir, stat, unlink } = promises;
 export const exists = async (path: string) => existsSync(path);
 export const mkdir = (path: string) => promises.mkdir(path, { recursive: true });
 export const copyFile = (from: string, to: string) => promises.copyFile(pathOf(from), pathOf(to));
+export const moveFile = promises.rename;
+
+export const readDir = async (folder: string) =>
+  (await readdir(folder)).map((name) => {
+    const path = `${folder}/${name}`;
+    const stats = statSync(path);
+    return { path, size: stats.size, isDirectory: () => stats.isDirectory() };
+  });

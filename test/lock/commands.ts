@@ -1,12 +1,20 @@
 import { DEFAULT_SETTINGS } from '@/domain/forms/settingsForm';
 import { itemKey } from '@/domain/lock/checklist';
 import { deleteAllData } from '@/services/deleteAllData';
-import { dismissNudge, endDay, catchUp, submitChecklist, tickItem } from '@/services/session';
+import {
+  bookTimeOff,
+  catchUp,
+  dismissNudge,
+  endDay,
+  startBreak,
+  submitChecklist,
+  tickItem,
+} from '@/services/session';
 import { changeSettings, completeOnboarding, protectApps } from '@/services/settings';
 import { deleteTrade, editTrade, logTrade } from '@/services/trades';
 
 import { METATRADER, TRADINGVIEW } from '../phone/apps';
-import { DAY } from '../support/testPhone';
+import { DAY, HOUR } from '../support/testPhone';
 import { entry } from './trader';
 
 const apps = (...ids: string[]) => ids.map((packageId) => ({ packageId, label: packageId }));
@@ -26,6 +34,19 @@ const ticked = [setUp, tickMax, tick('I accept the first loss ends the day')];
 const open = [...ticked, submitChecklist, logWin];
 const closed = [...open, logLoss];
 
+const openWith = (change) => [
+  setUp,
+  (runner) => changeSettings(runner, limits({ firstLossEndsDay: false, ...change })),
+  async (runner) => {
+    const { session } = await catchUp(runner);
+    for (const item of session.today.checklist) await tickItem(runner, itemKey(item), true);
+  },
+  submitChecklist,
+];
+const START = Date.parse('2027-01-07T09:00-05:00');
+const moveWin = (at: number) => (runner) =>
+  editTrade(runner, { ...entry('first', 'win', '40'), at });
+
 /** Every command, as [name, what comes before it, the command]. */
 export const COMMANDS = [
   ['onboarding', [], setUp],
@@ -36,6 +57,22 @@ export const COMMANDS = [
   ['an edit that locks', open, (runner) => editTrade(runner, entry('first', 'loss', '-40'))],
   ['deleting a trade', open, (runner) => deleteTrade(runner, 'first')],
   ['ending the day', open, endDay],
+  ['taking a break', open, (runner) => startBreak(runner, 15)],
+  ['taking time off', open, (runner) => bookTimeOff(runner, '2027-01-12')],
+  ['a loss that pauses', openWith({ pauseAfter: { losses: 1, minutes: 30 } }), logLoss],
+  ['a loss that meets the weekly limit', openWith({ weeklyLoss: '50' }), logLoss],
+  [
+    'hours that have ended for today',
+    open,
+    (runner) =>
+      changeSettings(runner, limits({ hours: { windows: [['07:00', '08:00']], zone: null } })),
+  ],
+  ['moving a trade to yesterday', open, moveWin(START - DAY)],
+  [
+    'moving a trade to today, which locks',
+    [...open, waitADay, ...openWith({ profitTarget: '40' }).slice(1)],
+    moveWin(START + DAY - HOUR),
+  ],
   ['a limit that locks', open, (runner) => changeSettings(runner, limits({ profitTarget: '40' }))],
   [
     'saving settings while closed',

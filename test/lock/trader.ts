@@ -50,3 +50,7 @@ export async function outcomeOf(command: Promise<unknown>) {
   }
   return outcome;
 }
+
+/** From Home's "15:00:00". */
+export const millisecondsOf = (countdown: string) =>
+  1000 * countdown.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);

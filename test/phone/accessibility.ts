@@ -4,6 +4,7 @@ import type { NativeSnapshot } from '@/device/blocker/NativeBlocker';
 import { type Apps, EXEMPT, HOMES } from './apps';
 import { type BlockerFiles, createBlockerService } from './blocker/service';
 import type { PhoneClock } from './clock';
+import { type Disk, sizeOf } from './disk';
 import type { AppProcess } from './process';
 import type { Keep } from './storage';
 import type { Windows } from './windows';
@@ -20,17 +21,22 @@ interface Hardware {
   clock: PhoneClock;
   windows: Windows;
   apps: Apps;
+  disk: Disk;
 }
 
 /** Android's side of the blocker: the switch in Settings, the service's life, and the bridge. */
-export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardware, on: boolean) {
+export function createAccessibility(
+  keep: Keep,
+  { clock, windows, apps, disk }: Hardware,
+  on: boolean,
+) {
   const state = keep('accessibility', {
     on,
     stalled: false,
     files: {} as BlockerFiles,
     published: null as NativeSnapshot | null,
   });
-  let hasRoomFor: (bytes: number) => boolean = () => true;
+  disk.holds(() => sizeOf(Object.values(state.files)));
   const system = {
     clocks: clock.read,
     zone: clock.zone,
@@ -43,7 +49,7 @@ export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardwa
     display: windows.display,
     isScreenOn: windows.isScreenOn,
     labelOf: (packageId: string) => apps.find(packageId)?.label ?? null,
-    hasRoomFor: (bytes: number) => hasRoomFor(bytes),
+    hasRoomFor: disk.hasRoomFor,
     exempt: EXEMPT,
     homes: HOMES,
     fontScale: windows.textScale,
@@ -80,10 +86,6 @@ export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardwa
     health,
     readLog: (after?: number, limit?: number) => service.readLog(after, limit),
     lastPublished: () => state.published,
-    /** Each write to the blocker's files asks this first, and fails if it says no. */
-    limitDisk(check: typeof hasRoomFor) {
-      hasRoomFor = check;
-    },
     switchTo(next: boolean) {
       if (next ? service.running() : !state.on) return;
       bound()?.disconnect({ switchedOff: true });
@@ -108,9 +110,7 @@ export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardwa
         readLastSignOfLife: () => service.readLastSignOfLife(),
         readPackages: () => service.readPackages(),
         writeSpare: (text: string) => service.writeSpare(text),
-        readSpare: () => service.readSpare(),
         makeSeal: () => service.makeSeal(),
-        isSealIntact: () => service.isSealIntact(),
         readSnapshotState: () => service.readSnapshotState(),
         readCoverTimings: () => service.readCoverTimings(),
         listApps: apps.list,
@@ -127,7 +127,9 @@ export function createAccessibility(keep: Keep, { clock, windows, apps }: Hardwa
         process.call('file', name === 'seal' ? 'deleteSeal' : 'deleteSnapshot', () =>
           service.deleteFile(name),
         );
-      return process.confine(createBlocker(native, deleteFile));
+      const read = (name: string) =>
+        process.call('blockerFile', name, () => state.files[name] ?? null);
+      return process.confine(createBlocker(native, { read, delete: deleteFile }));
     },
   };
 }

@@ -1,14 +1,16 @@
 import type { Documents, FileKind, PickedDocument } from '@/device/documents/documentDevice';
 
+import { type Disk, sizeOf } from './disk';
 import { sinkIn, sourceOf } from './documentsFiles';
 import type { AppProcess } from './process';
 
 type Wanted = 'folder' | FileKind;
 
 /** The system's file picker, one folder of the trader's, and the app's scratch folder. */
-export function createDocuments(changed: () => void) {
+export function createDocuments(disk: Disk, changed: () => void) {
   const saved = new Map<string, Uint8Array>();
   const scratch = new Map<string, Uint8Array>();
+  disk.holds(() => sizeOf(scratch.values()));
   let picker: { wanted: Wanted; answer(isChosen: boolean): void } | null = null;
   let chosen: Uint8Array = new Uint8Array();
   let chosenName: string | null = null;
@@ -59,10 +61,11 @@ export function createDocuments(changed: () => void) {
             ? { uri: 'content://file', name: chosenName, size: chosen.length }
             : null,
         open({ uri }: PickedDocument) {
+          disk.needRoomFor(chosen.length);
           scratch.set(uri, chosen);
           return sourceOf(chosen, process);
         },
-        draft: (name: string) => sinkIn(scratch, name, process),
+        draft: (name: string) => sinkIn(scratch, name, process, disk),
         deliver(name: string) {
           const bytes = scratch.get(name);
           if (!bytes || saved.has(name)) throw new Error(`${name} cannot be copied.`);

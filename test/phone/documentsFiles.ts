@@ -1,5 +1,6 @@
 import type { FileSink, FileSource } from '@/device/documents/documentDevice';
 
+import type { Disk } from './disk';
 import type { AppProcess } from './process';
 
 export const sourceOf = (bytes: Uint8Array, process: AppProcess): FileSource => ({
@@ -18,15 +19,21 @@ export function sinkIn(
   folder: Map<string, Uint8Array>,
   name: string,
   process: AppProcess,
+  disk: Disk,
 ): FileSink {
   if (folder.has(name)) throw new Error(`EEXIST: ${name} already exists`);
   folder.set(name, new Uint8Array());
   const chunks: Uint8Array[] = [];
+  let size = 0;
 
   return process.module('handle', {
-    write: (bytes: Uint8Array) => void chunks.push(bytes.slice()),
+    write(bytes: Uint8Array) {
+      disk.needRoomFor(size + bytes.length);
+      size += bytes.length;
+      chunks.push(bytes.slice());
+    },
     close() {
-      const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+      const whole = new Uint8Array(size);
       let position = 0;
       for (const chunk of chunks) {
         whole.set(chunk, position);

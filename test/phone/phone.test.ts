@@ -117,7 +117,7 @@ test('the log prompt names the first visit, and its answer uncovers the app', as
 
 test('a full disk refuses a publish, and stops no cover', async () => {
   const { phone, blocker, covered, logged } = await phoneWith('closed');
-  phone.service.limitDisk(() => false);
+  phone.disk.fillUp();
   await expect(blocker.publish(sampleSnapshot('open', phone.clocks()))).rejects.toThrow('ENOSPC');
   phone.launch(METATRADER);
   expect([covered(), logged()]).toEqual([[METATRADER], ['started']]);

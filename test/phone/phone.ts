@@ -6,6 +6,7 @@ import { createAccessibility } from './accessibility';
 import { type AppToInstall, createApps, DAWNLATCH, EXEMPT, LAUNCHER, SETTINGS } from './apps';
 import { type ClockOptions, createClock } from './clock';
 import { createDatabase } from './database';
+import { createDisk } from './disk';
 import { createDocuments } from './documents';
 import { createFaults } from './faults';
 import { createFlags } from './flags';
@@ -47,24 +48,25 @@ export async function createPhone(options: PhoneOptions) {
   const events = mitt<{ change: undefined; tick: undefined; link: string }>();
   const changed = () => events.emit('change');
 
-  const database = await createDatabase(options.saved?.database);
+  const disk = createDisk(keep);
+  const database = await createDatabase(disk, options.saved?.database);
   const clock = createClock(keep, options);
   const apps = createApps(keep, options.apps);
   const windows = createWindows(options.textScale);
   const accessibility = createAccessibility(
     keep,
-    { clock, windows, apps },
+    { clock, windows, apps, disk },
     options.serviceOn ?? true,
   );
   const faults = createFaults();
   const display = keep('display', { colorScheme: options.colorScheme ?? 'light' });
   // Each of these is a member of the phone, and of the device below.
   const parts = {
-    documents: createDocuments(changed),
-    flags: createFlags(keep),
+    documents: createDocuments(disk, changed),
+    flags: createFlags(keep, disk),
     haptics: createHaptics(),
     system: createSystem(changed),
-    pictures: createPictures(keep, changed),
+    pictures: createPictures(keep, disk, changed),
     notifications: createNotifications(keep, { clock, changed, openApp, openSettings }),
   };
 
@@ -80,6 +82,7 @@ export async function createPhone(options: PhoneOptions) {
     flags: parts.flags.connect(process),
     haptics: parts.haptics.connect(process),
     system: parts.system.connect(process),
+    storage: disk.connect(process, database, parts.pictures.files),
     ...parts.pictures.connect(process),
     ...parts.notifications.connect(process),
   });
@@ -167,6 +170,7 @@ export async function createPhone(options: PhoneOptions) {
     events,
     stored,
     faults,
+    disk,
 
     app: () => app,
     /** Starts the process with no window, as an alarm does. */
@@ -245,7 +249,6 @@ export async function createPhone(options: PhoneOptions) {
       files: accessibility.files,
       readLog: accessibility.readLog,
       lastPublished: accessibility.lastPublished,
-      limitDisk: accessibility.limitDisk,
     },
 
     reboot: action(({ offFor = 0 }: { offFor?: number } = {}) => {
@@ -260,8 +263,8 @@ export async function createPhone(options: PhoneOptions) {
     database: {
       query: database.query,
       export: database.export,
-      /** Replaces the file, which ends the app's process first. */
-      load(bytes: Uint8Array) {
+      /** Replaces or deletes the file, which ends the app's process first. */
+      load(bytes?: Uint8Array) {
         kill();
         database.load(bytes);
       },

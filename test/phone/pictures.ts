@@ -1,5 +1,6 @@
 import type { PickedPicture, PickOutcome, PictureDevice } from '@/device/pictures/pictureDevice';
 
+import { type Disk, sizeOf } from './disk';
 import { sinkIn, sourceOf } from './documentsFiles';
 import { CHARTS } from './picturesCharts';
 import { pngUri } from './picturesPng';
@@ -12,21 +13,22 @@ const addressOf = (name: string, bytes: Uint8Array = new Uint8Array()) =>
 const nameIn = (address: string) => address.slice(address.indexOf('#') + 1);
 
 /** The gallery's picker, its copies in the cache, and the app's screenshot folder. */
-export function createPictures(keep: Keep, changed: () => void) {
-  const disk = keep('pictures', {
+export function createPictures(keep: Keep, disk: Disk, changed: () => void) {
+  const state = keep('pictures', {
     files: new Map<string, Uint8Array>(),
     cache: new Map<string, Uint8Array>(),
     picks: 0,
     listing: '',
     revision: 0,
   });
-  const { files, cache } = disk;
+  const { files, cache } = state;
+  disk.holds(() => sizeOf([...files.values(), ...cache.values()]));
   let picker: { limit: number; answer(outcome: PickOutcome): void } | null = null;
   let roomFor = Infinity;
 
   /** Puts a picture in the cache, as picking it does. */
   function stage(bytes: Uint8Array): PickedPicture {
-    const name = `pick-${++disk.picks}.png`;
+    const name = `pick-${++state.picks}.png`;
     cache.set(name, bytes);
     return { uri: addressOf(name, bytes), extension: 'png' };
   }
@@ -41,6 +43,7 @@ export function createPictures(keep: Keep, changed: () => void) {
   function copyIn({ uri }: PickedPicture, name: string) {
     const bytes = cache.get(nameIn(uri));
     if (!bytes) throw new Error('ENOENT: no such file or directory');
+    disk.needRoomFor(bytes.length);
     const fits = roomFor-- > 0;
     files.set(name, fits ? bytes : bytes.slice(0, bytes.length / 2));
     if (!fits) throw new Error('ENOSPC: no space left on device');
@@ -49,8 +52,8 @@ export function createPictures(keep: Keep, changed: () => void) {
   /** Follows the names themselves, so that it also notices a direct change to `files`. */
   function revision() {
     const listing = [...files.keys()].join('/');
-    if (listing !== disk.listing) Object.assign(disk, { listing, revision: disk.revision + 1 });
-    return disk.revision;
+    if (listing !== state.listing) Object.assign(state, { listing, revision: state.revision + 1 });
+    return state.revision;
   }
 
   return {
@@ -87,7 +90,7 @@ export function createPictures(keep: Keep, changed: () => void) {
               const bytes = files.get(name);
               return bytes ? sourceOf(bytes, process) : null;
             },
-            create: (name: string) => sinkIn(files, name, process),
+            create: (name: string) => sinkIn(files, name, process, disk),
             remove: (name: string) => void files.delete(name),
             list: () => [...files.keys()],
             revision,

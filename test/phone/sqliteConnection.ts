@@ -32,14 +32,14 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
     if (!isPreamble(request)) database.counts.statements++;
     if (verb !== 'insert' && verb !== 'update' && verb !== 'delete') {
       const asText = params.map((value) => String(value ?? ''));
-      const rows = database.query(sql, asText);
+      const rows = database.queryOnDisk(sql, asText);
       return rows.length > 0 ? { rows } : {};
     }
     // sql.js would bind a whole number beyond 32 bits as a real.
     const typed = params.map((value) =>
       Number.isSafeInteger(value) ? BigInt(Number(value)) : (value ?? null),
     );
-    database.query(sql, typed);
+    database.queryOnDisk(sql, typed);
     const rowsAffected = database.rowsChanged();
     if (verb !== 'insert' || rowsAffected === 0) return { rowsAffected };
     return { rowsAffected: 1, ...database.query('SELECT last_insert_rowid() AS insertId')[0] };
@@ -89,6 +89,7 @@ export function createConnection(database: PhoneDatabase, process: AppProcess) {
     database.query('PRAGMA journal_mode = MEMORY');
     // Android keeps this table in every database, so a corrupt file fails as it is opened.
     database.query('CREATE TABLE IF NOT EXISTS android_metadata (locale TEXT)');
+    database.query('SELECT locale FROM android_metadata');
   }
 
   return {

@@ -15,7 +15,9 @@ test('index.js asks nothing of the phone as it loads, and resets the triggers wh
   const { device, databaseName } = phone.openApp();
   const { openRepository } = database;
   const tasks: Promise<void>[] = [];
-  jest.spyOn(database, 'openRepository').mockImplementation(() => openRepository(databaseName));
+  jest
+    .spyOn(database, 'openRepository')
+    .mockImplementation((_name, hooks) => openRepository(databaseName, hooks));
   jest.doMock('@/device/phoneDevice', () => ({ phoneDevice: device }));
   jest.doMock('@/device/notifications/phoneShade', () => ({
     listenInBackground: (task: (id: string) => Promise<void>) =>

@@ -6,7 +6,7 @@ import type { ArchiveStore } from '../repository';
 import type { Connection, Statement } from './connection';
 import { historyReader } from './historyReader';
 import { journalReader } from './journalReader';
-import { DELETE_EVERY_RECORD } from './ledgerStore';
+import { DELETE_EVERY_RECORD, updateSync } from './ledgerStore';
 import { COPY_STAGED, CREATE_STAGED, DROP_STAGED, staged, stagedName } from './staging';
 import { insertAll, type RowOf } from './table';
 import { checklistTable, dayTable, toChecklistItem } from './tables/days';
@@ -36,6 +36,11 @@ export function archiveStore(connection: Connection): ArchiveStore {
          FROM day_sessions WHERE verdict <> 'neutral' OR trades > 0`,
       );
       return counts ?? { days: 0, trades: 0 };
+    },
+
+    async countTradesChanged({ startsAt, endsAt }, limit) {
+      const sql = 'SELECT 1 FROM trades WHERE updatedAt > ? AND updatedAt <= ? LIMIT ?';
+      return (await query(sql, [startsAt, endsAt, limit])).length;
     },
 
     async readBackupDays(range) {
@@ -75,7 +80,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
       ]);
     },
 
-    swapInStaged: ({ profile, pending, rules, apps, days, checkpoint }, reminders) =>
+    swapInStaged: ({ profile, pending, rules, apps, days, checkpoint }, reminders, sync) =>
       batch([
         ...DELETE_EVERY_RECORD,
         ...COPY_STAGED,
@@ -88,6 +93,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
         ...insertAll(dayTable, days),
         ...insertAll(checkpointTable, [checkpoint]),
         ...insertAll(reminderTable, reminders),
+        ...(sync ? [updateSync(sync)] : []),
       ]),
 
     async isStaging() {

@@ -11,6 +11,8 @@ export interface Connection {
   query<Row>(sql: string, params?: (string | number)[]): Promise<Row[]>;
   /** All or nothing. The library's transaction() is not: an await inside it commits early. */
   batch(statements: Statement[]): Promise<void>;
+  /** Waits for what is under way. Never rejects: the library forgets a database that fails to close. */
+  close(): Promise<void>;
 }
 
 // The library's published types leave this method out.
@@ -30,6 +32,13 @@ export async function connect(name: string): Promise<Connection> {
     SQLite.openDatabase({ name }, (opened) => resolve(opened as Database), reject);
   });
   let waiting: Query[] | null = null;
+  const underWay = new Set<Promise<unknown>>();
+
+  function track<T>(start: (resolve: (value: T) => void, reject: Query['reject']) => void) {
+    const work = new Promise<T>(start);
+    underWay.add(work);
+    return work.finally(() => underWay.delete(work));
+  }
 
   function send(queries: Query[]) {
     function admitNoMore() {
@@ -55,7 +64,7 @@ export async function connect(name: string): Promise<Connection> {
 
   return {
     query: <Row>(sql: string, params: (string | number)[] = []) =>
-      new Promise<Row[]>((resolve, reject) => {
+      track<Row[]>((resolve, reject) => {
         const query: Query = { sql, params, resolve: (rows) => resolve(rows as Row[]), reject };
         if (waiting) waiting.push(query);
         else send((waiting = [query]));
@@ -63,7 +72,11 @@ export async function connect(name: string): Promise<Connection> {
     batch(statements) {
       // A later query must see what this writes.
       waiting = null;
-      return new Promise((resolve, reject) => database.sqlBatch(statements, resolve, reject));
+      return track((resolve, reject) => database.sqlBatch(statements, resolve, reject));
+    },
+    async close() {
+      while (underWay.size > 0) await Promise.allSettled([...underWay]);
+      await new Promise((done) => database.close(() => done(null), done));
     },
   };
 }

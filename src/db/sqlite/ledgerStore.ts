@@ -1,3 +1,4 @@
+import { Damage } from '@/domain/damage';
 import type { Ledger } from '@/domain/lock/ledger';
 import type { ChecklistItem, ProtectedApp, Rule, Trade } from '@/domain/model';
 
@@ -61,15 +62,9 @@ const ledgerChanges = (before: Ledger | null, after: Ledger) => [
   ...lookupChanges(before?.trades ?? [], after.trades),
 ];
 
-export function saving(
-  before: Stored,
-  { ledger, logCursor, revision, isSealed }: Stored,
-): Statement[] {
+export function saving(before: Stored, { ledger, ...sync }: Stored): Statement[] {
   const erasing = before.ledger ? DELETE_EVERY_RECORD : [];
-  return [
-    ...(ledger ? ledgerChanges(before.ledger, ledger) : erasing),
-    ['UPDATE sync SET logCursor = ?, revision = ?, isSealed = ?', [logCursor, revision, isSealed]],
-  ];
+  return [...(ledger ? ledgerChanges(before.ledger, ledger) : erasing), updateSync(sync)];
 }
 
 // Moving a day's start can put an instant in its neighbour, which must then fit beside its own.
@@ -81,10 +76,15 @@ const DAYS_AROUND = `
       ORDER BY startsAt, date LIMIT 1 OFFSET 1), 'Z')
   ORDER BY date`;
 
+export const updateSync = ({ logCursor, revision, isSealed }: Sync): Statement => [
+  'UPDATE sync SET logCursor = ?, revision = ?, isSealed = ?',
+  [logCursor, revision, isSealed],
+];
+
 export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
   async readSync() {
     const [row] = await query<RowOf<Sync>>('SELECT * FROM sync');
-    if (!row) throw new Error('The record of the last save is missing.');
+    if (!row) throw new Damage('The record of the last save is missing.');
     return { ...row, isSealed: Boolean(row.isSealed) };
   },
 
@@ -97,15 +97,17 @@ export const ledgerStore = ({ query, batch }: Connection): LedgerStore => ({
   },
 
   async readSettings() {
-    const [[profile], [checkpoint], [pending], rules, apps] = await Promise.all([
+    const [[profile], [checkpoint], [today], [pending], rules, apps] = await Promise.all([
       query<ProfileRow>('SELECT * FROM profile'),
       query<CheckpointRow>('SELECT * FROM checkpoint'),
+      query('SELECT 1 FROM day_sessions WHERE date IN (SELECT date FROM checkpoint)'),
       query<PendingRow>('SELECT * FROM pending_settings'),
       query<RowOf<Rule>>('SELECT * FROM rules ORDER BY sortOrder'),
       query<ProtectedApp>('SELECT * FROM protected_apps ORDER BY label COLLATE NOCASE, packageId'),
     ]);
     if (!profile && !checkpoint) return null;
-    if (!profile || !checkpoint) throw new Error('The stored profile is incomplete.');
+    if (!profile || !checkpoint) throw new Damage('The stored profile is incomplete.');
+    if (!today) throw new Damage(`The record of ${checkpoint.date} is missing.`);
     return {
       profile: toProfile(profile),
       checkpoint: toCheckpoint(checkpoint),

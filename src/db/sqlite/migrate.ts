@@ -1,6 +1,7 @@
 import type { Connection, Statement } from './connection';
 import { firstRelease } from './migrations/001-first-release';
 import { daySearch } from './migrations/002-day-search';
+import { tradesByChange } from './migrations/003-backup';
 import { importRecords } from './migrations/003-import';
 import { journalFilters } from './migrations/003-journal';
 import { timedRules } from './migrations/003-timed-rules';
@@ -15,12 +16,18 @@ const MIGRATIONS: ((connection: Connection) => Steps | Promise<Steps>)[] = [
     ...(await timedRules(connection)),
     ...(await journalFilters(connection)),
     ...importRecords,
+    ...tradesByChange,
   ],
 ];
 
+/** Zero for a new file. */
+export async function readFormat({ query }: Connection): Promise<number> {
+  const [row] = await query<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
 export async function migrate(connection: Connection): Promise<void> {
-  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');
-  const stored = row?.user_version ?? 0;
+  const stored = await readFormat(connection);
   if (stored > MIGRATIONS.length) {
     throw new Error('This data was written by a newer version of Dawnlatch. Update the app.');
   }

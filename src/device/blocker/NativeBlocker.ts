@@ -104,13 +104,10 @@ export interface Spec extends TurboModule {
   readLastSignOfLife(): Promise<NativeClocks | null>;
   /** The packages last published, even if the snapshot is gone. */
   readPackages(): Promise<string[]>;
-  /** Stores a text for the app, whole or not at all. The service never reads it. */
+  /** Writes the file `spare`, whole or not at all. An empty text deletes it. */
   writeSpare(text: string): Promise<void>;
-  /** Empty if there is none. */
-  readSpare(): Promise<string>;
   /** Makes the empty file `seal`. Deleting it records a lock where nothing can be written. */
   makeSeal(): Promise<void>;
-  isSealIntact(): Promise<boolean>;
   /** What the service makes of the snapshot now: missing, damaged, covered or open. */
   readSnapshotState(): Promise<string>;
   /** The latest ten, newest first. */

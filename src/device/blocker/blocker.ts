@@ -16,12 +16,26 @@ export interface Blocker extends Omit<Spec, 'publish' | 'readLog' | 'health' | '
   publish(snapshot: Snapshot): Promise<void>;
   /** Locks without the bridge or free space: the service covers the apps if it has no snapshot. */
   dropSnapshot(): Promise<void>;
-  /** Needs neither the bridge nor free space. */
+  /** This and the next four need neither the bridge nor free space. */
   breakSeal(): Promise<void>;
+  isSealIntact(): Promise<boolean>;
+  readSpare(): Promise<string | null>;
+  hasSnapshot(): Promise<boolean>;
+  /** At any time, by this release or an earlier one. */
+  hasPublished(): Promise<boolean>;
   /** Every entry whose number is above `after`. */
   readLog(after: number): Promise<LogEntry[]>;
   listApps(): Promise<InstalledApp[]>;
   health(): Promise<BlockerHealth>;
+}
+
+type FileName = 'snapshot' | 'packages' | 'spare' | 'seal';
+
+/** The blocker's folder, reached without its bridge. */
+interface Folder {
+  /** Null if there is no such file. */
+  read(name: FileName): Promise<string | null>;
+  delete(name: FileName): Promise<void>;
 }
 
 export const BRIDGE_TIMEOUT_MS = 2000;
@@ -36,10 +50,9 @@ const serviceHealth = z.enum(['running', 'stalled', 'off']);
 const within = async <T>(call: () => Promise<T>, milliseconds = BRIDGE_TIMEOUT_MS): Promise<T> =>
   pTimeout(call(), { milliseconds, message: 'The blocker did not answer.' });
 
-export function createBlocker(
-  native: Spec,
-  deleteFile: (name: 'snapshot' | 'seal') => Promise<void>,
-): Blocker {
+export function createBlocker(native: Spec, folder: Folder): Blocker {
+  const has = async (name: FileName) => (await within(() => folder.read(name))) !== null;
+
   async function readLog(after: number): Promise<LogEntry[]> {
     const read = await within(() => native.readLog(after, ENTRIES_A_CALL));
     const entries = read.map((entry) => ({ ...entry, kind: logKind.parse(entry.kind) }));
@@ -49,15 +62,17 @@ export function createBlocker(
 
   return {
     publish: (snapshot) => within(() => native.publish(snapshot)),
-    dropSnapshot: () => within(() => deleteFile('snapshot')),
+    dropSnapshot: () => within(() => folder.delete('snapshot')),
     readLog,
     readLastSignOfLife: () => within(() => native.readLastSignOfLife()),
     readPackages: () => within(() => native.readPackages()),
     writeSpare: (text) => within(() => native.writeSpare(text)),
-    readSpare: () => within(() => native.readSpare()),
+    readSpare: () => within(() => folder.read('spare')),
     makeSeal: () => within(() => native.makeSeal()),
-    breakSeal: () => within(() => deleteFile('seal')),
-    isSealIntact: () => within(() => native.isSealIntact()),
+    breakSeal: () => within(() => folder.delete('seal')),
+    isSealIntact: () => has('seal'),
+    hasSnapshot: () => has('snapshot'),
+    hasPublished: () => has('packages'),
     readSnapshotState: () => within(() => native.readSnapshotState()),
     readCoverTimings: () => within(() => native.readCoverTimings()),
     eraseRecords: () => within(() => native.eraseRecords()),

@@ -1,8 +1,14 @@
-import { DocumentDirectoryPath, unlink } from 'react-native-fs';
+import { File, Paths } from 'expo-file-system';
 
 import { createBlocker } from './blocker';
 import NativeBlocker from './NativeBlocker';
 
-export const phoneBlocker = createBlocker(NativeBlocker, (name) =>
-  unlink(`${DocumentDirectoryPath}/blocker/${name}`),
-);
+const fileOf = (name: string) => new File(Paths.document, 'blocker', name);
+
+export const phoneBlocker = createBlocker(NativeBlocker, {
+  read: async (name) => (fileOf(name).exists ? fileOf(name).text() : null),
+
+  async delete(name) {
+    if (fileOf(name).exists) fileOf(name).delete();
+  },
+});

@@ -11,16 +11,16 @@ import {
 import { sinkAt, sourceAt } from '../documents/phoneFiles';
 import type { ScreenshotFolder } from './pictureDevice';
 
-const FOLDER = `${DocumentDirectoryPath}/screenshots`;
+export const SCREENSHOTS_PATH = `${DocumentDirectoryPath}/screenshots`;
 
-const pathOf = (name: string) => `${FOLDER}/${name}`;
+const pathOf = (name: string) => `${SCREENSHOTS_PATH}/${name}`;
 const uriOf = (name: string) => `file://${pathOf(name)}`;
 
 export const phoneScreenshots: ScreenshotFolder = {
   uriOf,
 
   async copyIn({ uri }, name) {
-    await mkdir(FOLDER);
+    await mkdir(SCREENSHOTS_PATH);
     await copyFile(uri, pathOf(name));
   },
 
@@ -28,7 +28,7 @@ export const phoneScreenshots: ScreenshotFolder = {
   open: async (name) => ((await exists(pathOf(name))) ? sourceAt(uriOf(name)) : null),
 
   async create(name) {
-    await mkdir(FOLDER);
+    await mkdir(SCREENSHOTS_PATH);
     return sinkAt(uriOf(name));
   },
 
@@ -36,8 +36,9 @@ export const phoneScreenshots: ScreenshotFolder = {
     if (await exists(pathOf(name))) await unlink(pathOf(name));
   },
 
-  list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
+  list: async () => ((await exists(SCREENSHOTS_PATH)) ? readdir(SCREENSHOTS_PATH) : []),
 
   // The time comes as a Date, whatever the library's published types say.
-  revision: async () => ((await exists(FOLDER)) ? Number((await stat(FOLDER)).mtime) : 0),
+  revision: async () =>
+    (await exists(SCREENSHOTS_PATH)) ? Number((await stat(SCREENSHOTS_PATH)).mtime) : 0,
 };

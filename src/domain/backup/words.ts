@@ -12,6 +12,10 @@ const stamp = ({ now, region }: LocalTime) =>
 
 export const backupFileName = (localTime: LocalTime) => `dawnlatch-backup-${stamp(localTime)}.zip`;
 
+export const asideFileName = (localTime: LocalTime) => `dawnlatch-damaged-${stamp(localTime)}.zip`;
+
+export const asideFolderName = (localTime: LocalTime, id: string) => `${stamp(localTime)}-${id}`;
+
 export const csvFileName = (localTime: LocalTime) => `dawnlatch-trades-${stamp(localTime)}.csv`;
 
 /** "7 January 2027" */

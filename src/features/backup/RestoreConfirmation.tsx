@@ -16,10 +16,13 @@ import { JournalSizeFigures } from './JournalSizeFigures';
 
 interface Props {
   summary: BackupSummary;
+  /** What becomes of a damaged database, and of what outlived it. */
+  overDamage: string | undefined;
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer }: Props) {
+export function RestoreConfirmation({ summary, overDamage, onAnswer }: Props) {
+  const { manifest, settings } = summary;
   const region = useRegion();
   const now = useNow('byMinute');
   const replaces = useOverview(({ session }) => session !== null);
@@ -42,8 +45,9 @@ export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer 
       {replaces && (
         <Text color="inkSoft">{`It replaces everything in Dawnlatch on this phone${included}. This cannot be undone.`}</Text>
       )}
+      {!!overDamage && <Text color="inkSoft">{overDamage}</Text>}
       {isStillClosed(settings, now) && <BlockerFirst />}
-      {profile.strict && (
+      {profile.strict && !overDamage && (
         <Notice
           icon="lock-outline"
           message="Strict mode is on in this backup, and applies at once."
@@ -52,9 +56,11 @@ export function RestoreConfirmation({ summary: { manifest, settings }, onAnswer 
       <Card>
         <Text variant="bodyStrong">{`${formatBackupDate(createdAt, region)}, ${formatTime(createdAt, region)}`}</Text>
         <JournalSizeFigures journalSize={manifest} />
-        <Text variant="caption" color="inkSoft">
-          {`With your limits, ${counted(rules.length, 'rule')}, ${counted(apps.length, 'protected app')} and ${counted(reminders.length, 'reminder')}.`}
-        </Text>
+        {!overDamage && (
+          <Text variant="caption" color="inkSoft">
+            {`With your limits, ${counted(rules.length, 'rule')}, ${counted(apps.length, 'protected app')} and ${counted(reminders.length, 'reminder')}.`}
+          </Text>
+        )}
       </Card>
     </Dialog>
   );

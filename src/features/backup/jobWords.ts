@@ -19,6 +19,13 @@ export const EXPORTING: JobWords = {
   failed: 'Nothing was exported',
 };
 
+export const SAVING_ASIDE: JobWords = {
+  ...SAVING,
+  working: 'Saving the files',
+  cancelled: 'Saving cancelled',
+  failed: 'The files were not saved',
+};
+
 export const RESTORING: JobWords = {
   working: 'Reading the backup',
   finishing: 'Putting your journal in place.',
@@ -27,3 +34,5 @@ export const RESTORING: JobWords = {
   ifFailed: 'The backup could not be read or unpacked, which takes free storage of twice its size.',
   reassurance: 'Everything on this phone is as it was.',
 };
+
+export const RECOVERING: JobWords = { ...RESTORING, reassurance: 'Nothing has been deleted.' };

@@ -20,7 +20,7 @@ const NOT_SAVED_YET = {
 
 /** Null when the save started a lock, which Home announces. */
 export function savedToast({ overview, before, date, isEdit, locks }: Save) {
-  if (overview.saveFailure?.hasUnsaved) return NOT_SAVED_YET;
+  if (overview.saveFailure?.unsavedTrades) return NOT_SAVED_YET;
   if (locks || overview.session?.today.access.kind !== before.access.kind) return null;
   if (isEdit) return { title: 'Trade updated' };
   const today = before.day.date;

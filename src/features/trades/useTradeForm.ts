@@ -88,7 +88,7 @@ export function useTradeForm({ initialValues, resumed, stored, onSaved }: Option
   async function save(entry: TradeEntry): Promise<void> {
     const overview = (await weekly.confirm(lock)) && (await command.run({ ...entry, at }));
     if (!overview) return;
-    void draft.finish(!overview.saveFailure?.hasUnsaved);
+    void draft.finish(!overview.saveFailure?.unsavedTrades);
     const locks = lock !== null;
     const toast = savedToast({ overview, before: today, date, isEdit: !!stored, locks });
     if (toast) showToast(toast);

@@ -9,6 +9,7 @@ import { WarningCard } from '@/features/blocker/WarningCard';
 import { StreakButton } from '@/features/history/StreakButton';
 import { WeekStrip } from '@/features/history/WeekStrip';
 import { AppsCard } from '@/features/protected-apps/AppsCard';
+import { StorageWarning } from '@/features/recovery/StorageWarning';
 import { BackToBroker } from '@/features/session/BackToBroker';
 import { ClockNotice } from '@/features/session/ClockNotice';
 import { LimitsLeft } from '@/features/session/LimitsLeft';
@@ -80,6 +81,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       }
     >
       <BlockerWarning />
+      <StorageWarning />
       {!hasApps && (
         <WarningCard
           title="No apps are protected"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupSuggestion } from '@/features/backup/BackupSuggestion';
 import { NewAppQuestion } from '@/features/protected-apps/NewAppQuestion';
 import { LogNudge } from '@/features/session/LogNudge';
 import { UnfinishedTrade } from '@/features/trades/UnfinishedTrade';
@@ -17,6 +18,7 @@ export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>,
     ),
     (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
     (otherwise) => <NewAppQuestion otherwise={otherwise} />,
+    (otherwise) => <BackupSuggestion otherwise={otherwise} onOpen={() => navigate('Backup')} />,
   ];
   return mostPressingFirst.reduceRight<ReactNode>((rest, suggest) => suggest(rest), null);
 }

@@ -10,6 +10,7 @@ import { ExportSection } from '@/features/backup/ExportSection';
 import { JournalSizeFigures } from '@/features/backup/JournalSizeFigures';
 import { LastBackupCard } from '@/features/backup/LastBackupCard';
 import { RestoreRow } from '@/features/backup/RestoreRow';
+import { AsideSection } from '@/features/recovery/AsideSection';
 import { useJournalSize } from '@/store/queries/journal';
 import { space } from '@/theme/tokens';
 
@@ -31,6 +32,7 @@ export function BackupScreen({ navigation }: StackProps<'Backup'>) {
         </RowGroup>
       </Section>
       <ExportSection isEmpty={journalSize?.trades === 0} />
+      <AsideSection />
       <Text variant="caption" color="inkSoft">
         Files go only to the folder you choose, such as Documents. Backups and exports are not
         encrypted, so anyone who has one can read it.

@@ -1,4 +1,4 @@
-import type { DaySession } from '@/domain/model';
+import type { DaySession, Instant } from '@/domain/model';
 
 import type { Runner } from '../runner';
 
@@ -20,3 +20,14 @@ export async function readJournalSize(runner: Runner): Promise<JournalSize> {
 
 export const readEveryDay = async (runner: Runner): Promise<DaySession[]> =>
   (await runner.repository()).readDays({ from: '0000-01-01', to: '9999-12-31' });
+
+export const TRADES_WORTH_A_BACKUP = 20;
+
+/** `since` is when the last backup was made. */
+export async function hasTradesToBackUp(runner: Runner, since: Instant | null): Promise<boolean> {
+  const repository = await runner.repository();
+  // Trades logged under a clock that was ahead would otherwise count after every backup.
+  const span = { startsAt: since ?? 0, endsAt: runner.device.clock.now() };
+  const trades = await repository.countTradesChanged(span, TRADES_WORTH_A_BACKUP);
+  return trades === TRADES_WORTH_A_BACKUP;
+}

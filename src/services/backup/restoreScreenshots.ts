@@ -1,16 +1,19 @@
+import type { Device } from '@/device/device';
 import { Refusal } from '@/domain/refusal';
 
 import { newId } from '../newId';
-import type { Runner } from '../runner';
 import { closing, type TakeChunk } from './files';
 import type { Backup } from './openBackup';
 import { isCopyOf, unpack } from './zipContents';
 import type { ZipEntry } from './zipDirectory';
 
 /** Unpacks a backup's screenshots beside the live ones, and never over one. */
-export async function planScreenshots(runner: Runner, backup: Backup) {
-  const { screenshots } = runner.device;
-  const recorded = new Set(await (await runner.repository()).readScreenshotNames());
+export async function planScreenshots(
+  { screenshots }: Device,
+  backup: Backup,
+  liveNames: string[],
+) {
+  const recorded = new Set(liveNames);
   const taken = new Set([...recorded, ...(await screenshots.list())]);
   const spareNames = new Map(
     [...taken]
@@ -35,7 +38,14 @@ export async function planScreenshots(runner: Runner, backup: Backup) {
     }
   }
 
+  /** As `place`, but it writes nothing. */
+  async function check(name: string): Promise<string | null> {
+    const entry = backup.screenshots.get(name);
+    return entry && (await unpacksWhole(entry, () => undefined)) ? name : null;
+  }
+
   return {
+    check,
     /** Every name that `place` might write to. */
     names: [...backup.screenshots.keys(), ...spareNames.values()],
 
@@ -43,10 +53,8 @@ export async function planScreenshots(runner: Runner, backup: Backup) {
     async place(name: string): Promise<string | null> {
       const entry = backup.screenshots.get(name);
       if (!entry) return null;
-      if (await isHereAlready(name, entry)) {
-        // Read all the same: the trader must hear that a backup is damaged while they can make another.
-        return (await unpacksWhole(entry, () => undefined)) ? name : null;
-      }
+      // Read all the same: the trader must hear that a backup is damaged while they can make another.
+      if (await isHereAlready(name, entry)) return check(name);
       const free = spareNames.get(name) ?? name;
       const file = await screenshots.create(free);
       if (await closing(file, () => unpacksWhole(entry, file.write))) return free;
@@ -55,5 +63,3 @@ export async function planScreenshots(runner: Runner, backup: Backup) {
     },
   };
 }
-
-export type ScreenshotPlan = Awaited<ReturnType<typeof planScreenshots>>;

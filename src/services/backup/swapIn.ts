@@ -8,14 +8,16 @@ import type { Overview } from '../overview';
 import type { Runner } from '../runner';
 import { createPublisher } from '../runner/publish';
 
+export const noAnswer = () =>
+  new Refusal('The blocker did not answer. Close Dawnlatch, open it and try again.');
+
 /** Takes the overview of a catching up that has just run. */
 export function refuseUnlessRestorable({ session, health, saveFailure }: Overview): void {
   const reason = session && whyNotRestore(session.ledger);
   if (reason) throw new Refusal(`${reason}.`);
   if (saveFailure) throw saveFailure.cause;
   // Its unread log would later be counted against the restored days.
-  if (health === 'unreachable')
-    throw new Refusal('The blocker did not answer. Close Dawnlatch, open it and try again.');
+  if (health === 'unreachable') throw noAnswer();
 }
 
 /** Makes the staged journal the live one. The lock is judged again, as time has passed. */

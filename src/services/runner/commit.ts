@@ -1,10 +1,17 @@
 import type { Repository, Stored } from '@/db/repository';
-import type { Blocker } from '@/device/blocker/blocker';
+import type { Device } from '@/device/device';
 import type { Region } from '@/domain/model';
 
 import { createPublisher } from './publish';
-import { spareOf, writeSpare } from './spare';
-import { makeSeal, type Unsaved } from './unsaved';
+import type { Reserve } from './reserve';
+import { spareOf } from './spare';
+import type { Unsaved } from './unsaved';
+
+export interface Stores {
+  device: Device;
+  repository: Repository;
+  reserve: Reserve;
+}
 
 interface Change {
   before: Stored;
@@ -13,26 +20,28 @@ interface Change {
   otherwise: () => Stored;
   /** A lock or a trade stays in force even if it cannot be saved. */
   keeps: 'lock' | 'trade' | null;
-  unsaved: Unsaved | null;
+  unsaved: Unsaved;
   region: Region;
   hasBridge: boolean;
 }
 
-export interface Outcome {
+interface Outcome {
   inForce: Stored;
-  unsaved: Unsaved | null;
+  unsaved: Unsaved;
   isPublished: boolean;
   /** Set if the database refused. */
   failure: { cause: unknown } | null;
 }
 
-async function trySaving(
-  repository: Repository,
-  before: Stored,
-  after: Stored,
-): Promise<Outcome['failure']> {
+const succeeds = (work: Promise<unknown>) =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
+async function trySaving({ repository, reserve }: Stores, before: Stored, after: Stored) {
   try {
-    await repository.save(before, after);
+    await reserve.withRoom(() => repository.save(before, after));
     return null;
   } catch (cause) {
     // A batch can report failure after it has committed.
@@ -41,44 +50,43 @@ async function trySaving(
   }
 }
 
+/** The database must know of a seal at once, since the very next command may have to break it. */
+async function makeSeal(stores: Stores, saved: Stored): Promise<Unsaved['seal']> {
+  if (!(await succeeds(stores.device.blocker.makeSeal()))) return 'missing';
+  await trySaving(stores, saved, { ...saved, isSealed: true });
+  return 'intact';
+}
+
 /** Saves a command's change and tells the blocker. A failed write withdraws no lock and no trade. */
-export async function commit(
-  repository: Repository,
-  blocker: Blocker,
-  change: Change,
-): Promise<Outcome> {
-  const { before, keeps, unsaved, hasBridge } = change;
-  const publisher = createPublisher(blocker, before, change.region, hasBridge);
-  const seal = hasBridge && unsaved?.seal === 'absent' ? await makeSeal(blocker) : unsaved?.seal;
-  const after = { ...change.after, isSealed: seal ? seal !== 'absent' : before.isSealed };
-  const spare = spareOf(before, after);
+export async function commit(stores: Stores, change: Change): Promise<Outcome> {
+  const { device, reserve } = stores;
+  const { before, keeps, unsaved, region, hasBridge } = change;
+  const publisher = createPublisher(device.blocker, before, region, hasBridge, reserve.withRoom);
+  const spare = spareOf(before, change.after);
+  const text = spare ? JSON.stringify(spare) : '';
+  const writeSpare = async () =>
+    hasBridge && succeeds(reserve.withRoom(() => device.blocker.writeSpare(text)));
 
-  await publisher.beforeSaving(after);
-  const isSpared = keeps !== null && hasBridge && (await writeSpare(blocker, spare));
-  const failure = await trySaving(repository, before, after);
-
-  if (!failure) {
-    const isBroken = seal === 'broken' || seal === 'found_broken';
-    const [isPublished, mended] = await Promise.all([
-      publisher.saved(after),
-      isBroken ? makeSeal(blocker) : seal,
-      hasBridge && !isSpared && writeSpare(blocker, spare),
-    ]);
-    return {
-      inForce: after,
-      unsaved: mended ? { spare: null, seal: mended } : null,
-      isPublished,
-      failure,
-    };
-  }
-
-  if (!keeps) {
-    const inForce = change.otherwise();
-    return { inForce, unsaved, isPublished: await publisher.notSaved(inForce), failure };
-  }
-
+  await publisher.beforeSaving(change.after);
+  const isSpared = keeps !== null && (await writeSpare());
   const breaksSeal = keeps === 'lock' && !isSpared;
-  if (breaksSeal) await blocker.breakSeal().catch(() => undefined);
-  const kept: Unsaved = { spare, seal: breaksSeal ? 'broken' : (seal ?? 'absent') };
-  return { inForce: after, unsaved: kept, isPublished: await publisher.notSaved(after), failure };
+  if (breaksSeal) await succeeds(device.blocker.breakSeal());
+  const seal = breaksSeal ? 'missing' : unsaved.seal;
+  const after = { ...change.after, isSealed: seal === 'intact' };
+  const failure = await trySaving(stores, before, after);
+
+  if (failure) {
+    const inForce = keeps ? after : change.otherwise();
+    const isPublished = await publisher.notSaved(inForce);
+    return { inForce, unsaved: keeps ? { spare, seal } : unsaved, isPublished, failure };
+  }
+
+  const [isPublished, hasSpare] = await Promise.all([
+    publisher.saved(after),
+    isSpared || writeSpare(),
+    reserve.takeIfRoom(),
+  ]);
+  const renewSeal = async () => (hasSpare ? makeSeal(stores, after) : 'missing');
+  const left: Unsaved = { spare: null, seal: after.isSealed ? 'intact' : await renewSeal() };
+  return { inForce: after, unsaved: left, isPublished, failure };
 }

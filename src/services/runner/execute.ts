@@ -1,13 +1,14 @@
-import type { Repository, Stored } from '@/db/repository';
-import type { Device } from '@/device/device';
+import isEqual from 'fast-deep-equal';
+
+import type { Stored } from '@/db/repository';
 import { settle } from '@/domain/lock/catchUp';
 import type { Ledger } from '@/domain/lock/ledger';
 import { newLockOf } from '@/domain/lock/newLock';
-import type { LocalTime, Region } from '@/domain/model';
+import type { LocalTime, Region, Trade } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 
 import { askBlocker } from './askBlocker';
-import { commit } from './commit';
+import { commit, type Stores } from './commit';
 import { loadLedger, type Scope } from './loadLedger';
 import { readUnsaved, type Unsaved } from './unsaved';
 
@@ -35,6 +36,11 @@ const inCurrencyOf = (ledger: Ledger | null, region: Region): Region => ({
   currency: ledger?.profile.currency ?? null,
 });
 
+function countUnsaved(stored: Stored, { ledger }: Stored): number {
+  const isSaved = (trade: Trade) => stored.ledger?.trades.some((other) => isEqual(other, trade));
+  return ledger?.trades.filter((trade) => !isSaved(trade)).length ?? 0;
+}
+
 /** What one command leaves for the next. */
 export interface Memory {
   /** Null until it has been read. */
@@ -44,22 +50,17 @@ export interface Memory {
 }
 
 /** One command, from asking the blocker to publishing. */
-export async function execute(
-  { blocker, clock }: Device,
-  repository: Repository,
-  command: Command,
-  memory: Memory,
-) {
+export async function execute(stores: Stores, command: Command, memory: Memory) {
+  const { device, repository } = stores;
+  const { blocker, clock } = device;
   const phoneRegion = clock.region();
   const [report, sync, settings] = await Promise.all([
     askBlocker(blocker, memory.logCursor, command.findsApps ?? false),
     repository.readSync(),
     repository.readSettings(),
   ]);
-  const { health } = report;
-  const unsaved =
-    memory.unsaved ?? (report.news && (await readUnsaved(blocker, sync, settings?.profile.id)));
-  const seen = unsaved?.spare ?? sync;
+  const unsaved = memory.unsaved ?? (await readUnsaved(blocker, sync, settings?.profile.id));
+  const seen = unsaved.spare ?? sync;
   const news = report.news && {
     ...report.news,
     entries: report.news.entries.filter((entry) => entry.number > seen.logCursor),
@@ -84,21 +85,25 @@ export async function execute(
     revision: sync.revision + 1,
   });
   const locks = current && decided && decided !== current && newLockOf(current, decided, region);
-  const outcome = await commit(repository, blocker, {
+  const keeps = locks ? 'lock' : command.logsTrade && !refusal ? 'trade' : null;
+  const outcome = await commit(stores, {
     before,
     after: settled(decided),
     otherwise: () => settled(current),
-    keeps: locks ? 'lock' : command.logsTrade && !refusal ? 'trade' : null,
+    keeps,
     unsaved,
     region,
     hasBridge: news !== null,
   });
-  const isLost = outcome.failure && decided !== current && !locks && !command.logsTrade;
+  const { failure, isPublished, inForce } = outcome;
+  const isLost = failure && decided !== current && !keeps;
   return {
     ...outcome,
     before,
     region,
-    health,
-    error: refusal ?? (isLost ? outcome.failure?.cause : null),
+    // A disk that takes no save takes no snapshot either, which is not the blocker's fault.
+    health: isPublished || failure ? report.health : 'unreachable',
+    unsavedTrades: failure ? countUnsaved(before, inForce) : 0,
+    error: refusal ?? (isLost ? failure.cause : null),
   };
 }

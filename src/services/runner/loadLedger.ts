@@ -20,7 +20,7 @@ export interface Scope {
 
 interface Request extends Scope {
   settings: Omit<Calendar, 'days'>;
-  unsaved: Unsaved | null;
+  unsaved: Unsaved;
   news: BlockerNews | null;
   /** By the phone's clock. */
   localTime: LocalTime;
@@ -37,7 +37,7 @@ async function readDays(
   dates: DayDate[],
 ): Promise<DaySession[]> {
   const { settings, unsaved, news, localTime, tradeAt = null } = request;
-  const { checkpoint } = unsaved?.spare?.ledger ?? settings;
+  const { checkpoint } = unsaved.spare?.ledger ?? settings;
   const { startsAt, endsAt } = timeInPlay(checkpoint, news, localTime.now);
   const lists = await Promise.all([
     repository.readDaysAround({
@@ -69,7 +69,7 @@ export async function loadLedger(
   request: Request,
 ): Promise<{ stored: Ledger; current: Ledger }> {
   const { settings, unsaved, news, localTime, tradeId, tradeAt = null } = request;
-  const spare = unsaved?.spare;
+  const spare = unsaved.spare;
   const trade = tradeId ? await repository.readTrade(tradeId) : null;
   const tradeDates = [...(trade ? [trade.sessionDate] : []), ...(spare?.tradeDates ?? [])];
   const spareDates = spare
@@ -80,7 +80,7 @@ export async function loadLedger(
   const known = spare
     ? { ...spare.ledger, days: daysWithSpare(days, spare) }
     : { ...settings, days };
-  const safe = unsaved?.seal === 'found_broken' ? closeSession(known, 'precaution') : known;
+  const safe = unsaved.seal === 'found_broken' ? closeSession(known, 'precaution') : known;
   const calendar = catchUpCalendar(safe, news, localTime);
 
   const sessionDate = calendar.checkpoint.date;

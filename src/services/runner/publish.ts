@@ -8,6 +8,8 @@ import { type Ledger, limitsInForce } from '@/domain/lock/ledger';
 import { snapshotOf } from '@/domain/lock/snapshot';
 import type { Region } from '@/domain/model';
 
+import type { Reserve } from './reserve';
+
 /** With neither the bridge nor the file system there is nothing left to try. */
 export const dropSnapshot = (blocker: Blocker) => blocker.dropSnapshot().catch(() => undefined);
 
@@ -26,6 +28,7 @@ export function createPublisher(
   before: Stored,
   region: Region,
   hasBridge = true,
+  withRoom: Reserve['withRoom'] = (write) => write(),
 ) {
   let published: Snapshot | null = null;
 
@@ -33,7 +36,7 @@ export function createPublisher(
   async function publish(snapshot: Snapshot, { ledger }: Stored): Promise<boolean> {
     if (isEqual(snapshot, published)) return true;
     try {
-      if (hasBridge) await blocker.publish(snapshot);
+      if (hasBridge) await withRoom(() => blocker.publish(snapshot));
       published = hasBridge ? snapshot : null;
     } catch {
       published = null;

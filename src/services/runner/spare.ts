@@ -65,17 +65,10 @@ export const tradesWithSpare = (
   ...ledger.trades,
 ];
 
-/** Says whether it was written. */
-export const writeSpare = (blocker: Blocker, spare: Spare | null): Promise<boolean> =>
-  blocker.writeSpare(spare ? JSON.stringify(spare) : '').then(
-    () => true,
-    () => false,
-  );
-
 export async function readSpare(blocker: Blocker): Promise<Spare | null> {
   const text = await blocker.readSpare();
   try {
-    return JSON.parse(text) as Spare;
+    return text === null ? null : (JSON.parse(text) as Spare);
   } catch {
     return null;
   }

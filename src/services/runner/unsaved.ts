@@ -8,31 +8,25 @@ export interface Unsaved {
   /** Changes that are in force, and wait to be saved. */
   spare: Spare | null;
   /**
-   * The seal is a file that is deleted when a lock can be written nowhere. `found_broken` means
-   * that an earlier run did so, and took what it knew with it.
+   * The seal is a file that is deleted when a lock cannot be written to the spare. `found_broken`
+   * means that an earlier run did so and saved nothing after, so it took the lock with it.
    */
-  seal: 'intact' | 'absent' | 'broken' | 'found_broken';
+  seal: 'intact' | 'missing' | 'found_broken';
 }
 
-/** What an earlier run left unsaved. Null if the bridge did not say. */
+/** From an update until the first save there is no seal, and a deleted snapshot says the same. */
+const wasLockLost = async (blocker: Blocker, { isSealed, revision }: Sync) =>
+  revision === 0 ? (await blocker.hasPublished()) && !(await blocker.hasSnapshot()) : isSealed;
+
+/** What an earlier run left unsaved. No command can be decided without knowing it. */
 export async function readUnsaved(
   blocker: Blocker,
   sync: Sync,
   profileId?: string,
-): Promise<Unsaved | null> {
-  try {
-    const [spare, isIntact] = await Promise.all([readSpare(blocker), blocker.isSealIntact()]);
-    const isAhead =
-      spare && spare.revision > sync.revision && spare.ledger.profile.id === profileId;
-    const missing = sync.isSealed ? 'found_broken' : 'absent';
-    return { spare: isAhead ? spare : null, seal: isIntact ? 'intact' : missing };
-  } catch {
-    return null;
-  }
+): Promise<Unsaved> {
+  const [left, isIntact] = await Promise.all([readSpare(blocker), blocker.isSealIntact()]);
+  const isAhead = left && left.revision > sync.revision && left.ledger.profile.id === profileId;
+  const spare = isAhead ? left : null;
+  if (isIntact) return { spare, seal: 'intact' };
+  return { spare, seal: (await wasLockLost(blocker, sync)) ? 'found_broken' : 'missing' };
 }
-
-export const makeSeal = (blocker: Blocker): Promise<Unsaved['seal']> =>
-  blocker.makeSeal().then(
-    () => 'intact',
-    () => 'absent',
-  );

@@ -12,6 +12,9 @@ export const keys = {
   trade: (tradeId: string) => ['trade', tradeId],
   habits: ['habits'],
   journalSize: ['journalSize'],
+  backupDue: (since: number | null) => ['backupDue', since],
+  remains: ['remains'],
+  aside: ['aside'],
 
   periods: (unit: PeriodUnit) => ['periods', unit],
   dayDetails: (date: DayDate) => ['dayDetails', date],

@@ -162,11 +162,7 @@ class CoreMailbox(private val system: dynamic, files: dynamic) {
 
     fun writeSpare(text: String) = mailbox.writeSpare(text)
 
-    fun readSpare() = mailbox.readSpare()
-
     fun makeSeal() = mailbox.makeSeal()
-
-    fun isSealIntact() = mailbox.isSealIntact()
 
     fun readSnapshotState() = mailbox.readSnapshotState(clocksOf(system.clocks()))
 
