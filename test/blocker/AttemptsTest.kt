@@ -164,4 +164,22 @@ class AttemptsTest {
         listOf(false, true).forEach(::switchScreen)
         expectLog("visit", "visit")
     }
+
+    fun `a swipe home that is let go is no attempt, but coming back a second later is`() = with(open) {
+        val broker = launch(BROKER)
+        pass(DAY)
+        for ((away, attempts) in listOf(999L to 0, 999L to 0, 1000L to 1)) {
+            launch(LAUNCHER)
+            pass(away)
+            guard.look()
+            display(broker)
+            expect(BROKER, attempts = attempts)
+        }
+    }
+
+    fun `an upright launcher takes the place of either half of a sideways screen`() = with(closed) {
+        display(window(NOTES, SIDEWAYS.copy(right = 1190)), window(BROKER, SIDEWAYS.copy(left = 1210)))
+        listOf(LAUNCHER, BROKER).forEach(::launch)
+        expect(BROKER, attempts = 2)
+    }
 }

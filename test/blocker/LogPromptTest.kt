@@ -120,4 +120,21 @@ class LogPromptTest {
         comeBack()
         assertEquals("Step away for a bit", cover.words.title)
     }
+
+    fun `a swipe home that is let go does not bring it up over an order`() = with(waiting) {
+        launch(BROKER)
+        pass(HOUR)
+        val order = window(BROKER, DIALOG)
+        for (shown in listOf(order, window(LAUNCHER), order)) display(shown)
+        expectAsked()
+        expectLog("visit")
+    }
+
+    fun `a swipe home that is let go does not dismiss it`() = with(due) {
+        val broker = launch(BROKER)
+        launch(LAUNCHER)
+        expectAsked()
+        display(broker)
+        expectAsked(BROKER)
+    }
 }

@@ -221,4 +221,20 @@ class WindowsTest {
         guard.windowsChanged(BROKER, windows[0].id)
         expect(BROKER, attempts = 1)
     }
+
+    fun `an app stays hidden behind a dialog that is slow to say whose it is`() = with(phone) {
+        launch(BROKER)
+        for ((owner, covered) in listOf(BROKER to listOf(WHOLE), NOTES to emptyList())) {
+            display(window(null, DIALOG))
+            assertEquals(listOf(WHOLE), covers.map { it.bounds })
+            guard.windowsChanged(owner, windows[0].id)
+            assertEquals(covered, covers.map { it.bounds })
+        }
+    }
+
+    fun `no cover is left on a nameless app that is a little smaller`() = with(phone) {
+        launch(BROKER)
+        display(window(null, WHOLE.copy(top = 80)))
+        expect(attempts = 1)
+    }
 }
