@@ -1,7 +1,7 @@
 # A fresh install, through the checklist and a loss, to a lock that outlasts a restart.
-# It erases the app's data. Android suspends accessibility services while Maestro drives the phone,
-# so the overlay is not here: docs/first-run.md checks it by hand.
-appId: app.dawnlatch
+# It erases the app's data, so it runs on the debug build. Android suspends accessibility services
+# while Maestro drives the phone, so the overlay is not here: docs/first-run.md checks it by hand.
+appId: app.dawnlatch.debug
 name: Lock cycle
 env:
   PROTECTED_APP: ${PROTECTED_APP || "Clock"}

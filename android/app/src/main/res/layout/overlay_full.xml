@@ -62,13 +62,13 @@
                 <LinearLayout
                     style="@style/overlay_column"
                     android:layout_gravity="center"
-                    android:paddingHorizontal="24dp">
+                    android:paddingHorizontal="20dp">
 
                     <TextView
                         android:id="@+id/overlay_label"
                         style="@style/overlay_eyebrow" />
 
-                    <!-- In dp: the figure is already large, and must stay inside the ring. -->
+                    <!-- In dp: the figure must stay inside the ring, and is 210 wide from 100 hours. -->
                     <TextView
                         android:id="@+id/overlay_countdown"
                         style="@style/overlay_figure"
