@@ -39,7 +39,7 @@ export type NativePeriod = {
 export type NativeLease = {
   from: number;
   until: number;
-  /** While clock moves total less than this, a clock before `from` is read as real time. */
+  /** While clock moves total less than this, time is not taken to have gone back. */
   slack: number;
 };
 

@@ -29,7 +29,7 @@ export const accessFor = (
   since: Instant,
   until: Instant,
   endsToday = false,
-): Access => ({ ...situation, ...ACCESS_TABLE[situation.kind], since, until, endsToday });
+): Access => ({ since, until, endsToday, ...situation, ...ACCESS_TABLE[situation.kind] });
 
 /** A clock that is set back to an earlier day does not end it. */
 export function runningPause({ checkpoint }: Calendar): Pause | null {
@@ -51,6 +51,10 @@ export function accessKindOf(calendar: Calendar): AccessKind {
 
 /** The part of `accessOf` that needs no times worked out. */
 export const termsOf = (calendar: Calendar): Terms => ACCESS_TABLE[accessKindOf(calendar)];
+
+/** As `Terms.holding`. A pause also holds on an earlier day that the clock was set back to. */
+export const holdingOf = (calendar: Calendar): string | null =>
+  termsOf(calendar).holding ?? (runningPause(calendar) && ACCESS_TABLE.paused.holding);
 
 export function refuseUnlessAllowed(calendar: Calendar, action: Action): void {
   const reason = termsOf(calendar).refuses[action];

@@ -1,6 +1,7 @@
 import type { CoverWords } from '../blocker';
 import type { Region } from '../model';
-import { formatTime } from '../time/words';
+import { calendarDate } from '../time/dates';
+import { calendarDateAt, formatTime } from '../time/words';
 import type { Access } from './access';
 import type { AccessKind } from './accessTable';
 import { closeWords } from './limitTable';
@@ -19,8 +20,15 @@ const DAY_OFF_REASONS = {
   weekly_loss: 'You reached your weekly loss limit.',
 };
 
+/** The cover keeps its words for the whole lock, so one that runs past midnight names the day. */
+function formatSince({ since, until }: Access, region: Region): string {
+  const [time, date] = [formatTime(since, region), calendarDateAt(since, region)];
+  const isOneDay = date === calendarDateAt(until - 1, region);
+  return isOneDay ? time : `${time} on ${calendarDate(date).format('dddd')}`;
+}
+
 function pauseReason(access: Access & { kind: 'paused' }, region: Region): string {
-  const since = formatTime(access.since, region);
+  const since = formatSince(access, region);
   switch (access.cause) {
     case 'losses':
       return `Your loss at ${since} started a pause.`;
@@ -66,7 +74,7 @@ export function lockWordsOf(access: Access, region: Region): CoverWords | null {
       return {
         look: 'ring',
         title: '{app} is locked',
-        reason: `${closeWords(access.cause).ended} at ${formatTime(access.since, region)}.`,
+        reason: `${closeWords(access.cause).ended} at ${formatSince(access, region)}.`,
         countdownLabel: 'New day in',
         note: 'The market will be there tomorrow.',
       };

@@ -2,7 +2,7 @@ import type { BlockerHealth, LogEntry } from '../blocker';
 import type { AppChoice, ClockReading, Instant, LocalTime, Region, Span } from '../model';
 import { dropStaleTicks } from './checklist';
 import type { Checkpoint } from './checkpoint';
-import { followClock, timeWithoutReading } from './clock';
+import { followClock, rejoinIfBack, timeWithoutReading } from './clock';
 import { capDeadlines } from './deadlines';
 import { importLog, noteStopped } from './importLog';
 import { type Calendar, dayInForce, type Ledger, withCheckpoint, withToday } from './ledger';
@@ -70,7 +70,7 @@ export function settle(decided: Ledger, report: BlockerReport, region: Region): 
   const { health, news, tradingApps } = report;
   // A ledger that this command began has seen no clocks yet.
   const reading = decided.checkpoint.reading ?? news?.reading ?? null;
-  const timed = withCheckpoint(decided, { reading });
+  const timed = rejoinIfBack(withCheckpoint(decided, { reading }), region.zone);
   const ledger = settleDay(
     tradingApps ? noteInstalledApps(timed, tradingApps) : timed,
     region.zone,

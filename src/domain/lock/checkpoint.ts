@@ -24,6 +24,8 @@ export interface Checkpoint {
   clockOffset: number;
   /** The sizes of the clock's moves during the day in force, added up. */
   movedToday: number;
+  /** Strict mode ignored one, so this day runs on real time even if strict mode ends first. */
+  movedInStrict: boolean;
   /** How far the clock's recent moves have left it ahead, and when the last one was. */
   lead: { by: number; at: SteadyTime } | null;
   /** The log could not be read, so its next entries may be older than the last command. */
@@ -52,6 +54,7 @@ export const firstCheckpoint = (date: DayDate, { now, region }: LocalTime): Chec
   steady: 0,
   clockOffset: 0,
   movedToday: 0,
+  movedInStrict: false,
   lead: null,
   missedLog: false,
   blockerDown: null,

@@ -1,10 +1,21 @@
+import { resetOf } from '../time/reset';
+import { byTheHours } from './access';
+import { placeEarlierDay } from './placeDay';
 import type { ClockReading, Instant } from '../model';
 import { addDays, isWithin } from '../time/dates';
 import { DAY, MINUTE, SECOND } from '../time/units';
 import type { Checkpoint } from './checkpoint';
 import { DAYS_AHEAD } from './comingDays';
 import { noteEvent } from './events';
-import { type Calendar, dayInForce, isClosed, withCheckpoint, withDay, withToday } from './ledger';
+import {
+  type Calendar,
+  dayInForce,
+  dayOn,
+  isClosed,
+  withCheckpoint,
+  withDay,
+  withToday,
+} from './ledger';
 import { noteDowntime } from './outages';
 import { rollDay } from './rollDay';
 import { realTimeBetween, timeOfReading } from './steadyTime';
@@ -20,6 +31,10 @@ const SETTLES_AFTER_MS = 30 * DAY;
 /** The app's time is ignoring a move of the clock that is large enough to mention. */
 export const isClockMoved = ({ clockOffset, movedToday }: Checkpoint): boolean =>
   clockOffset !== 0 && movedToday >= SMALL_MOVES_MS;
+
+/** Whether the day in force goes on as it is wherever the clock is moved. */
+export const runsOnRealTime = ({ profile, checkpoint }: Calendar): boolean =>
+  profile.strict || checkpoint.movedInStrict || checkpoint.clockOffset > 0;
 
 const leadOf = ({ lead, steady }: Checkpoint) =>
   lead && steady - lead.at < SETTLES_AFTER_MS ? lead.by : 0;
@@ -38,21 +53,47 @@ function dropDaysToCome<T extends Calendar>(calendar: T): T {
   return { ...calendar, days };
 }
 
-/** A day that ignored the clock has run its time, so the clock's day applies again. */
+/** A day that ignored the clock has run its time, or the clock has come back to it. */
 function rejoinClock<T extends Calendar>(calendar: T, zone: string): T {
   const day = dayInForce(calendar);
-  const wall = day.endsAt + calendar.checkpoint.clockOffset;
+  const wall = calendar.checkpoint.now + calendar.checkpoint.clockOffset;
   let rejoined = withCheckpoint(calendar, { clockOffset: 0 });
-  if (calendar.profile.strict && isWithin(day, wall)) {
+  if (runsOnRealTime(calendar) && isWithin(day, wall)) {
     rejoined = withToday(rejoined, { endsAt: wall });
     rejoined = withDay(rejoined, addDays(day.date, 1), { startsAt: wall });
   }
-  return dropDaysToCome(rollDay(endStrictIfDue(rejoined), wall, zone));
+  return dropDaysToCome(rollDay(rejoined, wall, zone));
 }
 
 function runFor<T extends Calendar>(calendar: T, length: number): T {
-  const { now, steady } = calendar.checkpoint;
-  return withCheckpoint(calendar, { now: now + length, steady: steady + length });
+  const { now, steady, reading: last } = calendar.checkpoint;
+  // Deadlines are turned into times through the reading, so it must keep up.
+  const reading = last && { ...last, wall: last.wall + length, elapsed: last.elapsed + length };
+  return withCheckpoint(calendar, { now: now + length, steady: steady + length, reading });
+}
+
+/** The start of the day, or of the part of an open day that its hours put it in. */
+function startOfStretch(calendar: Calendar): Instant {
+  const day = dayInForce(calendar);
+  return day.state === 'open' ? byTheHours(day, calendar.checkpoint.now).since : day.startsAt;
+}
+
+/** How long a clock that was set back takes to come to where it applies again. */
+function timeToComeBack(calendar: Calendar): number {
+  const { now, clockOffset } = calendar.checkpoint;
+  if (clockOffset === 0 || runsOnRealTime(calendar)) return Infinity;
+  return Math.max(0, startOfStretch(calendar) - now - clockOffset);
+}
+
+/** A command can take away the edge that a correction was being ignored for. */
+export const rejoinIfBack = <T extends Calendar>(calendar: T, zone: string): T =>
+  timeToComeBack(calendar) === 0 ? rejoinClock(calendar, zone) : calendar;
+
+/** Skips to the start of the day in which `length` runs out, since a day can be fixed as it begins. */
+function skipDays<T extends Calendar>(calendar: T, length: number, zone: string): T {
+  const { now } = calendar.checkpoint;
+  const last = placeEarlierDay(calendar.days, now + length, resetOf(calendar.profile, zone));
+  return runFor(calendar, Math.max(0, dayOn(last, last.date).startsAt - now));
 }
 
 /** Lets real time pass with the clock untouched. While the blocker is down, each day is visited. */
@@ -62,25 +103,25 @@ function passTime<T extends Calendar>(stored: T, length: number, zone: string): 
   for (let days = 0; ; days++) {
     const left = until - calendar.checkpoint.steady;
     const leftOfDay = Math.max(0, dayInForce(calendar).endsAt - calendar.checkpoint.now);
-    const step = Math.min(left, leftOfDay);
-    calendar = runFor(noteDowntime(calendar, step, zone), step);
-    if (left < leftOfDay) return endStrictIfDue(calendar);
+    const toNextChange = Math.min(leftOfDay, timeToComeBack(calendar));
+    const step = Math.min(left, toNextChange);
+    calendar = endStrictIfDue(runFor(noteDowntime(calendar, step, zone), step));
+    if (left < toNextChange) return calendar;
 
     if (calendar.checkpoint.clockOffset !== 0) {
       calendar = rejoinClock(calendar, zone);
     } else {
       const visitsNext = calendar.checkpoint.blockerDown !== null && days < DAYS_AHEAD;
-      calendar = endStrictIfDue(visitsNext ? calendar : runFor(calendar, left - step));
+      if (!visitsNext) calendar = endStrictIfDue(skipDays(calendar, left - step, zone));
       calendar = rollDay(calendar, calendar.checkpoint.now, zone);
     }
   }
 }
 
 /** Whether the day in force goes on as it was, now that the clock has been moved to `wall`. */
-function ignoresMoveTo(calendar: Calendar, wall: Instant, isSmall: boolean): boolean {
-  const day = dayInForce(calendar);
-  return calendar.profile.strict || (wall < day.startsAt && (isClosed(day) || isSmall));
-}
+const ignoresMoveTo = (calendar: Calendar, wall: Instant, isSmall: boolean): boolean =>
+  runsOnRealTime(calendar) ||
+  ((isSmall || isClosed(dayInForce(calendar))) && wall < startOfStretch(calendar));
 
 function takeMove<T extends Calendar>(calendar: T, wall: Instant, by: number, zone: string): T {
   const { checkpoint } = calendar;
@@ -109,14 +150,12 @@ export function followClock<T extends Calendar>(
 
   const passed = passTime(stored, realTimeBetween(last, reading), lastZone ?? zone);
   const calendar = withCheckpoint(passed, { reading });
-  const { now, clockOffset: offset } = calendar.checkpoint;
-  const move = wall - offset - now;
+  const { now, clockOffset } = calendar.checkpoint;
+  const move = wall - clockOffset - now;
   if (Math.abs(move) >= READING_SLACK_MS) return takeMove(calendar, wall, move, zone);
 
   const day = dayInForce(calendar);
-  const ranIntoDay = offset < 0 && wall >= day.startsAt && !calendar.profile.strict;
-  const clockOffset = ranIntoDay ? 0 : offset;
-  const timed = withCheckpoint(calendar, { clockOffset, now: wall - clockOffset });
+  const timed = withCheckpoint(calendar, { now: wall - clockOffset });
   // Placing a day is slow, and a long log has many readings in each.
   const isSameDay = zone === lastZone && isWithin(day, timed.checkpoint.now);
   return isSameDay ? timed : rollDay(timed, timed.checkpoint.now, zone);

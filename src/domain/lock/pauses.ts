@@ -12,10 +12,11 @@ export const BREAK_MINUTES = [15, 30, 60];
 function startPause(ledger: Ledger, cause: Pause['cause'], minutes: number): Ledger {
   const { checkpoint } = ledger;
   const startedAt = deadlineAfter(checkpoint, 0);
-  const pause = { cause, date: checkpoint.date, startedAt, endsAt: startedAt + minutes * MINUTE };
+  const running = runningPause(ledger);
+  const { date } = running ?? checkpoint;
+  const pause = { cause, date, startedAt, endsAt: startedAt + minutes * MINUTE };
   const length = Math.min(minutes * MINUTE, dayInForce(ledger).endsAt - checkpoint.now);
   const noted = noteEvent(ledger, { kind: cause, length });
-  const running = runningPause(ledger);
   return running && running.endsAt >= pause.endsAt ? noted : withCheckpoint(noted, { pause });
 }
 

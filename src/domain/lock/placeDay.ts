@@ -51,7 +51,9 @@ function refit(day: DaySession, gap: Gap, at: Instant, reset: Reset): DaySession
   if (day.limitsSnapshot) return day;
 
   const date = dateAt(at, reset);
-  if (date < day.date && (!gap.before || date > gap.before.date)) {
+  // Its trades are filed under its date, so a day that has any keeps it.
+  const isFree = day.tally.trades === 0 && (!gap.before || date > gap.before.date);
+  if (date < day.date && isFree) {
     return { ...day, date, startsAt: startIn(gap, date, reset), endsAt: endIn(gap, date, reset) };
   }
   const end = endIn(gap, day.date, reset);

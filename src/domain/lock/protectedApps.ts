@@ -1,6 +1,6 @@
 import type { AppChoice, ProtectedApp } from '../model';
 import { Refusal } from '../refusal';
-import { termsOf } from './access';
+import { holdingOf } from './access';
 import { type Calendar, dayInForce, isClosed, withToday } from './ledger';
 import { afterCoolingOff } from './strictMode';
 
@@ -36,7 +36,7 @@ export function keepClosedApps<T extends Calendar>(stored: T): T {
 export function chooseApps<T extends Calendar>(calendar: T, chosen: readonly AppChoice[]): T {
   const wanted = new Map(chosen.map((app) => [app.packageId, ticked(calendar, app)]));
   const unticked = calendar.apps.filter((app) => !wanted.has(app.packageId));
-  const { holding } = termsOf(calendar);
+  const holding = holdingOf(calendar);
   if (holding && unticked.some((app) => app.leavesAt === null)) {
     throw new Refusal(`Apps cannot be removed ${holding}.`);
   }

@@ -1,6 +1,6 @@
 import type { DayDate, Instant } from '../model';
 import { resetOf } from '../time/reset';
-import { accessKindOf, termsOf } from './access';
+import { accessKindOf, holdingOf } from './access';
 import { noteOnce } from './events';
 import { fixDay } from './fixDay';
 import { type Calendar, dayInForce, limitsInForce, withCheckpoint, withToday } from './ledger';
@@ -22,6 +22,7 @@ function enterDay<T extends Calendar>(calendar: T, date: DayDate): T {
       ticks: [],
       unloggedVisit: null,
       movedToday: 0,
+      movedInStrict: false,
       timeOff: timeOff.filter(({ endsAt, isLifted }) => endsAt > steady && !isLifted),
     }),
   );
@@ -50,14 +51,18 @@ function fixEarly<T extends Calendar>(calendar: T, zone: string): T {
 }
 
 const releaseApps = <T extends Calendar>(calendar: T): T =>
-  termsOf(calendar).holding
+  holdingOf(calendar)
     ? calendar
     : { ...calendar, apps: calendar.apps.filter((app) => !hasLeft(calendar, app)) };
 
 /** Makes the day that governs the app's time `now` the day in force. */
 export function rollDay<T extends Calendar>(stored: T, now: Instant, zone: string): T {
+  const { clockOffset, movedInStrict } = stored.checkpoint;
   const seen = withCheckpoint(stored, { now, zone });
-  const current = seen.checkpoint.clockOffset === 0 ? toClocksDay(seen, now, zone) : seen;
+  const current =
+    clockOffset === 0
+      ? toClocksDay(seen, now, zone)
+      : withCheckpoint(seen, { movedInStrict: movedInStrict || seen.profile.strict });
   return keepClosedApps(fixEarly(applyPending(current), zone));
 }
 

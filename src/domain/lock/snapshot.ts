@@ -4,12 +4,12 @@ import type { CoverWords, Snapshot } from '../blocker';
 import type { Region } from '../model';
 import { termsOf } from './access';
 import { lockWordsOf } from './accessWords';
-import { isClockMoved, SMALL_MOVES_MS } from './clock';
+import { isClockMoved, runsOnRealTime, SMALL_MOVES_MS } from './clock';
 import { dayInForce, type Ledger, limitsInForce } from './ledger';
 import { limitUsageOf } from './limitUsage';
 import { newcomersOf } from './newApps';
 import { timeOf, timeOfReading } from './steadyTime';
-import { type Period, runsOnRealTime, timelineOf } from './timeline';
+import { type Period, clockCountsFrom, timelineOf } from './timeline';
 
 const CLOCK_NOTE = 'The phone’s clock was moved, which does not shorten this.';
 
@@ -43,7 +43,7 @@ function promptOf(ledger: Ledger): Snapshot['prompt'] {
 }
 
 function leaseOf(ledger: Ledger): Snapshot['lease'] {
-  if (runsOnRealTime(ledger)) return null;
+  if (runsOnRealTime(ledger) && clockCountsFrom(ledger) === null) return null;
   const { startsAt, endsAt } = dayInForce(ledger);
   const slack = Math.max(0, SMALL_MOVES_MS - ledger.checkpoint.movedToday);
   return { from: startsAt, until: endsAt, slack };

@@ -8,6 +8,7 @@ import {
   runningPause,
   whileClosed,
 } from './access';
+import { runsOnRealTime } from './clock';
 import { comingDays } from './comingDays';
 import { type Calendar, dayInForce, isClosed, savedLimits } from './ledger';
 import { isProtected } from './protectedApps';
@@ -26,9 +27,13 @@ export interface Period {
   alsoCovers?: string[];
 }
 
-/** Whether the day in force goes on as it is wherever the clock is moved. */
-export const runsOnRealTime = ({ profile, checkpoint }: Calendar): boolean =>
-  profile.strict || checkpoint.clockOffset > 0;
+/** When strict mode ends, if that is today and the clock will count again from then. */
+export function clockCountsFrom(calendar: Calendar): Instant | null {
+  const { profile, checkpoint } = calendar;
+  if (profile.strictEndsAt === null || checkpoint.movedInStrict) return null;
+  const at = timeOf(checkpoint, profile.strictEndsAt);
+  return at < dayInForce(calendar).endsAt ? at : null;
+}
 
 const span = (startsAt: Instant, endsAt: Instant): Span => ({ startsAt, endsAt });
 
@@ -48,12 +53,21 @@ function today(calendar: Calendar, zone: string): Period[] {
     const endsAt = isReal ? Math.min(end, day.endsAt) : end;
     periods.push({ ...allDay, real: { endsAt }, isReal: isReal || access.until === end });
   }
+  const parts: Access[] = [];
   for (let at = day.startsAt; at < day.endsAt;) {
     const part = byTheHours(day, at);
-    periods.push(during(span(at, part.until), part));
+    parts.push(part);
     at = part.until;
   }
-  return periods;
+  // Only the app can tell whether a move came before strict mode ended, so both clocks must allow.
+  const startsAt = clockCountsFrom(calendar);
+  if (startsAt !== null) {
+    for (const part of parts.filter(({ covered }) => covered)) {
+      const wall = span(part.since, part.until);
+      periods.push({ wall, real: { startsAt, endsAt: day.endsAt }, access: part, isReal: false });
+    }
+  }
+  return [...periods, ...parts.map((part) => during(span(part.since, part.until), part))];
 }
 
 /** A clock set back to before a closed day leaves it in force for the real time that it had left. */

@@ -41,6 +41,7 @@ function checkpointOf(old: OldDetails, dayEndsAt: number) {
     steady,
     clockOffset,
     movedToday: Math.abs(clockOffset),
+    movedInStrict: false,
     lead: hold && { by: clockOffset, at: steady },
     missedLog,
     blockerDown: null,
