@@ -36,6 +36,7 @@ export const lookSteps = {
       paused: kind === 'paused',
       pausedFor: kind === 'paused' && endsToday ? formatCountdown(until - now) : null,
       dayOff: kind === 'day_off',
+      clockMoved: today.isClockMoved,
       checklist: today.checklist.map((item) => item.label),
       attempts: today.blockedAttempts,
       streak: today.streak.current,

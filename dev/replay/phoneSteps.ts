@@ -9,7 +9,11 @@ export const phoneSteps = {
   launch(phone, { app, answer }) {
     phone.launch(app);
     const cover = phone.covers().find(({ packageId }) => packageId === app);
-    const result = { covered: cover !== undefined, asked: cover?.isPrompt ?? false };
+    const result = {
+      covered: cover !== undefined,
+      asked: cover?.isPrompt ?? false,
+      reason: cover?.reason,
+    };
     if (answer && result.asked) phone.answerPrompt();
     phone.goHome();
     return result;

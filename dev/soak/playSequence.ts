@@ -1,60 +1,52 @@
 import { createPhone } from '../../test/phone/phone';
 import { writeCases } from '../replay/caseFile';
+import { createPlayer } from '../replay/player';
+import { accessOf, timeLocked } from './oracle/access';
 import { createReferee } from './referee';
+import { stepsOf } from './stepsOf';
 
-/** Turns a move, whose times and trades are relative, into replay steps. */
-function stepsOf({ time, change, tradesBack, ...step }, model, trueTime: number) {
-  const { now, user, trades } = model;
-  const base = { ...user?.today, trueTime }[time?.base] ?? now;
-  const instant = (earliest: number) =>
-    new Date(Math.max(earliest, base + time.offset)).toISOString();
-  const checklist = user?.today.state === 'pre_checklist' ? [{ do: 'checklist' }] : [];
-
-  switch (step.do) {
-    case 'wait':
-      return [{ ...step, until: instant(now) }];
-    case 'setClock':
-      return [{ ...step, to: instant(0) }];
-    case 'reboot':
-      return [time ? { ...step, offUntil: instant(now) } : step];
-    case 'service':
-      return [{ ...step, on: !model.serviceOn }];
-    case 'openAndTrade':
-      return [...checklist, { ...step, do: 'trade' }];
-    case 'openAndEnd':
-      return [...checklist, { do: 'endDay' }];
-    case 'editTrade':
-    case 'deleteTrade':
-      return [{ ...step, n: Math.max(1, trades.length - tradesBack) }];
-    default:
-      return [{ ...step, ...change }];
-  }
-}
+const MOST_WAITS = 200;
 
 /** However a sequence ends, waiting out each countdown and doing the checklist must unlock. */
 async function waitForAccess({ model, take }) {
+  const { phone } = model;
+  if (phone.service !== 'running') await take({ do: 'service', on: true });
   await take({ do: 'home' });
-  while (model.user.today.state !== 'open') {
-    const { state, until } = model.user.today;
-    if (state === 'closed') await take({ do: 'wait', until: new Date(until).toISOString() });
-    await take({ do: 'checklist' });
+  for (let waits = 0; accessOf(model) !== 'usable'; waits++) {
+    if (waits === MOST_WAITS) throw new Error('The lock does not end.');
+    if (accessOf(model) === 'checklist') await take({ do: 'checklist' });
+    else await take({ do: 'wait', until: new Date(phone.clock + timeLocked(model)).toISOString() });
+    await take({ do: 'home' });
   }
   const [app] = model.user.apps.keys();
-  if (app) await take({ do: 'launch', app });
+  if (!app) return;
+  await take({ do: 'launch', app, answer: true });
+  await take({ do: 'launch', app });
+}
+
+let emptyDatabase: Promise<Uint8Array> | undefined;
+
+async function migrateEmptyDatabase() {
+  const phone = await createPhone({ zone: 'UTC', start: 0 });
+  await createPlayer(phone).openApp().repository();
+  const file = phone.database.export();
+  phone.dispose();
+  return file;
 }
 
 /** Returns the steps played. A failure's message ends with them, as a replay file. */
 export async function playSequence({ start: { zone, at }, onboarding, moves }) {
-  const phone = await createPhone({ zone, start: at });
+  const database = await (emptyDatabase ??= migrateEmptyDatabase());
+  const phone = await createPhone({ zone, start: at, saved: { stored: {}, database } });
   const referee = createReferee(phone);
   const { model, steps, take } = referee;
   let trueTime = at;
   try {
     await take(onboarding);
     for (const move of moves) {
-      const before = model.now;
+      const before = model.phone.clock;
       for (const step of stepsOf(move, model, trueTime)) await take(step);
-      if (move.do !== 'setClock') trueTime += model.now - before;
+      if (move.do !== 'setClock') trueTime += model.phone.clock - before;
       if (!model.user) await take(onboarding);
     }
     await waitForAccess(referee);

@@ -4,7 +4,7 @@ import { home } from './oracle/home';
 import { inApp } from './oracle/inApp';
 import { createModel } from './oracle/model';
 import { onPhone } from './oracle/onPhone';
-import { checkAttempts, checkDays, checkTrades, storedDays } from './oracle/records';
+import { checkDays, checkTrades, scoreOf, storedDays } from './oracle/records';
 
 /** Plays each step on the phone and in the oracle, and throws where the two differ. */
 export function createReferee(phone) {
@@ -17,18 +17,18 @@ export function createReferee(phone) {
     const played = { ...step };
     steps.push(played);
     const result = await perform(step);
-    played.expect = predict();
-    if (!holds(played.expect ?? {}, result)) {
-      throw new Error(`The last step gave ${JSON.stringify(result)}`);
-    }
+    played.expect = predict(result);
+    const wrong = Object.keys(played.expect ?? {})
+      .filter((field) => !holds(played.expect[field], result[field]))
+      .map((field) => `${field} ${JSON.stringify(result[field])}`);
+    if (wrong.length > 0) throw new Error(`The last step (${step.do}) gave ${wrong.join(', ')}`);
   }
 
   async function look() {
     let stored;
     await compare({ do: 'home' }, isInFront ? act : play, () => {
       stored = storedDays(phone.database);
-      checkAttempts(model, stored);
-      return home(model, stored);
+      return { ...home(model), ...scoreOf(model, stored) };
     });
     checkDays(model, stored);
     checkTrades(model, phone.database, tradeIds);
@@ -36,11 +36,9 @@ export function createReferee(phone) {
   }
 
   async function take(step) {
-    // Nothing else opens the file, and locking it for each statement is a quarter of the run.
-    if (!phone.app()) phone.database.query('PRAGMA locking_mode = EXCLUSIVE');
     if (step.do in onPhone) {
       isInFront = false;
-      return compare(step, play, () => onPhone[step.do](model, step));
+      return compare(step, play, (shown) => onPhone[step.do](model, step, shown));
     }
     if (!isInFront) await look();
     if (step.do === 'home') return undefined;

@@ -5,7 +5,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const isoDate = (at: number) => new Date(at).toISOString().slice(0, 10);
+export const isoDate = (at: number) => new Date(at).toISOString().slice(0, 10);
 
 export const plusDays = (date: string, days: number) => isoDate(Date.parse(date) + days * DAY);
 
@@ -16,30 +16,40 @@ export const countdownOf = (left: number) =>
     .map((part) => String(Math.floor(part)).padStart(2, '0'))
     .join(':');
 
-function offsetAt(at: number, timeZone: string) {
-  const onTheWall = new Date(at).toLocaleString('sv-SE', { timeZone });
-  return Date.parse(`${onTheWall.replace(' ', 'T')}Z`) - at;
+/** Monday is 1. */
+export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
+
+export const mondayOf = (date: string) => plusDays(date, 1 - weekdayOf(date));
+
+function remembered(work) {
+  const answers = new Map();
+  return (...question) => {
+    const key = question.join();
+    if (!answers.has(key)) answers.set(key, work(...question));
+    return answers.get(key);
+  };
 }
 
+const wallClockIn = remembered(
+  (timeZone) =>
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' }),
+);
+
+const offsetAt = (at: number, zone: string) =>
+  Date.parse(`${wallClockIn(zone).format(at).replace(' ', 'T')}Z`) - at;
+
 /** A time that is repeated falls on its first pass, and one that is skipped falls later. */
-function instantOf(onTheWall: number, zone: string) {
+export const instantOf = remembered((date: string, time: string, zone: string) => {
+  const onTheWall = Date.parse(`${date}T${time}Z`);
   const [byOldOffset, byNewOffset] = [-DAY, DAY].map(
     (away) => onTheWall - offsetAt(onTheWall + away, zone),
   );
   const exists = (at: number) => at + offsetAt(at, zone) === onTheWall;
   return [byOldOffset, byNewOffset].find(exists) ?? byOldOffset;
-}
+});
 
-const knownEnds = new Map();
-
-export function endOf(date: string, time: string, zone: string): number {
-  const key = `${date} ${time} ${zone}`;
-  if (!knownEnds.has(key)) {
-    const endsOn = Number(time.slice(0, 2)) < 12 ? plusDays(date, 1) : date;
-    knownEnds.set(key, instantOf(Date.parse(`${endsOn}T${time}Z`), zone));
-  }
-  return knownEnds.get(key);
-}
+export const endOf = (date: string, time: string, zone: string): number =>
+  instantOf(time < '12:00' ? plusDays(date, 1) : date, time, zone);
 
 export function dateByClock(at: number, time: string, zone: string): string {
   let date = isoDate(at - 2 * DAY);

@@ -1,77 +1,52 @@
-import { contains, countdownOf, dateByClock, endOf, plusDays } from './calendar';
-import { checklistOf, countedTrades } from './limits';
-import { fixedDayNow, lockNow, readClocks, startNextDayEarly } from './model';
+import { accessOf, isHeld, usableFrom } from './access';
+import { countdownOf } from './calendar';
+import { checklistLength } from './inApp';
+import { todaysTrades } from './limits';
+import { isStrict, limitsToday } from './model';
+import { isOnlyCorrected, readClocks } from './time';
+import { checkBlocker } from './verdicts';
 
-/** A day before its first checklist follows the reset, as far as its stored neighbours allow. */
-function floatingDay({ user, now, zone }, stored) {
-  const reset = [user.resetTime, user.resetZone ?? zone] as const;
-  const before = stored.findLast((day) => day.until <= now);
-  const after = stored.find((day) => day.from > now);
-  const actual = stored.find((day) => contains(day, now));
-
-  let date = dateByClock(now, ...reset);
-  if (before && date <= before.date) {
-    date = user.storedDates.includes(actual?.date) ? actual.date : plusDays(before.date, 1);
+function updateApps(model) {
+  const { user, real } = model;
+  const { today, apps } = user;
+  for (const app of user.newApps.splice(0)) if (isStrict(model)) apps.set(app, Infinity);
+  for (const app of today.apps) if (!apps.has(app)) apps.set(app, Infinity);
+  for (const [app, until] of apps) {
+    if (today.state === 'closed') today.apps.add(app);
+    if (until <= real && !isHeld(model)) apps.delete(app);
   }
-  if (after && plusDays(date, 1) >= after.date) {
-    return { date: plusDays(after.date, -1), from: actual?.from, until: after.from };
-  }
-  const until = Math.min(endOf(date, ...reset), after?.from ?? Infinity);
-  return { date, from: actual?.from, until };
-}
-
-function dayInForce(model, stored) {
-  const lock = lockNow(model);
-  if (lock) return { ...lock, state: 'closed' };
-  const { today } = model.user;
-  if (today?.state === 'open' && !today.isOver) return today;
-  return { ...(fixedDayNow(model) ?? floatingDay(model, stored)), state: 'pre_checklist' };
-}
-
-export function verdictOf({ user }, { date, attempts }) {
-  const day = user.days.get(date);
-  if (attempts.length > 0 || day?.switchedOff) return 'broken';
-  if (!day) return 'neutral';
-  return day.unguarded ? 'unguarded' : 'clean';
-}
-
-function streakOf(model, stored) {
-  const runs = stored
-    .filter((day) => day.date <= model.user.today.date)
-    .map((day) => ({ clean: '+', broken: ' ' })[verdictOf(model, day)] ?? '')
-    .join('')
-    .split(' ')
-    .map((run) => run.length);
-  return { streak: runs.at(-1), best: Math.max(...runs) };
 }
 
 /** Follows the app coming to the front, and returns what Home must show. */
-export function home(model, stored) {
+export function home(model) {
   readClocks(model);
-  const { user, now, known, serviceOn } = model;
+  const { user, now, phone } = model;
   if (!user) return { state: 'onboarding' };
 
-  startNextDayEarly(model);
-  const { date, state, from, until } = dayInForce(model, stored);
-  user.today = { date, state, from, until, seenAt: now, realEnd: known + until - now };
-  user.storedDates = stored.map((day) => day.date);
+  updateApps(model);
+  checkBlocker(model);
+  Object.assign(user, {
+    knownDays: user.days.filter((day) => day !== user.today),
+    movedSinceOpened: false,
+    wasStrict: isStrict(model),
+  });
 
-  const day = user.days.get(date);
-  if (state === 'closed' && !serviceOn) day.unguarded = true;
-  if (state !== 'closed') user.apps = new Map([...user.apps].filter(([, end]) => known < end));
-
-  const limits = day?.limits ?? user.limits;
+  const { date, state, reason, until, checklist } = user.today;
+  const access = accessOf(model);
+  const opensAt = access === 'paused' ? usableFrom(model) : null;
   return {
     date,
     state,
-    reason: day?.reason ?? null,
-    used: countedTrades(model, date).length,
-    max: limits.maxTrades,
+    reason,
+    used: todaysTrades(model).length,
+    max: limitsToday(model).maxTrades,
     countdown: countdownOf(until - now),
-    checklist: state === 'pre_checklist' ? checklistOf(limits, user.rules) : day.checklist,
-    attempts: stored.find((other) => other.date === date)?.attempts.length,
-    ...streakOf(model, stored),
+    paused: access === 'paused',
+    pausedFor: opensAt && countdownOf(opensAt - now),
+    dayOff: access === 'dayOff',
+    clockMoved: now !== phone.clock && !isOnlyCorrected(model),
+    checklist: { length: state === 'pre_checklist' ? checklistLength(model) : checklist },
     apps: [...user.apps.keys()].sort(),
-    blockerWarning: !serviceOn,
+    blockerWarning: phone.service !== 'running',
   };
 }

@@ -1,42 +1,52 @@
+import { mondayOf } from './calendar';
 import { isStrict } from './model';
 
-export const checklistOf = ({ maxTrades, firstLoss, lossLimit, maxLosses, profitTarget }, rules) =>
-  [
-    `I know my max trades: ${maxTrades}`,
-    firstLoss && 'I accept the first loss ends the day',
-    lossLimit && `I know my daily loss limit: ${lossLimit}.00`,
-    maxLosses && `I know my max losses: ${maxLosses}`,
-    profitTarget && `I stop at my profit target: ${profitTarget}.00`,
-    ...rules,
-  ].filter(Boolean);
-
-const lower = (a, b) => (a === null || (b !== null && b < a) ? b : a);
-
-export const tighter = (a, b) => ({
-  maxTrades: lower(a.maxTrades, b.maxTrades),
-  firstLoss: a.firstLoss || b.firstLoss,
-  lossLimit: lower(a.lossLimit, b.lossLimit),
-  maxLosses: lower(a.maxLosses, b.maxLosses),
-  profitTarget: lower(a.profitTarget, b.profitTarget),
-});
-
-/** For each trade that counts, the versions of it that do. A deleted version is null. */
-export const countedTrades = (model, date: string) =>
+/** For each trade, its versions that count: as it is (or null), and in strict mode as it was. */
+const versionsWhere = (model, counts) =>
   model.trades
-    .filter((trade) => trade.date === date && !trade.afterClose)
-    .map(({ current, first }) => (first && isStrict(model) ? [current, first] : [current]))
+    .map(({ current, earlier }) => [
+      ...(isStrict(model) ? earlier.filter(counts) : []),
+      current && counts(current) ? current : null,
+    ])
     .filter((versions) => versions.some(Boolean));
 
-export function reasonToClose(model, { date, limits }) {
-  const trades = countedTrades(model, date);
-  const losses = trades.filter((versions) => versions.some((v) => v?.result === 'loss')).length;
-  const net = (pick) =>
-    trades.reduce((sum, versions) => sum + pick(...versions.map((v) => v?.pnl ?? 0)), 0);
-  const reaches = (value, limit) => limit !== null && value >= limit;
+/** In the order saved. */
+export const todaysTrades = (model) =>
+  versionsWhere(model, ({ date, counts }) => counts && date === model.user.today.date).sort(
+    ([a], [b]) => a.order - b.order,
+  );
 
-  if (limits.firstLoss && losses > 0) return 'loss';
-  if (reaches(-net(Math.min), limits.lossLimit)) return 'loss_limit';
-  if (reaches(losses, limits.maxLosses)) return 'max_losses';
-  if (reaches(net(Math.max), limits.profitTarget)) return 'profit_target';
-  return reaches(trades.length, limits.maxTrades) ? 'max_trades' : null;
+const netOf = (trades, pick) =>
+  trades.reduce((sum, versions) => sum + pick(...versions.map((one) => one?.pnl ?? 0)), 0);
+
+const reaches = (value: number, limit: number | null) => limit !== null && value >= limit;
+
+export function isWeekLost(model, monday: string, limit: number | null) {
+  const trades = limit ? versionsWhere(model, ({ date }) => mondayOf(date) === monday) : [];
+  return reaches(-netOf(trades, Math.min), limit);
+}
+
+/** The most that has been lost since any moment at which the day was up. */
+const givenBack = (trades) =>
+  Math.max(
+    ...trades.map((_, index) =>
+      netOf(trades.slice(0, index), Math.max) > 0 ? -netOf(trades.slice(index), Math.min) : 0,
+    ),
+  );
+
+/** Each limit that is met, in the order of reasons. */
+export function limitsMet(model) {
+  const { date, limits } = model.user.today;
+  const trades = todaysTrades(model);
+  const losses = trades.filter((versions) => versions.some((one) => one?.result === 'loss')).length;
+  const isMet = {
+    loss: limits.firstLoss && losses > 0,
+    loss_limit: reaches(-netOf(trades, Math.min), limits.lossLimit),
+    weekly_loss: isWeekLost(model, mondayOf(date), limits.weeklyLoss),
+    give_back: reaches(givenBack(trades), limits.giveBack),
+    max_losses: reaches(losses, limits.maxLosses),
+    profit_target: reaches(netOf(trades, Math.max), limits.profitTarget),
+    max_trades: reaches(trades.length, limits.maxTrades),
+  };
+  return Object.keys(isMet).filter((reason) => isMet[reason]);
 }

@@ -1,5 +1,6 @@
-import { contains, plusDays } from './calendar';
-import { verdictOf } from './home';
+import { plusDays } from './calendar';
+import { addDay, dayDated } from './days';
+import { streakOf, verdictsAllowed } from './verdicts';
 
 export const storedDays = ({ query }) =>
   query(
@@ -9,50 +10,73 @@ export const storedDays = ({ query }) =>
     from: startsAt,
     until: endsAt,
     reason: closeReason,
-    attempts: JSON.parse(events).flatMap(({ kind, at }) => (kind === 'attempt' ? [at] : [])),
+    attempts: JSON.parse(events).filter(({ kind }) => kind === 'attempt').length,
   }));
 
-function same(claim: string, actual: unknown, expected: unknown) {
-  const [got, wanted] = [actual, expected].map((value) => JSON.stringify(value));
-  if (got !== wanted) throw new Error(`${claim}: expected ${wanted}, got ${got}`);
+/** What Home must show of the stored days, which `checkDays` then holds to the rules. */
+export function scoreOf({ user }, stored) {
+  if (!user) return {};
+  const { date } = user.today;
+  return { attempts: stored.find((row) => row.date === date)?.attempts, ...streakOf(stored, date) };
 }
 
+function among(claim: string, actual: unknown, ...allowed: unknown[]) {
+  const [got, ...wanted] = [actual, ...allowed].map((value) => JSON.stringify(value));
+  if (!wanted.includes(got)) {
+    throw new Error(`${claim}: expected ${[...new Set(wanted)].join(' or ')}, got ${got}`);
+  }
+}
+
+function checkOrder(row, next) {
+  among(`${row.date} ends after it starts`, row.from <= row.until, true);
+  if (!next) return;
+  among(`${row.date} is over before ${next.date}`, row.until <= next.from, true);
+  if (plusDays(row.date, 1) === next.date) among(`${next.date}'s start`, next.from, row.until);
+}
+
+const NO_ROW = { attempts: 0, verdict: 'neutral', reason: null, net: null, until: null };
+
+function checkDay({ trades }, day, row = NO_ROW) {
+  const { date, attempts } = day;
+  const nearest = Math.min(Math.max(row.attempts, attempts.least), attempts.most);
+  among(`The attempts of ${date}`, row.attempts, nearest);
+  day.attempts = { least: nearest, most: nearest };
+  among(`The verdict of ${date}`, row.verdict, ...verdictsAllowed(day));
+  among(`The reason of ${date}`, row.reason, day.reason);
+  if (day.checklist) among(`The end of ${date}`, row.until, day.until);
+  const amounts = trades.map(({ current }) => (current?.date === date && current.pnl) || 0);
+  among(
+    `The net of ${date}`,
+    Number(row.net),
+    amounts.reduce((sum, pnl) => sum + pnl, 0),
+  );
+}
+
+/**
+ * The rules do not say which empty days are stored, or just where one that was cut short ended.
+ * Once the stored days are found to be in order, the oracle takes those from them.
+ */
 export function checkDays(model, stored) {
-  stored.forEach((day, index) => {
-    const next = stored[index + 1];
-    same(`${day.date} ends after it starts`, day.from <= day.until, true);
-    same(`The verdict of ${day.date}`, day.verdict, verdictOf(model, day));
-    if (!next) return;
-    same(`${day.date} is over before ${next.date}`, day.until <= next.from, true);
-    if (plusDays(day.date, 1) === next.date) same(`${next.date}'s start`, next.from, day.until);
-  });
-  for (const { date, from, until, reason } of model.user?.days.values() ?? []) {
-    const day = stored.find((other) => other.date === date);
-    const trades = model.trades.filter((trade) => trade.date === date);
-    const net = trades.reduce((sum, trade) => sum + (trade.current?.pnl ?? 0), 0);
-    same(`The record of ${date}`, [day?.from, day?.until, day?.reason], [from, until, reason]);
-    same(`The net of ${date}`, Number(day.net), net);
-  }
-}
-
-/** Runs before the model follows the app to the front, while it knows if the clock was moved. */
-export function checkAttempts({ user }, stored) {
-  const attempts = user?.attempts ?? [];
-  const counted = stored.flatMap((day) => day.attempts);
-  same('The attempts', counted.sort(), attempts.map(({ at }) => at).sort());
-  for (const attempt of attempts.filter(({ isNew }) => isNew)) {
-    const { at, date } = attempt;
-    attempt.isNew = false;
-    if (!date && user.today.clockMoved) continue;
-    const day = stored.find((other) => (date ? other.date === date : contains(other, at)));
-    same(`The attempt at ${at} is on ${day?.date}`, day?.attempts.includes(at), true);
-  }
+  const { user } = model;
+  if (!user) return among('The days before set-up', stored, []);
+  stored.forEach((row, index) => checkOrder(row, stored[index + 1]));
+  for (const row of stored) if (!dayDated(model, row.date)) addDay(model, row);
+  for (const day of user.days)
+    checkDay(
+      model,
+      day,
+      stored.find(({ date }) => date === day.date),
+    );
+  user.days = stored.map(({ date, from, until }) =>
+    Object.assign(dayDated(model, date), { from, until, isStored: true }),
+  );
+  return undefined;
 }
 
 export function checkTrades({ trades }, { query }, ids: string[]) {
-  const rows = query('SELECT id, sessionDate, result, pnl, afterClose FROM trades');
-  const kept = trades.flatMap(({ date, current, afterClose }, index) =>
-    current ? [[ids[index], date, current.result, current.pnl, Number(afterClose)].join()] : [],
+  const rows = query('SELECT id, sessionDate, loggedAt, result, pnl, NOT afterClose FROM trades');
+  const kept = trades.flatMap(({ current: one }, index) =>
+    one ? [[ids[index], one.date, one.at, one.result, one.pnl, Number(one.counts)].join()] : [],
   );
-  same('The journal', rows.map((row) => Object.values(row).join()).sort(), kept.sort());
+  among('The journal', rows.map((row) => Object.values(row).join()).sort(), kept.sort());
 }
