@@ -5,6 +5,7 @@ import { newPhone } from './scenes/newPhone';
 import { firstDay, pauses } from './scenes/pauses';
 import { realDays } from './scenes/realDays';
 import { review } from './scenes/review';
+import { ruleGroups } from './scenes/ruleGroups';
 import { rules } from './scenes/rules';
 import { settings, times } from './scenes/settings';
 import { setUp } from './scenes/setUp';
@@ -19,6 +20,7 @@ export const TOURS = [
   setUp,
   newPhone,
   rules,
+  ruleGroups,
   settings,
   times,
   realDays,

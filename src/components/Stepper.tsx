@@ -18,17 +18,28 @@ interface Props {
   onChange: (value: number) => void;
   min: number;
   max: number;
+  /** The buttons go to the next multiple of this. */
+  stride?: number;
   /** A row for a group, in place of the large figure for a card. */
   compact?: boolean;
 }
 
 const wholeNumber = (text: string) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
 
-export function Stepper({ label, subtitle, value, onChange, min, max, compact = false }: Props) {
+export function Stepper({
+  label,
+  subtitle,
+  value,
+  onChange,
+  min,
+  max,
+  stride = 1,
+  compact = false,
+}: Props) {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const valid = value >= min && value <= max;
-  const step = (by: number) => onChange(Math.min(max, Math.max(min, value + by || min)));
+  const goTo = (strides: number) => onChange(Math.min(max, Math.max(min, strides * stride || min)));
   const button = { variant: 'tinted', large: !compact } as const;
 
   return (
@@ -48,7 +59,7 @@ export function Stepper({ label, subtitle, value, onChange, min, max, compact = 
             icon="minus"
             label={`Decrease ${label}`}
             disabled={value <= min}
-            onPress={() => step(-1)}
+            onPress={() => goTo(Math.ceil(value / stride) - 1)}
           />
           <TextInput
             accessibilityLabel={label}
@@ -68,7 +79,7 @@ export function Stepper({ label, subtitle, value, onChange, min, max, compact = 
             icon="plus"
             label={`Increase ${label}`}
             disabled={value >= max}
-            onPress={() => step(1)}
+            onPress={() => goTo(Math.floor(value / stride) + 1)}
           />
         </Stack>
       </Stack>

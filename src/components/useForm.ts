@@ -18,7 +18,7 @@ export function useForm<Values extends FormikValues, Entry>(
     validateOnBlur: false,
     onSubmit: async (entered) => onSubmit(schema.parse(entered)),
   });
-  const { setValues, setFieldValue, setFieldTouched, submitForm } = formik;
+  const { setValues, setFieldValue, setFieldTouched, submitForm, resetForm } = formik;
 
   const errors = useMemo(() => fieldErrors(schema, values), [schema, values]);
   const isValid = Object.keys(errors).length === 0;
@@ -37,5 +37,6 @@ export function useForm<Values extends FormikValues, Entry>(
     setFieldValue,
     setFieldTouched,
     submitForm,
+    resetForm,
   };
 }

@@ -2,10 +2,14 @@ import type { TraderType } from './model';
 
 interface TraderTypeWords {
   label: string;
-  ideasTitle: string;
+  /** Follows "for", in a heading. */
+  audience: string;
   /** Starter rules, in the order offered. */
   ideas: readonly string[];
 }
+
+/** Dawnlatch can hold a trader to this one, so it leads to the trading hours. */
+export const HOURS_IDEA = 'I trade only in my chosen hours';
 
 const NEWS = 'I checked today’s news calendar';
 const STOP = 'Every entry has a stop before I take it';
@@ -16,7 +20,7 @@ const RESTED = 'I am rested and calm enough to trade';
 export const TRADER_TYPE_WORDS: Record<TraderType, TraderTypeWords> = {
   prop: {
     label: 'Prop / challenge',
-    ideasTitle: 'Ideas for prop traders',
+    audience: 'prop traders',
     ideas: [
       NEWS,
       STOP,
@@ -27,7 +31,7 @@ export const TRADER_TYPE_WORDS: Record<TraderType, TraderTypeWords> = {
   },
   personal: {
     label: 'Personal',
-    ideasTitle: 'Ideas for your own account',
+    audience: 'your own account',
     ideas: [
       'I risk no more than 1% on a trade',
       'I trade only money I can afford to lose',
@@ -38,9 +42,9 @@ export const TRADER_TYPE_WORDS: Record<TraderType, TraderTypeWords> = {
   },
   scalper: {
     label: 'Scalper',
-    ideasTitle: 'Ideas for scalpers',
+    audience: 'scalpers',
     ideas: [
-      'I trade only in my chosen hours',
+      HOURS_IDEA,
       'I check the spread before each entry',
       'I will not chase a missed move',
       'I am flat before major news',
@@ -49,7 +53,7 @@ export const TRADER_TYPE_WORDS: Record<TraderType, TraderTypeWords> = {
   },
   swing: {
     label: 'Swing',
-    ideasTitle: 'Ideas for swing traders',
+    audience: 'swing traders',
     ideas: [
       'Every open position has a stop',
       'I wait for the candle to close',
@@ -60,7 +64,7 @@ export const TRADER_TYPE_WORDS: Record<TraderType, TraderTypeWords> = {
   },
   other: {
     label: 'Other',
-    ideasTitle: 'Ideas for any trader',
+    audience: 'any trader',
     ideas: [PLAN, STOP, NEWS, NO_AVERAGING, RESTED],
   },
 };

@@ -19,6 +19,7 @@ import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
 import { BackupScreen } from '@/screens/settings/BackupScreen';
 import { BlockerScreen } from '@/screens/settings/BlockerScreen';
+import { CurrencyScreen } from '@/screens/settings/CurrencyScreen';
 import { LicencesScreen } from '@/screens/settings/LicencesScreen';
 import { ProtectedAppsScreen } from '@/screens/settings/ProtectedAppsScreen';
 import { ResetTimeScreen } from '@/screens/settings/ResetTimeScreen';
@@ -52,6 +53,7 @@ export function RootStack() {
           <Screen name="Rules" component={RulesScreen} />
           <Screen name="ProtectedApps" component={ProtectedAppsScreen} />
           <Screen name="ResetTime" component={ResetTimeScreen} />
+          <Screen name="Currency" component={CurrencyScreen} />
           <Screen name="Blocker" component={BlockerScreen} />
           <Screen name="Backup" component={BackupScreen} />
           <Screen name="Appearance" component={AppearanceScreen} />

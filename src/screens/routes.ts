@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SetUpDraft } from '@/domain/forms/setUpDraft';
+import type { ClosingLimits } from '@/domain/model';
 
 export type TabRoutes = {
   Home: undefined;
@@ -25,9 +26,11 @@ export type StackRoutes = {
   EditTrade: { tradeId: string };
   Screenshots: { tradeId: string; index: number };
   Streak: undefined;
-  Rules: undefined;
+  /** Opens with the `proposed` limits filled in, and not saved. */
+  Rules: { proposed: Partial<ClosingLimits> } | undefined;
   ProtectedApps: undefined;
   ResetTime: undefined;
+  Currency: undefined;
   Reminders: undefined;
   EditReminder: { reminderId: string } | undefined;
   Blocker: undefined;

@@ -1,4 +1,4 @@
-import { type SetUpDraft, setUpDraftSchema } from '@/domain/forms/setUpDraft';
+import { draftFrom, type SetUpDraft } from '@/domain/forms/setUpDraft';
 import type { SetUp } from '@/domain/lock/setUp';
 
 import type { Runner } from './runner';
@@ -12,7 +12,7 @@ const carryOn = () => null;
 export const readDraft = ({ device }: Runner): Promise<SetUpDraft | null> =>
   device.flags
     .getItem(KEY)
-    .then((text) => (text ? setUpDraftSchema(device.clock.region()).parse(JSON.parse(text)) : null))
+    .then((text) => (text ? draftFrom(JSON.parse(text), device.clock.region()) : null))
     .catch(carryOn);
 
 export const keepDraft = ({ device }: Runner, draft: SetUpDraft) =>

@@ -1,5 +1,5 @@
+import { applyRules, type RulesChange } from '@/domain/lock/missingAmounts';
 import { chooseApps } from '@/domain/lock/protectedApps';
-import { applySettings, type SettingsChange } from '@/domain/lock/settings';
 import { type SetUp, startLedger } from '@/domain/lock/setUp';
 import type { AppChoice } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
@@ -17,8 +17,8 @@ export const completeOnboarding = (runner: Runner, setUp: SetUp) =>
     },
   });
 
-export const changeSettings = (runner: Runner, change: SettingsChange) =>
-  runner.run(onceSetUp((ledger, localTime) => applySettings(ledger, change, localTime)));
+export const changeSettings = (runner: Runner, change: RulesChange) =>
+  runner.run(onceSetUp((ledger, localTime) => applyRules(ledger, change, localTime)));
 
 /** `apps` is the whole new list. */
 export const protectApps = (runner: Runner, apps: AppChoice[]) =>

@@ -12,6 +12,8 @@ export interface Preferences {
   lockTestPassed: boolean;
   /** Home does not offer the lock test before this day. */
   lockTestPutOffUntil: DayDate | null;
+  /** Home offers a morning reminder, as it does after set-up. */
+  offersReminder: boolean;
   /** Show the ongoing notification while the session is open. */
   sessionNotice: boolean;
   lastBackupAt: Instant | null;
@@ -25,6 +27,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   exactAlarmsOffered: false,
   lockTestPassed: false,
   lockTestPutOffUntil: null,
+  offersReminder: false,
   sessionNotice: false,
   lastBackupAt: null,
   backupDismissedAt: null,

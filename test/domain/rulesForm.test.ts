@@ -35,6 +35,19 @@ it.each(LISTED_LIMITS)('a rule in the words of $title is refused, whatever its v
 });
 
 it.each([
+  ['I trade only in my chosen hours.', 'Trading hours'],
+  ['I trade only from 9:30 AM to 11:30 AM and 14:00 to 15:30, New York time', 'Trading hours'],
+  ['Trading hours: 9-11', 'Trading hours'],
+  ['I know my trading days: Weekdays', 'Trading days'],
+  ['I know my trading days: Mon, Wed, Thursdays', 'Trading days'],
+  ['I step away for 15 minutes after 2 losses in a row', 'Pause after losses'],
+  ['i step away for 1 minute after each loss', 'Pause after losses'],
+  ['I log each trade within 20 minutes', 'Log prompt'],
+])('%j is refused for %s', (text, title) => expect(errorFor(text)).toContain(`“${title}”`));
+
+it.each([
+  'I trade only from my desk',
+  'I step away for lunch',
   'I know my max trades before London opens',
   'Daily loss limit is on a sticky note',
   'Profit target: 2R',

@@ -122,7 +122,9 @@ test.each([
 test('everything entered survives the app being killed in system settings', async () => {
   const app = await begin();
   await app.enter('Max trades per day', '5');
+  await app.press('Strict mode');
   await app.press('Strict mode', 'switch');
+  await app.press('Done');
   await app.press('Day reset time');
   await app.press('Futures', 'radio');
   expect(screen.getByText('This trading day ends at 18:00 today.')).toBeOnTheScreen();
@@ -145,6 +147,7 @@ test('everything entered survives the app being killed in system settings', asyn
   await app.press('Settings', 'tab');
   expect(screen.getByText('17:00 Chicago')).toBeOnTheScreen();
   await app.press('Rules');
+  await app.press('Strict mode');
   expect(screen.getByRole('switch', { name: 'Strict mode' })).toBeChecked();
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { METATRADER } from '../phone/apps';
 import { renderApp } from '../support/renderApp';
@@ -7,6 +7,11 @@ export const INTO = {
   open: [{ do: 'checklist' }],
   closed: [{ do: 'checklist' }, { do: 'endDay' }],
 };
+
+export const LIMITS = 'Loss and profit limits';
+export const PAUSES = 'Pauses and the log prompt';
+export const HOURS = 'Trading hours and days';
+export const STRICT = 'Strict mode';
 
 const wordsIn = (node) => (typeof node === 'string' ? node : node.children.map(wordsIn).join(''));
 const ICON_GLYPHS = /\p{Private_Use}/gu;
@@ -23,6 +28,15 @@ export async function drive(options = {}) {
   return {
     ...app,
     press,
+    async pressInDialog(name) {
+      await app.user.press(within(screen.getByTestId('dialog')).getByRole('button', { name }));
+      await app.settle();
+    },
+    /** Saves on the page of a group of rules, and leaves Rules. */
+    async saveFromGroup() {
+      await press('Save');
+      await app.back();
+    },
     async enter(label, text) {
       fireEvent.changeText(screen.getByLabelText(label), text);
       await app.settle();

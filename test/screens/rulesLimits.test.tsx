@@ -4,9 +4,14 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { METATRADER } from '../phone/apps';
 import { DAY, HOUR, MINUTE } from '../support/testPhone';
-import { driveSetting, INTO } from './rulesDriver';
+import { driveSetting, INTO, LIMITS, STRICT } from './rulesDriver';
 
 const openRules = (profile, steps, options) => driveSetting('Rules', profile, steps, options);
+async function openLimits(profile, steps, options) {
+  const app = await openRules(profile, steps, options);
+  await app.press(LIMITS);
+  return app;
+}
 const trade = (result, pnl) => ({ do: 'trade', result, pnl });
 
 test('acceptance check 6: max trades raised to 10 while closed waits for the next checklist', async () => {
@@ -49,9 +54,10 @@ test('while open, a tighter limit applies at once and a looser one waits', async
 
 test('while closed, tighter limits wait too, and a bad field hides no other’s wait', async () => {
   const app = await openRules({}, INTO.closed);
+  await app.enter('Max trades per day', 'many');
+  await app.press(LIMITS);
   await app.press('Daily loss limit', 'switch');
   await app.enter('Daily loss limit amount', '500');
-  await app.enter('Max trades per day', 'many');
   expect(screen.getByText(/from tomorrow/)).toHaveTextContent('Off now, 500.00 from tomorrow');
   await app.press('Save');
   expect(screen.getByText('Not saved yet. Check “Max trades per day”.')).toBeOnTheScreen();
@@ -73,6 +79,15 @@ describe.each([
       ['0', NOT_ABOVE_ZERO],
       ['2%', /not an amount/],
     ],
+  },
+  {
+    title: 'Give-back limit',
+    field: 'Give-back limit amount',
+    typed: '200',
+    pledge: 'I stop if I give back 200.00 from my peak',
+    metBy: [trade('win', '300'), trade('loss', '200')],
+    reason: /give-back limit/,
+    bad: [['half', /not an amount/]],
   },
   {
     title: 'Max losses per day',
@@ -103,7 +118,7 @@ describe.each([
   },
 ])('$title', ({ title, field, typed, pledge, metBy, reason, bad }) => {
   test('refuses bad input, then joins the checklist, and leaves it when switched off', async () => {
-    const app = await openRules({ firstLoss: false });
+    const app = await openLimits({ firstLoss: false });
     await app.press(title, 'switch');
     expect(screen.queryByRole('alert')).toBeNull();
     for (const [text, message] of bad) {
@@ -113,17 +128,18 @@ describe.each([
       expect(screen.getByLabelText(field)).toHaveProp('value', text);
     }
     await app.enter(field, typed);
-    await app.press('Save');
+    await app.saveFromGroup();
     expect(await app.checklist()).toEqual(['I know my max trades: 3', pledge]);
 
     await app.openSetting('Rules');
+    await app.press(LIMITS);
     await app.press(title, 'switch');
-    await app.press('Save');
+    await app.saveFromGroup();
     expect(await app.checklist()).toEqual(['I know my max trades: 3']);
   });
 
   test('warns, then locks, when today’s trades already meet it', async () => {
-    const app = await openRules({ firstLoss: false }, [...INTO.open, ...metBy]);
+    const app = await openLimits({ firstLoss: false }, [...INTO.open, ...metBy]);
     await app.press(title, 'switch');
     await app.enter(field, typed);
     expect(screen.getByText(/Your apps lock until 00:00 tomorrow/)).toHaveTextContent(title, {
@@ -153,7 +169,7 @@ test('with large text and the keyboard up, Save and lock stays, under a short wa
 });
 
 test('an amount comes back when its switch does, and follows the phone’s decimal mark', async () => {
-  const app = await openRules({ lossLimit: '1.250,5' }, [], { locale: 'de-DE' });
+  const app = await openLimits({ lossLimit: '1.250,5' }, [], { locale: 'de-DE' });
   await app.press('Daily loss limit', 'switch');
   await app.press('Daily loss limit', 'switch');
   expect(screen.getByLabelText('Daily loss limit amount')).toHaveDisplayValue('1250,50');
@@ -163,15 +179,17 @@ test('an amount comes back when its switch does, and follows the phone’s decim
 test('strict mode is on at once, and off 24 hours after it is switched off', async () => {
   const app = await openRules();
   const deleteAll = () => screen.getByRole('button', { name: 'Delete all data' });
-  await app.press('Strict mode', 'switch');
-  await app.press('Save');
+  await app.press(STRICT);
+  await app.press(STRICT, 'switch');
+  await app.saveFromGroup();
   expect(deleteAll()).toBeDisabled();
 
   await app.press('Rules');
   await app.wait(HOUR);
-  await app.press('Strict mode', 'switch');
+  await app.press(STRICT);
+  await app.press(STRICT, 'switch');
   expect(screen.getByText('Stays on until 10:00 tomorrow')).toBeOnTheScreen();
-  await app.press('Save');
+  await app.saveFromGroup();
 
   await app.wait(DAY - MINUTE);
   expect(deleteAll()).toBeDisabled();

@@ -51,10 +51,11 @@ export const extremes: Tour = {
       await t.press('History', 'tab');
       await t.press(/-day streak$/);
     }),
-    scene('longest-rules', 'Saves as', async (t) => {
+    scene('longest-rules', 'More rules', async (t) => {
       await t.press('Back');
       await t.openSetting('Rules');
     }),
+    scene('longest-limits', 'Saves as', (t) => t.press(/^Loss and profit/)),
     scene('longest-overlay', `${APP.label} is locked`, async (t) => {
       await t.play({ do: 'endDay' });
       await t.page.evaluate((app) => window.phone.launch(app), APP.packageId);

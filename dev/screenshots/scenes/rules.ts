@@ -32,6 +32,7 @@ export const rules: Tour = {
     }),
     scene('rules-error', 'Not saved yet', async (t) => {
       await t.press('Increase Max trades per day');
+      await t.press(/^Loss and profit/);
       await t.type('Daily loss limit amount', 'a lot');
       await t.press('Save');
     }),

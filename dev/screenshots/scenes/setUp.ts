@@ -7,8 +7,18 @@ export const setUp: Tour = {
     scene('welcome', 'Trade your plan.', async () => {}),
     scene('set-up-limits', 'Set your limits', (t) => t.press('Set my rules')),
     scene('set-up-limits-error', 'Enter a whole number', (t) => t.type('Max trades per day', '51')),
+    scene('set-up-prop', 'From your firm’s rules', async (t) => {
+      await t.page.evaluate(() =>
+        window.phone.notifications.allow({ notifications: true, exactAlarms: true }),
+      );
+      await t.press('Use these');
+      await t.type('Your daily loss limit', '1000');
+    }),
+    scene('set-up-scalper', '12 trades a day', async (t) => {
+      await t.press('Reset all limits');
+      await t.press('Scalper', 'radio');
+    }),
     scene('set-up-rules', 'I skip the first five minutes', async (t) => {
-      await t.type('Max trades per day', '3');
       await t.press('Continue');
       await t.press(/./, 'checkbox');
       await t.type('Your own rule', 'I skip the first five minutes');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { WEEK } from '../reminders/words';
-import { timeOfDaySchema } from './settingsForm';
+import { timeOfDaySchema } from './timeRulesForm';
 
 export const MAX_LABEL_LENGTH = 60;
 

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import type { Calendar } from '../lock/ledger';
-import { LIMIT_TABLE } from '../lock/limitTable';
 import type { RuleEntry } from '../lock/settings';
-import type { Limits } from '../model';
 import type { NumberMarks } from '../money/amount';
 import { caselessKey } from '../searchText';
-import type { LimitsFormValues } from './limitsForm';
 import { limitWordedAs } from './limitWording';
 import {
   ruleTextSchema,
@@ -24,35 +21,19 @@ export function rulesFormValues(calendar: Calendar, marks: NumberMarks): RulesFo
   return { traderType, limits, rules, strict };
 }
 
-export const limitField = (key: keyof Limits) => `limits.${key}`;
-
-/** Reads limits that are still being typed. One with an error stays as it was saved. */
-export function readLimits(
-  schema: z.ZodType<Limits>,
-  typed: LimitsFormValues,
-  saved: LimitsFormValues,
-  errors: Record<string, string>,
-): Limits {
-  const readable = LIMIT_TABLE.map(({ key }) => [
-    key,
-    (errors[limitField(key)] ? saved : typed)[key],
-  ]);
-  return schema.parse(Object.fromEntries(readable));
-}
-
 export const isSameRule = (a: string, b: string): boolean => caselessKey(a) === caselessKey(b);
 
 export const hasRule = (rules: readonly RuleEntry[], text: string): boolean =>
   rules.some((rule) => isSameRule(rule.text, text));
 
-/** The text of a rule that is to stand beside `others`. */
-export const newRuleSchema = (others: readonly RuleEntry[]) =>
+/** The text of a rule that is to stand beside `others`. It may keep the words that it `had`. */
+export const newRuleSchema = (others: readonly RuleEntry[], had = '') =>
   ruleTextSchema
     .refine((text) => !hasRule(others, text), 'That rule is already on your list.')
     .superRefine((text, context) => {
-      const title = limitWordedAs(text);
+      const title = text !== had && limitWordedAs(text);
       if (title) context.addIssue(`Set “${title}” in your limits, and it joins your checklist.`);
     });
 
-export const placedRuleSchema = (others: readonly RuleEntry[]) =>
-  z.object({ text: newRuleSchema(others), index: z.number() });
+export const placedRuleSchema = (others: readonly RuleEntry[], had: string) =>
+  z.object({ text: newRuleSchema(others, had), index: z.number() });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import type { AppChoice } from '../model';
+import { type AppChoice, TRADER_TYPES, type TraderType } from '../model';
 import type { NumberMarks } from '../money/amount';
+import { limitsFormValues } from './limitsForm';
 import { DEFAULT_SETTINGS, type SettingsFormValues, settingsSchema } from './settingsForm';
 
 export const SET_UP_STEPS = ['limits', 'rules', 'blocker', 'apps'] as const;
@@ -14,6 +15,8 @@ export interface SetUpDraft extends SettingsFormValues {
   apps: AppChoice[];
   /** A rule that is typed but not yet added. */
   typedRule: string;
+  /** The type whose starting point was taken. */
+  startedAs: TraderType | null;
 }
 
 export const FIRST_DRAFT: SetUpDraft = {
@@ -21,6 +24,7 @@ export const FIRST_DRAFT: SetUpDraft = {
   step: 'limits',
   apps: [],
   typedRule: '',
+  startedAs: null,
 };
 
 export const setUpDraftSchema = (marks: NumberMarks) =>
@@ -28,4 +32,11 @@ export const setUpDraftSchema = (marks: NumberMarks) =>
     step: z.enum(SET_UP_STEPS),
     apps: z.array(z.object({ packageId: z.string(), label: z.string() })),
     typedRule: z.string(),
+    startedAs: z.enum(TRADER_TYPES).nullable().default(null),
   });
+
+/** A stored draft, with its amounts as they would be typed. Throws for anything else. */
+export function draftFrom(stored: unknown, marks: NumberMarks): SetUpDraft {
+  const draft = setUpDraftSchema(marks).parse(stored);
+  return { ...draft, limits: limitsFormValues(draft.limits, marks) };
+}

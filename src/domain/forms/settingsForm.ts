@@ -7,18 +7,14 @@ import { isStrictChosen } from '../lock/strictMode';
 import { TRADER_TYPES } from '../model';
 import type { NumberMarks } from '../money/amount';
 import { caselessKey } from '../searchText';
-import { isKnownZone } from '../time/zones';
 import { type LimitsFormValues, limitsFormValues, limitsSchema } from './limitsForm';
+import { timeOfDaySchema, zoneSchema } from './timeRulesForm';
 
 export const MAX_RULE_LENGTH = 120;
 
 export interface SettingsFormValues extends Omit<Settings, 'limits'> {
   limits: LimitsFormValues;
 }
-
-export const timeOfDaySchema = z
-  .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time as HH:MM, from 00:00 to 23:59.');
 
 const showsSomething = (text: string) => caselessKey(text) !== '';
 
@@ -30,7 +26,7 @@ export const ruleTextSchema = z
 
 export const resetSchema = z.object({
   resetTime: timeOfDaySchema,
-  resetZone: z.string().refine(isKnownZone, 'That time zone is not known.').nullable(),
+  resetZone: zoneSchema,
 });
 
 /** For onboarding and Rules alike. */

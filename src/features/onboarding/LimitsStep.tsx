@@ -1,23 +1,23 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { Stepper } from '@/components/Stepper';
-import { SwitchRow } from '@/components/Switch';
-import { COUNT_RANGE } from '@/domain/forms/limitsForm';
+import { limitOf } from '@/domain/lock/limitTable';
 import { nextReset } from '@/domain/lock/resetOutlook';
 import { TRADER_TYPES } from '@/domain/model';
 import { TRADER_TYPE_WORDS } from '@/domain/traderTypes';
 import { describeReset } from '@/features/reset-time/describeReset';
 import { dayEndSentence } from '@/features/reset-time/outlookWords';
 import { ResetEditor } from '@/features/reset-time/ResetEditor';
-import { StrictModeCard } from '@/features/rules/StrictModeCard';
+import { FirstLossNotice } from '@/features/rules/FirstLossNotice';
+import { GroupRows } from '@/features/rules/GroupRows';
+import { LimitControl } from '@/features/rules/LimitControl';
 import { useLocalTime } from '@/store/useClock';
 
-import type { StepProps } from './step';
+import { StartingPointCard } from './StartingPointCard';
+import type { RuleStepProps } from './step';
 import { StepScreen } from './StepScreen';
 
 const TYPE_CHOICES = TRADER_TYPES.map((value) => ({
@@ -27,12 +27,14 @@ const TYPE_CHOICES = TRADER_TYPES.map((value) => ({
 
 export function LimitsStep({
   draft,
+  fields,
   isValid,
+  turnTo,
   onChange,
   onNext,
   onBack,
-}: StepProps & { isValid: boolean }) {
-  const { limits, reset } = draft;
+}: RuleStepProps) {
+  const { reset } = draft;
   const localTime = useLocalTime();
   const [isEditingReset, setEditingReset] = useState(false);
 
@@ -53,7 +55,6 @@ export function LimitsStep({
     <StepScreen
       step="limits"
       title="Set your limits"
-      intro="You can change these later."
       onBack={onBack}
       footer={<Button label="Continue" disabled={!isValid} onPress={onNext} />}
     >
@@ -64,30 +65,18 @@ export function LimitsStep({
         value={draft.traderType}
         onChange={(traderType) => onChange({ traderType })}
       />
-      <Card>
-        <Stepper
-          {...COUNT_RANGE}
-          label="Max trades per day"
-          value={limits.maxTradesPerDay}
-          onChange={(maxTradesPerDay) => onChange({ limits: { ...limits, maxTradesPerDay } })}
-        />
-      </Card>
+      <StartingPointCard draft={draft} fields={fields} onChange={onChange} />
       <RowGroup>
-        <SwitchRow
-          icon="trending-down"
-          title="First loss ends the day"
-          subtitle="One logged loss locks your apps"
-          value={limits.firstLossEndsDay}
-          onChange={(firstLossEndsDay) => onChange({ limits: { ...limits, firstLossEndsDay } })}
-        />
+        <LimitControl limit={limitOf('maxTradesPerDay')} fields={fields} />
+        <LimitControl limit={limitOf('firstLossEndsDay')} fields={fields} />
         <Row
-          icon="clock-outline"
           title="Day reset time"
           subtitle={describeReset(reset, localTime.region)}
           onPress={() => setEditingReset(true)}
         />
       </RowGroup>
-      <StrictModeCard value={draft.strict} onChange={(strict) => onChange({ strict })} />
+      <FirstLossNotice fields={fields} />
+      <GroupRows fields={fields} onOpen={turnTo} />
     </StepScreen>
   );
 }

@@ -8,17 +8,27 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { hasRule, isSameRule, newRuleSchema } from '@/domain/forms/rulesForm';
-import { TRADER_TYPE_WORDS } from '@/domain/traderTypes';
+import { HOURS_IDEA, TRADER_TYPE_WORDS } from '@/domain/traderTypes';
+import { GroupRow } from '@/features/rules/GroupRows';
 import { newRule } from '@/features/rules/newRule';
 import { RuleField } from '@/features/rules/RuleField';
 
-import type { StepProps } from './step';
+import type { RuleStepProps, StepProps } from './step';
 import { StepScreen } from './StepScreen';
 
-export function RulesStep({ draft, onChange, onNext, onBack }: StepProps) {
+export function RulesStep({
+  draft,
+  fields,
+  isValid,
+  turnTo,
+  onChange,
+  onNext,
+  onBack,
+}: RuleStepProps) {
   const { rules, typedRule } = draft;
-  const { ideas, ideasTitle } = TRADER_TYPE_WORDS[draft.traderType];
-  const own = rules.filter(({ text }) => !ideas.some((idea) => isSameRule(idea, text)));
+  const { ideas, audience } = TRADER_TYPE_WORDS[draft.traderType];
+  const tickable = ideas.filter((idea) => idea !== HOURS_IDEA);
+  const own = rules.filter(({ text }) => !tickable.some((idea) => isSameRule(idea, text)));
   const typed = newRuleSchema(rules).safeParse(typedRule);
   const [wasRefused, setRefused] = useState(false);
   const field = useRef<TextInput>(null);
@@ -41,11 +51,14 @@ export function RulesStep({ draft, onChange, onNext, onBack }: StepProps) {
       title="Build your checklist"
       intro="Your limits are already on it. Add any rules that you want to confirm each morning, or none."
       onBack={onBack}
-      footer={<Button label="Continue" onPress={carryOn} />}
+      footer={<Button label="Continue" disabled={!isValid} onPress={carryOn} />}
     >
-      <Section label={ideasTitle}>
+      <Section label={`Ideas for ${audience}`}>
         <RowGroup>
-          {ideas.map((idea) => (
+          {ideas.includes(HOURS_IDEA) && (
+            <GroupRow group="hours" title={HOURS_IDEA} fields={fields} onOpen={turnTo} />
+          )}
+          {tickable.map((idea) => (
             <CheckRow
               key={idea}
               title={idea}

@@ -1,9 +1,15 @@
+import { Button } from '@/components/Button';
 import { useForm } from '@/components/useForm';
+import { type GroupName, RULE_GROUPS } from '@/domain/forms/ruleGroups';
 import { SET_UP_STEPS, type SetUpDraft, setUpDraftSchema } from '@/domain/forms/setUpDraft';
+import { useLimitFields } from '@/features/rules/limitFields';
+import type { RuleFields } from '@/features/rules/page';
+import { RulePages, type TurnTo } from '@/features/rules/RulePages';
 import { finishSetUp, keepDraft } from '@/services/setUpDraft';
 import { useAppStore } from '@/store/appStore';
 import { useCommand } from '@/store/useCommand';
 import { useRegion } from '@/store/useOverview';
+import { usePreference } from '@/store/usePreference';
 
 import { AppsStep } from './AppsStep';
 import { BlockerStep } from './BlockerStep';
@@ -22,7 +28,12 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
   const region = useRegion();
   const schema = setUpDraftSchema(region);
   const { run, busy, error } = useCommand(finishSetUp);
-  const { values: draft, isValid, setValues, submitForm } = useForm(schema, startFrom, run);
+  const [, offerReminder] = usePreference('offersReminder');
+  const form = useForm(schema, startFrom, (setUp) => {
+    offerReminder(true);
+    return run(setUp);
+  });
+  const { values: draft, isValid, setValues, submitForm } = form;
 
   function change(part: Partial<SetUpDraft>) {
     const changed = { ...draft, ...part };
@@ -40,14 +51,31 @@ export function SetUpSteps({ startFrom, onLeave }: Props) {
     onBack: () => (previous ? change({ step: previous }) : onLeave()),
   };
 
-  switch (draft.step) {
-    case 'limits':
-      return <LimitsStep {...step} isValid={isValid} />;
-    case 'rules':
-      return <RulesStep {...step} />;
-    case 'blocker':
-      return <BlockerStep {...step} />;
-    case 'apps':
-      return <AppsStep {...step} busy={busy} error={error} onSave={submitForm} />;
+  const fields: RuleFields = {
+    ...useLimitFields(form, startFrom.limits, region),
+    set: (key, value) => change({ limits: { ...draft.limits, [key]: value } }),
+    strict: { value: draft.strict, endsAt: null, onChange: (strict) => change({ strict }) },
+  };
+
+  function currentStep(turnTo: TurnTo) {
+    const ruleStep = { ...step, fields, isValid, turnTo };
+    switch (draft.step) {
+      case 'limits':
+        return <LimitsStep {...ruleStep} />;
+      case 'rules':
+        return <RulesStep {...ruleStep} />;
+      case 'blocker':
+        return <BlockerStep {...step} />;
+      case 'apps':
+        return <AppsStep {...step} busy={busy} error={error} onSave={submitForm} />;
+    }
   }
+
+  function frameOf(group: GroupName, turnTo: TurnTo) {
+    const atFault = RULE_GROUPS[group].keys.filter(fields.errorOf);
+    const finish = () => (atFault.length > 0 ? atFault.forEach(fields.touch) : turnTo(null));
+    return { footer: <Button label="Done" onPress={finish} /> };
+  }
+
+  return <RulePages fields={fields} firstPage={currentStep} frameOf={frameOf} />;
 }

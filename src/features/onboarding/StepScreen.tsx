@@ -14,7 +14,7 @@ export function StepProgress({ step }: { step: SetUpStep }) {
 interface Props {
   step: SetUpStep;
   title: string;
-  intro: string;
+  intro?: string;
   onBack: () => void;
   footer: ReactNode;
   children: ReactNode;
@@ -25,7 +25,7 @@ export function StepScreen({ step, intro, children, ...screen }: Props) {
 
   return (
     <Screen {...screen} hasFields pinned={<StepProgress step={step} />}>
-      <Text color="inkSoft">{intro}</Text>
+      {!!intro && <Text color="inkSoft">{intro}</Text>}
       {children}
     </Screen>
   );

@@ -1,4 +1,6 @@
 import type { SetUpDraft } from '@/domain/forms/setUpDraft';
+import type { RuleFields } from '@/features/rules/page';
+import type { TurnTo } from '@/features/rules/RulePages';
 
 export interface StepProps {
   draft: SetUpDraft;
@@ -6,4 +8,11 @@ export interface StepProps {
   /** May carry a last change with it. */
   onNext: (change?: Partial<SetUpDraft>) => void;
   onBack: () => void;
+}
+
+/** For a step that leads to the rules' own pages. */
+export interface RuleStepProps extends StepProps {
+  fields: RuleFields;
+  isValid: boolean;
+  turnTo: TurnTo;
 }

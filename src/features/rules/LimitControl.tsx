@@ -1,99 +1,67 @@
-import type { FormikHelpers } from 'formik';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ScrolledTo } from '@/components/ScrolledTo';
 import { Stack } from '@/components/Stack';
 import { Stepper } from '@/components/Stepper';
-import { SwitchRow } from '@/components/Switch';
 import { TextField } from '@/components/TextField';
-import { COUNT_RANGE, type LimitsFormValues } from '@/domain/forms/limitsForm';
-import { limitField } from '@/domain/forms/rulesForm';
+import { COUNT_RANGE } from '@/domain/forms/limitsForm';
 import { formatLimit } from '@/domain/lock/limits';
 import type { Limit } from '@/domain/lock/limitTable';
-import type { RulesOutlook } from '@/domain/lock/rulesOutlook';
-import { useNextDayStart } from '@/features/shared/useNextDayStart';
 import { useRegion } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 
-type LimitValue = LimitsFormValues[keyof LimitsFormValues];
+import { type LimitFields, waitOf } from './limitFields';
+import { RuleSwitch } from './RuleSwitch';
 
-const SWITCHED: Record<Limit['unit'], { on: LimitValue; off: LimitValue }> = {
-  switch: { on: true, off: false },
-  count: { on: 2, off: null },
-  money: { on: '', off: null },
-};
+const STARTS_AS = { switch: true, count: 2, money: '' };
 
-interface Props extends Pick<FormikHelpers<unknown>, 'setFieldValue' | 'setFieldTouched'> {
+interface Props {
   limit: Limit;
-  value: LimitValue;
-  outlook: RulesOutlook;
-  error: string | undefined;
-  /** An amount is not called wrong while it is first being typed. */
-  showError: boolean;
+  fields: LimitFields;
+  /** The limit is only being tried out, so nothing is said of saving it. */
+  isTrial?: boolean;
 }
 
 /** The control for one limit: a switch, a stepper or an amount field, according to its unit. */
-export function LimitControl({
-  limit,
-  value,
-  outlook,
-  error,
-  showError,
-  setFieldValue,
-  setFieldTouched,
-}: Props) {
+export function LimitControl({ limit, fields, isTrial }: Props) {
   const region = useRegion();
-  const nextDayStart = useNextDayStart();
-  const { on, off } = SWITCHED[limit.unit];
-  const [lastOn, setLastOn] = useState(on);
-
-  const today = formatLimit(limit, outlook.today, region);
-  const tomorrow = formatLimit(limit, outlook.tomorrow, region);
-  const subtitle =
-    error || today === tomorrow
-      ? limit.hint
-      : `${today.charAt(0).toUpperCase()}${today.slice(1)} now, ${tomorrow} from ${nextDayStart}`;
-
-  const field = limitField(limit.key);
-  const onChange = (next: LimitValue) => void setFieldValue(field, next);
-
-  function turn(isOn: boolean) {
-    if (!isOn) setLastOn(value);
-    onChange(isOn ? lastOn : off);
-  }
+  const { key, title, hint, unit, required } = limit;
+  const value = fields.typed[key];
 
   return (
     <>
-      {!limit.required && (
-        <SwitchRow title={limit.title} subtitle={subtitle} value={value !== off} onChange={turn} />
+      {!required && (
+        <RuleSwitch rule={key} hint={hint} startsAs={STARTS_AS[unit]} fields={fields} />
       )}
       {typeof value === 'number' && (
         <Stepper
           compact
           {...COUNT_RANGE}
-          label={limit.required ? limit.title : 'Number allowed'}
-          subtitle={limit.required && subtitle}
+          label={required ? title : 'Number allowed'}
+          subtitle={required && waitOf(key, fields, region)}
           value={value}
-          onChange={onChange}
+          onChange={(count) => fields.set(key, count)}
         />
       )}
       {typeof value === 'string' && (
-        <Stack style={styles.amount}>
-          <TextField
-            label={`${limit.title} amount`}
-            inputMode="decimal"
-            autoFocus={value === ''}
-            value={value}
-            error={showError ? error : undefined}
-            hint={
-              error
-                ? undefined
-                : `Saves as ${tomorrow}. You will need to enter the P&L of each win or loss.`
-            }
-            onChangeText={onChange}
-            onBlur={() => void setFieldTouched(field)}
-          />
-        </Stack>
+        <ScrolledTo cue={!!fields.shownErrorOf(key)}>
+          <Stack style={styles.amount}>
+            <TextField
+              label={`${title} amount`}
+              inputMode="decimal"
+              autoFocus={value === ''}
+              value={value}
+              error={fields.shownErrorOf(key)}
+              hint={
+                isTrial || fields.errorOf(key)
+                  ? undefined
+                  : `Saves as ${formatLimit(limit, fields.read, region)}. You will need to enter the P&L of each win or loss.`
+              }
+              onChangeText={(text) => fields.set(key, text)}
+              onBlur={() => fields.touch(key)}
+            />
+          </Stack>
+        </ScrolledTo>
       )}
     </>
   );

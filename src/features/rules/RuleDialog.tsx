@@ -27,7 +27,7 @@ export function RuleDialog({ text, index, others, onDone, onDelete, onDismiss }:
   const [isAsking, setAsking] = useState(false);
   const field = useRef<TextInput>(null);
   const { values, dirty, shownErrors, setFieldValue, submitForm } = useForm(
-    placedRuleSchema(others),
+    placedRuleSchema(others, text),
     { text, index },
     (rule) => onDone(rule.text, rule.index),
   );

@@ -4,7 +4,7 @@ import { Section } from '@/components/Section';
 import { hasRule } from '@/domain/forms/rulesForm';
 import type { RuleEntry } from '@/domain/lock/settings';
 import type { TraderType } from '@/domain/model';
-import { TRADER_TYPE_WORDS } from '@/domain/traderTypes';
+import { HOURS_IDEA, TRADER_TYPE_WORDS } from '@/domain/traderTypes';
 
 import { newRule } from './newRule';
 
@@ -14,25 +14,33 @@ interface Props {
   traderType: TraderType;
   rules: RuleEntry[];
   onChange: (rules: RuleEntry[]) => void;
+  /** Null once there are trading hours. */
+  onSetHours: (() => void) | null;
 }
 
-export function RuleIdeas({ traderType, rules, onChange }: Props) {
-  const { ideas, ideasTitle } = TRADER_TYPE_WORDS[traderType];
-  const unused = ideas.filter((idea) => !hasRule(rules, idea)).slice(0, SHOWN_AT_ONCE);
+export function RuleIdeas({ traderType, rules, onChange, onSetHours }: Props) {
+  const { ideas, audience } = TRADER_TYPE_WORDS[traderType];
+  const unused = ideas
+    .filter((idea) => (idea === HOURS_IDEA ? onSetHours : !hasRule(rules, idea)))
+    .slice(0, SHOWN_AT_ONCE);
   if (unused.length === 0) return null;
 
   return (
-    <Section label={ideasTitle}>
+    <Section label={`Ideas for ${audience}`}>
       <ChipGroup>
-        {unused.map((idea) => (
-          <Chip
-            key={idea}
-            icon="plus"
-            label={idea}
-            aria-label={`Add: ${idea}`}
-            onPress={() => onChange([...rules, newRule(idea)])}
-          />
-        ))}
+        {unused.map((idea) =>
+          idea === HOURS_IDEA && onSetHours ? (
+            <Chip key={idea} label={idea} trailingIcon="chevron-right" onPress={onSetHours} />
+          ) : (
+            <Chip
+              key={idea}
+              icon="plus"
+              label={idea}
+              aria-label={`Add: ${idea}`}
+              onPress={() => onChange([...rules, newRule(idea)])}
+            />
+          ),
+        )}
       </ChipGroup>
     </Section>
   );

@@ -55,7 +55,11 @@ export function RuleList({ rules, onChange }: Props) {
         <Row
           title="Add a rule"
           titleColor="brand"
-          subtitle={rules.length ? undefined : 'You tick each one before you trade'}
+          subtitle={
+            rules.length
+              ? 'Changes start with your next checklist'
+              : 'You tick each one before you trade'
+          }
           aria-label="Add a rule"
           leading={<Icon name="plus" color="brand" size={20} />}
           chevron={false}

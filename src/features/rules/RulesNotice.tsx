@@ -1,24 +1,33 @@
 import { Notice } from '@/components/Notice';
+import type { AccessKind } from '@/domain/lock/accessTable';
+import { STATE_SENTENCES } from '@/domain/lock/accessWords';
 import { useNextDayStart } from '@/features/shared/useNextDayStart';
 import { useSession } from '@/store/useOverview';
 
 /** Says when changes take effect, as the day stands. */
 export function RulesNotice() {
-  const { state, limitsSnapshot } = useSession((session) => session.today.day);
+  const { kind, defersChanges } = useSession(({ today }) => today.access);
+  // Strict mode fixes a day before its checklist, and so does a clock that is moved and put back.
+  const isFixed = useSession(({ today }) => today.day.limitsSnapshot !== null);
+  const isStrict = useSession(({ ledger }) => ledger.profile.strict);
   const nextDayStart = useNextDayStart();
-  const onceFixed = `Tighter limits apply at once. Looser limits wait until ${nextDayStart}. Rule changes start with your next checklist.`;
 
-  if (state === 'closed') {
-    return (
-      <Notice
-        icon="calendar-arrow-right"
-        message={`Your session is closed. Changes are saved now and wait until ${nextDayStart}.`}
-      />
-    );
-  }
-  if (state === 'open')
-    return <Notice kind="info" message={`Your session is open. ${onceFixed}`} />;
-  // After the clock is moved and put back, a day awaits its checklist with its limits fixed.
-  if (limitsSnapshot) return <Notice kind="info" message={onceFixed} />;
-  return <Notice kind="info" message="Your session has not started, so changes apply today." />;
+  const state = STATE_SENTENCES[kind];
+  const tighterOnly = `Tighter limits apply at once. Looser limits wait until ${nextDayStart}.`;
+  const allWait = `${state} Changes are saved now and wait until ${nextDayStart}.`;
+  const messages: Record<AccessKind, string> = {
+    checklist: isFixed
+      ? `${isStrict ? 'Strict mode is on.' : 'Today’s limits are fixed.'} ${tighterOnly}`
+      : 'Your session has not started, so changes apply today.',
+    open: `${state} ${tighterOnly}`,
+    paused: `${state} No change ends the pause. ${tighterOnly}`,
+    day_off: allWait,
+    closed: allWait,
+  };
+
+  return defersChanges ? (
+    <Notice icon="calendar-arrow-right" message={messages[kind]} />
+  ) : (
+    <Notice kind="info" message={messages[kind]} />
+  );
 }

@@ -2,13 +2,17 @@ import { counted } from '@/domain/counted';
 import { withWholeCounts } from '@/domain/lineBreaks';
 import { type Calendar, limitsInForce } from '@/domain/lock/ledger';
 import { limitsOn } from '@/domain/lock/limits';
+import { TIME_RULE_KEYS } from '@/domain/lock/timeRuleTable';
 import type { Region, Reminder } from '@/domain/model';
 import { describeTiming } from '@/domain/reminders/words';
 
 /** "3 trades, first loss, 3 checklist rules" */
 export function summariseRules(calendar: Calendar, nextDayStart: string): string {
   const limits = limitsInForce(calendar);
-  const others = limitsOn(limits).filter(({ required, unit }) => !required && unit !== 'switch');
+  const others = [
+    ...limitsOn(limits).filter(({ required, unit }) => !required && unit !== 'switch'),
+    ...TIME_RULE_KEYS.filter((key) => limits[key] !== null),
+  ];
   const own = calendar.rules.filter((rule) => rule.enabled);
   const inForce = [
     counted(limits.maxTradesPerDay, 'trade'),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BackupSuggestion } from '@/features/backup/BackupSuggestion';
+import { ReminderOffer } from '@/features/onboarding/ReminderOffer';
 import { NewAppQuestion } from '@/features/protected-apps/NewAppQuestion';
 import { LogNudge } from '@/features/session/LogNudge';
 import { UnfinishedTrade } from '@/features/trades/UnfinishedTrade';
@@ -18,6 +19,7 @@ export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>,
     ),
     (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
     (otherwise) => <NewAppQuestion otherwise={otherwise} />,
+    (otherwise) => <ReminderOffer otherwise={otherwise} onAdd={() => navigate('EditReminder')} />,
     (otherwise) => <BackupSuggestion otherwise={otherwise} onOpen={() => navigate('Backup')} />,
   ];
   return mostPressingFirst.reduceRight<ReactNode>((rest, suggest) => suggest(rest), null);

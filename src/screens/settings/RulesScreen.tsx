@@ -1,80 +1,77 @@
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/Toast';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
-import { limitField } from '@/domain/forms/rulesForm';
-import { LISTED_LIMITS } from '@/domain/lock/limitTable';
-import type { RuleEntry, Settings } from '@/domain/lock/settings';
+import type { GroupName } from '@/domain/forms/ruleGroups';
+import { limitOf } from '@/domain/lock/limitTable';
+import { FirstLossNotice } from '@/features/rules/FirstLossNotice';
+import { GroupCaveat } from '@/features/rules/GroupCaveat';
+import { GroupRows } from '@/features/rules/GroupRows';
 import { LimitControl } from '@/features/rules/LimitControl';
+import { ProposedChanges } from '@/features/rules/ProposedChanges';
 import { RuleIdeas } from '@/features/rules/RuleIdeas';
 import { RuleList } from '@/features/rules/RuleList';
+import { RulePages, type TurnTo } from '@/features/rules/RulePages';
 import { RulesNotice } from '@/features/rules/RulesNotice';
 import { SaveRules } from '@/features/rules/SaveRules';
-import { StrictModeCard } from '@/features/rules/StrictModeCard';
 import { TraderTypeRow } from '@/features/rules/TraderTypeRow';
 import { useRulesForm } from '@/features/rules/useRulesForm';
+import { useSaveRules } from '@/features/rules/useSaveRules';
 import type { StackProps } from '@/screens/routes';
-import { changeSettings } from '@/services/settings';
-import { useCommand } from '@/store/useCommand';
 
-export function RulesScreen({ navigation }: StackProps<'Rules'>) {
-  const { run, busy, error } = useCommand(changeSettings);
-  const { form, outlook } = useRulesForm(save);
-  const { values, errors, shownErrors, wasRefused, setFieldValue, setFieldTouched } = form;
-  const { dialog, leave } = useLeaveGuard(form.dirty);
-  const setRules = (rules: RuleEntry[]) => void setFieldValue('rules', rules);
+export function RulesScreen({ navigation, route }: StackProps<'Rules'>) {
+  const proposed = route.params?.proposed;
+  const form = useRulesForm(proposed);
+  const { fields, outlook, rules, traderType, setRules } = form;
+  const { dialog, leave } = useLeaveGuard(form.isChanged);
+  const saving = useSaveRules(form, () =>
+    leave(() => navigation.popTo('Tabs', { screen: 'Home' })),
+  );
 
-  async function save(change: Partial<Settings>): Promise<void> {
-    const access = (await run(change))?.session?.today.access;
-    if (!access) return;
-    if (outlook.lock && access.holding) {
-      leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
-    } else {
-      showToast({ title: 'Rules saved' });
-      leave();
-    }
-  }
-
-  const atFault = LISTED_LIMITS.find(({ key }) => wasRefused && errors[limitField(key)]);
-  const footer = (
+  const footerOf = (page: GroupName | null, turnTo: TurnTo) => (
     <SaveRules
-      busy={busy}
-      error={error}
+      page={page}
+      turnTo={turnTo}
       lock={outlook.lock}
-      atFault={atFault}
-      onSave={form.submitForm}
+      atFault={form.atFault}
+      busy={saving.busy}
+      error={saving.error}
+      onSave={() => void saving.save(() => (page ? turnTo(null) : leave()))}
     />
   );
 
-  return (
-    <Screen hasFields title="Rules" onBack={navigation.goBack} footer={footer}>
+  const firstPage = (turnTo: TurnTo) => (
+    <Screen hasFields title="Rules" onBack={navigation.goBack} footer={footerOf(null, turnTo)}>
       <RulesNotice />
+      {proposed && <ProposedChanges fields={fields} />}
       <RowGroup>
-        {LISTED_LIMITS.map((limit) => (
-          <LimitControl
-            key={limit.key}
-            limit={limit}
-            value={values.limits[limit.key]}
-            outlook={outlook}
-            error={errors[limitField(limit.key)]}
-            showError={limitField(limit.key) in shownErrors}
-            setFieldValue={setFieldValue}
-            setFieldTouched={setFieldTouched}
-          />
-        ))}
-        <TraderTypeRow
-          value={values.traderType}
-          onChange={(type) => void setFieldValue('traderType', type)}
-        />
+        <LimitControl limit={limitOf('maxTradesPerDay')} fields={fields} />
+        <LimitControl limit={limitOf('firstLossEndsDay')} fields={fields} />
+        <TraderTypeRow value={traderType} onChange={form.setTraderType} />
       </RowGroup>
-      <RuleList rules={values.rules} onChange={setRules} />
-      <RuleIdeas traderType={values.traderType} rules={values.rules} onChange={setRules} />
-      <StrictModeCard
-        value={values.strict}
-        endsAt={outlook.strictEndsAt}
-        onChange={(on) => void setFieldValue('strict', on)}
+      <FirstLossNotice fields={fields} />
+      <RuleList rules={rules} onChange={setRules} />
+      <GroupRows fields={fields} onOpen={turnTo} />
+      <RuleIdeas
+        traderType={traderType}
+        rules={rules}
+        onChange={setRules}
+        onSetHours={fields.typed.hours ? null : () => turnTo('hours')}
       />
-      {dialog}
     </Screen>
+  );
+
+  return (
+    <>
+      <RulePages
+        fields={fields}
+        firstPage={firstPage}
+        frameOf={(group, turnTo) => ({
+          above: <RulesNotice />,
+          beneath: <GroupCaveat group={group} outlook={outlook} />,
+          footer: footerOf(group, turnTo),
+        })}
+      />
+      {dialog ?? saving.dialog}
+    </>
   );
 }

@@ -56,6 +56,12 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
             subtitle={describeReset(profile, region)}
             onPress={() => navigation.navigate('ResetTime')}
           />
+          <Row
+            icon="cash-multiple"
+            title="Currency"
+            subtitle={profile.currency ?? 'None'}
+            onPress={() => navigation.navigate('Currency')}
+          />
           <RemindersRow onPress={() => navigation.navigate('Reminders')} />
         </RowGroup>
       </Section>
