@@ -18,6 +18,9 @@ export const asideFolderName = (localTime: LocalTime, id: string) => `${stamp(lo
 
 export const csvFileName = (localTime: LocalTime) => `dawnlatch-trades-${stamp(localTime)}.csv`;
 
+export const diagnosticsFileName = (localTime: LocalTime) =>
+  `dawnlatch-diagnostics-${stamp(localTime)}.txt`;
+
 /** "7 January 2027" */
 export const formatBackupDate = (at: Instant, region: Region): string =>
   moment.tz(at, region.zone).format('D MMMM YYYY');
