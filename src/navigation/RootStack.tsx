@@ -20,6 +20,7 @@ import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
 import { BackupScreen } from '@/screens/settings/BackupScreen';
 import { BlockerScreen } from '@/screens/settings/BlockerScreen';
 import { CurrencyScreen } from '@/screens/settings/CurrencyScreen';
+import { DiagnosticsScreen } from '@/screens/settings/DiagnosticsScreen';
 import { LicencesScreen } from '@/screens/settings/LicencesScreen';
 import { ProtectedAppsScreen } from '@/screens/settings/ProtectedAppsScreen';
 import { ResetTimeScreen } from '@/screens/settings/ResetTimeScreen';
@@ -55,6 +56,7 @@ export function RootStack() {
           <Screen name="ResetTime" component={ResetTimeScreen} />
           <Screen name="Currency" component={CurrencyScreen} />
           <Screen name="Blocker" component={BlockerScreen} />
+          <Screen name="Diagnostics" component={DiagnosticsScreen} />
           <Screen name="Backup" component={BackupScreen} />
           <Screen name="Appearance" component={AppearanceScreen} />
           <Screen name="About" component={AboutScreen} />

@@ -34,6 +34,7 @@ export type StackRoutes = {
   Reminders: undefined;
   EditReminder: { reminderId: string } | undefined;
   Blocker: undefined;
+  Diagnostics: undefined;
   Backup: undefined;
   Appearance: undefined;
   About: undefined;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BackupSuggestion } from '@/features/backup/BackupSuggestion';
 import { ReminderOffer } from '@/features/onboarding/ReminderOffer';
+import { LockTestOffer } from '@/features/blocker/LockTestOffer';
 import { NewAppQuestion } from '@/features/protected-apps/NewAppQuestion';
 import { LogNudge } from '@/features/session/LogNudge';
 import { UnfinishedTrade } from '@/features/trades/UnfinishedTrade';
@@ -19,6 +20,7 @@ export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>,
     ),
     (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
     (otherwise) => <NewAppQuestion otherwise={otherwise} />,
+    (otherwise) => <LockTestOffer otherwise={otherwise} />,
     (otherwise) => <ReminderOffer otherwise={otherwise} onAdd={() => navigate('EditReminder')} />,
     (otherwise) => <BackupSuggestion otherwise={otherwise} onOpen={() => navigate('Backup')} />,
   ];

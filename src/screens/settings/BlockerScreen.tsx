@@ -51,6 +51,14 @@ export function BlockerScreen({ navigation }: StackProps<'Blocker'>) {
           <HelpPoints points={KEEPING_IT_ON} />
           <Button variant="outline" label="Open App info" onPress={openAppInfo} />
         </Card>
+        <RowGroup>
+          <Row
+            icon="stethoscope"
+            title="Diagnostics"
+            subtitle="A short report to read or share"
+            onPress={() => navigation.navigate('Diagnostics')}
+          />
+        </RowGroup>
       </Section>
       <Section label="What the lock cannot stop">
         <Card>
