@@ -13,20 +13,20 @@ const given = (fields) =>
 const typed = (amount) => (typeof amount === 'number' ? String(amount) : amount);
 const newRule = (text) => ({ id: newId(), text, enabled: true });
 
-function validated(schema, values) {
+export function validated(schema, values) {
   const { data, error } = schema.safeParse(values);
   if (error) throw new Refusal(error.issues[0].message);
   return data;
 }
 
-function sessionOf({ session }) {
+export function sessionOf({ session }) {
   if (!session) throw new Refusal('Set up Dawnlatch first.');
   return session;
 }
 
-function enterSettings(form, step, region) {
+export function limitsIn(step) {
   const { maxTrades, firstLoss, lossLimit, maxLosses, profitTarget, hours, days } = step;
-  const limits = given({
+  return given({
     maxTradesPerDay: maxTrades,
     firstLossEndsDay: firstLoss,
     lossLimit: typed(lossLimit),
@@ -39,10 +39,13 @@ function enterSettings(form, step, region) {
     pauseAfter: step.pauseAfter,
     promptAfter: step.promptAfter,
   });
+}
+
+function enterSettings(form, step, region) {
   return validated(settingsSchema(region), {
     ...form,
     ...given({ strict: step.strict }),
-    limits: { ...form.limits, ...limits },
+    limits: { ...form.limits, ...limitsIn(step) },
     reset: { ...form.reset, ...given({ resetTime: step.resetTime, resetZone: step.resetZone }) },
     rules: [...form.rules, ...(step.rules ?? []).map(newRule)],
   });

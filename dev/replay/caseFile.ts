@@ -14,14 +14,17 @@ const apps = z.array(z.string());
 // What the trader enters is judged by the app's own forms, so that a bad value is a refusal.
 const entered = z.unknown().optional();
 
-const settings = {
+const dailyLimits = {
   maxTrades: entered,
   firstLoss: entered,
   lossLimit: entered,
   maxLosses: entered,
   profitTarget: entered,
-  weeklyLoss: entered,
   giveBack: entered,
+};
+const settings = {
+  ...dailyLimits,
+  weeklyLoss: entered,
   hours: entered,
   days: entered,
   pauseAfter: entered,
@@ -76,6 +79,8 @@ const stepSchema = z.discriminatedUnion('do', [
     from: z.iso.date().optional(),
     to: z.iso.date().optional(),
   }),
+  step('insights', {}),
+  step('tryRule', dailyLimits),
   step('launch', { app: z.string(), answer: z.boolean().optional() }),
   step('wait', { until: instant }),
   step('setClock', { to: instant }),

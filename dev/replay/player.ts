@@ -8,6 +8,7 @@ import type { ReplayCase, Step } from './caseFile';
 import { nameStep } from './expectations';
 import { lookSteps } from './lookSteps';
 import { phoneSteps } from './phoneSteps';
+import { reviewSteps } from './reviewSteps';
 
 /** Plays steps on a phone, through the real services and without screens. */
 export function createPlayer(phone) {
@@ -27,6 +28,7 @@ export function createPlayer(phone) {
     const app = { phone, runner: openApp(), tradeIds, overview };
     if (step.do in lookSteps) return lookSteps[step.do](app, step);
     try {
+      if (step.do in reviewSteps) return await reviewSteps[step.do](app, step);
       await appSteps[step.do](app, step);
       return { refused: false };
     } catch (error) {

@@ -1,3 +1,4 @@
+import type { Repository } from '@/db/repository';
 import type { Ledger } from '@/domain/lock/ledger';
 import { applySettings } from '@/domain/lock/settings';
 import { startLedger } from '@/domain/lock/setUp';
@@ -9,6 +10,7 @@ import { createRunner } from '@/services/runner';
 import type { Phone } from '../../test/phone/phone';
 import { addSampleCharts } from './charts';
 import { createDice } from './dice';
+import { createHabits } from './habits';
 import { planDays } from './plan';
 import { playDay } from './playDay';
 import { createSession } from './session';
@@ -20,9 +22,12 @@ export interface SampleOptions {
   /** The journal holds exactly this many. */
   trades?: number;
   seed?: number;
+  /** With none, amounts are bare numbers. */
+  currency?: string;
 }
 
 const USUAL_TRADES_A_WEEK = 8.5;
+const HABITS_SEED = 1000;
 
 /** Only what the next day needs, so that each save costs the same. */
 const lastDaysOf = (ledger: Ledger): Ledger => ({
@@ -34,10 +39,12 @@ const lastDaysOf = (ledger: Ledger): Ledger => ({
 
 async function writeHistory(
   save: (before: Ledger | null, after: Ledger) => Promise<void>,
+  repository: Repository,
   { now, region }: LocalTime,
   { days = 154, trades = Math.round((days / 7) * USUAL_TRADES_A_WEEK), seed = 1 }: SampleOptions,
 ) {
   const dice = createDice(seed);
+  const habits = createHabits(createDice(seed + HABITS_SEED));
   const reset = resetOf(SET_UP.reset, region.zone);
   const startOf = ({ date }) => ({ now: startOfDate(date, reset), region });
   const plans = planDays(dice, dateAt(now, reset), days, trades);
@@ -47,8 +54,10 @@ async function writeHistory(
   await save(null, ledger);
   for (const plan of plans) {
     const session = createSession(ledger, startOf(plan));
-    playDay(session, dice, plan, logged);
+    playDay(session, dice, habits, plan, logged);
     await save(ledger, session.ledger());
+    const wrapUp = habits.wrapUp(session, plan.isLast);
+    if (wrapUp) await repository.saveWrapUp(wrapUp);
     logged += session.day().tally.trades;
     ledger = lastDaysOf(session.ledger());
   }
@@ -68,10 +77,12 @@ export async function loadSample(phone: Phone, options: SampleOptions = {}) {
     const save = (before: Ledger | null, after: Ledger | null) =>
       repository.save({ ...sync, ledger: before }, { ...sync, ledger: after });
     await save(session?.ledger ?? null, null);
-    await writeHistory(save, { now: phone.now(), region }, options);
+    const { currency = null } = options;
+    const localTime = { now: phone.now(), region: { ...region, currency } };
+    await writeHistory(save, repository, localTime, options);
     for (const reminder of REMINDERS) await repository.saveReminder(reminder);
     const { limits } = SET_UP;
-    await run(onceSetUp((ledger, localTime) => applySettings(ledger, { limits }, localTime)));
+    await run(onceSetUp((ledger, today) => applySettings(ledger, { limits, currency }, today)));
   });
   await addSampleCharts(phone, runner);
   return runner;

@@ -1,6 +1,6 @@
 import { COUNT_RANGE } from '@/domain/forms/limitsForm';
 import { DEFAULT_LIMITS } from '@/domain/lock/limits';
-import type { DayDate, Limits } from '@/domain/model';
+import type { DayDate, Limits, TimeRules } from '@/domain/model';
 import { addDays, calendarDate } from '@/domain/time/dates';
 
 import type { Dice } from './dice';
@@ -46,6 +46,13 @@ function challengeLimits(pace: number): Limits {
   };
 }
 
+const CHALLENGE_TIME_RULES: TimeRules = {
+  hours: { windows: [['09:15', '16:30']], zone: null },
+  days: [1, 2, 3, 4, 5],
+  pauseAfter: { losses: 1, minutes: 15 },
+  promptAfter: 20,
+};
+
 /** The weekdays that the trader turned up, among the `days` before `today`. */
 export function planDays(dice: Dice, today: DayDate, days: number, trades: number): DayPlan[] {
   const dates = Array.from({ length: days }, (_, index) => addDays(today, index - days))
@@ -63,9 +70,11 @@ export function planDays(dice: Dice, today: DayDate, days: number, trades: numbe
     const back = dates.length - 1 - index;
     const isCautious = pace <= FIRST_LOSS_PACE && Math.floor(back / DAYS_A_PHASE) % 2 === 0;
     const onPace = Math.round(pace * (index + 1) + (pace * dice.between(-3, 3)) / 10);
+    // None on the last day, or a today at the weekend would be a day off.
+    const timeRules = back > 0 && CHALLENGE_TIME_RULES;
     return {
       date,
-      limits: isCautious ? DEFAULT_LIMITS : challengeLimits(pace),
+      limits: isCautious ? DEFAULT_LIMITS : { ...challengeLimits(pace), ...timeRules },
       tradesBy: back === 0 ? trades : onPace,
       mishap: mishaps.get(back) ?? null,
       isLast: back === 0,

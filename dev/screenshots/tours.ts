@@ -1,5 +1,6 @@
 import { extremes } from './scenes/extremes';
 import { failures } from './scenes/failures';
+import { firstReviews, sundayReview } from './scenes/insights';
 import { lockCycle } from './scenes/lockCycle';
 import { newPhone } from './scenes/newPhone';
 import { firstDay, pauses } from './scenes/pauses';
@@ -17,6 +18,8 @@ export const TOURS = [
   firstDay,
   extremes,
   review,
+  sundayReview,
+  firstReviews,
   setUp,
   newPhone,
   rules,

@@ -6,6 +6,8 @@ import type {
   Revision,
   UndoStep,
 } from '@/domain/import/plan/records';
+import type { WrappedDay } from '@/domain/insights/rulesKept';
+import type { ReviewedTrade } from '@/domain/insights/slices';
 import type { Calendar, Ledger } from '@/domain/lock/ledger';
 import type {
   Amount,
@@ -20,6 +22,7 @@ import type {
 import type { DateRange, JournalFilter, TradeKey } from '@/domain/review/journalFilter';
 import type { JournalTotals } from '@/domain/review/journalTotals';
 import type { DayVerdict } from '@/domain/review/streak';
+import type { WrapUp } from '@/domain/review/wrapUp';
 import type { UsedTag } from '@/domain/tags';
 
 /** How the database stands to the blocker's files. It outlives "Delete all data" and a restore. */
@@ -84,12 +87,27 @@ export interface TagStore {
 export interface HistoryReader {
   /** In date order. */
   readDays(range: DateRange): Promise<DaySession[]>;
-  /** The days that History lists, newest first. */
+  /** The days that History lists, newest first. None is after today. */
   readListedDays(before: DayDate | null, limit: number): Promise<DaySession[]>;
   /** Every day that is not neutral. */
   readVerdicts(): Promise<DayVerdict[]>;
   /** The net of each day with this verdict that has one. */
-  readNets(verdict: Verdict, upTo: DayDate): Promise<Amount[]>;
+  readNets(verdict: Verdict, range: DateRange): Promise<Amount[]>;
+}
+
+export interface ReviewStore {
+  /** In order of time, going on from `after`. */
+  readTradesInOrder(
+    range: DateRange,
+    after: TradeKey | null,
+    limit: number,
+  ): Promise<ReviewedTrade[]>;
+  /** In date order, each with its day's net. */
+  readWrappedDays(range: DateRange, limit: number): Promise<WrappedDay[]>;
+  readWrapUps(range: DateRange): Promise<WrapUp[]>;
+  /** The latest date that had a checklist. */
+  readLastSessionDate(upTo: DayDate): Promise<DayDate | null>;
+  saveWrapUp(wrapUp: WrapUp): Promise<void>;
 }
 
 export interface ReminderStore {
@@ -133,6 +151,7 @@ export type Repository = LedgerStore &
   TotalsReader &
   TagStore &
   HistoryReader &
+  ReviewStore &
   ReminderStore &
   ArchiveStore &
   ImportStore;

@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { DamageScreen } from '@/screens/FailureScreens';
+import { InsightsScreen } from '@/screens/history/InsightsScreen';
 import { StreakScreen } from '@/screens/history/StreakScreen';
+import { TryRuleScreen } from '@/screens/history/TryRuleScreen';
+import { WrapUpScreen } from '@/screens/history/WrapUpScreen';
 import { AddTradeScreen } from '@/screens/journal/AddTradeScreen';
 import { EditTradeScreen } from '@/screens/journal/EditTradeScreen';
 import { LogTradeScreen } from '@/screens/journal/LogTradeScreen';
@@ -49,6 +52,9 @@ export function RootStack() {
           <Screen name="EditTrade" component={EditTradeScreen} />
           <Screen name="Screenshots" component={ScreenshotsScreen} />
           <Screen name="Streak" component={StreakScreen} />
+          <Screen name="Insights" component={InsightsScreen} />
+          <Screen name="TryRule" component={TryRuleScreen} />
+          <Screen name="WrapUp" component={WrapUpScreen} />
           <Screen name="Reminders" component={RemindersScreen} />
           <Screen name="EditReminder" component={EditReminderScreen} />
           <Screen name="Rules" component={RulesScreen} />

@@ -3,7 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SetUpDraft } from '@/domain/forms/setUpDraft';
-import type { ClosingLimits } from '@/domain/model';
+import type { ReviewPeriod } from '@/domain/insights/reviewPeriod';
+import type { ClosingLimits, DayDate } from '@/domain/model';
 
 export type TabRoutes = {
   Home: undefined;
@@ -26,6 +27,9 @@ export type StackRoutes = {
   EditTrade: { tradeId: string };
   Screenshots: { tradeId: string; index: number };
   Streak: undefined;
+  Insights: undefined;
+  TryRule: { period: ReviewPeriod };
+  WrapUp: { date: DayDate };
   /** Opens with the `proposed` limits filled in, and not saved. */
   Rules: { proposed: Partial<ClosingLimits> } | undefined;
   ProtectedApps: undefined;

@@ -1,10 +1,14 @@
+import { createMarksCounter, type MarkedTrades } from '@/domain/insights/marks';
 import type { Amount, ChecklistItem, DayDate, DaySession, Verdict } from '@/domain/model';
 import { averageOf, sumAmounts } from '@/domain/money/amount';
+import type { DateRange } from '@/domain/review/journalFilter';
 import { monthRange } from '@/domain/review/month';
 import { type Week, weeksOf } from '@/domain/review/periods';
 import type { DayVerdict } from '@/domain/review/streak';
 import { verdictOf } from '@/domain/review/verdict';
+import type { WrapUp } from '@/domain/review/wrapUp';
 
+import { countTrades } from './insights';
 import type { Runner } from './runner';
 
 const DAYS_A_PAGE = 30;
@@ -44,15 +48,20 @@ export interface DayDetails {
   /** Null for a date on which Dawnlatch saw nothing. */
   day: DaySession | null;
   checklist: ChecklistItem[];
+  marked: MarkedTrades;
+  wrapUp: WrapUp | null;
 }
 
 export async function readDayDetails(runner: Runner, date: DayDate): Promise<DayDetails> {
   const repository = await runner.repository();
-  const [[day = null], checklist] = await Promise.all([
-    repository.readDays({ from: date, to: date }),
+  const range = { from: date, to: date };
+  const [[day = null], checklist, marked, [wrapUp = null]] = await Promise.all([
+    repository.readDays(range),
     repository.readChecklist(date),
+    countTrades(runner, range, createMarksCounter()),
+    repository.readWrapUps(range),
   ]);
-  return { day, checklist };
+  return { day, checklist, marked, wrapUp };
 }
 
 export interface MonthRecord {
@@ -80,10 +89,10 @@ export interface AverageDay {
 }
 
 /** The average clean day, then the average broken one. */
-export async function readAverageDays(runner: Runner, upTo: DayDate): Promise<AverageDay[]> {
+export async function readAverageDays(runner: Runner, range: DateRange): Promise<AverageDay[]> {
   const repository = await runner.repository();
   async function averageFor(verdict: Verdict): Promise<AverageDay> {
-    const nets = await repository.readNets(verdict, upTo);
+    const nets = await repository.readNets(verdict, range);
     return { verdict, net: averageOf(sumAmounts(nets), nets.length), days: nets.length };
   }
   return Promise.all([averageFor('clean'), averageFor('broken')]);

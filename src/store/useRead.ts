@@ -31,6 +31,31 @@ export function useRead<T>(
   });
 }
 
+/** A read in pieces or pages would otherwise go on after its screen was left. */
+function useCancelWhileHidden(queryKey: QueryKey) {
+  const { queryClient } = useAppStore();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) void queryClient.cancelQueries({ queryKey, type: 'inactive' });
+  }, [isFocused, queryClient, queryKey]);
+}
+
+/** As `useRead`, for a read in many pieces. It stops when its key changes or its screen is left. */
+export function useLongRead<T>(
+  queryKey: QueryKey,
+  read: (runner: Runner, signal: AbortSignal) => Promise<T>,
+) {
+  const { runner } = useAppStore();
+  const query = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => read(runner, signal),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  useCancelWhileHidden(queryKey);
+  return query;
+}
+
 /** As `useRead`, for a list. Each page says where the `next` starts; the first starts at null. */
 export function usePagedRead<Cursor, Page extends { next: Cursor | null }>(
   queryKey: QueryKey,
@@ -51,11 +76,7 @@ export function usePagedRead<Cursor, Page extends { next: Cursor | null }>(
     placeholderData: keepPreviousData,
   });
   const { hasNextPage, refetch, fetchNextPage } = read;
-
-  // A long list is refreshed page by page, which would go on after its screen was left.
-  useEffect(() => {
-    if (!isFocused) void queryClient.cancelQueries({ queryKey, type: 'inactive' });
-  }, [isFocused, queryClient, queryKey]);
+  useCancelWhileHidden(queryKey);
 
   async function readMore() {
     if (!isFocused) return;

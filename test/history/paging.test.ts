@@ -30,8 +30,10 @@ test('no week is split between pages, and no day is lost or repeated', async () 
 
   expect(sizes(weeks)).toEqual([12, 3]);
   const [latest, ...whole] = weeks.flatMap(({ rows }) => rows);
-  expect(latest).toMatchObject({ date: '2027-01-11', days: 3, tally: { net: '0.3' } });
-  expect(whole).toMatchObject(Array(14).fill({ days: 7, cleanDays: 7, tally: { net: '0.7' } }));
+  expect(latest).toMatchObject({ date: '2027-01-11', judgedDays: 3, tally: { net: '0.3' } });
+  expect(whole).toMatchObject(
+    Array(14).fill({ judgedDays: 7, cleanDays: 7, tally: { net: '0.7' } }),
+  );
 });
 
 test('a last page that is exactly full has no next one', async () => {

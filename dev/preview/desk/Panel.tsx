@@ -82,7 +82,10 @@ export function Panel({ phone }: { phone: PreviewPhone }) {
         </Control>
       </Group>
       <Group title="Data">
-        <Control icon="database-import-outline" onClick={() => phone.loadSample()}>
+        <Control
+          icon="database-import-outline"
+          onClick={() => phone.loadSample({ currency: 'USD' })}
+        >
           Load sample data
         </Control>
         <Control icon="delete-restore" onClick={phone.startAfresh}>

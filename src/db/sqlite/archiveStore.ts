@@ -7,6 +7,7 @@ import type { Connection, Statement } from './connection';
 import { historyReader } from './historyReader';
 import { journalReader } from './journalReader';
 import { DELETE_EVERY_RECORD, updateSync } from './ledgerStore';
+import { reviewStore } from './reviewStore';
 import { COPY_STAGED, CREATE_STAGED, DROP_STAGED, staged, stagedName } from './staging';
 import { insertAll, type RowOf } from './table';
 import { checklistTable, dayTable, toChecklistItem } from './tables/days';
@@ -21,6 +22,7 @@ import {
   checkpointTable,
 } from './tables/settings';
 import { screenshotTable, tradeTable } from './tables/trades';
+import { wrapUpTable } from './tables/wrapUps';
 
 const NO_LIMIT = -1;
 
@@ -28,6 +30,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
   const { query, batch } = connection;
   const { readDays } = historyReader(connection);
   const { readJournal } = journalReader(connection);
+  const { readWrapUps } = reviewStore(connection);
 
   return {
     async countJournal() {
@@ -44,8 +47,9 @@ export function archiveStore(connection: Connection): ArchiveStore {
     },
 
     async readBackupDays(range) {
-      const [days, trades, items, importedRows] = await Promise.all([
+      const [days, wrapUps, trades, items, importedRows] = await Promise.all([
         readDays(range),
+        readWrapUps(range),
         readJournal({ ...NO_FILTER, range }, null, NO_LIMIT),
         query<RowOf<ChecklistItem> & { sessionDate: DayDate }>(
           'SELECT * FROM checklist_items WHERE sessionDate BETWEEN ? AND ? ORDER BY position',
@@ -62,6 +66,7 @@ export function archiveStore(connection: Connection): ArchiveStore {
         trades: trades
           .filter((trade) => trade.sessionDate === day.date)
           .sort((a, b) => a.position - b.position),
+        wrapUp: wrapUps.find((wrapUp) => wrapUp.sessionDate === day.date) ?? null,
         importedRows: importedRows.filter((row) => row.sessionDate === day.date),
       }));
     },
@@ -72,7 +77,9 @@ export function archiveStore(connection: Connection): ArchiveStore {
       const checklists = records.map((day) => ({ sessionDate: day.date, items: day.checklist }));
       const trades = records.flatMap((day) => day.trades);
       const importedRows = records.flatMap((day) => day.importedRows);
+      const wrapUps = records.flatMap((day) => day.wrapUp ?? []);
       return batch([
+        ...insertAll(staged(wrapUpTable), wrapUps),
         ...insertAll(staged(checklistTable), checklists),
         ...insertAll(staged(tradeTable), trades),
         ...insertAll(staged(screenshotTable), trades),

@@ -14,8 +14,9 @@ export const historyReader = ({ query }: Connection): HistoryReader => ({
   },
 
   async readListedDays(before, limit) {
+    // The unary plus keeps SQLite to the page's own bound when it seeks.
     const sql = `SELECT * FROM day_sessions WHERE date < ? AND (verdict <> 'neutral' OR trades > 0)
-      ORDER BY date DESC LIMIT ?`;
+      AND +date <= (SELECT date FROM checkpoint) ORDER BY date DESC LIMIT ?`;
     return (await query<DayRow>(sql, [before ?? AFTER_EVERY_DATE, limit])).map(toDay);
   },
 
@@ -30,11 +31,11 @@ export const historyReader = ({ query }: Connection): HistoryReader => ({
       .sort(byDate);
   },
 
-  async readNets(verdict, upTo) {
+  async readNets(verdict, { from, to }) {
     // Joined, not summed: SQLite would add the amounts as floating point.
     const sql =
-      'SELECT group_concat(net) AS nets FROM day_sessions WHERE verdict = ? AND date <= ?';
-    const [row] = await query<{ nets: string | null }>(sql, [verdict, upTo]);
+      'SELECT group_concat(net) AS nets FROM day_sessions WHERE verdict = ? AND date BETWEEN ? AND ?';
+    const [row] = await query<{ nets: string | null }>(sql, [verdict, from, to]);
     return row?.nets?.split(',') ?? [];
   },
 });

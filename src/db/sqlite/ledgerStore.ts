@@ -24,6 +24,7 @@ import {
   checkpointTable,
 } from './tables/settings';
 import { screenshotTable, tradeTable } from './tables/trades';
+import { wrapUpTable } from './tables/wrapUps';
 
 function part<T>(table: Table<T>, recordsOf: (ledger: Ledger) => T[]) {
   const changes = (before: Ledger | null, after: Ledger) =>
@@ -44,7 +45,7 @@ const LEDGER_PARTS = [
 ];
 
 export const DELETE_EVERY_RECORD = [
-  ...[...LEDGER_PARTS, reminderTable, ...IMPORT_TABLES].map(({ name }): Statement => [
+  ...[...LEDGER_PARTS, reminderTable, wrapUpTable, ...IMPORT_TABLES].map(({ name }): Statement => [
     `DELETE FROM ${name}`,
     [],
   ]),

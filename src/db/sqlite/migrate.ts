@@ -5,6 +5,7 @@ import { tradesByChange } from './migrations/003-backup';
 import { importRecords } from './migrations/003-import';
 import { journalFilters } from './migrations/003-journal';
 import { timedRules } from './migrations/003-timed-rules';
+import { wrapUps } from './migrations/003-wrap-ups';
 
 type Steps = (string | Statement)[];
 
@@ -17,6 +18,7 @@ const MIGRATIONS: ((connection: Connection) => Steps | Promise<Steps>)[] = [
     ...(await journalFilters(connection)),
     ...importRecords,
     ...tradesByChange,
+    ...wrapUps,
   ],
 ];
 

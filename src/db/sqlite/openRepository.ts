@@ -12,6 +12,7 @@ import { ledgerStore } from './ledgerStore';
 import { copyIntoMemory } from './memoryCopy';
 import { migrate, readFormat } from './migrate';
 import { reminderStore } from './reminderStore';
+import { reviewStore } from './reviewStore';
 import { tagStore } from './tagStore';
 import { totalsReader } from './totalsReader';
 
@@ -40,6 +41,7 @@ function repositoryOn(connection: Connection): Repository {
     ...totalsReader(connection),
     ...tagStore(connection),
     ...historyReader(connection),
+    ...reviewStore(connection),
     ...reminderStore(connection),
     ...archiveStore(connection),
     ...importStore(connection),

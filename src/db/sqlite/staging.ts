@@ -3,6 +3,7 @@ import type { Table } from './table';
 import { checklistTable, dayTable } from './tables/days';
 import { importedRowTable, undoTable } from './tables/imports';
 import { screenshotTable, tradeTable } from './tables/trades';
+import { wrapUpTable } from './tables/wrapUps';
 
 // Ordinary tables, because SQLite may keep temporary ones in memory.
 export const stagedName = (name: string) => `staged_${name}`;
@@ -18,7 +19,15 @@ export const removalTable: Table<{ tableName: string; value: string }> = {
   toRows: (removal) => [removal],
 };
 
-const COPIED = [dayTable, checklistTable, tradeTable, screenshotTable, importedRowTable, undoTable];
+const COPIED = [
+  dayTable,
+  checklistTable,
+  tradeTable,
+  screenshotTable,
+  wrapUpTable,
+  importedRowTable,
+  undoTable,
+];
 
 const forEachStaged = (sql: (copy: string, live: string) => string) =>
   COPIED.map(({ name }): Statement => [sql(stagedName(name), name), []]);

@@ -37,7 +37,7 @@ export function createJournalAudit() {
   const rowKeys = new Set<string>();
   const screenshotNames = new Set<string>();
 
-  function add({ checklist, trades, importedRows, ...day }: BackupDay) {
+  function add({ checklist, trades, importedRows, wrapUp, ...day }: BackupDay) {
     const last = days.at(-1);
     if (last && (day.date <= last.date || day.startsAt < last.endsAt)) {
       throw damaged(`its days are out of order at ${day.date}`);

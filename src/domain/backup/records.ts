@@ -19,6 +19,7 @@ import {
   TRADER_TYPES,
 } from '../model';
 import { isCurrencyCode } from '../money/currencies';
+import type { WrapUp } from '../review/wrapUp';
 import { notValid } from './problems';
 
 /** A day with all that belongs to it. Its tally and verdict are worked out again on restoring. */
@@ -27,6 +28,7 @@ export interface BackupDay extends Omit<DaySession, 'tally'> {
   /** In the order saved. */
   trades: Trade[];
   importedRows: ImportedRow[];
+  wrapUp: WrapUp | null;
 }
 
 /** Far more than changes of zone and reset can stretch a day to. No file can lock for longer. */
@@ -87,6 +89,15 @@ const importedRow = z.object({
   closedAt: instant,
 });
 
+const wrapUp = z.object({
+  sessionDate: date,
+  answers: distinct(
+    z.object({ ruleId: id, label: z.string(), wasKept: z.boolean() }),
+    ({ ruleId }) => ruleId,
+  ),
+  forTomorrow: z.string().nullable(),
+});
+
 const day = z
   .object({
     date,
@@ -119,6 +130,7 @@ const day = z
     ),
     trades: distinct(trade, ({ position }) => position),
     importedRows: z.array(importedRow).default([]),
+    wrapUp: wrapUp.nullable().default(null),
   })
   .refine(({ startsAt, endsAt }) => startsAt <= endsAt && endsAt - startsAt <= LONGEST_DAY_MS, {
     path: ['endsAt'],
@@ -127,6 +139,7 @@ const day = z
     path: ['limitsSnapshot'],
   })
   .refine((own) => own.state !== 'closed' || own.closeReason !== null, { path: ['closeReason'] })
+  .refine((own) => !own.wrapUp || own.wrapUp.sessionDate === own.date, { path: ['wrapUp'] })
   .refine((own) => own.trades.every(({ sessionDate }) => sessionDate === own.date), {
     path: ['trades'],
   });

@@ -72,7 +72,7 @@ export function createOverlay(survivor: Ledger) {
   const days: DaySession[] = [];
 
   function listed(records: BackupDay[]) {
-    for (const { checklist, trades, importedRows, ...day } of records)
+    for (const { checklist, trades, importedRows, wrapUp, ...day } of records)
       days.push({ ...day, tally: tallyOf(trades) });
     return records;
   }
@@ -88,6 +88,7 @@ export function createOverlay(survivor: Ledger) {
     return {
       ...day,
       checklist: sessionDate === day.date ? items : (under?.checklist ?? []),
+      wrapUp: under?.wrapUp ?? null,
       importedRows: under?.importedRows ?? [],
       trades: hasBegun ? own : (under?.trades ?? []),
     };

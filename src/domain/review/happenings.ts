@@ -9,6 +9,8 @@ export interface Happening {
   words: string;
 }
 
+type Counted = Happening & { count: number };
+
 const appOf = ({ appLabel }: DayEvent) => appLabel ?? 'a protected app';
 const lengthOf = ({ length = 0 }: DayEvent) => formatDuration(length);
 
@@ -19,7 +21,7 @@ const outage = (event: DayEvent) =>
 const EVENT_WORDS: Record<DayEvent['kind'], (event: DayEvent) => string | null> = {
   attempt: (event) => `Tried to open ${appOf(event)}`,
   visit: (event) => `Opened ${appOf(event)}`,
-  covered: (event) => `Found ${appOf(event)} covered`,
+  covered: (event) => `Was kept out of ${appOf(event)}`,
   answered: () => 'Had nothing new to log',
   losses: (event) => `Paused for ${lengthOf(event)} after a loss`,
   break: (event) => `Took a break of ${lengthOf(event)}`,
@@ -36,37 +38,36 @@ const EVENT_WORDS: Record<DayEvent['kind'], (event: DayEvent) => string | null> 
 export const howOften = (count: number): string =>
   count > 2 ? ` ${count} times` : count === 2 ? ' twice' : '';
 
-/** Visits that follow each other share a line. */
-function withVisitsJoined(events: DayEvent[]): DayEvent[] {
-  const joined: DayEvent[] = [];
-  for (const event of events) {
-    const last = joined.at(-1);
-    const isRepeat =
-      event.kind === 'visit' && last?.kind === 'visit' && last.appLabel === event.appLabel;
-    if (isRepeat) last.count = (last.count ?? 1) + (event.count ?? 1);
-    else joined.push({ ...event });
+const isRoutine = (kind: Happening['kind']) =>
+  kind === 'visit' || kind === 'covered' || kind === 'answered';
+
+/** Between one turn of the day and the next, the same routine thing takes one line. */
+function withRepeatsJoined(happenings: Counted[]): Happening[] {
+  const joined: Counted[] = [];
+  const routine = new Map<string, Counted>();
+  for (const happening of happenings) {
+    const first = routine.get(happening.words);
+    if (first) {
+      first.count += happening.count;
+      continue;
+    }
+    joined.push(happening);
+    if (isRoutine(happening.kind)) routine.set(happening.words, happening);
+    else routine.clear();
   }
-  return joined;
+  return joined.map(({ at, kind, words, count }) => ({ at, kind, words: words + howOften(count) }));
 }
 
 /** In order of time. */
 export function happeningsOf(day: DaySession): Happening[] {
   const { checklistCompletedAt, closedAt, closeReason, events } = day;
-  const happenings: Happening[] = [];
-  if (checklistCompletedAt !== null) {
-    happenings.push({ at: checklistCompletedAt, kind: 'checklist', words: 'Checklist done' });
+  const happenings: Counted[] = [];
+  function add(at: Instant | null, kind: Happening['kind'], words: string | null, count = 1) {
+    if (at !== null && words !== null) happenings.push({ at, kind, words, count });
   }
-  if (closeReason && closedAt !== null) {
-    happenings.push({ at: closedAt, kind: 'close', words: closeWords(closeReason).ended });
-  }
-  for (const event of withVisitsJoined(events)) {
-    const words = EVENT_WORDS[event.kind](event);
-    if (words)
-      happenings.push({
-        at: event.at,
-        kind: event.kind,
-        words: words + howOften(event.count ?? 1),
-      });
-  }
-  return happenings.sort((a, b) => a.at - b.at);
+  add(checklistCompletedAt, 'checklist', 'Checklist done');
+  add(closedAt, 'close', closeReason && closeWords(closeReason).ended);
+  for (const event of events)
+    add(event.at, event.kind, EVENT_WORDS[event.kind](event), event.count);
+  return withRepeatsJoined(happenings.sort((a, b) => a.at - b.at));
 }

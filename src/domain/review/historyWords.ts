@@ -5,11 +5,12 @@ import { DOT, unbroken } from '../lineBreaks';
 import { closeWords } from '../lock/limitTable';
 import type { Amount, DayDate, DaySession, Tally } from '../model';
 import { formatAmount, type NumberMarks, signOf } from '../money/amount';
+import { mondayOf } from '../time/dates';
 import { formatDay, formatShortDate } from './dateWords';
 import { rangeLabel } from './journalWords';
-import { isWeek, type Period, rangeOf } from './periods';
+import { isWeek, type Period, rangeOf, type Week } from './periods';
 import type { Results } from './results';
-import { blockedAttempts, verdictOf } from './verdict';
+import { blockedAttempts, isDayOff, verdictOf } from './verdict';
 
 const dateName = (date: DayDate, today: DayDate, format = formatDay) =>
   date === today ? 'Today' : format(date, today);
@@ -38,13 +39,18 @@ export const spokenNet = (net: Amount | null, marks: NumberMarks): string =>
 
 function endingOf(day: DaySession, today: DayDate): string {
   if (day.closeReason) return closeWords(day.closeReason).summary;
-  if (day.date === today) return day.state === 'open' ? 'Session open' : 'Checklist to do';
-  return day.checklistCompletedAt === null ? 'No checklist' : 'Stayed open';
+  if (isDayOff(day)) return 'Day off';
+  const isToday = day.date === today;
+  if (day.checklistCompletedAt === null) return isToday ? 'Checklist to do' : 'No checklist';
+  return isToday ? 'In session' : 'No limit reached';
 }
+
+const cleanShare = ({ cleanDays, judgedDays }: Week) =>
+  judgedDays ? `${cleanDays} of ${counted(judgedDays, 'day')} clean` : 'No checklists';
 
 /** A week's clean days; or how a day ended, and anything that kept it from being clean. */
 export function remarksOn(period: Period, today: DayDate): string[] {
-  if (isWeek(period)) return [`${period.cleanDays} of ${counted(period.days, 'day')} clean`];
+  if (isWeek(period)) return [cleanShare(period)];
   const remarks = [endingOf(period, today)];
   const attempts = blockedAttempts(period);
   if (attempts) remarks.push(`${counted(attempts, 'attempt')} while locked`);
@@ -58,15 +64,12 @@ export function remarksOn(period: Period, today: DayDate): string[] {
 export const spanName = ({ unit, points }: Results): string =>
   counted(points.length, unit === 'day' ? 'trading day' : 'week');
 
-/** The first and last dates charted, or the only one. */
+/** The names of the first and last bars, or of the only one. */
 export function spanEnds({ points }: Results, today: DayDate): string[] {
-  const dates = points.flatMap(({ period }) => {
-    const { from, to } = rangeOf(period);
-    return [from, from <= today && today < to ? today : to];
+  return [...new Set([...points.slice(0, 1), ...points.slice(-1)])].map(({ period }) => {
+    if (!isWeek(period)) return dateName(period.date, today, formatShortDate);
+    return period.date === mondayOf(today) ? 'This week' : periodName(period, today);
   });
-  return [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])].map((date) =>
-    dateName(date, today, formatShortDate),
-  );
 }
 
 /** What the chart shows, for someone who cannot see it. */

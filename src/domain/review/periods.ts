@@ -8,7 +8,8 @@ export interface Week {
   /** Its Monday. */
   date: DayDate;
   tally: Tally;
-  days: number;
+  /** Those with a verdict. A day off, or one that only has trades, is not among them. */
+  judgedDays: number;
   cleanDays: number;
 }
 
@@ -41,7 +42,7 @@ export function weeksOf(days: readonly DaySession[]): Week[] {
   return groups.map((group) => ({
     date: group.date,
     tally: sumTallies(group.days.map((day) => day.tally)),
-    days: group.days.length,
+    judgedDays: group.days.filter((day) => verdictOf(day) !== 'neutral').length,
     cleanDays: cleanDaysIn(group.days),
   }));
 }

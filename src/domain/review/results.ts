@@ -1,6 +1,7 @@
 import type { Amount } from '../model';
 import { averageOf, sumAmounts } from '../money/amount';
 import { sumTallies } from '../money/tally';
+import { winRateOf } from './journalTotals';
 import { cleanDaysIn, isWeek, type Period, type PeriodUnit } from './periods';
 
 const CHARTED: Record<PeriodUnit, number> = { day: 14, week: 12 };
@@ -37,7 +38,7 @@ export function resultsOf(periods: readonly Period[]): Results {
     }),
     net: total.net,
     cleanDays: cleanDaysIn(charted),
-    winRate: total.trades ? Math.round((100 * total.wins) / total.trades) : null,
+    winRate: winRateOf(total),
     averageWin: averageOf(total.won, total.pricedWins),
     averageLoss: averageOf(total.lost, total.pricedLosses),
   };

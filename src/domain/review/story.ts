@@ -1,6 +1,6 @@
 import type { DaySession, Verdict } from '../model';
 import { type Happening, happeningsOf, howOften } from './happenings';
-import { blockedAttempts, countEvents, verdictOf } from './verdict';
+import { blockedAttempts, countEvents, isDayOff, verdictOf } from './verdict';
 
 export interface Story {
   verdict: Verdict;
@@ -34,10 +34,10 @@ function judge(day: DaySession | null, verdict: Verdict, isToday: boolean): [str
       'You did your checklist and left your locked apps alone.',
     ];
   }
-  if (day && countEvents(day, 'day_off')) return ['Day off', 'It leaves the streak as it was.'];
+  if (day && isDayOff(day)) return ['Day off', 'It leaves the streak as it was.'];
   return isToday
     ? ['No checklist yet', 'Today joins your streak once the checklist is done.']
-    : ['No checklist', 'A day off leaves the streak as it was.'];
+    : ['No checklist', 'A day without one leaves the streak as it was.'];
 }
 
 /** `day` is null for a date with no record. */

@@ -21,6 +21,9 @@ export const countEvents = (
 
 export const blockedAttempts = (day: DaySession): number => countEvents(day, 'attempt');
 
+export const isDayOff = (day: DaySession): boolean =>
+  day.checklistCompletedAt === null && countEvents(day, 'day_off') > 0;
+
 export function verdictOf({ events, checklistCompletedAt }: DaySession): Verdict {
   if (events.some(breaksTheDay)) return 'broken';
   if (checklistCompletedAt === null) return 'neutral';

@@ -12,10 +12,11 @@ import { PeriodList } from './PeriodList';
 interface Props {
   unit: PeriodUnit;
   onOpen: (range: DateRange) => void;
+  onOpenInsights: () => void;
   onStart: () => void;
 }
 
-export function HistoryList({ unit, onOpen, onStart }: Props) {
+export function HistoryList({ unit, onOpen, onOpenInsights, onStart }: Props) {
   const { read, readMore } = usePeriods(unit);
 
   if (read.isError) {
@@ -53,5 +54,12 @@ export function HistoryList({ unit, onOpen, onStart }: Props) {
     );
   }
 
-  return <PeriodList pages={read.data.pages} onOpen={onOpen} onEndReached={readMore} />;
+  return (
+    <PeriodList
+      pages={read.data.pages}
+      onOpen={onOpen}
+      onOpenInsights={onOpenInsights}
+      onEndReached={readMore}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RowGroupSlice } from '@/components/RowGroup';
+import { Row } from '@/components/Row';
+import { RowGroup, RowGroupSlice } from '@/components/RowGroup';
 import { ScreenList } from '@/components/ScreenList';
 import type { DateRange } from '@/domain/review/journalFilter';
 import type { Period } from '@/domain/review/periods';
@@ -14,13 +15,14 @@ import { ResultsCard } from './ResultsCard';
 interface Props {
   pages: HistoryPage<Period>[];
   onOpen: (range: DateRange) => void;
+  onOpenInsights: () => void;
   onEndReached: () => void;
 }
 
 const keyOf = (item: Results | Period) => ('date' in item ? item.date : 'results');
 const kindOf = (item: Results | Period) => ('date' in item ? 'period' : 'results');
 
-export function PeriodList({ pages, onOpen, onEndReached }: Props) {
+export function PeriodList({ pages, onOpen, onOpenInsights, onEndReached }: Props) {
   const periods = pages.flatMap((page) => page.rows);
   const results = resultsOf(pages[0]?.rows ?? []);
 
@@ -39,6 +41,14 @@ export function PeriodList({ pages, onOpen, onEndReached }: Props) {
         ) : (
           <View style={styles.results}>
             <ResultsCard results={item} />
+            <RowGroup>
+              <Row
+                icon="chart-line"
+                title="Insights"
+                subtitle="See what pays, and try a rule"
+                onPress={onOpenInsights}
+              />
+            </RowGroup>
           </View>
         )
       }
@@ -47,4 +57,4 @@ export function PeriodList({ pages, onOpen, onEndReached }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ results: { paddingBottom: space.lg } });
+const styles = StyleSheet.create({ results: { gap: space.lg, paddingBottom: space.lg } });

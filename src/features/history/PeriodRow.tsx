@@ -24,8 +24,13 @@ const CLEAN_WEEK = { name: null, icon: 'check-all', tone: 'brand' } as const;
 const MIXED_WEEK = { name: null, icon: 'calendar-week-outline', tone: 'neutral' } as const;
 
 function lookOf(period: Period) {
-  if (!isWeek(period)) return VERDICT_LOOKS[verdictOf(period)];
-  return period.cleanDays === period.days ? CLEAN_WEEK : MIXED_WEEK;
+  if (isWeek(period)) {
+    const isClean = period.cleanDays > 0 && period.cleanDays === period.judgedDays;
+    return isClean ? CLEAN_WEEK : MIXED_WEEK;
+  }
+  const verdict = verdictOf(period);
+  // The row's own words say why a day has no verdict.
+  return verdict === 'neutral' ? { ...VERDICT_LOOKS.neutral, name: null } : VERDICT_LOOKS[verdict];
 }
 
 interface Props {

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { AmountText } from '@/components/AmountText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Figures } from '@/components/Figures';
 import { SectionLabel } from '@/components/Section';
 import { Spread } from '@/components/Spread';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
+import { formatAmount, NO_AMOUNT } from '@/domain/money/amount';
 import { chartSummary, periodName, spanEnds, spanName } from '@/domain/review/historyWords';
 import type { ResultPoint, Results } from '@/domain/review/results';
 import { useRegion, useSession } from '@/store/useOverview';
@@ -18,14 +20,13 @@ import { useCramped } from '@/theme/useCramped';
 
 import { hasTotalLane } from './chartLayout';
 import { ResultsChart } from './ResultsChart';
-import { TradeFigures } from './TradeFigures';
 
 export function ResultsCard({ results }: { results: Results }) {
   const styles = useStyles();
   const region = useRegion();
   const today = useSession((session) => session.today.day.date);
   const [lastPicked, pick] = useState<ResultPoint | null>(null);
-  const { points, net, cleanDays } = results;
+  const { points, net, cleanDays, winRate, averageWin, averageLoss } = results;
   const picked = points.find((point) => point === lastPicked) ?? null;
   const summary = chartSummary(results, today, region);
   const clean = counted(cleanDays, 'clean day');
@@ -70,7 +71,15 @@ export function ResultsCard({ results }: { results: Results }) {
           </Stack>
         </Stack>
       )}
-      <TradeFigures results={results} />
+      <Figures
+        ruled
+        longest={formatAmount(averageWin ?? averageLoss, region)}
+        figures={{
+          'Win rate': winRate === null ? NO_AMOUNT : `${winRate}%`,
+          'Average win': <AmountText amount={averageWin} />,
+          'Average loss': <AmountText amount={averageLoss} />,
+        }}
+      />
     </Card>
   );
 }

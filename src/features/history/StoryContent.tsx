@@ -1,18 +1,41 @@
+import type { IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
+import { QuietLine } from '@/components/QuietLine';
 import { ReadFailure } from '@/components/ReadFailure';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
+import { type Remark, tradingRemarks } from '@/domain/review/remarks';
 import { storyOf } from '@/domain/review/story';
+import { isSessionOver } from '@/domain/review/wrapUp';
+import { WrapUpSummary } from '@/features/wrap-up/WrapUpSummary';
 import { useDayDetails } from '@/store/queries/history';
-import { useSession } from '@/store/useOverview';
+import { useRegion, useSession } from '@/store/useOverview';
+import { themedStyles } from '@/theme/themedStyles';
+import type { TextColor } from '@/theme/themes';
+import { space } from '@/theme/tokens';
 
 import { Timeline } from './Timeline';
 import { VERDICT_LOOKS } from './verdictLooks';
 
-export function StoryContent({ date }: { date: DayDate }) {
-  const isToday = useSession(({ today }) => today.day.date === date);
+const REMARK_LOOKS: Record<Remark['kind'], { icon: IconName; color: TextColor }> = {
+  nothingLogged: { icon: 'notebook-outline', color: 'caution' },
+  afterClose: { icon: 'weather-night', color: 'caution' },
+  notLogged: { icon: 'eye-outline', color: 'caution' },
+  addedLater: { icon: 'history', color: 'inkSoft' },
+  satOut: { icon: 'coffee-outline', color: 'inkSoft' },
+};
+
+interface Props {
+  date: DayDate;
+  onWrapUp?: (date: DayDate) => void;
+}
+
+export function StoryContent({ date, onWrapUp }: Props) {
+  const styles = useStyles();
+  const region = useRegion();
+  const today = useSession((session) => session.today.day.date);
   const read = useDayDetails(date);
   if (read.isError) return <ReadFailure subject="This day" read={read} />;
   if (!read.data || read.isPlaceholderData)
@@ -22,7 +45,10 @@ export function StoryContent({ date }: { date: DayDate }) {
       </Skeleton>
     );
 
-  const { verdict, title, reason, happenings } = storyOf(read.data.day, isToday);
+  const { day, checklist, marked, wrapUp } = read.data;
+  const { verdict, title, reason, happenings } = storyOf(day, date === today);
+  const isOver = !!day && isSessionOver(day, today);
+  const remarks = day ? tradingRemarks(day, marked, isOver, region) : [];
   const { icon, tone } = VERDICT_LOOKS[verdict];
   return (
     <Stack gap="md">
@@ -37,9 +63,27 @@ export function StoryContent({ date }: { date: DayDate }) {
           </Text>
         </Stack>
       </Stack>
+      {remarks.length > 0 && (
+        <Stack gap="sm" style={styles.part}>
+          {remarks.map(({ kind, words }) => (
+            <QuietLine key={kind} {...REMARK_LOOKS[kind]} text={words} />
+          ))}
+        </Stack>
+      )}
       {happenings.length > 0 && (
-        <Timeline date={date} happenings={happenings} checklist={read.data.checklist} />
+        <Stack style={styles.part}>
+          <Timeline date={date} happenings={happenings} checklist={checklist} />
+        </Stack>
+      )}
+      {isOver && onWrapUp && (
+        <Stack gap="sm" style={styles.part}>
+          <WrapUpSummary wrapUp={wrapUp} onEdit={() => onWrapUp(date)} />
+        </Stack>
       )}
     </Stack>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  part: { borderTopWidth: 1, borderColor: colors.line, paddingTop: space.md },
+}));

@@ -45,7 +45,7 @@ export function Timeline({ date, happenings, checklist }: Props) {
   const cramped = useCramped();
 
   return (
-    <View style={styles.timeline}>
+    <View>
       {happenings.map(({ at, kind, words }, index) => {
         const isLast = index === happenings.length - 1;
         return (
@@ -71,7 +71,6 @@ export function Timeline({ date, happenings, checklist }: Props) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  timeline: { borderTopWidth: 1, borderColor: colors.line, paddingTop: space.lg },
   rail: { width: 32, alignItems: 'center' },
   link: { flex: 1, width: 1, marginVertical: space.xs, backgroundColor: colors.track },
   spaced: { paddingBottom: space.lg },

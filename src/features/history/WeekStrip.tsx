@@ -5,6 +5,7 @@ import { SectionLabel } from '@/components/Section';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { weekdayOfDate } from '@/domain/review/dateWords';
+import { isDayOff } from '@/domain/review/verdict';
 import { useSession } from '@/store/useOverview';
 
 import { DayMark } from './DayMark';
@@ -14,9 +15,14 @@ export function WeekStrip({ onPress }: { onPress: () => void }) {
   const week = useSession(({ today }) => today.week);
   const todaysDate = useSession(({ today }) => today.day.date);
   const best = `Best streak ${useSession(({ today }) => today.streak.best)}`;
+  const days = useSession(({ ledger }) => ledger.days);
+  const daysOff = days.filter(isDayOff).map(({ date }) => date);
   const soFar = week
     .filter(({ date }) => date <= todaysDate)
-    .map(({ date, verdict }) => `${weekdayOfDate(date)}: ${VERDICT_LOOKS[verdict].name}`);
+    .map(({ date, verdict }) => {
+      const isOff = verdict === 'neutral' && daysOff.includes(date);
+      return `${weekdayOfDate(date)}: ${isOff ? 'Day off' : VERDICT_LOOKS[verdict].name}`;
+    });
 
   return (
     <Card onPress={onPress} aria-label={['This week', ...soFar, best].join('. ')}>

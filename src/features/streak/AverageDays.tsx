@@ -9,15 +9,20 @@ import { Skeleton, SkeletonBlock, SkeletonFigure } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { counted } from '@/domain/counted';
+import type { DateRange } from '@/domain/review/journalFilter';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
 import type { AverageDay } from '@/services/history';
 import { useAverageDays } from '@/store/queries/history';
-import { useSession } from '@/store/useOverview';
 
-export function AverageDays() {
-  const today = useSession((session) => session.today.day.date);
-  const read = useAverageDays(today);
+interface Props {
+  range: DateRange;
+  hidesIfEmpty?: boolean;
+}
+
+export function AverageDays({ range, hidesIfEmpty }: Props) {
+  const read = useAverageDays(range);
   if (read.isError) return <ReadFailure subject="Your averages" read={read} />;
+  if (hidesIfEmpty && !read.data?.some(({ days }) => days > 0)) return null;
 
   return (
     <Card aria-label="Averages">

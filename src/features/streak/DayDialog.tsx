@@ -7,10 +7,11 @@ import { useSession } from '@/store/useOverview';
 interface Props {
   date: DayDate;
   onOpenJournal: () => void;
+  onWrapUp: (date: DayDate) => void;
   onDismiss: () => void;
 }
 
-export function DayDialog({ date, onOpenJournal, onDismiss }: Props) {
+export function DayDialog({ date, onOpenJournal, onWrapUp, onDismiss }: Props) {
   const today = useSession((session) => session.today.day.date);
 
   return (
@@ -21,7 +22,7 @@ export function DayDialog({ date, onOpenJournal, onDismiss }: Props) {
       onDismiss={onDismiss}
       action={{ label: 'Open in Journal', variant: 'outline', onPress: onOpenJournal }}
     >
-      <StoryContent date={date} />
+      <StoryContent date={date} onWrapUp={onWrapUp} />
     </Dialog>
   );
 }

@@ -37,7 +37,8 @@ export function MonthCalendar({ onOpenDay }: Props) {
     verdicts: days,
     hasEarlier,
   } = read.data ?? { month: wanted, verdicts: [], hasEarlier: false };
-  const verdicts = new Map(days.map(({ date, verdict }) => [date, verdict]));
+  const soFar = days.filter(({ date }) => date <= today);
+  const verdicts = new Map(soFar.map(({ date, verdict }) => [date, verdict]));
 
   return (
     <Stack role="group" aria-label="Calendar" style={styles.calendar}>

@@ -28,6 +28,7 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
       <HistoryList
         unit={unit}
         onOpen={openDates}
+        onOpenInsights={() => navigation.navigate('Insights')}
         onStart={() => navigation.navigate('Checklist')}
       />
     </Screen>

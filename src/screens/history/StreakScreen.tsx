@@ -4,16 +4,19 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { datesOf } from '@/domain/insights/reviewPeriod';
 import type { DayDate } from '@/domain/model';
 import { AverageDays } from '@/features/streak/AverageDays';
 import { DayDialog } from '@/features/streak/DayDialog';
 import { MonthCalendar } from '@/features/streak/MonthCalendar';
 import { StreakHero } from '@/features/streak/StreakHero';
 import { useOpenDates } from '@/store/useJournalFilter';
+import { useSession } from '@/store/useOverview';
 
 import type { StackProps } from '../routes';
 
 export function StreakScreen({ navigation }: StackProps<'Streak'>) {
+  const today = useSession((session) => session.today.day.date);
   const [openDay, setOpenDay] = useState<DayDate | null>(null);
   const openDates = useOpenDates(() => navigation.popTo('Tabs', { screen: 'Journal' }));
 
@@ -22,11 +25,16 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
     openDates({ from: date, to: date });
   }
 
+  function wrapUp(date: DayDate) {
+    setOpenDay(null);
+    navigation.navigate('WrapUp', { date });
+  }
+
   return (
     <Screen title="Streak" onBack={navigation.goBack}>
       <StreakHero />
       <MonthCalendar onOpenDay={setOpenDay} />
-      <AverageDays />
+      <AverageDays range={datesOf('All', today)} />
       <Card>
         <SectionLabel label="How it counts" />
         <Text>
@@ -46,6 +54,7 @@ export function StreakScreen({ navigation }: StackProps<'Streak'>) {
         <DayDialog
           date={openDay}
           onOpenJournal={() => openJournal(openDay)}
+          onWrapUp={wrapUp}
           onDismiss={() => setOpenDay(null)}
         />
       )}

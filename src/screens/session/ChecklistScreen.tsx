@@ -12,6 +12,7 @@ import { ChecklistCard } from '@/features/checklist/ChecklistCard';
 import { useLockAfterChecklist } from '@/features/checklist/useLockAfterChecklist';
 import { useTicks } from '@/features/checklist/useTicks';
 import { useWeeklyQuestion } from '@/features/shared/useWeeklyQuestion';
+import { LineFromLastSession } from '@/features/wrap-up/LineFromLastSession';
 import type { StackProps } from '@/screens/routes';
 import { submitChecklist } from '@/services/session';
 import { useDevice } from '@/store/appStore';
@@ -79,6 +80,7 @@ export function ChecklistScreen({ navigation }: StackProps<'Checklist'>) {
       }
     >
       {cramped && staysLocked}
+      <LineFromLastSession />
       <Text color="inkSoft">Read each one, and tick it if you mean it.</Text>
       <Stack gap="sm">
         {items.map(({ key, label, checked }) => (

@@ -6,6 +6,7 @@ import { LockTestOffer } from '@/features/blocker/LockTestOffer';
 import { NewAppQuestion } from '@/features/protected-apps/NewAppQuestion';
 import { LogNudge } from '@/features/session/LogNudge';
 import { UnfinishedTrade } from '@/features/trades/UnfinishedTrade';
+import { WrapUpOffer } from '@/features/wrap-up/WrapUpOffer';
 import type { TabProps } from '@/screens/routes';
 
 /** Shows one suggestion at most. Those below it are not mounted, so they read nothing. */
@@ -21,6 +22,9 @@ export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>,
     (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
     (otherwise) => <NewAppQuestion otherwise={otherwise} />,
     (otherwise) => <LockTestOffer otherwise={otherwise} />,
+    (otherwise) => (
+      <WrapUpOffer otherwise={otherwise} onWrapUp={(date) => navigate('WrapUp', { date })} />
+    ),
     (otherwise) => <ReminderOffer otherwise={otherwise} onAdd={() => navigate('EditReminder')} />,
     (otherwise) => <BackupSuggestion otherwise={otherwise} onOpen={() => navigate('Backup')} />,
   ];

@@ -1,4 +1,5 @@
 import type { DayDate } from '@/domain/model';
+import type { DateRange } from '@/domain/review/journalFilter';
 import type { Period, PeriodUnit } from '@/domain/review/periods';
 import {
   type HistoryPage,
@@ -8,6 +9,7 @@ import {
   readMonth,
   readWeekPage,
 } from '@/services/history';
+import { readLastSession } from '@/services/wrapUps';
 
 import { usePagedRead, useRead } from '../useRead';
 import { keys } from './keys';
@@ -23,5 +25,8 @@ export const useDayDetails = (date: DayDate) =>
 export const useMonth = (month: DayDate) =>
   useRead(keys.month(month), (runner) => readMonth(runner, month));
 
-export const useAverageDays = (upTo: DayDate) =>
-  useRead(keys.averageDays(upTo), (runner) => readAverageDays(runner, upTo));
+export const useAverageDays = (range: DateRange) =>
+  useRead(keys.averageDays(range), (runner) => readAverageDays(runner, range));
+
+export const useLastSession = (upTo: DayDate) =>
+  useRead(keys.lastSession(upTo), (runner) => readLastSession(runner, upTo));

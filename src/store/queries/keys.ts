@@ -1,5 +1,6 @@
+import type { DailyLimits } from '@/domain/insights/trial';
 import type { DayDate } from '@/domain/model';
-import type { JournalFilter } from '@/domain/review/journalFilter';
+import type { DateRange, JournalFilter } from '@/domain/review/journalFilter';
 import type { PeriodUnit } from '@/domain/review/periods';
 
 export const keys = {
@@ -19,7 +20,12 @@ export const keys = {
   periods: (unit: PeriodUnit) => ['periods', unit],
   dayDetails: (date: DayDate) => ['dayDetails', date],
   month: (month: DayDate) => ['month', month],
-  averageDays: (upTo: DayDate) => ['averageDays', upTo],
+  averageDays: (range: DateRange) => ['averageDays', range],
+  lastSession: (upTo: DayDate) => ['lastSession', upTo],
+
+  insights: (range: DateRange, zone: string) => ['insights', range, zone],
+  rulesKept: (range: DateRange) => ['rulesKept', range],
+  trial: (range: DateRange, limits: DailyLimits) => ['trial', range, limits],
 
   reminders: ['reminders'],
   delivery: ['delivery'],

@@ -1,0 +1,34 @@
+import type { DayDate } from '@/domain/model';
+import { weekdayOfDate } from '@/domain/review/dateWords';
+import { isWrapUpDue, skippedWrapUp } from '@/domain/review/wrapUp';
+import { type SuggesterProps, Suggestion } from '@/features/shared/Suggestion';
+import { saveWrapUp } from '@/services/wrapUps';
+import { useLastSession } from '@/store/queries/history';
+import { useCommand } from '@/store/useCommand';
+import { useSession } from '@/store/useOverview';
+
+interface Props extends SuggesterProps {
+  onWrapUp: (date: DayDate) => void;
+}
+
+export function WrapUpOffer({ otherwise, onWrapUp }: Props) {
+  const today = useSession((session) => session.today.day);
+  const { data: last, isPending } = useLastSession(today.date);
+  const skip = useCommand(saveWrapUp);
+  if (isPending) return null;
+  if (!last || !isWrapUpDue(last, today)) return otherwise;
+
+  return (
+    <Suggestion
+      icon="notebook-edit-outline"
+      title={`Wrap up ${last.date === today.date ? 'the day' : weekdayOfDate(last.date)}`}
+      subtitle="Look back, and leave a line for your next checklist"
+      onPress={() => onWrapUp(last.date)}
+      dismiss={{
+        label: 'Skip the wrap-up',
+        onPress: () => void skip.run(skippedWrapUp(last.date)),
+      }}
+      error={skip.error}
+    />
+  );
+}
