@@ -10,6 +10,7 @@ import { ruleGroups } from './scenes/ruleGroups';
 import { rules } from './scenes/rules';
 import { settings, times } from './scenes/settings';
 import { setUp } from './scenes/setUp';
+import { storage } from './scenes/storage';
 
 /** Every screen and state. `npm run screenshots` pictures them, and the browser tests audit them. */
 export const TOURS = [
@@ -28,6 +29,7 @@ export const TOURS = [
   times,
   realDays,
   failures,
+  storage,
 ];
 
 /** The tours that hold a wanted scene, each cut short after its last one. */

@@ -25,7 +25,7 @@ export function createDatabase(
   let opening: Promise<OpenRepository> | null = null;
   let damage: Damage | null = null;
   /** The most free room that a migration has been tried with. */
-  let roomTried = 0;
+  let roomTried: number | null = null;
 
   function noteDamage(found: Damage) {
     if (damage) return;
@@ -55,8 +55,9 @@ export function createDatabase(
     /** First finishes a migration that had no room, if there is more now. */
     async forWriting(): Promise<Repository> {
       const { repository, isReadOnly } = await open();
-      const room = isReadOnly ? await storage.freeBytes() : 0;
-      if (room <= roomTried) return repository;
+      if (!isReadOnly) return repository;
+      const room = await storage.freeBytes();
+      if (room <= (roomTried ??= room)) return repository;
       roomTried = room;
       await close();
       return (await open()).repository;
