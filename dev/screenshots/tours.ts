@@ -1,6 +1,7 @@
 import { extremes } from './scenes/extremes';
 import { failures } from './scenes/failures';
 import { firstReviews, sundayReview } from './scenes/insights';
+import { journal } from './scenes/journal';
 import { lockCycle } from './scenes/lockCycle';
 import { newPhone } from './scenes/newPhone';
 import { firstDay, pauses } from './scenes/pauses';
@@ -19,6 +20,7 @@ export const TOURS = [
   firstDay,
   extremes,
   review,
+  journal,
   sundayReview,
   firstReviews,
   setUp,

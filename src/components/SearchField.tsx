@@ -1,4 +1,4 @@
-import { useCramped } from '@/theme/useCramped';
+import { useNarrow } from '@/theme/useCramped';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -19,7 +19,7 @@ export function SearchField({ label, value, onChangeText }: Props) {
       value={value}
       onChangeText={onChangeText}
       name={label}
-      placeholder={useCramped() ? 'Search' : label}
+      placeholder={useNarrow() ? 'Search' : label}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -78,3 +78,26 @@ test('a long journal pages to its first trade with few rows mounted', async ({
   }).toPass({ intervals: [50] });
   expect(mostMounted).toBeLessThan(30);
 });
+
+test('on a small phone at the largest text, an error and a chosen loss are in sight', async ({
+  page,
+  openPreview,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview({ persist: 'off', textScale: 2 });
+  await page.evaluate(() =>
+    window.phone.play([
+      { do: 'onboard', apps: ['net.metaquotes.metatrader5'] },
+      { do: 'checklist' },
+      { do: 'trade', result: 'win' },
+    ]),
+  );
+  await button(page, 'Log trade').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose win, loss or breakeven.')).toBeInViewport({ ratio: 1 });
+
+  const loss = page.getByRole('radio', { name: 'Loss' });
+  await loss.click();
+  await expect(button(page, 'Save and lock')).toBeVisible();
+  await expect(page.getByRole('radiogroup', { name: 'Result' })).toBeInViewport({ ratio: 1 });
+});

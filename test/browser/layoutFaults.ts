@@ -12,7 +12,7 @@ export function layoutFaults(root: Element): string[] {
     const name = control.ariaLabel ?? control.innerText;
     // The two exceptions that LOOK.md explains.
     const leastWidth = control.matches(
-      '[aria-label=Calendar] [aria-label*=":"], [data-testid^=react-native-paper-dates-]',
+      '[aria-label=Calendar] [aria-label*=":"], [aria-label=Calendar] [role=radio]',
     )
       ? 39
       : 48;

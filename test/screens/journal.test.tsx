@@ -101,8 +101,10 @@ test('the totals follow a tag and chosen dates', async () => {
   expect(totals()).toHaveTextContent('Matches2 tradesWin rate50%Net+0.20');
 
   await app.filterBy('Dates', 'Choose dates');
-  await app.pickDate('2026-12-30');
-  await app.pickDate('2027-01-07');
+  await app.press('Earlier month');
+  await app.choose('Wednesday 30 December');
+  await app.press('Later year');
+  await app.choose('Thursday 7 January');
   await app.press('Set dates');
   expect(shown()).toEqual(['ES']);
   expect(totals()).toHaveTextContent('Matches1 tradeWin rate100%Net+0.20');

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE } from '@/domain/time/units';
+import { formatLongDate } from '@/domain/time/words';
 
 import type { Step } from '../../dev/replay/caseFile';
 import { METATRADER } from '../phone/apps';
-import { button, openDay, renderJournal, trade } from './journalSteps';
+import { button, openDay, radio, renderJournal, trade } from './journalSteps';
 
 const until = (time): Step => ({ do: 'wait', until: `2027-01-${time}:00-05:00` });
 const instant = (time) => Date.parse(`2027-01-${time}:00-05:00`);
 
 async function setDate(app, date) {
   await app.press(/^Date: /);
-  await app.pickDate(date);
+  await app.choose(formatLongDate(date));
 }
 
 async function setTime(app, time) {
@@ -63,8 +64,10 @@ test('a form that was only opened before the reset is for the new day, and offer
 
 test('before the checklist, an earlier trade can go on any day but today', async () => {
   const app = await addFromJournal([{ do: 'onboard', apps: [METATRADER] }]);
-  await setDate(app, '2027-01-07');
-  await app.pickDate('2026-12-18');
+  await app.press('Date: Wed 6 Jan');
+  expect(radio('Thursday 7 January')).toBeDisabled();
+  await app.press('Earlier month');
+  await app.choose('Friday 18 December');
   await setTime(app, '11:27');
   await app.press('Save on Fri 18 Dec 2026');
   expect(button(/^NQ, Long, Loss, 11:27\sAM, added later$/)).toBeVisible();

@@ -68,9 +68,7 @@ export const journal: Tour = {
       await t.press('Add an earlier trade');
       await t.press('Date: Today');
     }),
-    scene('add-trade', 'Save on Tue 5 Jan', (t) =>
-      t.page.getByTestId('react-native-paper-dates-day-2027-0-5').click(),
-    ),
+    scene('add-trade', 'Save on Tue 5 Jan', (t) => t.press('Tuesday 5 January', 'radio')),
     scene('add-trade-tag', 'Used before', (t) => t.press('Add tag')),
     scene('log-trade-pause', 'Save and pause', async (t) => {
       await t.press('Cancel');

@@ -55,7 +55,7 @@ export function DateRangePicker({ value, onConfirm, onDismiss }: Props) {
           onChange={setEnd}
         />
       </View>
-      <DateCalendar value={range[end]} latest={today} onChange={pick} />
+      <DateCalendar value={range[end]} range={range} latest={today} onChange={pick} />
     </Dialog>
   );
 }

@@ -1,19 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { DayNumber } from '@/components/MonthGrid';
 import { Touchable } from '@/components/Touchable';
 import type { DayDate, Verdict } from '@/domain/model';
 import { formatLongDate } from '@/domain/time/words';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
 import { tones } from '@/theme/themes';
-import { radius, size, space } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
-import { useWindow } from '@/theme/useWindow';
-
-export const DAY_WIDTH = `${100 / 7}%` as const;
-/** The narrowest screen on which a day's two digits fit at their usual size. */
-const WIDTH_FOR_TWO_DIGITS = 220;
 
 interface Props {
   date: DayDate;
@@ -24,11 +19,9 @@ interface Props {
 
 export function CalendarDay({ date, verdict, isToday, onPress }: Props) {
   const { colors } = useTheme();
-  const { width } = useWindow();
   const { name, icon, tone } = VERDICT_LOOKS[verdict];
   const { fill, text } = tones[tone];
   const isMarked = verdict !== 'neutral';
-  const day = Number(date.slice(-2));
 
   const tile = (
     <View
@@ -39,15 +32,7 @@ export function CalendarDay({ date, verdict, isToday, onPress }: Props) {
         isToday && [styles.today, { borderColor: colors[isMarked ? text : 'brand'] }],
       ]}
     >
-      <Text
-        tabular
-        numberOfLines={1}
-        maxFontSizeMultiplier={width / WIDTH_FOR_TWO_DIGITS}
-        variant={isMarked || isToday ? 'captionStrong' : 'caption'}
-        color={text}
-      >
-        {day}
-      </Text>
+      <DayNumber date={date} strong={isMarked || isToday} color={text} />
       {isMarked && <Icon name={icon} color={text} size={16} />}
     </View>
   );
@@ -69,7 +54,7 @@ export function CalendarDay({ date, verdict, isToday, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: DAY_WIDTH, minHeight: size.touch, padding: space.xxs, borderRadius: radius.sm },
+  cell: { flexGrow: 1, padding: space.xxs, borderRadius: radius.sm },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,21 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
+import { MonthGrid } from '@/components/MonthGrid';
 import { ReadFailure } from '@/components/ReadFailure';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { DayDate } from '@/domain/model';
-import { monthName, weekdayOfDate } from '@/domain/review/dateWords';
-import { monthGrid, monthOf } from '@/domain/review/month';
+import { monthName } from '@/domain/review/dateWords';
+import { monthOf } from '@/domain/review/month';
 import { VERDICT_LOOKS } from '@/features/history/verdictLooks';
 import { useMonth } from '@/store/queries/history';
 import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
-import { CalendarDay, DAY_WIDTH } from './CalendarDay';
+import { CalendarDay } from './CalendarDay';
 
 const KEY = [VERDICT_LOOKS.clean, VERDICT_LOOKS.broken, VERDICT_LOOKS.unguarded];
 
@@ -25,7 +26,6 @@ interface Props {
 
 export function MonthCalendar({ onOpenDay }: Props) {
   const today = useSession((session) => session.today.day.date);
-  const thisWeek = useSession((session) => session.today.week);
   const [monthsAway, setMonthsAway] = useState(0);
   const wanted = monthOf(today, monthsAway);
   const read = useMonth(wanted);
@@ -67,30 +67,17 @@ export function MonthCalendar({ onOpenDay }: Props) {
           onPress={() => setMonthsAway(monthsAway + 1)}
         />
       </Stack>
-      <Stack row aria-hidden style={styles.weekdays}>
-        {thisWeek.map(({ date }) => (
-          <Text key={date} variant="micro" color="inkSoft" align="center" style={styles.column}>
-            {weekdayOfDate(date).charAt(0)}
-          </Text>
-        ))}
-      </Stack>
-      {monthGrid(month).map((week, row) => (
-        <Stack key={row} row align="stretch">
-          {week.map((date, column) =>
-            date ? (
-              <CalendarDay
-                key={column}
-                date={date}
-                verdict={verdicts.get(date) ?? 'neutral'}
-                isToday={date === today}
-                onPress={onOpenDay}
-              />
-            ) : (
-              <View key={column} style={styles.column} />
-            ),
-          )}
-        </Stack>
-      ))}
+      <MonthGrid
+        month={month}
+        drawDay={(date) => (
+          <CalendarDay
+            date={date}
+            verdict={verdicts.get(date) ?? 'neutral'}
+            isToday={date === today}
+            onPress={onOpenDay}
+          />
+        )}
+      />
       <Stack row wrap aria-hidden justify="center" style={styles.key}>
         {KEY.map(({ name, icon, tone }) => (
           <Stack key={name} row gap="xs">
@@ -108,7 +95,5 @@ export function MonthCalendar({ onOpenDay }: Props) {
 const styles = StyleSheet.create({
   // Lines up the tiles, not their larger touch targets, with the gutters.
   calendar: { marginHorizontal: -space.xxs },
-  column: { width: DAY_WIDTH },
-  weekdays: { paddingVertical: space.xs },
   key: { columnGap: space.lg, rowGap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
 });

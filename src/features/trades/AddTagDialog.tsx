@@ -42,7 +42,7 @@ export function AddTagDialog({ has, onAdd, onDismiss }: Props) {
       <TextField
         ref={input}
         label="Tag"
-        placeholder="A set-up, mistake or account"
+        hint="A set-up, a mistake or an account"
         autoCapitalize="none"
         value={form.values.typed}
         error={form.shownErrors.typed}

@@ -52,12 +52,8 @@ export function TradeFields({ form, habits, asksWhenFirst = false }: Props) {
 
   return (
     <Stack gap="md">
-      {form.isResumed && (
-        <Notice
-          kind="info"
-          icon="history"
-          message="This is what you had typed. It is not saved yet."
-        />
+      {form.isResumed && form.openSince === null && (
+        <Notice kind="info" icon="history" message="You had typed this, but not saved it." />
       )}
       {asksWhenFirst && when}
       <Stack gap="xs">

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { draftKey } from '@/domain/forms/tradeDraft';
-import { DOT } from '@/domain/lineBreaks';
+import { DOT, unbroken } from '@/domain/lineBreaks';
 import { type SuggesterProps, Suggestion } from '@/features/shared/Suggestion';
 import { RESULT_LOOKS } from '@/features/shared/tradeLooks';
 import { useDiscardDraft, useUnfinishedTrades } from '@/store/queries/tradeDrafts';
@@ -22,7 +22,11 @@ export function UnfinishedTrade({ otherwise, onLog, onEdit }: Props) {
 
   const { id, instrument, result } = draft.values;
   const isEdit = draft.editOf !== null;
-  const facts = [instrument.trim(), result && RESULT_LOOKS[result].label, 'Not saved yet'];
+  const facts = [
+    instrument.trim(),
+    result && RESULT_LOOKS[result].label,
+    unbroken('Not saved yet'),
+  ];
 
   return (
     <>

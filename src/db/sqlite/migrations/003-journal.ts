@@ -5,8 +5,9 @@ import type { Connection } from '../connection';
 /** Two values each, and Android binds at most 999 to a statement. */
 const TEXTS_A_WRITE = 450;
 
-/** Beyond ASCII, or with punctuation inside a word. lower() folds any other note well enough. */
-const NEEDS_FOLDING = `(note GLOB '*[^ -~]*' OR note GLOB '*[^ ][-/_.*''][^ ]*')`;
+/** Beyond ASCII, with punctuation inside a word, or with a NUL. lower() will do for any other. */
+const NEEDS_FOLDING = `(note GLOB '*[^ -~]*' OR note GLOB '*[^ ][-/_.*''][^ ]*'
+  OR instr(CAST(note AS BLOB), x'00'))`;
 
 /**
  * Folds the texts that `source` selects into a table of their own, a page at a time. The trades
