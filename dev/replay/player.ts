@@ -6,6 +6,7 @@ import { createPhone } from '../../test/phone/phone';
 import { appSteps } from './appSteps';
 import type { ReplayCase, Step } from './caseFile';
 import { nameStep } from './expectations';
+import { importSteps } from './importSteps';
 import { lookSteps } from './lookSteps';
 import { phoneSteps } from './phoneSteps';
 import { reviewSteps } from './reviewSteps';
@@ -29,6 +30,8 @@ export function createPlayer(phone) {
     if (step.do in lookSteps) return lookSteps[step.do](app, step);
     try {
       if (step.do in reviewSteps) return await reviewSteps[step.do](app, step);
+      if (step.do in importSteps)
+        return { refused: false, ...(await importSteps[step.do](app, step)) };
       await appSteps[step.do](app, step);
       return { refused: false };
     } catch (error) {

@@ -1,5 +1,6 @@
 import { extremes } from './scenes/extremes';
 import { failures } from './scenes/failures';
+import { importing } from './scenes/importing';
 import { firstReviews, sundayReview } from './scenes/insights';
 import { journal } from './scenes/journal';
 import { lockCycle } from './scenes/lockCycle';
@@ -21,6 +22,7 @@ export const TOURS = [
   extremes,
   review,
   journal,
+  importing,
   sundayReview,
   firstReviews,
   setUp,

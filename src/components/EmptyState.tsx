@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/theme/themes';
@@ -17,9 +18,11 @@ interface Props {
   title: string;
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => void } | undefined;
+  /** Beneath the action. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, message, action }: Props) {
+export function EmptyState({ icon, tone, title, message, action, children }: Props) {
   const short = useShort();
 
   return (
@@ -34,6 +37,7 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
         </Text>
       </Stack>
       {action && <Button {...action} variant="outline" style={styles.action} />}
+      {children}
     </Stack>
   );
 }

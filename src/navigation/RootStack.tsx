@@ -7,6 +7,7 @@ import { TryRuleScreen } from '@/screens/history/TryRuleScreen';
 import { WrapUpScreen } from '@/screens/history/WrapUpScreen';
 import { AddTradeScreen } from '@/screens/journal/AddTradeScreen';
 import { EditTradeScreen } from '@/screens/journal/EditTradeScreen';
+import { ImportScreen } from '@/screens/journal/ImportScreen';
 import { LogTradeScreen } from '@/screens/journal/LogTradeScreen';
 import { ScreenshotsScreen } from '@/screens/journal/ScreenshotsScreen';
 import { TagsScreen } from '@/screens/journal/TagsScreen';
@@ -51,6 +52,7 @@ export function RootStack() {
           <Screen name="TradeDetail" component={TradeDetailScreen} />
           <Screen name="EditTrade" component={EditTradeScreen} />
           <Screen name="Screenshots" component={ScreenshotsScreen} />
+          <Screen name="Import" component={ImportScreen} />
           <Screen name="Streak" component={StreakScreen} />
           <Screen name="Insights" component={InsightsScreen} />
           <Screen name="TryRule" component={TryRuleScreen} />

@@ -26,6 +26,7 @@ export type StackRoutes = {
   TradeDetail: { tradeId: string };
   EditTrade: { tradeId: string };
   Screenshots: { tradeId: string; index: number };
+  Import: undefined;
   Streak: undefined;
   Insights: undefined;
   TryRule: { period: ReviewPeriod };

@@ -4,6 +4,7 @@ import { Script } from 'node:vm';
 
 import { backup } from '../journeys/backup';
 import { hiddenScreens } from '../journeys/hiddenScreens';
+import { importing } from '../journeys/importing';
 import { lockCycle } from '../journeys/lockCycle';
 import { reminder } from '../journeys/reminder';
 import type { Project } from '../project';
@@ -12,7 +13,7 @@ import { takeJourney } from '../runtime/journey';
 import { ZONE } from '../system/system';
 import { KEPT_BUNDLE } from './bundle';
 
-const JOURNEYS = [lockCycle, reminder, backup, hiddenScreens];
+const JOURNEYS = [lockCycle, reminder, backup, importing, hiddenScreens];
 
 /** Turns each place in the bundle into a source file and its line. */
 function withSourcePlaces(project: Project, text: string) {

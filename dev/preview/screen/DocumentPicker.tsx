@@ -6,6 +6,7 @@ import { BackHandler } from 'react-native';
 import { DAWNLATCH } from '../../../test/phone/apps';
 import type { Phone } from '../../../test/phone/phone';
 import { usePhone } from '../../../test/support/usePhone';
+import { BROKER_FILES } from '../../sample/brokerFiles';
 
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
@@ -15,7 +16,8 @@ function download(name: string, bytes: Uint8Array) {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
 }
 
-function Sheet({ documents, wanted }: { documents: Phone['documents']; wanted: string }) {
+function Sheet({ phone, wanted }: { phone: Phone; wanted: string }) {
+  const { documents } = phone;
   const isSaving = wanted === 'folder';
   const upload = useRef<HTMLInputElement>(null);
 
@@ -44,6 +46,17 @@ function Sheet({ documents, wanted }: { documents: Phone['documents']; wanted: s
             </p>
           </div>
         </header>
+        {wanted === 'any' && (
+          <div className="sample-files">
+            <h3>Or try a made-up sample</h3>
+            {BROKER_FILES.map(({ name, about, make }) => (
+              <button key={name} onClick={() => documents.chooseFile(make(phone), name)}>
+                {name}
+                <small>{about}</small>
+              </button>
+            ))}
+          </div>
+        )}
         <input
           ref={upload}
           hidden
@@ -80,5 +93,5 @@ export function DocumentPicker({ phone }: { phone: Phone }) {
     return () => phone.events.off('change', downloadSaved);
   }, [phone, documents]);
 
-  return wanted && <Sheet documents={documents} wanted={wanted} />;
+  return wanted && <Sheet phone={phone} wanted={wanted} />;
 }

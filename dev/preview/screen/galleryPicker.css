@@ -74,3 +74,24 @@
 .gallery-grid [aria-checked='true'] span {
   background: var(--accent);
 }
+
+.sample-files {
+  overflow-y: auto;
+}
+.sample-files h3 {
+  margin: 0;
+  padding: 4px 24px;
+  color: var(--accent);
+  font: 13px Inter-SemiBold;
+}
+.sample-files button {
+  width: 100%;
+  min-height: 56px;
+  padding: 8px 24px;
+  text-align: left;
+}
+.sample-files small {
+  display: block;
+  color: var(--soft);
+  font-size: 13px;
+}

@@ -113,3 +113,9 @@ export function matchProblem(columns: Columns): string | null {
   const chosen = Object.values(columns);
   return new Set(chosen).size < chosen.length ? 'Use each column only once.' : null;
 }
+
+/** Gives a field a column, which any other field then loses. Null leaves it with none. */
+export function withColumn(columns: Columns, field: Field, column: number | null): Columns {
+  const others = Object.entries(columns).filter(([other, at]) => other !== field && at !== column);
+  return Object.fromEntries(column === null ? others : [...others, [field, column] as const]);
+}

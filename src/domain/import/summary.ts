@@ -54,3 +54,9 @@ export function* summaryOf(trades: FileTrade[], added: Trade[]): Work<FileSummar
 /** A trade that names no account goes with any. */
 export const ofAccounts = (trades: FileTrade[], accounts: ReadonlySet<string>): FileTrade[] =>
   trades.filter(({ account }) => account === null || accounts.has(account));
+
+export function countByAccount(trades: FileTrade[]): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const { account } of trades) counts.set(account, (counts.get(account) ?? 0) + 1);
+  return counts;
+}

@@ -1,10 +1,11 @@
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { type JournalFilter, splitsDays } from '@/domain/review/journalFilter';
 import { useSession } from '@/store/useOverview';
 
 export interface EmptyActions {
   onClearFilter: () => void;
-  onStart: (route: 'Checklist' | 'LogTrade') => void;
+  onStart: (route: 'Checklist' | 'LogTrade' | 'Import') => void;
 }
 
 interface Props extends EmptyActions {
@@ -48,6 +49,13 @@ export function JournalEmpty({ filter, onClearFilter, onStart }: Props) {
           ? { label: 'Go to the checklist', onPress: () => onStart('Checklist') }
           : { label: 'Log your first trade', icon: 'plus', onPress: () => onStart('LogTrade') }
       }
-    />
+    >
+      <Button
+        variant="quiet"
+        icon="tray-arrow-down"
+        label="Import from your broker"
+        onPress={() => onStart('Import')}
+      />
+    </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 import { JournalFilters } from '@/features/journal/JournalFilters';
 import { JournalList } from '@/features/journal/JournalList';
@@ -16,11 +17,18 @@ export function JournalScreen({ navigation }: TabProps<'Journal'>) {
       title="Journal"
       scroll={false}
       trailing={
-        <HeaderButton
-          icon="plus"
-          label="Add an earlier trade"
-          onPress={() => navigation.navigate('AddTrade')}
-        />
+        <Stack row gap="sm">
+          <HeaderButton
+            icon="tray-arrow-down"
+            label="Import trades"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <HeaderButton
+            icon="plus"
+            label="Add an earlier trade"
+            onPress={() => navigation.navigate('AddTrade')}
+          />
+        </Stack>
       }
       pinned={
         <JournalFilters

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -29,6 +30,12 @@ export function BackupScreen({ navigation }: StackProps<'Backup'>) {
             <JournalSizeFigures journalSize={journalSize} />
           </Stack>
           <RestoreRow onRestored={showHome} />
+          <Row
+            icon="tray-arrow-down"
+            title="Import trades"
+            subtitle="Adds a broker’s file or a CSV to your journal"
+            onPress={() => navigation.navigate('Import')}
+          />
         </RowGroup>
       </Section>
       <ExportSection isEmpty={journalSize?.trades === 0} />

@@ -7,6 +7,7 @@ import { CATCH_UP } from '../command';
 import type { Overview } from '../overview';
 import type { Runner } from '../runner';
 import { createPublisher } from '../runner/publish';
+import { commitStaged } from './commitStaged';
 
 export const noAnswer = () =>
   new Refusal('The blocker did not answer. Close Dawnlatch, open it and try again.');
@@ -34,16 +35,8 @@ export const swapIn = (runner: Runner, settings: BackupSettings, days: DaySessio
     const submitted = { sessionDate: calendar.checkpoint.date, items: [] };
     const after = { ...before, ledger: { ...calendar, trades: [], submitted } };
 
-    try {
+    await commitStaged(repository, run, async () => {
       await createPublisher(blocker, before, region).beforeSaving(after);
       await repository.swapInStaged(calendar, restoredReminders(settings));
-    } catch (error) {
-      // A batch can report failure after it has committed.
-      if (await repository.isStaging()) throw error;
-    } finally {
-      // Whichever records are now live, the screens and the blocker follow them.
-      await run(CATCH_UP)
-        .catch(() => run(CATCH_UP))
-        .catch(() => undefined);
-    }
+    });
   });

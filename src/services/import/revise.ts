@@ -7,6 +7,7 @@ import { type NewLock, newLockOf } from '@/domain/lock/newLock';
 import type { LocalTime } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 
+import { commitStaged } from '../backup/commitStaged';
 import type { Monitor } from '../backup/monitor';
 import { withScratch } from '../backup/scratch';
 import { CATCH_UP } from '../command';
@@ -112,17 +113,10 @@ export const revise = <Plan>(
       const after = { ...sync, ledger: revised, revision: sync.revision + 1 };
       const hasBridge = overview.health !== 'unreachable';
       const publisher = createPublisher(runner.device.blocker, before, overview.region, hasBridge);
-      try {
+      await commitStaged(repository, run, async () => {
         await publisher.beforeSaving(after);
         await repository.saveWithStaged(before, after, revision.lastImport);
-      } catch (error) {
-        // A batch can report failure after it has committed.
-        if (await repository.isStaging()) throw error;
-      } finally {
-        await run(CATCH_UP)
-          .catch(() => run(CATCH_UP))
-          .catch(() => undefined);
-      }
+      });
       return plan;
     }),
   );

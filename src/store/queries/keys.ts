@@ -12,6 +12,7 @@ export const keys = {
   draftToResume: (tradeId: string | null) => ['draftToResume', tradeId],
   trade: (tradeId: string) => ['trade', tradeId],
   habits: ['habits'],
+  lastImport: ['lastImport'],
   journalSize: ['journalSize'],
   backupDue: (since: number | null) => ['backupDue', since],
   remains: ['remains'],

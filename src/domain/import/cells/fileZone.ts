@@ -6,14 +6,15 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './timeCell';
 
 /** The answer "broker server time": New York plus seven hours, all year. */
 export const SERVER_ZONE = 'server';
+export const SERVER_CLOCK = { zone: 'America/New_York', hoursAhead: 7 };
 
 /** Turns what a clock showed into an instant. An hour that came twice is taken the first time. */
 export type ZoneClock = (clock: number) => Instant;
 
 export function clockIn(name: string): ZoneClock {
   if (name === SERVER_ZONE) {
-    const inNewYork = clockIn('America/New_York');
-    return (clock) => inNewYork(clock - 7 * HOUR_MS);
+    const inNewYork = clockIn(SERVER_CLOCK.zone);
+    return (clock) => inNewYork(clock - SERVER_CLOCK.hoursAhead * HOUR_MS);
   }
   const zone = moment.tz.zone(name);
   if (!zone) throw new Refusal(`The time zone ${name} is not known. Choose another.`);

@@ -17,6 +17,7 @@ export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item)
 function createDraft(storedDays: DaySession[], ledger: Ledger, { now, region }: LocalTime) {
   const today = ledger.checkpoint.date;
   const days = createDayFinder(storedDays, resetOf(ledger.profile, region.zone), today);
+  const isInWeek = inWeekSoFar(today);
   const takesTrades = termsOf(ledger).refuses.logTrade === null;
   const stored = {
     trades: new Map<string, Trade>(),
@@ -27,17 +28,20 @@ function createDraft(storedDays: DaySession[], ledger: Ledger, { now, region }: 
   const replacedIds = new Set<string>();
   const savedOn = new Map<DayDate, Trade[]>();
   const savedDates = new Map<string, DayDate>();
-  const lastPositions = new Map<DayDate, number>();
+  const positions = new Map<DayDate, { taken: Set<number>; last: number }>();
 
-  function nextPosition(date: DayDate): number {
-    const last =
-      lastPositions.get(date) ??
-      [...(stored.tradesOn.get(date) ?? []), ...days.on(date).firstLogged].reduce(
-        (most, { position = 0 }) => Math.max(most, position),
-        0,
-      );
-    lastPositions.set(date, last + 1);
-    return last + 1;
+  function positionsOn(date: DayDate) {
+    const counted = [...(stored.tradesOn.get(date) ?? []), ...days.on(date).firstLogged];
+    const taken = counted.map(({ position = 0 }) => position);
+    return { taken: new Set(taken), last: taken.reduce((a, b) => Math.max(a, b), 0) };
+  }
+
+  /** The next in the day's order, unless the `wanted` one is free. */
+  function takePosition(date: DayDate, wanted?: number): number {
+    const { taken, last } = positions.get(date) ?? positionsOn(date);
+    const position = wanted === undefined || taken.has(wanted) ? last + 1 : wanted;
+    positions.set(date, { taken: taken.add(position), last: Math.max(last, position) });
+    return position;
   }
 
   function remove(id: string): void {
@@ -56,7 +60,6 @@ function createDraft(storedDays: DaySession[], ledger: Ledger, { now, region }: 
 
   /** Sorts the changes into this week's and the rest. `drops` picks among the days left empty. */
   function* finish(drops: (day: DaySession) => boolean = () => false) {
-    const isInWeek = inWeekSoFar(today);
     const storedDates = new Set(storedDays.map(({ date }) => date));
     const week: WeekChanges = { newDays: [], droppedDates: [], saved: [], deleted: [] };
     const bulk: Pick<BulkChanges, 'days' | 'droppedDates' | 'trades' | 'deletedIds'> = {
@@ -89,7 +92,7 @@ function createDraft(storedDays: DaySession[], ledger: Ledger, { now, region }: 
   /** Today takes no trade before its checklist. */
   const mustWait = (date: DayDate) => date === today && !takesTrades;
 
-  return { now, today, days, stored, mustWait, nextPosition, save, remove, finish };
+  return { now, today, days, stored, isInWeek, mustWait, takePosition, save, remove, finish };
 }
 
 /** A working copy of part of the journal. `stored` stays as it was. */

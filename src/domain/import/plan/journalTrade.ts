@@ -9,14 +9,20 @@ const hadChecklist = (day: DaySession) => day.checklistCompletedAt !== null;
 const openedAfterClose = (day: DaySession, { openedAt, closedAt }: TradeFigures) =>
   wasAfterClose(day, openedAt ?? closedAt);
 
-export function newTrade(draft: Draft, id: string, imported: FileTrade): Trade {
+/** Strict mode counts the week's undone trades by id, so one that is imported again has the same. */
+function steadyIdOf({ stored, isInWeek }: Draft, day: DaySession, { rows: [row] }: FileTrade) {
+  const isFree = row && !stored.rows.has(row.key) && !stored.trades.has(row.key);
+  return isFree && isInWeek(day.date) ? row.key : null;
+}
+
+export function newTrade(draft: Draft, newId: () => string, imported: FileTrade): Trade {
   const day = draft.days.of(imported);
   // No mark in a file keeps a trade from counting towards today's limits.
   const keepsMark = imported.afterClose && day.date !== draft.today;
   return {
-    id,
+    id: steadyIdOf(draft, day, imported) ?? newId(),
     sessionDate: day.date,
-    position: draft.nextPosition(day.date),
+    position: draft.takePosition(day.date),
     loggedAt: imported.closedAt,
     openedAt: imported.openedAt,
     instrument: imported.instrument,
@@ -50,7 +56,7 @@ function retimed(draft: Draft, trade: Trade, figures: TradeFigures): Trade {
   return {
     ...trade,
     sessionDate: day.date,
-    position: stays ? trade.position : draft.nextPosition(day.date),
+    position: stays ? trade.position : draft.takePosition(day.date),
     loggedAt: figures.closedAt,
     openedAt: figures.openedAt,
     afterClose: (wasLogged && stays && trade.afterClose) || openedAfterClose(day, figures),

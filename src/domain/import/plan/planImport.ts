@@ -101,7 +101,7 @@ export function* planImport(
       const isPaired = logged && !parted.has(logged.id);
       const trade = isPaired
         ? pairedTrade(draft, logged, imported)
-        : newTrade(draft, newId(), imported);
+        : newTrade(draft, newId, imported);
       if (!isPaired) added.push(trade);
       recorder.take(trade, imported.rows);
     });

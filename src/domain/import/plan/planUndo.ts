@@ -19,7 +19,7 @@ const hasGained = (trade: Trade, imported: Pick<Trade, 'note' | 'tags'>) =>
 
 function backOnItsDay(draft: Draft, was: Trade) {
   const { date } = draft.days.of({ tradingDay: was.sessionDate, closedAt: was.loggedAt });
-  return { sessionDate: date, position: draft.nextPosition(date) };
+  return { sessionDate: date, position: draft.takePosition(date, was.position) };
 }
 
 /** The amount and the time each go back, unless the trader has changed them since. */
