@@ -16,20 +16,11 @@ interface Props {
   onPress: () => void;
   variant?: keyof typeof iconColors;
   color?: TextColor;
-  large?: boolean;
   disabled?: boolean | undefined;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
-  icon,
-  label,
-  variant = 'plain',
-  color,
-  large,
-  style,
-  ...rest
-}: Props) {
+export function IconButton({ icon, label, variant = 'plain', color, style, ...rest }: Props) {
   const styles = useStyles();
   const glyph = <Icon name={icon} color={color ?? iconColors[variant]} />;
 
@@ -42,9 +33,7 @@ export function IconButton({
       {variant === 'plain' ? (
         glyph
       ) : (
-        <View style={[styles.round, large ? styles.largeFace : styles.face, styles[variant]]}>
-          {glyph}
-        </View>
+        <View style={[styles.round, styles.face, styles[variant]]}>{glyph}</View>
       )}
     </Touchable>
   );
@@ -54,7 +43,6 @@ const useStyles = themedStyles(({ colors }) => ({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   target: { minWidth: size.touch, minHeight: size.touch },
   face: { width: 40, height: 40 },
-  largeFace: { width: size.control, height: size.control },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.line },
   tinted: { backgroundColor: colors.brandSoft },
   disabled: { opacity: 0.4 },

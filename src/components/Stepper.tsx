@@ -20,33 +20,21 @@ interface Props {
   max: number;
   /** The buttons go to the next multiple of this. */
   stride?: number;
-  /** A row for a group, in place of the large figure for a card. */
-  compact?: boolean;
 }
 
 const wholeNumber = (text: string) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
 
-export function Stepper({
-  label,
-  subtitle,
-  value,
-  onChange,
-  min,
-  max,
-  stride = 1,
-  compact = false,
-}: Props) {
+export function Stepper({ label, subtitle, value, onChange, min, max, stride = 1 }: Props) {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const valid = value >= min && value <= max;
   const goTo = (strides: number) => onChange(Math.min(max, Math.max(min, strides * stride || min)));
-  const button = { variant: 'tinted', large: !compact } as const;
 
   return (
-    <Stack gap="xs" style={compact && styles.row}>
-      <Stack row={compact} wrap={compact} gap={compact ? 'xs' : 'md'}>
-        <Stack style={compact && styles.rowLabel}>
-          <Text variant={compact ? 'bodyMedium' : 'bodyStrong'}>{label}</Text>
+    <Stack gap="xs" style={styles.row}>
+      <Stack row wrap gap="xs">
+        <Stack style={styles.rowLabel}>
+          <Text variant="bodyMedium">{label}</Text>
           {!!subtitle && (
             <Text variant="caption" color="inkSoft">
               {subtitle}
@@ -55,7 +43,7 @@ export function Stepper({
         </Stack>
         <Stack row justify="space-between" aria-live="polite">
           <IconButton
-            {...button}
+            variant="tinted"
             icon="minus"
             label={`Decrease ${label}`}
             disabled={value <= min}
@@ -66,16 +54,16 @@ export function Stepper({
             aria-invalid={!valid}
             inputMode="numeric"
             selectTextOnFocus
-            maxFontSizeMultiplier={compact ? undefined : largestScale.figure}
+            maxFontSizeMultiplier={largestScale.title}
             value={Object.is(wholeNumber(typed), value) ? typed : String(value)}
             onChangeText={(text) => {
               setTyped(text);
               onChange(wholeNumber(text));
             }}
-            style={[styles.number, compact ? styles.small : styles.large, !valid && styles.invalid]}
+            style={[styles.number, !valid && styles.invalid]}
           />
           <IconButton
-            {...button}
+            variant="tinted"
             icon="plus"
             label={`Increase ${label}`}
             disabled={value >= max}
@@ -92,13 +80,13 @@ const useStyles = themedStyles(({ colors }) => ({
   row: { paddingStart: space.lg, paddingEnd: space.md, paddingVertical: space.row },
   rowLabel: { flexGrow: 1, flexBasis: 120 },
   number: {
+    ...typography.heading,
+    width: size.touch,
     minHeight: size.touch,
     padding: 0,
     borderRadius: radius.sm,
     textAlign: 'center',
     color: colors.ink,
   },
-  large: { ...typography.figure, width: 104 },
-  small: { ...typography.heading, width: size.touch },
   invalid: { color: colors.loss },
 }));

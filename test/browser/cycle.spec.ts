@@ -96,12 +96,18 @@ test('a prop-firm scalper’s week ends each day on a different limit', async ({
   await trader.setUp();
   await trader.press('Settings', 'tab');
   await trader.press(/^Rules/);
-  for (const name of [/^First loss/, /^Daily loss/, /^Max losses/, /^Profit target/, /^Strict/]) {
+  await trader.press(/^First loss/, 'switch');
+  await trader.press(/^Strict/);
+  await trader.press(/^Strict/, 'switch');
+  await trader.press('Back');
+  await trader.press(/^Loss and profit/);
+  for (const name of [/^Daily loss/, /^Max losses/, /^Profit target/]) {
     await trader.press(name, 'switch');
   }
   await trader.control('textbox', 'Daily loss limit amount').fill('500');
   await trader.control('textbox', 'Number allowed').fill('2');
   await trader.control('textbox', 'Profit target amount').fill('1,000');
+  await trader.press('Back');
   await trader.press('Save');
   await trader.press('Home', 'tab');
 

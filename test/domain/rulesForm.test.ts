@@ -1,3 +1,4 @@
+import { groupOf, RULE_KEYS } from '@/domain/forms/ruleGroups';
 import { newRuleSchema } from '@/domain/forms/rulesForm';
 import { settingsFormValues, settingsSchema } from '@/domain/forms/settingsForm';
 import { LISTED_LIMITS } from '@/domain/lock/limitTable';
@@ -22,6 +23,10 @@ it('a blank rule that was stored earlier does not stop the rules from being save
   const { session } = await changeSettings(runner, { rules });
   const saved = settingsSchema(POINT).parse(settingsFormValues(session.ledger, POINT));
   expect(saved.rules.map(({ text }) => text)).toEqual(['No news']);
+});
+
+it('every rule has a page, but for the two on the first', () => {
+  expect(RULE_KEYS.filter((key) => !groupOf(key))).toEqual(['maxTradesPerDay', 'firstLossEndsDay']);
 });
 
 it.each(LISTED_LIMITS)('a rule in the words of $title is refused, whatever its value', (limit) => {

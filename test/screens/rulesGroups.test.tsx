@@ -159,3 +159,19 @@ test('the weekly limit says which of the week’s trades it cannot count', async
   await setAmount(app, 'Weekly loss limit', '1500');
   expectText(/you logged 1 trade with no P&L/);
 });
+
+test('limits proposed by Insights are listed unsaved, and the looser one waits', async () => {
+  const app = await openRules({ promptAfter: 30 }, [...INTO.open, loss('50')]);
+  await app.back();
+  await app.press('History', 'tab');
+  await app.press(/^Insights/);
+  await app.press('Try a rule on these trades');
+  await app.enter('Max trades per day', '6');
+  await setAmount(app, 'Daily loss limit', '300');
+  await app.press('Make these my rules');
+  expectText('3 becomes 6, from tomorrow');
+  expectText('Off becomes 300.00, at once');
+  expectText('A prompt after 30 minutes');
+  await app.back();
+  expectText('Discard your changes?');
+});

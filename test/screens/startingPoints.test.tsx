@@ -31,6 +31,7 @@ test.each([
       '2 losses end the day, not the first loss',
       'Pause 15 minutes after each loss',
       'Weekdays only',
+      'I add my daily loss limit and market',
       'Ask me what to log after 20 minutes',
     ],
     [

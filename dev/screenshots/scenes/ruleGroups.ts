@@ -41,10 +41,9 @@ export const ruleGroups: Tour = {
     }),
     scene('rules-window', 'Edit window', (t) => t.press(/^7:30/)),
     scene('rules-hours-lock', 'Save and lock', (t) => t.press('Remove window')),
-    scene('rules-limits', /first loss still ends the day/, async (t) => {
+    scene('rules-limits', 'Saves as', async (t) => {
       await t.restart();
       await t.openSetting('Rules');
-      await t.press(/^First loss/, 'switch');
       await t.press(/^Loss and profit/);
       await t.press(/^Daily loss limit/, 'switch');
       await t.type('Daily loss limit amount', '500');
@@ -53,6 +52,10 @@ export const ruleGroups: Tour = {
       await t.press('Save');
       await t.type(/^1\. NQ/, '240');
       await t.type(/^2\. NQ/, '310');
+    }),
+    scene('rules-first-loss', /first loss still ends the day/, async (t) => {
+      await t.play({ do: 'endDay' }, { do: 'settings', firstLoss: true, lossLimit: '500' });
+      await t.openSetting('Rules');
     }),
     scene('currency', 'Amounts are plain figures', async (t) => {
       await t.restart();

@@ -31,11 +31,14 @@ export const GROUP_NAMES = ['limits', 'pauses', 'hours', 'strict'] as const;
 
 export type GroupName = (typeof GROUP_NAMES)[number];
 
+export const WHEN_LOSING = ['maxLosses', 'lossLimit', 'weeklyLoss'] as const;
+export const WHEN_AHEAD = ['giveBack', 'profitTarget'] as const;
+
 /** The rules that stand behind a row, each group on a page of its own. */
 export const RULE_GROUPS: Record<GroupName, { title: string; keys: readonly RuleKey[] }> = {
   limits: {
     title: 'Loss and profit limits',
-    keys: ['maxLosses', 'lossLimit', 'weeklyLoss', 'giveBack', 'profitTarget'],
+    keys: [...WHEN_LOSING, ...WHEN_AHEAD],
   },
   pauses: { title: 'Pauses and the log prompt', keys: ['pauseAfter', 'promptAfter'] },
   hours: { title: 'Trading hours and days', keys: ['days', 'hours'] },

@@ -35,7 +35,6 @@ export function LimitControl({ limit, fields, isTrial }: Props) {
       )}
       {typeof value === 'number' && (
         <Stepper
-          compact
           {...COUNT_RANGE}
           label={required ? title : 'Number allowed'}
           subtitle={required && waitOf(key, fields, region)}

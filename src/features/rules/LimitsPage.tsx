@@ -1,6 +1,7 @@
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { WHEN_AHEAD, WHEN_LOSING } from '@/domain/forms/ruleGroups';
 import { limitOf } from '@/domain/lock/limitTable';
 
 import { FirstLossNotice } from './FirstLossNotice';
@@ -13,16 +14,17 @@ export function LimitsPage({ fields, above, beneath, ...screen }: PageProps) {
       {above}
       <Section label="When you are losing">
         <RowGroup>
-          <LimitControl limit={limitOf('maxLosses')} fields={fields} />
-          <LimitControl limit={limitOf('lossLimit')} fields={fields} />
-          <LimitControl limit={limitOf('weeklyLoss')} fields={fields} />
+          {WHEN_LOSING.map((key) => (
+            <LimitControl key={key} limit={limitOf(key)} fields={fields} />
+          ))}
         </RowGroup>
       </Section>
       <FirstLossNotice fields={fields} group="limits" />
       <Section label="When you are ahead">
         <RowGroup>
-          <LimitControl limit={limitOf('giveBack')} fields={fields} />
-          <LimitControl limit={limitOf('profitTarget')} fields={fields} />
+          {WHEN_AHEAD.map((key) => (
+            <LimitControl key={key} limit={limitOf(key)} fields={fields} />
+          ))}
         </RowGroup>
       </Section>
       {beneath}

@@ -23,7 +23,6 @@ export function PauseControl({ fields }: { fields: LimitFields }) {
         />
         {pause && (
           <Stepper
-            compact
             {...PAUSE_LOSSES}
             label="Losses in a row"
             value={pause.losses}
@@ -32,7 +31,6 @@ export function PauseControl({ fields }: { fields: LimitFields }) {
         )}
         {pause && (
           <Stepper
-            compact
             {...PAUSE_MINUTES}
             stride={MINUTES_A_STEP}
             label="Minutes to pause"
@@ -42,7 +40,7 @@ export function PauseControl({ fields }: { fields: LimitFields }) {
         )}
       </RowGroup>
       <Text variant="caption" color="inkSoft">
-        Nothing ends a pause early. It leaves your streak alone.
+        A pause cannot be cut short, and leaves your streak alone.
       </Text>
     </Stack>
   );
@@ -62,7 +60,6 @@ export function PromptControl({ fields }: { fields: LimitFields }) {
         />
         {minutes !== null && (
           <Stepper
-            compact
             {...PROMPT_MINUTES}
             stride={MINUTES_A_STEP}
             label="Minutes before it asks"

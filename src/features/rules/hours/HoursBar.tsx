@@ -11,7 +11,7 @@ import { useRegion } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
 import { darkTheme } from '@/theme/themes';
 import { radius, space } from '@/theme/tokens';
-import { useCramped } from '@/theme/useCramped';
+import { useNarrow } from '@/theme/useCramped';
 
 const MARKS_OF_24 = ['00', '06', '12', '18', '24'];
 const MARKS_OF_12 = ['12 AM', '6 AM', 'Noon', '6 PM', '12 AM'];
@@ -29,8 +29,9 @@ function stretchesOf(hours: TradingHours | null) {
 
 export function HoursBar({ hours }: { hours: TradingHours | null }) {
   const styles = useStyles();
-  const cramped = useCramped();
-  const marks = useRegion().uses24Hour ? MARKS_OF_24 : MARKS_OF_12;
+  const narrow = useNarrow();
+  const allMarks = useRegion().uses24Hour ? MARKS_OF_24 : MARKS_OF_12;
+  const marks = allMarks.filter((_, index) => !narrow || index % 2 === 0);
   const zone = hours?.zone ? `${zoneCity(hours.zone)} time` : undefined;
 
   return (
@@ -42,14 +43,22 @@ export function HoursBar({ hours }: { hours: TradingHours | null }) {
             <View key={index} style={[{ flexGrow: length }, isOpen && styles.open]} />
           ))}
         </View>
-        <Stack row justify="space-between">
-          {marks
-            .filter((_, index) => !cramped || index % 2 === 0)
-            .map((mark, index) => (
-              <Text key={index} tabular variant="caption" color="inkSoft">
-                {mark}
-              </Text>
-            ))}
+        <Stack row>
+          {marks.map((mark, index) => (
+            <Text
+              key={index}
+              tabular
+              variant="caption"
+              color="inkSoft"
+              style={[
+                styles.mark,
+                index === 0 && styles.first,
+                index === marks.length - 1 && styles.last,
+              ]}
+            >
+              {mark}
+            </Text>
+          ))}
         </Stack>
       </Stack>
     </Card>
@@ -64,6 +73,9 @@ const useStyles = themedStyles(({ colors, scheme }) => ({
     borderRadius: radius.sm,
     backgroundColor: scheme === 'dark' ? colors.nightTrack : colors.night,
   },
+  mark: { flex: 2, textAlign: 'center' },
+  first: { flex: 1.2, textAlign: 'left' },
+  last: { flex: 1.2, textAlign: 'right' },
   // It lies on night blue in both schemes.
   open: { backgroundColor: darkTheme.colors.brand },
 }));

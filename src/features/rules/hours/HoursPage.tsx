@@ -13,6 +13,9 @@ import { WindowList } from './WindowList';
 export function HoursPage({ fields, above, beneath, ...screen }: PageProps) {
   const { hours, days } = fields.typed;
   const [isPickingZone, setPickingZone] = useState(false);
+  const warning = (hours ?? days) && <AlertAccessWarning />;
+  // If it came up above the controls, it would move them from under the finger.
+  const [warnsFirst] = useState(!!warning);
   const closePicker = () => setPickingZone(false);
   useSystemBack(isPickingZone ? closePicker : null);
 
@@ -32,11 +35,12 @@ export function HoursPage({ fields, above, beneath, ...screen }: PageProps) {
   return (
     <Screen {...screen}>
       {above}
+      {warnsFirst && warning}
       <HoursBar hours={hours} />
       <WindowList fields={fields} onPickZone={() => setPickingZone(true)} />
       <TradingDays fields={fields} />
       {beneath}
-      {(hours ?? days) && <AlertAccessWarning />}
+      {!warnsFirst && warning}
     </Screen>
   );
 }

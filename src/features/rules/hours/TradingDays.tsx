@@ -64,7 +64,7 @@ export function TradingDays({ fields }: { fields: LimitFields }) {
 const DAY_SIZE = size.touch - space.xs;
 
 const useStyles = themedStyles(({ colors }) => ({
-  oneLine: { marginHorizontal: -space.sm },
+  oneLine: { width: '100%', minWidth: WEEK.length * size.touch, alignSelf: 'center' },
   target: { padding: space.xxs, borderRadius: radius.pill },
   quarter: { width: '25%' },
   seventh: { flex: 1, alignItems: 'center' },
