@@ -9,7 +9,8 @@ const pathOf = (uri: string) => uri.replace('file://', '');
 export const CachesDirectoryPath = Paths.cache.uri;
 export const DocumentDirectoryPath = Paths.document.uri;
 
-export const { readdir, stat, unlink } = promises;
+export const { readdir, stat } = promises;
+export const unlink = (path: string) => promises.rm(path, { recursive: true });
 export const exists = async (path: string) => existsSync(path);
 export const mkdir = (path: string) => promises.mkdir(path, { recursive: true });
 export const copyFile = (from: string, to: string) => promises.copyFile(pathOf(from), pathOf(to));
