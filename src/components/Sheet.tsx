@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,12 +22,25 @@ interface Props {
   onDismiss: () => void;
 }
 
+/** Scrolls to what a choice adds at the end, which on a small screen would be out of view. */
+function useFollowGrowth() {
+  const ref = useRef<ScrollView>(null);
+  const lastHeight = useRef(Infinity);
+
+  function onContentSizeChange(_width: number, height: number) {
+    if (height > lastHeight.current) ref.current?.scrollToEnd({ animated: false });
+    lastHeight.current = height;
+  }
+  return { ref, onContentSizeChange };
+}
+
 /** A choice at the foot of the screen. Like a dialog, it waits while another screen is in front. */
 export function Sheet({ title, children, footer, onDismiss }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const onTapOutside = useTap(onDismiss);
+  const following = useFollowGrowth();
   if (!useIsFocused()) return null;
 
   return (
@@ -55,7 +68,9 @@ export function Sheet({ title, children, footer, onDismiss }: Props) {
             </Text>
             <IconButton icon="close" label="Close" onPress={onDismiss} />
           </Stack>
-          <ScrollView tabIndex={0}>{children}</ScrollView>
+          <ScrollView {...following} tabIndex={0}>
+            {children}
+          </ScrollView>
           <View style={styles.footer}>{footer}</View>
         </View>
       </View>

@@ -42,7 +42,7 @@ export function useLinks(isReady: boolean, open: (entrance: Entrance) => void): 
 
   useEffect(() => {
     if (!isReady) return;
-    // Android hands the opening link over again when it restores the app from Recents.
+    // The activity keeps its last link, and gives it again whenever the screens start afresh.
     Linking.getInitialURL().then(
       (url) => follow(url, true),
       () => undefined,

@@ -108,7 +108,9 @@ test('only the protected apps that are installed count', async () => {
   await app.press('End my day');
   expectText(/nothing will be covered/);
   await app.press('Close');
-  await app.openSetting('Blocker');
+  await app.press('Settings', 'tab');
+  expect(button(/^Protected apps/)).toHaveTextContent(/None yet/);
+  await app.press(/^Blocker/);
   expect(screen.getAllByText('Not installed')).toHaveLength(2);
   expectNoText('Test');
 });

@@ -13,12 +13,14 @@ import { nextTradingStart } from '@/domain/lock/access';
 import { lockAhead } from '@/domain/lock/outlook';
 import { BREAK_MINUTES } from '@/domain/lock/pauses';
 import type { DayDate } from '@/domain/model';
+import { weekdayOfDate } from '@/domain/review/dateWords';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { LockWarning } from '@/features/shared/LockWarning';
 import { useLocalTime } from '@/store/useClock';
 import { useCommand } from '@/store/useCommand';
 import { useSession } from '@/store/useOverview';
 import { space } from '@/theme/tokens';
+import { useNarrow } from '@/theme/useCramped';
 
 import {
   describeBreak,
@@ -34,6 +36,7 @@ import { ReturnDate } from './ReturnDate';
 export function BreakSheet({ first, onDismiss }: { first: Rest; onDismiss: () => void }) {
   const session = useSession((whole) => whole);
   const localTime = useLocalTime();
+  const narrow = useNarrow();
   const [rest, setRest] = useState(first);
   const [picked, setPicked] = useState<DayDate | null>(null);
   const { run, busy, error } = useCommand((runner, plan: RestPlan) => plan.start(runner));
@@ -41,7 +44,8 @@ export function BreakSheet({ first, onDismiss }: { first: Rest; onDismiss: () =>
   const { ledger, today } = session;
   const { zone } = localTime.region;
   const dates = timeOffDates(session, zone);
-  const until = dates.find((date) => date === picked) ?? usualReturn(dates, today.day.date);
+  const usual = usualReturn(dates, today.day.date);
+  const until = dates.find((date) => date === picked) ?? usual;
   const plan = planRest(rest, until, today.day.date);
   const lock = plan && lockAhead(ledger, localTime, plan.decide);
 
@@ -77,7 +81,7 @@ export function BreakSheet({ first, onDismiss }: { first: Rest; onDismiss: () =>
                 <Chip
                   key={minutes}
                   role="radio"
-                  label={describeBreak(minutes)}
+                  label={narrow ? `${minutes} min` : describeBreak(minutes)}
                   selected={rest === minutes}
                   onPress={() => setRest(minutes)}
                 />
@@ -94,7 +98,7 @@ export function BreakSheet({ first, onDismiss }: { first: Rest; onDismiss: () =>
           <RadioRow
             icon="calendar-blank-outline"
             title="Time off"
-            subtitle="Until next week, or a date you choose"
+            subtitle={usual && `Until ${weekdayOfDate(usual)}, or a date you choose`}
             selected={rest === 'timeOff'}
             onSelect={() => setRest('timeOff')}
           />

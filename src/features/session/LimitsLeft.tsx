@@ -9,7 +9,7 @@ import { DOT } from '@/domain/lineBreaks';
 import type { Headroom } from '@/domain/lock/headroom';
 import { useSession } from '@/store/useOverview';
 import { themedStyles } from '@/theme/themedStyles';
-import { radius } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
 
 /** The trade limit is already shown on the hero card, and an on/off limit has no amount left. */
 export const hasGauge = ({ limit, left }: Headroom): boolean =>
@@ -19,7 +19,7 @@ function Gauge({ limit, value, left, note, used }: Headroom) {
   const styles = useStyles();
 
   return (
-    <Stack accessible gap="sm">
+    <Stack accessible gap="xs">
       <Spread>
         <Text variant="control">
           {limit.title}
@@ -29,14 +29,14 @@ function Gauge({ limit, value, left, note, used }: Headroom) {
         </Text>
         <Text tabular variant="controlStrong">{`${left} left`}</Text>
       </Spread>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${used * 100}%` }]} />
+      </View>
       {!!note && (
         <Text variant="caption" color="inkSoft">
           {note}
         </Text>
       )}
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${used * 100}%` }]} />
-      </View>
     </Stack>
   );
 }
@@ -48,14 +48,21 @@ export function LimitsLeft() {
   return (
     <Card>
       <SectionLabel label="Today’s limits" />
-      {gauges.map((headroom) => (
-        <Gauge key={headroom.limit.key} {...headroom} />
-      ))}
+      <Stack gap="lg">
+        {gauges.map((headroom) => (
+          <Gauge key={headroom.limit.key} {...headroom} />
+        ))}
+      </Stack>
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  track: { borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.track },
+  track: {
+    marginTop: space.xs,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
   fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.brand },
 }));

@@ -49,16 +49,18 @@ function blemishesOf(today: Today): Remark[] {
 }
 
 export function remarksOn(today: Today, missedLog: boolean): Remark[] {
-  const { kind, endsToday } = today.access;
-  if (kind === 'paused')
-    return [reassurance(endsToday ? 'Your session is still open.' : 'You can still log trades.')];
+  const { kind, cause, endsToday } = today.access;
+  if (kind === 'paused') {
+    const isBrief = endsToday && cause !== 'hours';
+    return [reassurance(isBrief ? 'Your session is still open.' : 'You can still log trades.')];
+  }
 
   const remarks = blemishesOf(today);
   if (kind === 'day_off')
     return remarks.length > 0 ? remarks : [reassurance('A day off leaves your streak alone.')];
 
   // No praise while the blocker's log is unread: it may show that a locked app was opened.
-  if (remarks.length === 0 && !missedLog && today.access.cause !== 'precaution')
+  if (remarks.length === 0 && !missedLog && cause !== 'precaution')
     remarks.push(reassurance('Still a clean day. Your rules worked.'));
   if (daysOffFollow(today)) remarks.push({ icon: 'beach', text: 'Time off follows.' });
   return remarks;

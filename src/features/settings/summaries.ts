@@ -25,8 +25,8 @@ export function summariseRules(calendar: Calendar, nextDayStart: string): string
   return withWholeCounts(inForce.filter(Boolean).join(', ')) + waiting;
 }
 
-export const summariseApps = ({ apps }: Calendar): string =>
-  apps.length > 0 ? counted(apps.length, 'app') : 'None yet';
+export const summariseApps = (count: number): string =>
+  count > 0 ? counted(count, 'app') : 'None yet';
 
 /** "Weekdays at 08:30, and 2 more" */
 export function summariseReminders(reminders: Reminder[], region: Region): string {

@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 import { useLocalTime } from '@/store/useClock';
+import { useOverview } from '@/store/useOverview';
 
 import { useGuard } from './useGuard';
 
@@ -8,6 +9,9 @@ import { useGuard } from './useGuard';
 export function useLockConsequence() {
   const localTime = useLocalTime();
   const { hindrance } = useGuard();
+  const isOverForToday = useOverview(
+    ({ session }) => !!session?.today.access.holding && !session.today.access.inSession,
+  );
 
   return (until: Instant) => {
     const end = formatTimeAndDay(until, localTime);
@@ -15,11 +19,12 @@ export function useLockConsequence() {
       const outcome = `The lock runs until ${end}, but ${hindrance}, so nothing will be covered.`;
       return { full: outcome, outcome, brief: 'Nothing will be covered.', advice: '' };
     }
-    const outcome = `Your apps lock until ${end}.`;
+    const [outcome, brief] = [`Your apps lock until ${end}.`, `Locks until ${end}.`];
+    if (isOverForToday) return { full: outcome, outcome, brief, advice: '' };
     return {
       full: `${outcome} Close open positions or set their stops first.`,
       outcome,
-      brief: `Locks until ${end}.`,
+      brief,
       advice: 'Close open positions or set stops first.',
     };
   };

@@ -12,6 +12,7 @@ import { DeleteAllData } from '@/features/settings/DeleteAllData';
 import { RemindersRow } from '@/features/settings/RemindersRow';
 import { summariseApps, summariseRules } from '@/features/settings/summaries';
 import { useNextDayStart } from '@/features/shared/useNextDayStart';
+import { useProtectedApps } from '@/store/queries/apps';
 import { useRegion, useSession, useOverview } from '@/store/useOverview';
 import { usePreference } from '@/store/usePreference';
 
@@ -28,7 +29,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const region = useRegion();
   const nextDayStart = useNextDayStart();
   const rules = useSession(({ ledger }) => summariseRules(ledger, nextDayStart));
-  const apps = useSession(({ ledger }) => summariseApps(ledger));
+  const apps = summariseApps(useProtectedApps().installed.length);
   const profile = useSession(({ ledger }) => ledger.profile);
   const health = useOverview((overview) => overview.health);
   const [appearance] = usePreference('appearance');
