@@ -24,7 +24,8 @@ export function layoutFaults(root: Element): string[] {
   const range = document.createRange();
   for (const element of shown) {
     const texts = [...element.childNodes].filter((node) => node instanceof Text);
-    if (texts.length === 0 || element.matches('textarea')) continue;
+    // A row's excerpt of a note is meant to be cut short.
+    if (texts.length === 0 || element.matches('textarea, [data-testid=excerpt]')) continue;
 
     // Text keeps within all that holds it, up to a row that scrolls sideways.
     let [left, right, bottom] = [-Infinity, Infinity, innerHeight];

@@ -71,7 +71,7 @@ export const TradeRow = memo(function TradeRow({ trade, search = '', onOpen }: P
             </Text>
           </Stack>
           {note.length > 0 && (
-            <Text variant="caption" color="inkSoft" numberOfLines={search ? 2 : 1}>
+            <Text variant="caption" color="inkSoft" numberOfLines={search ? 2 : 1} testID="excerpt">
               {note.map(({ text, isMatch }, index) =>
                 isMatch ? (
                   <Text key={index} variant="captionStrong">
