@@ -1,11 +1,11 @@
-import type { CloseReason, DaySession, Instant, Pause, TimeOff } from '../model';
+import type { CloseReason, DaySession, Instant, Pause, Span, TimeOff } from '../model';
 import { Refusal } from '../refusal';
 import { isWithin } from '../time/dates';
 import { ACCESS_TABLE, type AccessKind, type Action, type Terms } from './accessTable';
 import { comingDays } from './comingDays';
 import { type Calendar, dayInForce, savedLimits } from './ledger';
 import { timeOf } from './steadyTime';
-import { dayOffCause, isTradingDate, timeOffEnd } from './timeOff';
+import { dayOffCause, isTradingDate, resumesTodayAt, timeOffEnd } from './timeOff';
 import { windowsOf } from './tradingHours';
 
 type Situation =
@@ -84,6 +84,9 @@ function duringPause(calendar: Calendar, { cause, startedAt, endsAt }: Pause): A
   return accessFor({ kind: 'paused', cause }, since, until, until < day.endsAt);
 }
 
+export const beforeChecklist = ({ startsAt, endsAt }: Span): Access =>
+  accessFor({ kind: 'checklist', cause: null }, startsAt, endsAt);
+
 export const whileClosed = ({ closeReason, closedAt, startsAt, endsAt }: DaySession): Access =>
   accessFor({ kind: 'closed', cause: closeReason ?? 'manual' }, closedAt ?? startsAt, endsAt);
 
@@ -102,9 +105,9 @@ export function accessOf(calendar: Calendar, phoneZone: string): Access {
   switch (day.state) {
     case 'pre_checklist': {
       const cause = dayOffCause(calendar);
-      return cause
-        ? accessFor({ kind: 'day_off', cause }, day.startsAt, nextTradingStart(calendar, phoneZone))
-        : accessFor({ kind: 'checklist', cause }, day.startsAt, day.endsAt);
+      if (!cause) return beforeChecklist(day);
+      const until = resumesTodayAt(calendar) ?? nextTradingStart(calendar, phoneZone);
+      return accessFor({ kind: 'day_off', cause }, day.startsAt, until);
     }
     case 'open': {
       const pause = runningPause(calendar);

@@ -7,15 +7,7 @@ import { DAY, MINUTE, SECOND } from '../time/units';
 import type { Checkpoint } from './checkpoint';
 import { DAYS_AHEAD } from './comingDays';
 import { noteEvent } from './events';
-import {
-  type Calendar,
-  dayInForce,
-  dayOn,
-  isClosed,
-  withCheckpoint,
-  withDay,
-  withToday,
-} from './ledger';
+import { type Calendar, dayInForce, isClosed, withCheckpoint, withDay, withToday } from './ledger';
 import { noteDowntime } from './outages';
 import { rollDay } from './rollDay';
 import { realTimeBetween, timeOfReading } from './steadyTime';
@@ -89,11 +81,12 @@ function timeToComeBack(calendar: Calendar): number {
 export const rejoinIfBack = <T extends Calendar>(calendar: T, zone: string): T =>
   timeToComeBack(calendar) === 0 ? rejoinClock(calendar, zone) : calendar;
 
-/** Skips to the start of the day in which `length` runs out, since a day can be fixed as it begins. */
+/** Skips to the start of the next stored day, or of the one in which `length` runs out. */
 function skipDays<T extends Calendar>(calendar: T, length: number, zone: string): T {
-  const { now } = calendar.checkpoint;
-  const last = placeEarlierDay(calendar.days, now + length, resetOf(calendar.profile, zone));
-  return runFor(calendar, Math.max(0, dayOn(last, last.date).startsAt - now));
+  const { now, date } = calendar.checkpoint;
+  const { days } = placeEarlierDay(calendar.days, now + length, resetOf(calendar.profile, zone));
+  const next = days.find((day) => day.date > date);
+  return runFor(calendar, Math.max(0, (next?.startsAt ?? now) - now));
 }
 
 /** Lets real time pass with the clock untouched. While the blocker is down, each day is visited. */

@@ -40,16 +40,12 @@ export function reviewWeeklyTimeOff(ledger: Ledger): Ledger {
     // With the clock in another week, the ledger does not hold the week that met the limit.
     if (each.limit === null || each.until !== nextMonday(date)) return each;
     const limits = { ...limitsInForce(ledger), weeklyLoss: each.limit };
-    const wholeWeek = withCheckpoint(ledger, { date: lastDateBefore(ledger, each.until) });
-    const isStillMet = isMet(WEEKLY_LIMIT, limits, limitUsageOf(wholeWeek));
+
+    const isStillMet = isMet(WEEKLY_LIMIT, limits, limitUsageOf(ledger));
     return { ...each, isLifted: !isStillMet && (each.isLifted || !ledger.profile.strict) };
   });
   return withCheckpoint(ledger, { timeOff });
 }
-
-/** So that a clock set back within the week hides none of its losses. */
-const lastDateBefore = ({ days, checkpoint }: Calendar, until: DayDate) =>
-  days.findLast((day) => day.date < until)?.date ?? checkpoint.date;
 
 export function closeByHand(ledger: Ledger): Ledger {
   refuseUnlessAllowed(ledger, 'endDay');

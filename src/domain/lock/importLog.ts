@@ -32,10 +32,10 @@ function noteArrival(stored: Calendar, { kind, packageId }: LogEntry): Calendar 
   const app = stored.apps.find((other) => other.packageId === packageId);
   if (!app) return stored;
   const calendar = noteSeen(stored, packageId);
-  if (hasLeft(calendar, app)) return calendar;
 
   const { covered, countsAttempts, inSession } = termsOf(calendar);
   if (kind === 'visit') return inSession ? noteVisit(calendar, app) : calendar;
+  if (hasLeft(calendar, app)) return calendar;
   // The service can be a step behind the database, so both must hold it an attempt. Of a log that
   // was missed, only the service can say.
   const counts = kind === 'attempt' && (countsAttempts || calendar.checkpoint.missedLog);

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import type { DayDate, FirstLogged, TradeOutcome } from '../model';
-import { mondayOf } from '../time/dates';
+import { addDays, mondayOf } from '../time/dates';
 import { dayInForce, type Ledger, tradesOn } from './ledger';
 
 /** A day's trades as the limits count them. */
@@ -56,10 +56,11 @@ export function countTrade(
   };
 }
 
-/** The dates from Monday to today. Days after today count in no figure. */
+/** Monday to Sunday, so that a clock set back within the week hides none of its losses. */
 export function inWeekSoFar(today: DayDate): (date: DayDate) => boolean {
   const monday = mondayOf(today);
-  return (date) => date >= monday && date <= today;
+  const sunday = addDays(monday, 6);
+  return (date) => date >= monday && date <= sunday;
 }
 
 /** Over all of the week's trades. In strict mode a changed one counts as it was, if that is lower. */

@@ -23,14 +23,25 @@ export const timeOffEnd = ({ checkpoint }: Calendar): Instant =>
 export const isTradingDate = ({ days }: Limits, date: DayDate): boolean =>
   days?.includes(weekdayOf(date)) ?? true;
 
-/** Why the day in force would be a day off, were it before its checklist. */
-export function dayOffCause(calendar: Calendar): TimeOff['cause'] | 'weekday' | null {
+function isTradingDay(calendar: Calendar): boolean {
   const day = dayInForce(calendar);
-  const trades =
+  return (
     isTradingDate(limitsInForce(calendar), day.date) ||
     day.checklistCompletedAt !== null ||
-    isWithin(day, calendar.profile.createdAt);
-  return runningTimeOff(calendar)?.cause ?? (trades ? null : 'weekday');
+    isWithin(day, calendar.profile.createdAt)
+  );
+}
+
+/** Why the day in force would be a day off, were it before its checklist. */
+export const dayOffCause = (calendar: Calendar): TimeOff['cause'] | 'weekday' | null =>
+  runningTimeOff(calendar)?.cause ?? (isTradingDay(calendar) ? null : 'weekday');
+
+/** After a change of clock or reset, time off can end in the middle of a trading day. */
+export function resumesTodayAt(calendar: Calendar): Instant | null {
+  const running = runningTimeOff(calendar);
+  if (!running || !isTradingDay(calendar)) return null;
+  const at = timeOf(calendar.checkpoint, running.endsAt);
+  return at < dayInForce(calendar).endsAt ? at : null;
 }
 
 /** When time off until this date would end: after today's countdown and the days between. */

@@ -3,6 +3,7 @@ import {
   type Access,
   accessFor,
   accessOf,
+  beforeChecklist,
   byTheHours,
   nextTradingStart,
   runningPause,
@@ -44,6 +45,10 @@ function today(calendar: Calendar, zone: string): Period[] {
     isReal ? { real: when, access, isReal } : { wall: when, access, isReal };
   const access = accessOf(calendar, zone);
   const allDay = during(span(day.startsAt, day.endsAt), access);
+  if (access.kind === 'day_off' && access.until < day.endsAt) {
+    const restOfTimeOff = { ...allDay, real: { endsAt: access.until }, isReal: true };
+    return [restOfTimeOff, { ...allDay, access: beforeChecklist(day) }];
+  }
   if (!access.inSession) return [allDay];
 
   const periods: Period[] = [];
@@ -114,7 +119,7 @@ function daysToCome(calendar: Calendar, zone: string): Period[] {
   const days = comingDays(calendar, zone);
   return days.map(({ date, startsAt, endsAt }, index) => {
     const access = isTradingDate(savedLimits(calendar), date)
-      ? accessFor({ kind: 'checklist', cause: null }, startsAt, endsAt)
+      ? beforeChecklist({ startsAt, endsAt })
       : accessFor(
           { kind: 'day_off', cause: 'weekday' },
           startsAt,
