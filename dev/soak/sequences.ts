@@ -17,6 +17,7 @@ const launch = move(12, 'launch', {
   app: fc.constantFrom(...some.APPS, some.NEW_BROKER),
   answer: fc.boolean(),
 });
+const timeOff = move(2, 'timeOff', { daysOn: fc.constantFrom(1, 2, 2, 3, 14, 0, 15) });
 const protect = move(2, 'protect', { apps: fc.subarray(some.APPS) });
 
 const clockMoves = [
@@ -57,7 +58,7 @@ const untimelyMoves = [
   move(1, 'trade', some.outcome),
   move(1, 'endDay'),
   move(1, 'break', { minutes: fc.constant(15) }),
-  move(2, 'timeOff', { daysOn: fc.constantFrom(1, 2, 2, 3, 14, 0, 15) }),
+  timeOff,
   move(1, 'addRule'),
   move(2, 'deleteAll'),
 ];
@@ -66,26 +67,34 @@ const upTo = (maxLength: number, ...moves) =>
   fc.array(fc.oneof(...moves.flat()), { maxLength, size: 'max' });
 const after = (first: string, moves) => moves.map((rest) => [{ do: first }, ...rest]);
 
-// With every move in every sequence, few would go deep into a closed day, a pause or the limits.
-const moves = fc.oneof(
-  after('openAndEnd', upTo(20, clockMoves, move(3, 'openAndEnd'))),
-  upTo(12, tradingMoves),
-  after('checklist', upTo(20, timedMoves, protect)),
-  after('checklist', upTo(24, timedMoves, timedMoves, clockMoves)),
-  upTo(28, clockMoves, tradingMoves, timedMoves, untimelyMoves),
-);
-
 const { maxTrades, firstLoss, ...optionalLimits } = some.limits;
+const { hours, days, pauseAfter, promptAfter } = some.timeRules;
 
-export const sequences = fc.record({
-  start: some.start,
-  onboarding: fc
-    .tuple(
-      fc.record({ apps: fc.subarray(some.APPS, { minLength: 2 }), strict: fc.boolean() }),
-      fc.record({ maxTrades, firstLoss }),
-      fc.oneof(oneOf(optionalLimits), someOf(optionalLimits)),
-      someOf({ ...some.timeRules, ...some.reset }),
-    )
-    .map((parts) => Object.assign({ do: 'onboard' }, ...parts)),
-  moves,
-});
+const sequencesOf = (rules, moves) =>
+  fc.record({
+    start: some.start,
+    onboarding: fc
+      .tuple(
+        fc.record({ apps: fc.subarray(some.APPS, { minLength: 2 }), strict: fc.boolean() }),
+        fc.record({ maxTrades, firstLoss }),
+        someOf(some.reset),
+        ...rules,
+      )
+      .map((parts) => Object.assign({ do: 'onboard' }, ...parts)),
+    moves,
+  });
+
+// With every move in every sequence, few would go deep into a closed day, a pause or the limits.
+export const sequences = fc.oneof(
+  sequencesOf([], after('openAndEnd', upTo(20, clockMoves, move(3, 'openAndEnd')))),
+  sequencesOf([oneOf({ days })], upTo(16, clockMoves, timeOff, timeOff, move(4, 'checklist'))),
+  sequencesOf([oneOf({ ...optionalLimits, pauseAfter })], upTo(12, tradingMoves)),
+  sequencesOf(
+    [oneOf({ hours, pauseAfter, promptAfter })],
+    after('checklist', upTo(24, timedMoves, timedMoves, timedMoves, clockMoves)),
+  ),
+  sequencesOf(
+    [oneOf(optionalLimits), someOf(some.timeRules)],
+    upTo(24, clockMoves, tradingMoves, timedMoves, untimelyMoves),
+  ),
+);

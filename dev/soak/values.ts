@@ -50,7 +50,7 @@ export const timeRules = {
     hoursOf('06:00-22:00'),
     hoursOf('09:30-11:30 14:00-15:00'),
     hoursOf('18:00-17:00'),
-    hoursOf('01:30-02:30 08:00-12:00 20:00-00:00'),
+    hoursOf('01:30-02:30 08:00-12:30 20:00-00:00'),
     { ...hoursOf('02:15-16:00'), zone: 'America/New_York' },
     { ...hoursOf('09:30-16:00'), zone: 'America/New_York' },
   ),
@@ -95,7 +95,7 @@ export const anyTime = fc.oneof(
   near('from', 'until'),
   fc.constant({ base: 'trueTime', offset: 0 }),
   correction,
-  fromNow(fc.constantFrom(DAY, -DAY, DAY, -DAY, 1100 * DAY, -400 * DAY)),
+  fromNow(fc.constantFrom(DAY, -DAY, DAY, -DAY, 400 * DAY, -400 * DAY)),
 );
 export const tradeTime = fc.oneof(
   fromNow(halfHours(-3, 0.5)),

@@ -2,7 +2,7 @@ import { contains, DAY, instantOf, isoDate, plusDays, weekdayOf } from './calend
 import { limitsToday } from './model';
 
 export const timeOffEnd = ({ user: { timeOffUntil, weekOff } }) =>
-  Math.max(timeOffUntil, weekOff ? (weekOff.forgivenAt ?? weekOff.until) : -Infinity);
+  Math.max(timeOffUntil, weekOff?.until ?? -Infinity);
 
 function isDayOff(model) {
   const { today, setUpAt } = model.user;

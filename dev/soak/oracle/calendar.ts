@@ -7,7 +7,9 @@ export const DAY = 24 * HOUR;
 
 export const isoDate = (at: number) => new Date(at).toISOString().slice(0, 10);
 
-export const plusDays = (date: string, days: number) => isoDate(Date.parse(date) + days * DAY);
+export const plusDays = remembered((date: string, days: number) =>
+  isoDate(Date.parse(date) + days * DAY),
+);
 
 export const contains = ({ from, until }, at: number) => from <= at && at < until;
 

@@ -24,24 +24,23 @@ export function checkLimits(model) {
   if (met.includes('weekly_loss')) {
     const monday = mondayOf(user.today.date);
     const until = startOf(model, plusDays(monday, 7));
-    user.weekOff = { monday, limit: user.today.limits.weeklyLoss, until, forgivenAt: null };
+    user.weekOff = { monday, limit: user.today.limits.weeklyLoss, until, isForgiven: false };
   }
 }
 
 /** A typing slip must not cost a week. */
 export function reviewWeekOff(model) {
   const { weekOff, today } = model.user;
-  if (!weekOff || model.real >= (weekOff.forgivenAt ?? weekOff.until)) return;
-  if (isWeekLost(model, weekOff.monday, weekOff.limit)) weekOff.forgivenAt = null;
-  else if (!isStrict(model)) {
-    weekOff.forgivenAt ??= Math.min(weekOff.until, startOf(model, plusDays(today.date, 1)));
-  }
+  if (weekOff?.monday !== mondayOf(today.date)) return;
+  if (isWeekLost(model, weekOff.limit)) weekOff.isForgiven = false;
+  else if (!isStrict(model)) weekOff.isForgiven = true;
 }
 
 export function takeTimeOff(model, { until: date }) {
   const { user } = model;
   if (date <= user.today.date || date > plusDays(user.today.date, 14)) return REFUSED;
-  if (startOf(model, date) <= timeOffEnd(model)) return REFUSED;
+  const endSoFar = user.weekOff?.isForgiven ? user.timeOffUntil : timeOffEnd(model);
+  if (startOf(model, date) <= endSoFar) return REFUSED;
   user.timeOffUntil = startOf(model, date);
   return user.today.state === 'open' ? close(model, 'manual') : undefined;
 }

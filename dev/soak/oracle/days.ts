@@ -16,6 +16,7 @@ export const newDay = ({ date, from, until }) => ({
   /** Those that were protected while it was closed. */
   apps: new Set(),
   attempts: { least: 0, most: 0 },
+  unguardedFor: 0,
   /** What must weigh on its verdict, and what the rules leave open. */
   marks: new Set(),
   possibleMarks: new Set(),
@@ -38,6 +39,13 @@ function endFor(model, date: string) {
   return Math.min(endOf(date, ...resetOf(model)), after?.from ?? Infinity);
 }
 
+function startFor(model, date: string) {
+  const eve = plusDays(date, -1);
+  const before = model.user.days.findLast((day) => day.date < date);
+  if (before?.date === eve) return before.until;
+  return Math.max(endOf(eve, ...resetOf(model)), before?.until ?? -Infinity);
+}
+
 /** The day for a time that no known day holds. No date is used twice. */
 function dayInGap(model, at: number) {
   const before = model.user.days.findLast((day) => day.until <= at);
@@ -46,30 +54,29 @@ function dayInGap(model, at: number) {
   if (before && date <= before.date) date = plusDays(before.date, 1);
   if (after && date >= after.date) date = plusDays(after.date, -1);
 
-  const eve = plusDays(date, -1);
-  const usualStart = Math.min(at, endOf(eve, ...resetOf(model)));
-  const from = before?.date === eve ? before.until : Math.max(usualStart, before?.until ?? 0);
-  return addDay(model, { date, from, until: endFor(model, date) });
+  return addDay(model, { date, from: startFor(model, date), until: endFor(model, date) });
 }
 
 export const dayHolding = (model, at: number) =>
   model.user.days.find((day) => contains(day, at)) ?? dayInGap(model, at);
 
-/** The clock's day. One that is not fixed bends to the present reset and zone. */
-export function dayByClock(model) {
-  const { user, now } = model;
-  const day = dayHolding(model, now);
-  if (day.limits) return day;
-
+/** A day that is not fixed follows the present reset and zone. */
+function bend(model, day) {
+  const { user, now, trades } = model;
   const date = dateByClock(now, ...resetOf(model));
-  const before = user.days[user.days.indexOf(day) - 1];
-  const hasTrade = model.trades.some(({ current }) => current?.date === day.date);
-  if (date < day.date && date > (before?.date ?? '') && !hasTrade) {
-    day.date = date;
-    if (before?.date === plusDays(date, -1)) day.from = before.until;
+  const isUnused = !user.days.some((other) => other.date >= date && other.date < day.date);
+  const hasTrade = trades.some(({ current }) => current?.date === day.date);
+  if (date < day.date && isUnused && !hasTrade) {
+    Object.assign(day, { date, from: startFor(model, date) });
   }
-  day.until = Math.max(day.from, endFor(model, day.date));
-  return dayHolding(model, now);
+  const end = endFor(model, day.date);
+  day.until = end > now ? end : Math.min(day.until, now);
+}
+
+export function dayByClock(model) {
+  const latest = model.user.days.findLast((day) => day.from <= model.now);
+  if (latest && !latest.limits) bend(model, latest);
+  return dayHolding(model, model.now);
 }
 
 /** A strict day has run its time while a clock that was set back is still inside it. */

@@ -1,21 +1,11 @@
-import { accessOf, isHeld, usableFrom } from './access';
+import { accessOf, usableFrom } from './access';
+import { updateApps } from './apps';
 import { countdownOf } from './calendar';
 import { checklistLength } from './inApp';
 import { todaysTrades } from './limits';
 import { isStrict, limitsToday } from './model';
 import { isOnlyCorrected, readClocks } from './time';
 import { checkBlocker } from './verdicts';
-
-function updateApps(model) {
-  const { user, real } = model;
-  const { today, apps } = user;
-  for (const app of user.newApps.splice(0)) if (isStrict(model)) apps.set(app, Infinity);
-  for (const app of today.apps) if (!apps.has(app)) apps.set(app, Infinity);
-  for (const [app, until] of apps) {
-    if (today.state === 'closed') today.apps.add(app);
-    if (until <= real && !isHeld(model)) apps.delete(app);
-  }
-}
 
 /** Follows the app coming to the front, and returns what Home must show. */
 export function home(model) {
@@ -27,6 +17,7 @@ export function home(model) {
   checkBlocker(model);
   Object.assign(user, {
     knownDays: user.days.filter((day) => day !== user.today),
+    openedAt: model.real,
     movedSinceOpened: false,
     wasStrict: isStrict(model),
   });

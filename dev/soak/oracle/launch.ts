@@ -1,5 +1,5 @@
 import { accessOf } from './access';
-import { MINUTE } from './calendar';
+import { DAY, MINUTE } from './calendar';
 import { isStrict } from './model';
 import { isOnlyCorrected, passTime } from './time';
 
@@ -7,6 +7,10 @@ const USABLE = { covered: false };
 const COVERED = { covered: true, asked: false };
 const ASKED = { covered: true, asked: true };
 const EITHER = {};
+
+/** The blocker need not be after a move, on a day that comes a second time, or after a month. */
+const isSureOfDay = ({ user, real }) =>
+  !user.movedSinceOpened && !user.knownDays.includes(user.today) && real - user.openedAt < 30 * DAY;
 
 function visit({ user, real }, { answer }) {
   const minutes = user.today.limits.promptAfter ?? Infinity;
@@ -43,9 +47,8 @@ export function launch(model, step, shown) {
   if (access === 'closed' || access === 'checklist') {
     const counts = model.real < user.apps.get(app);
     if (counts || isKept) user.today.attempts.most++;
-    // The blocker may be unsure of the day after a move, or on a day that comes a second time.
-    if (counts && !user.movedSinceOpened && !user.knownDays.includes(user.today))
-      user.today.attempts.least++;
+
+    if (counts && isSureOfDay(model)) user.today.attempts.least++;
   }
   return COVERED;
 }

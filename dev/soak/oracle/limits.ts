@@ -13,7 +13,7 @@ const versionsWhere = (model, counts) =>
 /** In the order saved. */
 export const todaysTrades = (model) =>
   versionsWhere(model, ({ date, counts }) => counts && date === model.user.today.date).sort(
-    ([a], [b]) => a.order - b.order,
+    (a, b) => a.findLast(Boolean).order - b.findLast(Boolean).order,
   );
 
 const netOf = (trades, pick) =>
@@ -21,7 +21,8 @@ const netOf = (trades, pick) =>
 
 const reaches = (value: number, limit: number | null) => limit !== null && value >= limit;
 
-export function isWeekLost(model, monday: string, limit: number | null) {
+export function isWeekLost(model, limit: number | null) {
+  const monday = mondayOf(model.user.today.date);
   const trades = limit ? versionsWhere(model, ({ date }) => mondayOf(date) === monday) : [];
   return reaches(-netOf(trades, Math.min), limit);
 }
@@ -36,13 +37,13 @@ const givenBack = (trades) =>
 
 /** Each limit that is met, in the order of reasons. */
 export function limitsMet(model) {
-  const { date, limits } = model.user.today;
+  const { limits } = model.user.today;
   const trades = todaysTrades(model);
   const losses = trades.filter((versions) => versions.some((one) => one?.result === 'loss')).length;
   const isMet = {
     loss: limits.firstLoss && losses > 0,
     loss_limit: reaches(-netOf(trades, Math.min), limits.lossLimit),
-    weekly_loss: isWeekLost(model, mondayOf(date), limits.weeklyLoss),
+    weekly_loss: isWeekLost(model, limits.weeklyLoss),
     give_back: reaches(givenBack(trades), limits.giveBack),
     max_losses: reaches(losses, limits.maxLosses),
     profit_target: reaches(netOf(trades, Math.max), limits.profitTarget),

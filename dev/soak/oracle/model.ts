@@ -42,6 +42,8 @@ export const newUser = () => ({
   apps: new Map(),
   /** Trading apps installed since Dawnlatch was last opened. */
   newApps: [],
+  /** Those that a closed day has brought back since then. */
+  returnedApps: new Set(),
   strictUntil: -Infinity,
   pause: null,
   timeOffUntil: -Infinity,
@@ -52,6 +54,7 @@ export const newUser = () => ({
   moves: { net: 0, at: 0 },
   movedToday: 0,
   movedInStrict: false,
+  openedAt: 0,
   movedSinceOpened: false,
   /** As Dawnlatch was last opened. */
   wasStrict: false,

@@ -53,8 +53,8 @@ function checkDay({ trades }, day, row = NO_ROW) {
 }
 
 /**
- * The rules do not say which empty days are stored, or just where one that was cut short ended.
- * Once the stored days are found to be in order, the oracle takes those from them.
+ * The rules do not say which empty days are stored. Once the stored days are found to be in order,
+ * the oracle takes that from them.
  */
 export function checkDays(model, stored) {
   const { user } = model;

@@ -1,4 +1,5 @@
 import { accessOf, timeOffEnd, windowsOf } from './access';
+import { keepApps } from './apps';
 import { contains, DAY, MINUTE } from './calendar';
 import { dayByClock, fixToday, startNextDateEarly } from './days';
 import { isStrict } from './model';
@@ -37,6 +38,7 @@ function dropDaysToCome(model) {
 function enter({ user }, day) {
   if (day === user.today) return;
   if (user.today?.state === 'open') user.today.state = 'pre_checklist';
+  if (user.weekOff?.isForgiven) user.weekOff = null;
   Object.assign(user, { today: day, movedToday: 0, movedInStrict: false, unguardedFor: 0 });
 }
 
@@ -54,6 +56,8 @@ export function settle(model) {
     enter(model, dayByClock(model));
   }
   if (wasApart) dropDaysToCome(model);
+  if (wasApart || model.phone.service !== 'running') user.today.isStored = true;
+  keepApps(model);
   user.today.wasOff ||= accessOf(model) === 'dayOff';
   if (isStrict(model) || user.today.wasOff) fixToday(model);
 }
@@ -85,15 +89,13 @@ function liveThrough(model, length: number) {
 
 /** A day that came and went with nothing in it leaves no record. */
 function forgetEmptyDays({ user }) {
-  user.days = user.days.filter(
-    (day) => day === user.today || day.isStored || day.marks.size + day.possibleMarks.size > 0,
-  );
+  user.days = user.days.filter((day) => day === user.today || day.isStored);
 }
 
 function noteMove(model, by: number) {
   const { user, real } = model;
-  user.moves = { net: netOfMoves(model) + by, at: real };
   user.movedToday += Math.abs(by);
+  if (!isOnlyCorrected(model)) user.moves = { net: netOfMoves(model) + by, at: real };
   user.movedSinceOpened = true;
 }
 

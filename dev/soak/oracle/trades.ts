@@ -18,7 +18,7 @@ function pauseAfterLoss(model, loss) {
   if (!rule) return;
   const run = model.trades
     .map(({ current }) => current)
-    .filter((one) => one?.date === today.date && one.counts && one.result !== 'breakeven')
+    .filter((one) => one?.date === today.date && one.result !== 'breakeven')
     .sort((a, b) => a.order - b.order)
     .slice(-rule.losses);
   const losses = run.filter(({ result }) => result === 'loss');

@@ -14,7 +14,11 @@ export function judgeBlocker(model, length: number, silentFor = 0) {
   if (phone.service === 'off' && isStrict(model) && access !== 'usable') {
     marks.add('switchedOff');
   }
-  if (access === 'closed') user.unguardedFor += length;
+  if (access !== 'closed') return;
+  user.unguardedFor += length;
+  user.today.unguardedFor += length;
+  // The rules do not say whether short outages add up.
+  if (user.today.unguardedFor > 5 * MINUTE) user.today.possibleMarks.add('unguarded');
   if (user.unguardedFor > 5 * MINUTE) marks.add('unguarded');
 }
 
@@ -22,9 +26,7 @@ export function judgeBlocker(model, length: number, silentFor = 0) {
 export function checkBlocker(model) {
   const { today } = model.user;
   judgeBlocker(model, 0);
-  if (today.state !== 'closed') return;
-  if (model.phone.service === 'off') today.marks.add('unguarded');
-  if (model.phone.service === 'stalled') today.possibleMarks.add('unguarded');
+  if (today.state === 'closed' && model.phone.service !== 'running') today.marks.add('unguarded');
 }
 
 function verdictWith({ checklist }, attempts: number, marks: string[]) {
