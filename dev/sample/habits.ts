@@ -63,7 +63,7 @@ export function createHabits(dice: Dice) {
 
     afterTrade(session: SampleSession) {
       if (dice.chance(0.12) && isFree(session)) session.act((ledger) => takeBreak(ledger, 15));
-      if (session.ledger().trades.at(-1)?.afterClose && dice.chance(0.5))
+      if (session.ledger().trades.at(-1)?.afterClose && dice.chance(0.75))
         session.act((ledger) => foundInBrokersFile(ledger, dice.between(2, 6)));
     },
 

@@ -5,7 +5,7 @@ import { useRegion } from '@/store/useOverview';
 import type { TextVariant } from '@/theme/typography';
 import { useFigureFit } from '@/theme/useFigureFit';
 
-const COLORS = { '-1': 'loss', 0: 'inkSoft', 1: 'brand' } as const;
+export const SIGN_COLORS = { '-1': 'loss', 0: 'inkSoft', 1: 'brand' } as const;
 
 interface Props {
   amount: Amount | null;
@@ -17,7 +17,7 @@ export function AmountText({ amount, variant = 'bodyStrong' }: Props) {
   const figure = formatAmount(amount, useRegion());
   const fit = useFigureFit(figure, variant);
   return (
-    <Text {...fit} tabular variant={variant} color={COLORS[signOf(amount ?? '0')]}>
+    <Text {...fit} tabular variant={variant} color={SIGN_COLORS[signOf(amount ?? '0')]}>
       {figure}
     </Text>
   );

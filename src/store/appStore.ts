@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 
 import { Damage } from '@/domain/damage';
 import { causeOf } from '@/domain/failure';
+import { USUAL_PERIOD } from '@/domain/insights/reviewPeriod';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 import { recordError } from '@/services/errorLog';
 import type { Overview } from '@/services/overview';
@@ -23,6 +24,7 @@ export function createAppStore(host: Host) {
   const clockStore = createClockStore(host.device.clock, overviewStore);
   const preferencesStore = createPreferencesStore(host.device.flags);
   const journalFilterStore = createStore(() => NO_FILTER);
+  const reviewPeriodStore = createStore(() => USUAL_PERIOD);
   /** Counts screenshots that failed to copy after their form closed, until the trader is told. */
   const lostScreenshotsStore = createStore(() => ({ count: 0 }));
 
@@ -35,6 +37,7 @@ export function createAppStore(host: Host) {
     if (wasErased) {
       preferencesStore.setState(DEFAULT_PREFERENCES);
       journalFilterStore.setState(NO_FILTER);
+      reviewPeriodStore.setState(USUAL_PERIOD, true);
     }
     // A mutation invalidates as it ends, and once is enough.
     if (!queryClient.isMutating()) invalidateReads(queryClient);
@@ -59,6 +62,7 @@ export function createAppStore(host: Host) {
     clockStore,
     preferencesStore,
     journalFilterStore,
+    reviewPeriodStore,
     lostScreenshotsStore,
     catchUpOrShowFault,
   };

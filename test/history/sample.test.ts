@@ -1,7 +1,6 @@
-import Big from 'big.js';
-
+import { DAILY_LIMITS } from '@/domain/insights/trial';
 import { DEFAULT_LIMITS, firstLimitMet, needsAmounts } from '@/domain/lock/limits';
-import { LIMIT_TABLE } from '@/domain/lock/limitTable';
+import { countTrade, NO_USAGE } from '@/domain/lock/limitUsage';
 import { lacksAmount } from '@/domain/lock/trades';
 import { RESULTS } from '@/domain/model';
 import { tallyOf } from '@/domain/money/tally';
@@ -33,9 +32,8 @@ async function sample(options = {}, phoneOptions = {}, before = []) {
 }
 
 function reasonAfter(trades, limits) {
-  const tally = tallyOf(trades);
-  const net = Big(tally.net ?? 0);
-  return firstLimitMet(limits, { ...tally, lowestNet: net, highestNet: net })?.reason ?? null;
+  const usage = trades.reduce((sum, trade) => countTrade(sum, trade), NO_USAGE);
+  return firstLimitMet(limits, usage)?.reason ?? null;
 }
 
 test.each([
@@ -86,18 +84,26 @@ test('the usual sample shows everything that a history can hold', async () => {
   const seen = (records, pick) => new Set(records.map(pick));
 
   expect(seen(days, (day) => day.closeReason)).toEqual(
-    new Set([null, 'manual', ...LIMIT_TABLE.map((limit) => limit.reason)]),
+    new Set([null, 'manual', ...DAILY_LIMITS.map((limit) => limit.reason)]),
   );
   expect(seen(days, verdictOf)).toEqual(new Set(['clean', 'broken', 'unguarded', 'neutral']));
   expect(seen(trades, (trade) => trade.result)).toEqual(new Set(RESULTS));
   for (const has of [
     (t) => t.afterClose,
+    (t) => t.notLogged,
+    (t) => !t.tags[0],
     (t) => !t.pnl,
     (t) => !t.note,
     (t) => !t.screenshots[0],
   ]) {
     expect(seen(trades, has)).toEqual(new Set([true, false]));
   }
+  expect(days.flatMap((day) => day.events).map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining(['visit', 'answered', 'losses', 'break']),
+  );
+  expect(days.some(({ limitsSnapshot }) => limitsSnapshot?.hours && limitsSnapshot.days)).toBe(
+    true,
+  );
   expect(await repository.readReminders()).toHaveLength(3);
   expect(days.at(-2).date).toBe('2027-01-06');
   expect(today).toMatchObject({
@@ -105,6 +111,13 @@ test('the usual sample shows everything that a history can hold', async () => {
     limits: DEFAULT_LIMITS,
     streak: { current: 11 },
   });
+});
+
+test('a busy trader’s Saturday is before its checklist too, in the currency asked for', async () => {
+  const options = { days: 14, trades: 60, currency: 'USD' };
+  const { today, ledger } = await sample(options, { start: '2027-01-09T09:00-05:00' });
+  expect(today).toMatchObject({ access: { kind: 'checklist' }, limits: DEFAULT_LIMITS });
+  expect(ledger.profile.currency).toBe('USD');
 });
 
 test('a seed always gives the same history, in place of what the phone held', async () => {

@@ -35,7 +35,7 @@ test('a day’s row gives its figures, close and verdict, and its year if that i
     'Thu 7 Jan. Broken. No trades. No checklist. 1 attempt while locked',
     'Mon 4 Jan. Clean. 2 trades: 0 won, 1 lost, 1 broke even. Net −112.50. Closed by first loss',
     'Sun 3 Jan. Broken. 2 trades: 1 won, 1 lost. Net +1,170.75. Closed by first loss. 1 attempt while locked',
-    'Mon 28 Dec 2026. Clean. 2 trades: 2 won, 0 lost. Net +0.30. Stayed open',
+    'Mon 28 Dec 2026. Clean. 2 trades: 2 won, 0 lost. Net +0.30. No limit reached',
   ]);
 });
 

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { loadSample } from '../../dev/sample/loadSample';
 import { at, day, group, loss, renderHistory, win } from './historySteps';
+import { renderSession } from './sessionSteps';
 
 const ROOMY = { firstLoss: false, maxTrades: 10 };
 
@@ -41,6 +43,14 @@ test('the figures follow the period, and a row opens its trades of that period',
   expect(screen.queryByLabelText('By tag')).toBeNull();
   await app.press(/^ES: 1 trade/);
   expect(screen.getByLabelText('Totals')).toHaveTextContent(/1 trade.*−80\.00/);
+
+  await app.press('History', 'tab');
+  await app.press(/^Insights/);
+  expect(screen.getByRole('radio', { name: '30 days' })).toBeChecked();
+  await app.press('Choose dates');
+  await app.press('Set dates');
+  expect(screen.getByRole('radio', { name: /^1 – 10\sJan$/ })).toBeChecked();
+  expect(chart()).toHaveAccessibleName(/over 4 trades/);
 });
 
 test('with no amounts it goes by win rate, and charts no money', async () => {
@@ -89,4 +99,25 @@ test('a worse rule is told as plainly as a better one, and only Rules saves eith
   expect(savedLimits()).not.toContain('"giveBack":"100"');
   await app.press('Save');
   expect(savedLimits()).toContain('"giveBack":"100"');
+});
+
+test('the count stops when another screen comes in front, and is made on the way back', async () => {
+  const app = await renderSession({ prepare: (phone) => loadSample(phone, { trades: 1000 }) });
+  await app.press('History', 'tab');
+  await app.press(/^Insights/);
+  const calls = app.phone.faults.record();
+  const piecesRead = () => calls.splice(0).filter(({ name }) => /addedLater/.test(name)).length;
+
+  app.phone.faults.inject({ effect: 'hang', kind: 'read' });
+  await app.press('All', 'radio');
+  await app.press('Try a rule on these trades');
+  await app.onPhone(({ faults }) => faults.release());
+  await app.settle();
+  expect(screen.getByText(/ of 1,000$/)).toBeOnTheScreen();
+  piecesRead();
+
+  await app.press('Back');
+  await app.settle();
+  expect(piecesRead()).toBeGreaterThan(3);
+  expect(chart()).toHaveAccessibleName(/over 1,000 trades/);
 });

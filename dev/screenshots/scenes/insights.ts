@@ -1,3 +1,4 @@
+import type { Step } from '../../replay/caseFile';
 import { scene, type Tour } from '../tour';
 import type { Trader } from '../trader';
 import { at, CHECKLIST, LOSS, onboard, OPEN_METATRADER, WIN } from './steps';
@@ -5,6 +6,12 @@ import { at, CHECKLIST, LOSS, onboard, OPEN_METATRADER, WIN } from './steps';
 async function openInsights(t: Trader) {
   await t.press('History', 'tab');
   await t.press(/^Insights/);
+}
+
+async function reviewAfresh(t: Trader, ...steps: Step[]) {
+  const limits = { firstLoss: false, pauseAfter: { losses: 2, minutes: 15 } };
+  await t.play({ do: 'deleteAll' }, onboard(limits), CHECKLIST, ...steps);
+  await openInsights(t);
 }
 
 const scrollTo = (t: Trader, card: string) =>
@@ -39,28 +46,21 @@ export const sundayReview: Tour = {
 export const firstReviews: Tour = {
   name: 'the first reviews',
   scenes: [
-    scene('insights-empty', 'No trades in this period', async (t) => {
-      await t.play(
-        onboard({ firstLoss: false, pauseAfter: { losses: 1, minutes: 15 } }),
-        CHECKLIST,
-      );
-      await openInsights(t);
-    }),
-    scene('insights-no-amounts', 'By trade of the day', async (t) => {
-      await t.play(at('09:35'), OPEN_METATRADER, at('09:42'), { do: 'trade', result: 'win' });
-      await t.play(at('10:05'), OPEN_METATRADER, at('10:15'), { do: 'trade', result: 'loss' });
-      await openInsights(t);
-    }),
-    scene('insights-only-losses', 'By trade of the day', async (t) => {
-      await t.play(
-        { do: 'editTrade', n: 1, result: 'loss', pnl: '120' },
-        { ...LOSS, do: 'editTrade', n: 2 },
-      );
-      await openInsights(t);
-    }),
-    scene('wrap-up-offer', 'Wrap up the day', (t) =>
-      t.play(at('10:20'), OPEN_METATRADER, at('11:00'), WIN, at('12:30'), LOSS),
+    scene('insights-empty', 'No trades in this period', (t) => reviewAfresh(t)),
+    scene('insights-no-amounts', 'By trade of the day', (t) =>
+      reviewAfresh(t, { do: 'trade', result: 'win' }, at('09:10'), { do: 'trade', result: 'loss' }),
     ),
+    scene('insights-only-losses', 'By trade of the day', (t) =>
+      reviewAfresh(t, at('09:35'), OPEN_METATRADER, at('09:42'), LOSS, at('10:15'), LOSS),
+    ),
+    scene('insights-unread', 'Your trades could not be read', async (t) => {
+      await t.suffer({ effect: 'fail', kind: 'read' });
+      await t.press('All', 'radio');
+    }),
+    scene('wrap-up-offer', 'Wrap up the day', async (t) => {
+      await t.restart();
+      await t.play(at('10:20'), OPEN_METATRADER, at('11:00'), WIN, at('12:30'), LOSS);
+    }),
     scene('wrap-up', 'Which rules did you keep?', async (t) => {
       await t.press(/^Wrap up the day/);
       await t.press('Kept', 'radio');

@@ -15,6 +15,8 @@ export const NAMED_PERIODS = Object.keys(STARTS) as (keyof typeof STARTS)[];
 
 export type ReviewPeriod = keyof typeof STARTS | DateRange;
 
+export const USUAL_PERIOD: ReviewPeriod = '90 days';
+
 /** Never past today, even if the clock has been put back since the dates were chosen. */
 export function datesOf(period: ReviewPeriod, today: DayDate): DateRange {
   if (typeof period === 'string') return { from: STARTS[period](today), to: today };

@@ -42,7 +42,7 @@ function endingOf(day: DaySession, today: DayDate): string {
   if (isDayOff(day)) return 'Day off';
   const isToday = day.date === today;
   if (day.checklistCompletedAt === null) return isToday ? 'Checklist to do' : 'No checklist';
-  return isToday ? 'In session' : 'No limit reached';
+  return isToday ? 'Session open' : 'No limit reached';
 }
 
 const cleanShare = ({ cleanDays, judgedDays }: Week) =>

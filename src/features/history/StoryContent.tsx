@@ -29,7 +29,7 @@ const REMARK_LOOKS: Record<Remark['kind'], { icon: IconName; color: TextColor }>
 
 interface Props {
   date: DayDate;
-  onWrapUp?: (date: DayDate) => void;
+  onWrapUp: (date: DayDate) => void;
 }
 
 export function StoryContent({ date, onWrapUp }: Props) {
@@ -75,7 +75,7 @@ export function StoryContent({ date, onWrapUp }: Props) {
           <Timeline date={date} happenings={happenings} checklist={checklist} />
         </Stack>
       )}
-      {isOver && onWrapUp && (
+      {isOver && (
         <Stack gap="sm" style={styles.part}>
           <WrapUpSummary wrapUp={wrapUp} onEdit={() => onWrapUp(date)} />
         </Stack>

@@ -42,13 +42,15 @@ function useColumns(slices: NamedSlice[]): Columns | null {
 interface Props {
   title: string;
   slices: NamedSlice[];
-  note?: string;
+  note?: string | false;
+  /** For a list that has no bound on its length. */
+  startsShort?: boolean;
   onOpen?: (name: string) => void;
 }
 
 /** A bar for each slice: its net, or its win rate if no trade has an amount. */
-export function Breakdown({ title, slices, note, onOpen }: Props) {
-  const [mostRows, setMostRows] = useState(FIRST_ROWS);
+export function Breakdown({ title, slices, note, startsShort, onOpen }: Props) {
+  const [mostRows, setMostRows] = useState(startsShort ? FIRST_ROWS : Infinity);
   const shown = slices.slice(0, mostRows);
   const columns = useColumns(shown);
   if (!slices.some(({ trades }) => trades > 0)) return null;

@@ -19,6 +19,10 @@ interface Props {
 export function Breakdowns({ insights, range, onOpenTrades }: Props) {
   const region = useRegion();
   const { byNumber, afterWin, afterLoss, byHour, byWeekday, marked } = insights;
+  const outside = [
+    { ...marked.afterClose, name: 'After close' },
+    { ...marked.notLogged, name: 'Not logged' },
+  ].filter(({ trades }) => trades > 0);
 
   return (
     <>
@@ -39,10 +43,8 @@ export function Breakdowns({ insights, range, onOpenTrades }: Props) {
       />
       <Breakdown
         title="Outside your rules"
-        slices={[
-          { ...marked.afterClose, name: 'After close' },
-          { ...marked.notLogged, name: 'Not logged' },
-        ].filter(({ trades }) => trades > 0)}
+        slices={outside}
+        note={outside.length > 1 && 'A trade can be in both.'}
       />
       <AverageDays range={range} hidesIfEmpty />
       <RulesKeptCard range={range} />
@@ -61,12 +63,14 @@ export function Breakdowns({ insights, range, onOpenTrades }: Props) {
       <Breakdown
         title="By instrument"
         slices={insights.byInstrument}
+        startsShort
         onOpen={(instrument) => onOpenTrades({ instrument })}
       />
       <Breakdown
         title="By tag"
         slices={insights.byTag}
         note="A trade counts under each of its tags."
+        startsShort
         onOpen={(tag) => onOpenTrades({ tag })}
       />
     </>

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { RowGroupSlice } from '@/components/RowGroup';
 import { ScreenList } from '@/components/ScreenList';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
+import type { DayDate } from '@/domain/model';
 import { type JournalFilter, storyDateOf } from '@/domain/review/journalFilter';
 import { type JournalRow, journalRows } from '@/domain/review/journalRows';
 import { StoryContent } from '@/features/history/StoryContent';
@@ -21,6 +22,7 @@ import { TotalsCard } from './TotalsCard';
 interface Props extends EmptyActions {
   filter: JournalFilter;
   onOpen: (tradeId: string) => void;
+  onWrapUp: (date: DayDate) => void;
 }
 
 const keyOf = (row: JournalRow) => row.key;
@@ -34,7 +36,7 @@ const LoadingTrades = ({ count }: { count: number }) => (
   </Skeleton>
 );
 
-export function JournalList({ filter, onOpen, ...actions }: Props) {
+export function JournalList({ filter, onOpen, onWrapUp, ...actions }: Props) {
   const { read, readMore } = useJournalPages(filter);
   // Rows that could not be brought up to date may show a trade that has since changed.
   const pages = read.isRefetchError ? undefined : read.data?.pages;
@@ -79,7 +81,7 @@ export function JournalList({ filter, onOpen, ...actions }: Props) {
           {storyDate !== null && (
             <View style={styles.above}>
               <Card aria-label="The story of the day">
-                <StoryContent date={storyDate} />
+                <StoryContent date={storyDate} onWrapUp={onWrapUp} />
               </Card>
             </View>
           )}

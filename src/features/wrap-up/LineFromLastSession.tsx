@@ -7,7 +7,7 @@ import { useSession } from '@/store/useOverview';
 /** What the trader left for this checklist, in their last wrap-up. */
 export function LineFromLastSession() {
   const today = useSession((session) => session.today.day.date);
-  // Home makes the same read, so the line is usually there as the checklist opens.
+  // Home's offer makes the same read, so the line is usually there as the checklist opens.
   const last = useLastSession(today).data;
   const line = last?.wrapUp?.forTomorrow;
   if (!line) return null;

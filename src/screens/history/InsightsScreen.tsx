@@ -1,11 +1,11 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Outdated } from '@/components/Outdated';
 import { Screen } from '@/components/Screen';
-import { datesOf, type ReviewPeriod } from '@/domain/insights/reviewPeriod';
+import { datesOf } from '@/domain/insights/reviewPeriod';
 import { Breakdowns } from '@/features/insights/Breakdowns';
 import { ChartSkeleton } from '@/features/insights/ChartSkeleton';
 import { NetCard } from '@/features/insights/NetCard';
@@ -13,12 +13,17 @@ import { ChooseDates, PeriodChips } from '@/features/insights/PeriodChips';
 import { useInsights } from '@/store/queries/insights';
 import { useOpenTrades } from '@/store/useJournalFilter';
 import { useSession } from '@/store/useOverview';
+import { useReviewPeriod } from '@/store/useReviewPeriod';
+import { useCramped } from '@/theme/useCramped';
 
 import type { StackProps } from '../routes';
 
+const TRY_A_RULE = 'Try a rule on these trades';
+
 export function InsightsScreen({ navigation }: StackProps<'Insights'>) {
   const today = useSession((session) => session.today.day.date);
-  const [period, setPeriod] = useState<ReviewPeriod>('90 days');
+  const [period, setPeriod] = useReviewPeriod();
+  const cramped = useCramped();
   const range = datesOf(period, today);
   const read = useInsights(range);
   const insights = !read.isError && read.data?.trades ? read.data : null;
@@ -71,7 +76,8 @@ export function InsightsScreen({ navigation }: StackProps<'Insights'>) {
         insights && (
           <Button
             icon="flask-outline"
-            label="Try a rule on these trades"
+            label={cramped ? 'Try a rule' : TRY_A_RULE}
+            aria-label={TRY_A_RULE}
             onPress={() => navigation.navigate('TryRule', { period })}
           />
         )

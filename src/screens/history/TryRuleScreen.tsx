@@ -1,3 +1,4 @@
+import { SIGN_COLORS } from '@/components/AmountText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Outdated } from '@/components/Outdated';
@@ -8,6 +9,7 @@ import { Text } from '@/components/Text';
 import { datesOf, nameOfPeriod } from '@/domain/insights/reviewPeriod';
 import { DAILY_LIMITS } from '@/domain/insights/trial';
 import { trialVerdict } from '@/domain/insights/words';
+import { signOf } from '@/domain/money/amount';
 import { ChartSkeleton } from '@/features/insights/ChartSkeleton';
 import { TrialCard } from '@/features/insights/TrialCard';
 import { useTrialForm } from '@/features/insights/useTrialForm';
@@ -26,11 +28,12 @@ export function TryRuleScreen({ navigation, route }: StackProps<'TryRule'>) {
   );
   const read = useTrial(datesOf(period, today), limits);
   const unfinished = DAILY_LIMITS.find(({ key }) => fields.errorOf(key));
+  const result = read.isSuccess && !read.isPlaceholderData && !unfinished ? read.data : null;
 
   function verdict() {
     if (unfinished) return `Finish “${unfinished.title}” to see its result.`;
     if (read.isError) return 'There is no result to show.';
-    return read.data && !read.isPlaceholderData ? trialVerdict(read.data, region) : 'Adding up…';
+    return result ? trialVerdict(result, region) : 'Adding up…';
   }
 
   return (
@@ -41,7 +44,12 @@ export function TryRuleScreen({ navigation, route }: StackProps<'TryRule'>) {
       trailing={<Badge tone="neutral" label={nameOfPeriod(period, today)} />}
       footer={
         <>
-          <Text accessibilityLiveRegion="polite" variant="controlStrong" align="center">
+          <Text
+            accessibilityLiveRegion="polite"
+            variant="controlStrong"
+            color={SIGN_COLORS[signOf(result?.difference ?? '0')]}
+            align="center"
+          >
             {verdict()}
           </Text>
           <Button label="Make these my rules" onPress={() => void adopt()} />

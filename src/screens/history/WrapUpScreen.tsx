@@ -15,14 +15,14 @@ import { DayFigures } from '@/features/wrap-up/DayFigures';
 import { RuleQuestion } from '@/features/wrap-up/RuleQuestion';
 import type { DayDetails } from '@/services/history';
 import { saveWrapUp } from '@/services/wrapUps';
-import { useDayDetails } from '@/store/queries/history';
+import { useDayToWrapUp } from '@/store/queries/history';
 import { useCommand } from '@/store/useCommand';
 
 import type { StackProps } from '../routes';
 
 export function WrapUpScreen({ navigation, route }: StackProps<'WrapUp'>) {
   const { date } = route.params;
-  const read = useDayDetails(date);
+  const read = useDayToWrapUp(date);
   const header = { title: `Wrap up ${weekdayOfDate(date)}`, onBack: navigation.goBack };
   if (read.data) return <WrapUpForm header={header} date={date} details={read.data} />;
 

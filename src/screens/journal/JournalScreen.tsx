@@ -43,6 +43,7 @@ export function JournalScreen({ navigation }: TabProps<'Journal'>) {
         key={JSON.stringify(filter.range)}
         filter={filter}
         onOpen={(tradeId) => navigation.navigate('TradeDetail', { tradeId })}
+        onWrapUp={(date) => navigation.navigate('WrapUp', { date })}
         onClearFilter={() => changeFilter(NO_FILTER)}
         onStart={navigation.navigate}
       />

@@ -11,7 +11,7 @@ import {
 } from '@/services/history';
 import { readLastSession } from '@/services/wrapUps';
 
-import { usePagedRead, useRead } from '../useRead';
+import { READ_ONCE, usePagedRead, useRead } from '../useRead';
 import { keys } from './keys';
 
 const PAGE_READERS = { day: readDayPage, week: readWeekPage };
@@ -21,6 +21,10 @@ export const usePeriods = (unit: PeriodUnit) =>
 
 export const useDayDetails = (date: DayDate) =>
   useRead(keys.dayDetails(date), (runner) => readDayDetails(runner, date));
+
+/** Read afresh for the form: a story on a hidden screen may hold the day as it once was. */
+export const useDayToWrapUp = (date: DayDate) =>
+  useRead(keys.dayToWrapUp(date), (runner) => readDayDetails(runner, date), READ_ONCE);
 
 export const useMonth = (month: DayDate) =>
   useRead(keys.month(month), (runner) => readMonth(runner, month));

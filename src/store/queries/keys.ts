@@ -22,6 +22,7 @@ export const keys = {
   dayDetails: (date: DayDate) => ['dayDetails', date],
   month: (month: DayDate) => ['month', month],
   averageDays: (range: DateRange) => ['averageDays', range],
+  dayToWrapUp: (date: DayDate) => ['dayToWrapUp', date],
   lastSession: (upTo: DayDate) => ['lastSession', upTo],
 
   insights: (range: DateRange, zone: string) => ['insights', range, zone],
