@@ -38,8 +38,12 @@ describe('on a full disk', () => {
 
 describe('the suggestion of a backup', () => {
   const TITLE = 'Back up your journal';
-  const withTrades = (count: number) =>
-    renderSession({ steps: [onboard(), checklist, ...Array(count).fill(loss)] });
+
+  async function withTrades(count: number) {
+    const app = await renderSession({ steps: [onboard(), checklist, ...Array(count).fill(loss)] });
+    await app.press('Skip the wrap-up');
+    return app;
+  }
 
   it('comes with the 20th trade that is in no backup, and goes with a backup', async () => {
     const app = await withTrades(19);

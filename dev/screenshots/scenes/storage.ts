@@ -25,6 +25,7 @@ export const storage: Tour = {
     scene('storage-suggest-backup', 'Back up your journal', async (t) => {
       await leaveFree(t, 1e9);
       await t.play(...Array(20).fill(WIN));
+      await t.press('Skip the wrap-up');
     }),
     scene('storage-damaged', 'Your journal’s file is damaged', async (t) => {
       await t.page.evaluate(() => window.phone.documents.alwaysChoose());

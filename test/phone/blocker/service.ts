@@ -105,7 +105,7 @@ export function createBlockerService(system: BlockerSystem, files: BlockerFiles 
     makeSeal: (): void => void mailbox.makeSeal(),
     readSnapshotState: (): string => mailbox.readSnapshotState(),
     readCoverTimings: (): NativeCoverTiming[] => mailbox.readCoverTimings(),
-    eraseRecords: (): void => mailbox.eraseLog(),
+    eraseRecords: (): void => mailbox.eraseRecords(),
     /** As on a phone, the service is not told: it finds out at its next look. */
     deleteFile(name: string) {
       Reflect.deleteProperty(files, name);
