@@ -39,21 +39,23 @@ export function LockTestVerdict() {
   const [result, setResult] = useState<LockTestResult | null>(null);
   const { run } = useCommand(finishLockTest);
 
-  const finish = useEffectEvent(async () => {
-    const found = isTesting && (await run());
-    if (!found) return;
-    if (found.outcome === 'covered') setPassed(true);
-    setResult(found);
+  function show(found: LockTestResult | null) {
+    if (found?.outcome === 'covered') setPassed(true);
+    if (found) setResult(found);
+  }
+
+  const finish = useEffectEvent(() => {
+    if (isTesting) void run().then(show);
   });
 
   // Android may have ended the app while the broker was in front.
-  useEffect(() => void finish(), []);
+  useEffect(() => finish(), []);
 
   useEffect(() => {
     if (!isTesting) return;
-    const timer = setTimeout(() => void finish(), LOCK_TEST_MS);
+    const timer = setTimeout(() => finish(), LOCK_TEST_MS);
     const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void finish();
+      if (state === 'active') finish();
     });
     return () => {
       clearTimeout(timer);
