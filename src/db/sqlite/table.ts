@@ -26,9 +26,11 @@ export function insertAll<T>(table: Table<T>, records: readonly T[]): Statement[
   const statements: Statement[] = [];
   for (let done = 0; done < rows.length; done += size) {
     const some = rows.slice(done, done + size);
+    const values: SqlValue[] = [];
+    for (const row of some) for (const column of columns) values.push(row[column] ?? null);
     statements.push([
       `INSERT INTO ${table.name} (${columns}) VALUES ${some.map(() => marks)}`,
-      some.flatMap((row) => columns.map((column) => row[column] ?? null)),
+      values,
     ]);
   }
   return statements;
