@@ -19,6 +19,9 @@ const COMMISSION_CENTS = 350;
 const USUAL_CENTS = { win: 18_000, loss: -15_000, breakeven: -COMMISSION_CENTS };
 
 const money = (cents: number) => (cents / 100).toFixed(2);
+/** The trader logs amounts before commission. An imported one already has it taken off. */
+const centsOf = (pnl: unknown, isImported: boolean) =>
+  Math.round(Number(pnl) * 100) - (isImported ? 0 : COMMISSION_CENTS);
 /** From its time, so that a trade has the same one in every file. */
 const idOf = ({ closedAt }: MadeTrade) => String(Math.floor(closedAt / 1000));
 
@@ -42,12 +45,13 @@ function recentTrades(phone: Phone): MadeTrade[] {
     'SELECT * FROM day_sessions WHERE checklistCompletedAt ORDER BY date DESC LIMIT 25',
   );
   return days.flatMap(({ date, closedAt, closeReason, checklistCompletedAt }) => {
-    const dice = createDice(Date.parse(String(date)) / DAY);
+    // Seeds that are close together would give nearly the same rolls.
+    const dice = createDice(Math.abs(Math.sin(Date.parse(String(date)))));
     const logged = query('SELECT * FROM trades WHERE sessionDate = ? AND NOT notLogged', [date]);
-    const trades = logged.map(({ instrument, direction, result, pnl, loggedAt }) => ({
+    const trades = logged.map(({ instrument, direction, result, pnl, loggedAt, openedAt }) => ({
       instrument: String(instrument),
       direction: String(direction),
-      cents: pnl === null ? USUAL_CENTS[String(result)] : Math.round(Number(pnl) * 100),
+      cents: pnl === null ? USUAL_CENTS[String(result)] : centsOf(pnl, openedAt !== null),
       openedAt: Number(loggedAt) - 6 * MINUTE,
       closedAt: Number(loggedAt),
     }));

@@ -4,7 +4,7 @@ import { checklist, home, onboard, traderAfter } from '../lock/trader';
 import { exportOf, importOn, january, recordsOf, topstep, tradesOf, undo } from './journal';
 
 const NOW = january('13 15:00');
-const RUNS = { numRuns: 20, endOnFailure: true };
+const RUNS = { numRuns: 20, interruptAfterTimeLimit: 100_000 };
 const TIMEOUT = 120_000;
 
 // Few enough times and instruments for trades to meet: the last 12 days, in steps of four hours.

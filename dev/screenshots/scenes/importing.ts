@@ -27,7 +27,7 @@ export const importing: Tour = {
     }),
     scene('import-samples', 'ReportHistory.html', (t) => t.press('Choose a file')),
     scene('import-zone', 'Which time zone?', (t) => t.press(/^ReportHistory/)),
-    scene('import-preview', 'Times are in broker server time', (t) => t.press('Continue')),
+    scene('import-preview', 'Times are in server time', (t) => t.press('Continue')),
     scene('import-new', 'New trades', (t) => t.press(/^\d+ new/)),
     scene('import-pairs', 'Trades you logged', backThen(/that you logged/)),
     scene('import-undo', 'Undo this import?', async (t) => {

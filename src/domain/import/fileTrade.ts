@@ -40,9 +40,12 @@ export interface TradeDetails {
 
 export type FileTrade = TradeDetails & TradeFigures;
 
+const TOO_FINE = new RegExp(`\\.\\d{${MAX_PLACES + 1}}`);
+
 function roundedSum(amounts: (Amount | null)[]): Amount | null {
-  const sum = sumAmounts(amounts);
-  return sum && toAmount(Big(sum).round(MAX_PLACES, Big.roundHalfUp));
+  // Most trades are one row in cents, which needs no arithmetic.
+  const sum = amounts.length === 1 ? (amounts[0] ?? null) : sumAmounts(amounts);
+  return sum && TOO_FINE.test(sum) ? toAmount(Big(sum).round(MAX_PLACES, Big.roundHalfUp)) : sum;
 }
 
 const RESULT_BY_SIGN = { [-1]: 'loss', 0: 'breakeven', 1: 'win' } as const;
@@ -50,7 +53,7 @@ const RESULT_BY_SIGN = { [-1]: 'loss', 0: 'breakeven', 1: 'win' } as const;
 /** Makes a trade of one row or more, which may have come from several files. */
 export function tradeOf(rows: TradeRow[], statedResult: TradeResult | null = null): TradeFigures {
   const pnl = roundedSum(rows.map(({ net }) => net));
-  if (pnl && Big(pnl).abs().gte(AMOUNT_CEILING)) {
+  if (Math.abs(Number(pnl)) >= AMOUNT_CEILING) {
     throw new Refusal('A trade in this file comes to ten billion or more. Check its amounts.');
   }
   const openedAt = rows.reduce((first, row) => Math.min(first, row.openedAt ?? first), Infinity);

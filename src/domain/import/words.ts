@@ -1,7 +1,7 @@
 import { countedInFull } from '../backup/words';
 import type { DayDate, Instant, Region } from '../model';
 import { formatAmount, formatCount, formatSize, signOf } from '../money/amount';
-import { calendarDate } from '../time/dates';
+import { formatShortDate } from '../review/dateWords';
 import { HOUR } from '../time/units';
 import { calendarDateAt, formatTime } from '../time/words';
 import { zoneCity } from '../time/zoneNames';
@@ -14,25 +14,22 @@ import type { FileSummary } from './summary';
 export const tradesThat = (count: number, one: string, many: string, region: Region): string =>
   `${countedInFull(count, 'trade', region)} ${count === 1 ? one : many}`;
 
-/** "2 November 2026 to 6 January, after $196.40 of costs" */
+/** "2 Nov 2026 to 6 Jan, after $196.40 of costs" */
 export function describeSpan(
   trades: FileTrade[],
   { costs }: FileSummary,
   today: DayDate,
   region: Region,
 ): string {
-  const ends = [trades[0], trades.at(-1)].flatMap((trade) => {
-    if (!trade) return [];
-    const date = calendarDateAt(trade.closedAt, region);
-    return calendarDate(date).format(today.startsWith(date.slice(0, 4)) ? 'D MMMM' : 'D MMMM YYYY');
-  });
-  const span = [...new Set(ends)].join(' to ');
+  const dateOf = (trade?: FileTrade) =>
+    formatShortDate(trade ? calendarDateAt(trade.closedAt, region) : today, today);
+  const span = [...new Set([dateOf(trades[0]), dateOf(trades.at(-1))])].join(' to ');
   return costs && signOf(costs) > 0 ? `${span}, after ${formatSize(costs, region)} of costs` : span;
 }
 
-/** After "in": "broker server time", "UTC" or "Chicago time". */
+/** After "in": "server time", "UTC" or "Chicago time". */
 export function fileZoneName(zone: string): string {
-  if (zone === SERVER_ZONE) return 'broker server time';
+  if (zone === SERVER_ZONE) return 'server time';
   const city = zoneCity(zone);
   return city.startsWith('UTC') ? city : `${city} time`;
 }

@@ -28,13 +28,12 @@ function describeAnswer(question: Question, region: Region): RowContentProps {
       };
     case 'zone': {
       const zone = question.likely;
-      const at = question.sample(zone)?.closedAt;
+      const at = question.sample(zone)?.closedAt ?? 0;
+      const [there, here] = [timeInFileZone(at, zone, region), formatTime(at, region)];
       return {
         icon: 'earth',
         title: `Times are in ${fileZoneName(zone)}`,
-        subtitle: at
-          ? `Last close: ${timeInFileZone(at, zone, region)} there, ${formatTime(at, region)} here`
-          : undefined,
+        subtitle: there === here ? `Last close: ${here}` : `Last close: ${there} (${here} here)`,
       };
     }
   }

@@ -23,7 +23,7 @@ export const KNOWN_FORMATS: Format[] = [
 
 export const OTHER_TABLE: Format = {
   id: 'other',
-  name: 'Another table',
+  name: 'Your own table',
   help: 'Any CSV or XLSX file with a row for each closed trade. You match its columns once.',
   headings: {},
   recognisedBy: [],

@@ -44,7 +44,8 @@ export interface ImportPlan {
 
 /** Sets aside what is left out or already there. The rest is `unknown`, by day. */
 function* sortOut(draft: Draft, recorder: Recorder, request: ImportRequest, journal: Trade[]) {
-  const originals = yield* between(0, 0, findOriginals(request.trades.filter(isOwn), journal));
+  const exported = request.trades.slice(0, 1).some(isOwn) ? request.trades : [];
+  const originals = yield* between(0, 0, findOriginals(exported, journal));
   const lists: Pick<ImportPlan, 'known' | 'deleted' | 'waiting' | 'future'> = {
     known: [],
     deleted: [],
@@ -106,6 +107,7 @@ export function* planImport(
       recorder.take(trade, imported.rows);
     });
     yield* between(share, share, taking);
+    yield share;
   }
 
   const { week, bulk, newDates } = yield* between(0.8, 1, draft.finish());

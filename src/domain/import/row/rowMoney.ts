@@ -15,7 +15,7 @@ interface RowMoney {
   statedResult: TradeResult | null;
 }
 
-const CEILING = Big(AMOUNT_CEILING);
+const CEILING_EXPONENT = Big(AMOUNT_CEILING).e;
 const BLANK = /^[-–—]?$/;
 
 function amountIn(row: RowCells, field: Field, { decimalMark }: Dialect): Big | null {
@@ -23,7 +23,7 @@ function amountIn(row: RowCells, field: Field, { decimalMark }: Dialect): Big | 
   if (BLANK.test(text)) return null;
   const amount = readNumber(text, decimalMark);
   if (!amount) throw row.isNot(field, 'an amount');
-  if (amount.abs().gte(CEILING)) throw row.isNot(field, 'below ten billion');
+  if (amount.e >= CEILING_EXPONENT) throw row.isNot(field, 'below ten billion');
   return amount;
 }
 
@@ -47,6 +47,7 @@ export function rowMoney(row: RowCells, dialect: Dialect): RowMoney {
   const isUnsignedLoss = (amount: Big) => statedResult === 'loss' && amount.gt(0);
   let net = row.has('net') ? amountIn(row, 'net', dialect) : gross && gross.minus(listed ?? 0);
   if (!net && !statedResult) throw row.isNot(row.has('net') ? 'net' : 'gross', 'an amount');
+  if (net && net.e >= CEILING_EXPONENT) throw new Unreadable('It comes to ten billion or more.');
   const costs = row.has('net') && gross && net ? gross.minus(net) : listed;
   if (net && isUnsignedLoss(net)) {
     if (costs) throw new Unreadable('It is marked as a loss, but its amount is positive.');
