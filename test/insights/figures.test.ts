@@ -97,7 +97,10 @@ test('a trade that was open when the limit was met is kept, and does not move th
     '8',
     { pnl: '16', openedAt: closedAt - 1 },
   );
-  expect(trialOf(trades, { firstLossEndsDay: true }).kept).toMatchObject({ trades: 3, net: '13' });
+  expect(trialOf(trades, { firstLossEndsDay: true })).toMatchObject({
+    kept: { trades: 3, net: '13' },
+    alreadyOpen: 2,
+  });
 });
 
 test('a reworded rule keeps its record, and days with no net stay out of its averages', () => {

@@ -28,6 +28,7 @@ test('a broken day tells what was ticked then, the close, and each attempt', asy
     ...['I know my max trades: 3', 'I accept the first loss ends the day', 'I set my stop first'],
     ...['Your first loss ended the day', '10:42'],
     ...['Tried to open MetaTrader 5', '11:05'],
+    'Wrap up this day',
   ]);
 });
 
@@ -38,11 +39,11 @@ test('switching the blocker off is given as the reason, with its time', async ()
   ]);
   const story = await storyOf(app, /^Today\. Broken.*Blocker switched off$/);
 
-  expect(story[1]).toMatch(/^The blocker was switched off after the close\./);
-  expect(story.slice(-2)).toEqual(['The blocker was switched off', '13:30']);
+  expect(story[1]).toMatch(/^The blocker was switched off during a lock\./);
+  expect(story.slice(-3, -1)).toEqual(['The blocker was switched off', '13:30']);
 });
 
-test('an unguarded day tells when the blocker was off and when it came back', async () => {
+test('an unguarded day tells when the blocker was off and for how long, once', async () => {
   const app = await renderHistory([day('2027-01-04', { do: 'endDay' })]);
   for (const change of [app.phone.stallService, app.phone.reviveService]) {
     await app.wait(HOUR);
@@ -53,10 +54,8 @@ test('an unguarded day tells when the blocker was off and when it came back', as
   const story = await storyOf(app, /^Today\. Unguarded.*Ended by you\. Blocker was off$/);
 
   expect(story[0]).toBe('Unguarded day');
-  expect(story.slice(-4)).toEqual([
-    ...['The blocker was not running', '10:00'],
-    ...['The blocker came back after a stop', '11:00'],
-  ]);
+  expect(story.slice(-3, -1)).toEqual(['The blocker was not running for 1 hour', '10:00']);
+  expect(story).not.toContain('The blocker was not running');
 });
 
 test('a time on the evening before the day’s date names its weekday', async () => {

@@ -85,3 +85,13 @@ test('clean and broken days are averaged over those that have an amount', async 
     /Clean days\+40\.003 days with a P&L.*Broken days−80\.001 day with a P&L/,
   );
 });
+
+test('the calendar marks no day that only a clock set forward has reached', async () => {
+  const setClock = (to) => ({ do: 'setClock', to: `2027-01-${to}-05:00` });
+  const app = await renderHistory([
+    day('2027-01-04', setClock('07T09:00'), { do: 'checklist' }, setClock('04T09:30')),
+  ]);
+  await app.press(/-day streak$/);
+
+  expect(group('Calendar').getAllByRole('button', { name: /: Clean$/ })).toHaveLength(1);
+});

@@ -25,6 +25,8 @@ export interface Trial {
   realCurve: Curve;
   kept: Slice;
   keptCurve: Curve;
+  /** How many were kept only because they were open when a limit was met. */
+  alreadyOpen: number;
   /** What the limits would have added to the net. Negative if they would have cost money. */
   difference: Amount;
   days: number;
@@ -44,7 +46,7 @@ export function createTrialCounter(daily: DailyLimits): Counter<ReviewedTrade, T
   const [realCurve, keptCurve] = [createCurve(), createCurve()];
   const slices = createSlices<'kept' | 'leftOut'>();
   const days: ReturnType<typeof startDay>[] = [];
-  let unpriced = 0;
+  let [unpriced, alreadyOpen] = [0, 0];
 
   function add(trade: ReviewedTrade) {
     let day = days.at(-1);
@@ -56,6 +58,8 @@ export function createTrialCounter(daily: DailyLimits): Counter<ReviewedTrade, T
     if (day.closedAt === null) {
       day.usage = countTrade(day.usage, trade);
       if (firstLimitMet(limits, day.usage)) day.closedAt = trade.loggedAt;
+    } else if (isKept) {
+      alreadyOpen++;
     }
     if (!outcome.amount) unpriced++;
     else if (!isKept) day.leftOut = day.leftOut.plus(outcome.amount);
@@ -74,6 +78,7 @@ export function createTrialCounter(daily: DailyLimits): Counter<ReviewedTrade, T
       realCurve: realCurve.figures(),
       kept,
       keptCurve: keptCurve.figures(),
+      alreadyOpen,
       difference: toAmount(Big(leftOut.net ?? 0).neg()),
       days: days.length,
       betterDays: signs.filter((sign) => sign < 0).length,

@@ -43,5 +43,18 @@ export function trialVerdict({ trades, kept, realNet, difference }: Trial, regio
   return `You would have been ${formatSize(difference, region)} ${sign > 0 ? 'better' : 'worse'} off.`;
 }
 
-export const hindsightNote = ({ days }: Trial, region: Region): string =>
-  `This is hindsight on ${countedInFull(days, 'day', region)}. It can only leave out trades that you took, and does not say what a rule will earn.`;
+/** What a trial cannot show, and what it leaves aside. */
+export function trialCaveats(
+  { days, alreadyOpen, realNet, unpriced }: Trial,
+  region: Region,
+): string {
+  return [
+    `This is hindsight on ${countedInFull(days, 'day', region)}.`,
+    'It can only leave out trades that you took, and does not say what a rule will earn.',
+    alreadyOpen > 0 &&
+      `It keeps ${countedInFull(alreadyOpen, 'trade', region)} that you had open when a limit was met.`,
+    realNet !== null && unpricedNote(unpriced, region),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

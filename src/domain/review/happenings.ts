@@ -21,7 +21,7 @@ const outage = (event: DayEvent) =>
 const EVENT_WORDS: Record<DayEvent['kind'], (event: DayEvent) => string | null> = {
   attempt: (event) => `Tried to open ${appOf(event)}`,
   visit: (event) => `Opened ${appOf(event)}`,
-  covered: (event) => `Was kept out of ${appOf(event)}`,
+  covered: (event) => `Kept out of ${appOf(event)}`,
   answered: () => 'Had nothing new to log',
   losses: (event) => `Paused for ${lengthOf(event)} after a loss`,
   break: (event) => `Took a break of ${lengthOf(event)}`,
@@ -58,6 +58,17 @@ function withRepeatsJoined(happenings: Counted[]): Happening[] {
   return joined.map(({ at, kind, words, count }) => ({ at, kind, words: words + howOften(count) }));
 }
 
+/** The check that found the blocker off adds nothing once the outage has been measured. */
+const isToldByAnOutage = ({ kind, at }: DayEvent, events: DayEvent[]) =>
+  kind === 'found_off' &&
+  events.some(
+    (other) =>
+      other.kind === 'outage_while_closed' &&
+      isLongOutage(other) &&
+      other.at <= at &&
+      at <= other.at + (other.length ?? 0),
+  );
+
 /** In order of time. */
 export function happeningsOf(day: DaySession): Happening[] {
   const { checklistCompletedAt, closedAt, closeReason, events } = day;
@@ -67,7 +78,7 @@ export function happeningsOf(day: DaySession): Happening[] {
   }
   add(checklistCompletedAt, 'checklist', 'Checklist done');
   add(closedAt, 'close', closeReason && closeWords(closeReason).ended);
-  for (const event of events)
+  for (const event of events.filter((each) => !isToldByAnOutage(each, events)))
     add(event.at, event.kind, EVENT_WORDS[event.kind](event), event.count);
   return withRepeatsJoined(happenings.sort((a, b) => a.at - b.at));
 }

@@ -31,6 +31,13 @@ export const cleanDaysIn = (periods: readonly Period[]): number =>
     0,
   );
 
+export const judgedDaysIn = (periods: readonly Period[]): number =>
+  periods.reduce(
+    (sum, period) =>
+      sum + (isWeek(period) ? period.judgedDays : Number(verdictOf(period) !== 'neutral')),
+    0,
+  );
+
 /** Groups days, newest first, into their weeks. */
 export function weeksOf(days: readonly DaySession[]): Week[] {
   const groups: { date: DayDate; days: DaySession[] }[] = [];
@@ -42,7 +49,7 @@ export function weeksOf(days: readonly DaySession[]): Week[] {
   return groups.map((group) => ({
     date: group.date,
     tally: sumTallies(group.days.map((day) => day.tally)),
-    judgedDays: group.days.filter((day) => verdictOf(day) !== 'neutral').length,
+    judgedDays: judgedDaysIn(group.days),
     cleanDays: cleanDaysIn(group.days),
   }));
 }

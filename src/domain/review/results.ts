@@ -2,7 +2,7 @@ import type { Amount } from '../model';
 import { averageOf, sumAmounts } from '../money/amount';
 import { sumTallies } from '../money/tally';
 import { winRateOf } from './journalTotals';
-import { cleanDaysIn, isWeek, type Period, type PeriodUnit } from './periods';
+import { cleanDaysIn, isWeek, judgedDaysIn, type Period, type PeriodUnit } from './periods';
 
 const CHARTED: Record<PeriodUnit, number> = { day: 14, week: 12 };
 
@@ -17,6 +17,7 @@ export interface Results {
   /** Oldest first. */
   points: ResultPoint[];
   net: Amount | null;
+  judgedDays: number;
   cleanDays: number;
   /** The whole percentage of all trades that won. Null with no trades. */
   winRate: number | null;
@@ -37,6 +38,7 @@ export function resultsOf(periods: readonly Period[]): Results {
       return { period, runningTotal };
     }),
     net: total.net,
+    judgedDays: judgedDaysIn(charted),
     cleanDays: cleanDaysIn(charted),
     winRate: winRateOf(total),
     averageWin: averageOf(total.won, total.pricedWins),

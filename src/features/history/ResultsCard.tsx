@@ -42,7 +42,9 @@ export function ResultsCard({ results }: { results: Results }) {
         <Spread stacked={cramped}>
           <AmountText variant="title" amount={picked ? picked.period.tally.net : net} />
           <View aria-hidden={!!picked} style={picked && styles.unseen}>
-            <Badge tone={cleanDays ? 'brand' : 'neutral'} label={clean} />
+            {results.judgedDays > 0 && (
+              <Badge tone={cleanDays ? 'brand' : 'neutral'} label={clean} />
+            )}
           </View>
         </Spread>
       </Stack>

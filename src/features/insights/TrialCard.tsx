@@ -5,7 +5,7 @@ import { Spread } from '@/components/Spread';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Trial } from '@/domain/insights/trial';
-import { hindsightNote, trialSummary, unpricedNote } from '@/domain/insights/words';
+import { trialCaveats, trialSummary } from '@/domain/insights/words';
 import type { Amount } from '@/domain/model';
 import { formatCount } from '@/domain/money/amount';
 import { useRegion } from '@/store/useOverview';
@@ -17,7 +17,6 @@ export function TrialCard({ trial }: { trial: Trial }) {
   const { trades, kept, realNet } = trial;
   const count = (number: number) => formatCount(number, region);
   const leftOut = `${count(trades - kept.trades)} of ${count(trades)}`;
-  const notes = [hindsightNote(trial, region), realNet && unpricedNote(trial.unpriced, region)];
 
   return (
     <Card aria-label="The result">
@@ -46,7 +45,7 @@ export function TrialCard({ trial }: { trial: Trial }) {
         }}
       />
       <Text variant="caption" color="inkSoft">
-        {notes.filter(Boolean).join(' ')}
+        {trialCaveats(trial, region)}
       </Text>
     </Card>
   );

@@ -16,7 +16,7 @@ export function DayFigures({ day }: { day: DaySession }) {
       <Figures
         longest={formatAmount(net, useRegion())}
         figures={{
-          Trades: most ? `${trades} of ${most}` : String(trades),
+          Trades: most && trades <= most ? `${trades} of ${most}` : String(trades),
           'Broker opened': counted(countEvents(day, 'visit'), 'time'),
           Net: <AmountText amount={net} />,
         }}
