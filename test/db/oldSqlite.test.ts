@@ -6,6 +6,8 @@ import { Database } from 'sql.js-legacy';
 import ts from 'typescript';
 
 import { connect } from '@/db/sqlite/connection';
+import { copyIntoMemory } from '@/db/sqlite/memoryCopy';
+import { migrate } from '@/db/sqlite/migrate';
 import { journalFilters } from '@/db/sqlite/migrations/003-journal';
 
 import { everyRecord, fillEveryTable } from '../../dev/replay/fillEveryTable';
@@ -38,6 +40,7 @@ async function useRepository() {
   await repository.saveWithStaged({ ...sync, ledger: null }, { ...sync, ledger: null }, null);
   await repository.readImportedRows([trades[0].id]);
   await repository.save({ ...sync, ledger: {} }, { ...sync, ledger: null });
+  await copyIntoMemory(await connect(phone.openApp().databaseName));
   phone.dispose();
 }
 
@@ -91,6 +94,21 @@ it('has been given every piece of SQL in src/db', () => {
   const pieces = written.map(({ text }) => text).filter((text) => PIECE_OF_SQL.test(text));
   expect(pieces.length).toBeGreaterThan(20);
   expect(pieces.filter((piece) => !checked.includes(piece))).toEqual([]);
+});
+
+it('migrates a copy in memory, and leaves the file as it was', async () => {
+  const file = readFileSync(join(__dirname, '../fixtures/database/1.0.2.sqlite'));
+  const database = new Database(new Uint8Array(file));
+  async function query(sql: string, params = []) {
+    const rows = [];
+    database.each(sql, params, (row) => rows.push(row));
+    return rows;
+  }
+  const batch = async (statements) => statements.forEach((each) => database.run(...each));
+
+  await migrate(await copyIntoMemory({ query, batch }));
+  expect(await query('SELECT DISTINCT tags FROM trades')).toEqual([{ tags: '[]' }]);
+  expect(file.equals(database.export())).toBe(true);
 });
 
 it.each([

@@ -101,6 +101,6 @@ test('a corrupt file fails to open and is kept', async () => {
   const phone = await testPhone();
   const noise = Uint8Array.from({ length: 8192 }, (_, index) => index * 31);
   phone.database.load(noise);
-  await expect(open(phone)).rejects.toThrow('Could not open database');
+  await expect(open(phone)).rejects.toThrow('file is not a database');
   expect(phone.database.export()).toEqual(noise);
 });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { scene, type Tour } from '../tour';
 import type { Trader } from '../trader';
 import { CHECKLIST, onboard, WIN } from './steps';
@@ -30,14 +32,19 @@ export const storage: Tour = {
     scene('storage-damaged', 'Your journal’s file is damaged', async (t) => {
       await t.page.evaluate(() => window.phone.documents.alwaysChoose());
       await t.press(/^Back up your journal/);
-      await t.press('Back up now');
-      await t.page.getByText('Backup saved').waitFor();
-      await t.page.evaluate(() => {
-        const { database, documents, openApp } = window.phone;
-        documents.alwaysChoose([...documents.saved.values()][0]);
-        database.load(database.export().slice().fill(0, 8192));
-        openApp();
-      });
+      const [download] = await Promise.all([
+        t.page.waitForEvent('download'),
+        t.press('Back up now'),
+      ]);
+      await t.page.evaluate(
+        (backup) => {
+          const { database, documents, openApp } = window.phone;
+          documents.alwaysChoose(Uint8Array.from(backup));
+          database.load(database.export().slice().fill(0, 8192));
+          openApp();
+        },
+        [...readFileSync(await download.path())],
+      );
     }),
     scene('storage-damaged-restore', 'Restore this backup?', (t) => t.press('Restore a backup')),
     scene('storage-damaged-afresh', 'Start afresh?', async (t) => {
