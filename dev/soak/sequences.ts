@@ -18,6 +18,7 @@ const launch = move(12, 'launch', {
   answer: fc.boolean(),
 });
 const timeOff = move(2, 'timeOff', { daysOn: fc.constantFrom(1, 2, 2, 3, 14, 0, 15) });
+const openAndTrade = move(10, 'openAndTrade', some.outcome);
 const protect = move(2, 'protect', { apps: fc.subarray(some.APPS) });
 
 const clockMoves = [
@@ -36,7 +37,7 @@ const clockMoves = [
   strictSwitch,
 ];
 const tradingMoves = [
-  move(10, 'openAndTrade', some.outcome),
+  openAndTrade,
   move(3, 'trade', { time: some.tradeTime, ...some.outcome }),
   move(3, 'editTrade', { tradesBack, ...some.outcome }),
   move(3, 'editTrade', { tradesBack, time: some.tradeTime, ...some.outcome }),
@@ -68,33 +69,39 @@ const upTo = (maxLength: number, ...moves) =>
 const after = (first: string, moves) => moves.map((rest) => [{ do: first }, ...rest]);
 
 const { maxTrades, firstLoss, ...optionalLimits } = some.limits;
+const { weeklyLoss, giveBack } = optionalLimits;
 const { hours, days, pauseAfter, promptAfter } = some.timeRules;
 
-const sequencesOf = (rules, moves) =>
+const usualLimits = fc.record({ maxTrades, firstLoss });
+const oneOn = (fields) => oneOf(fields).filter((rule) => Object.values(rule).every(Boolean));
+
+const sequencesOf = (moves, ...rules) =>
   fc.record({
     start: some.start,
     onboarding: fc
       .tuple(
         fc.record({ apps: fc.subarray(some.APPS, { minLength: 2 }), strict: fc.boolean() }),
-        fc.record({ maxTrades, firstLoss }),
         someOf(some.reset),
         ...rules,
       )
-      .map((parts) => Object.assign({ do: 'onboard' }, ...parts)),
+      .map((parts) => Object.assign({ do: 'onboard', maxTrades: 50, firstLoss: false }, ...parts)),
     moves,
   });
 
 // With every move in every sequence, few would go deep into a closed day, a pause or the limits.
 export const sequences = fc.oneof(
-  sequencesOf([], after('openAndEnd', upTo(20, clockMoves, move(3, 'openAndEnd')))),
-  sequencesOf([oneOf({ days })], upTo(16, clockMoves, timeOff, timeOff, move(4, 'checklist'))),
-  sequencesOf([oneOf({ ...optionalLimits, pauseAfter })], upTo(12, tradingMoves)),
+  sequencesOf(after('openAndEnd', upTo(16, clockMoves, move(3, 'openAndEnd')))),
+  sequencesOf(upTo(16, clockMoves, timeOff, timeOff, move(4, 'checklist')), oneOf({ days })),
+  sequencesOf(upTo(8, tradingMoves), usualLimits, oneOn({ ...optionalLimits, pauseAfter })),
+  sequencesOf(upTo(10, tradingMoves, openAndTrade), oneOn({ weeklyLoss, giveBack })),
   sequencesOf(
-    [oneOf({ hours, pauseAfter, promptAfter })],
-    after('checklist', upTo(24, timedMoves, timedMoves, timedMoves, clockMoves)),
+    after('checklist', upTo(20, timedMoves, timedMoves, timedMoves, clockMoves)),
+    oneOn({ hours, pauseAfter, promptAfter }),
   ),
   sequencesOf(
-    [oneOf(optionalLimits), someOf(some.timeRules)],
     upTo(24, clockMoves, tradingMoves, timedMoves, untimelyMoves),
+    usualLimits,
+    oneOf(optionalLimits),
+    someOf(some.timeRules),
   ),
 );
