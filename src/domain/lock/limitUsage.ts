@@ -57,7 +57,7 @@ export function countTrade(
 }
 
 /** Monday to Sunday, so that a clock set back within the week hides none of its losses. */
-export function inWeekSoFar(today: DayDate): (date: DayDate) => boolean {
+export function inWeekOf(today: DayDate): (date: DayDate) => boolean {
   const monday = mondayOf(today);
   const sunday = addDays(monday, 6);
   return (date) => date >= monday && date <= sunday;
@@ -65,7 +65,7 @@ export function inWeekSoFar(today: DayDate): (date: DayDate) => boolean {
 
 /** Over all of the week's trades. In strict mode a changed one counts as it was, if that is lower. */
 function weekNetOf({ days, trades, profile, checkpoint }: Ledger): Big {
-  const isInWeek = inWeekSoFar(checkpoint.date);
+  const isInWeek = inWeekOf(checkpoint.date);
   const week = days.filter((day) => isInWeek(day.date));
   const shortfalls = new Map<string, Big>();
   for (const original of profile.strict ? week.flatMap((day) => day.firstLogged) : []) {

@@ -2,7 +2,7 @@ import type { Amount, LocalTime, Trade } from '../model';
 import { sumTallies } from '../money/tally';
 import { termsOf } from './access';
 import { type Ledger, tradesOn } from './ledger';
-import { inWeekSoFar } from './limitUsage';
+import { inWeekOf } from './limitUsage';
 import { applySettings, type SettingsChange } from './settings';
 import { changeTrades } from './tradeChanges';
 import { lacksAmount } from './trades';
@@ -22,7 +22,7 @@ export const tradesLackingAmounts = (ledger: Ledger): Trade[] =>
 
 /** How many wins and losses of the week's earlier days have no amount. */
 export function uncountedThisWeek({ days, checkpoint }: Ledger): number {
-  const isInWeek = inWeekSoFar(checkpoint.date);
+  const isInWeek = inWeekOf(checkpoint.date);
   const earlier = days.filter(({ date }) => isInWeek(date) && date !== checkpoint.date);
   const { wins, losses, pricedWins, pricedLosses } = sumTallies(earlier.map((day) => day.tally));
   return wins + losses - pricedWins - pricedLosses;

@@ -2,7 +2,7 @@ import type { DayDate, DaySession, Instant, Trade } from '../model';
 import { tallyOf } from '../money/tally';
 import { closeIfLimitMet, reviewWeeklyTimeOff } from './closing';
 import { dayOn, type Ledger, tradesOn, withCheckpoint, withDay } from './ledger';
-import { inWeekSoFar } from './limitUsage';
+import { inWeekOf } from './limitUsage';
 import { pauseAfterLosses } from './pauses';
 
 /** Whether a trade made at this time came after its day closed, or on a day off. */
@@ -20,7 +20,7 @@ export const nextPosition = (ledger: Ledger, date: DayDate): number =>
 
 function keepFirstLogged(ledger: Ledger, trade: Trade): Ledger {
   const { id, result, pnl, position, afterClose, sessionDate } = trade;
-  if (!ledger.profile.strict || !inWeekSoFar(ledger.checkpoint.date)(sessionDate)) return ledger;
+  if (!ledger.profile.strict || !inWeekOf(ledger.checkpoint.date)(sessionDate)) return ledger;
   const { firstLogged } = dayOn(ledger, sessionDate);
   if (firstLogged.some((original) => original.id === id)) return ledger;
   const original = { id, result, pnl, position, afterClose };

@@ -2,7 +2,7 @@ import type { Repository } from '@/db/repository';
 import type { BulkChanges, Revision } from '@/domain/import/plan/records';
 import { throughLock } from '@/domain/import/plan/throughLock';
 import type { Ledger } from '@/domain/lock/ledger';
-import { inWeekSoFar } from '@/domain/lock/limitUsage';
+import { inWeekOf } from '@/domain/lock/limitUsage';
 import { type NewLock, newLockOf } from '@/domain/lock/newLock';
 import type { LocalTime } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
@@ -34,7 +34,7 @@ export type Previewed<Plan> = Plan & { lock: NewLock | null };
 const RECORDS_A_WRITE = 150;
 
 async function withWeeksTrades(repository: Repository, ledger: Ledger): Promise<Ledger> {
-  const isInWeek = inWeekSoFar(ledger.checkpoint.date);
+  const isInWeek = inWeekOf(ledger.checkpoint.date);
   const dates = ledger.days.map(({ date }) => date).filter(isInWeek);
   return { ...ledger, trades: (await Promise.all(dates.map(repository.readTradesOn))).flat() };
 }

@@ -2,7 +2,7 @@ import type { Repository } from '@/db/repository';
 import { type BlockerNews, catchUpCalendar, timeInPlay } from '@/domain/lock/catchUp';
 import { closeSession } from '@/domain/lock/closing';
 import type { Calendar, Ledger } from '@/domain/lock/ledger';
-import { inWeekSoFar } from '@/domain/lock/limitUsage';
+import { inWeekOf } from '@/domain/lock/limitUsage';
 import type { DayDate, DaySession, Instant, LocalTime } from '@/domain/model';
 import { byDate, isWithin } from '@/domain/time/dates';
 import { DAY } from '@/domain/time/units';
@@ -54,7 +54,7 @@ async function readDays(
 /** Strict mode compares the week's changed trades with what they are now, wherever they went. */
 function datesOfChangedWeek({ profile, days, checkpoint }: Calendar): DayDate[] {
   if (!profile.strict) return [];
-  const isInWeek = inWeekSoFar(checkpoint.date);
+  const isInWeek = inWeekOf(checkpoint.date);
   const week = days.filter((day) => isInWeek(day.date));
   const hasChanged = week.some((day) => day.firstLogged.length > 0);
   return week.filter((day) => hasChanged && day.tally.trades > 0).map((day) => day.date);

@@ -1,6 +1,6 @@
 import { termsOf } from '../../lock/access';
 import type { Ledger } from '../../lock/ledger';
-import { inWeekSoFar } from '../../lock/limitUsage';
+import { inWeekOf } from '../../lock/limitUsage';
 import type { DayDate, DaySession, LocalTime, Trade } from '../../model';
 import { tallyOf } from '../../money/tally';
 import { resetOf } from '../../time/reset';
@@ -17,7 +17,7 @@ export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item)
 function createDraft(storedDays: DaySession[], ledger: Ledger, { now, region }: LocalTime) {
   const today = ledger.checkpoint.date;
   const days = createDayFinder(storedDays, resetOf(ledger.profile, region.zone), today);
-  const isInWeek = inWeekSoFar(today);
+  const isInWeek = inWeekOf(today);
   const takesTrades = termsOf(ledger).refuses.logTrade === null;
   const stored = {
     trades: new Map<string, Trade>(),
