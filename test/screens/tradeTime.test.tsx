@@ -135,6 +135,8 @@ test('moving an old loss onto today warns that it ends the day', async () => {
     ...openDay(),
     trade('NQ', 'loss', { at: '2026-12-01T08:00:00-05:00' }),
   ]);
-  await setDate(app, '2027-01-07');
+  await app.press(/^Date: /);
+  await app.press('Later month');
+  await app.choose('Thursday 7 January');
   expect(screen.getByText('This loss ends your day.')).toBeVisible();
 });

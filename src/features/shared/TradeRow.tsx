@@ -55,6 +55,7 @@ export const TradeRow = memo(function TradeRow({ trade, search = '', onOpen }: P
 
   return (
     <Touchable
+      role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       accessibilityHint={spokenLater.filter(Boolean).join(', ')}
       onPress={() => onOpen(trade.id)}

@@ -7,7 +7,7 @@ import { DateCalendar } from '@/components/DateCalendar';
 import { Dialog } from '@/components/Dialog';
 import { Field } from '@/components/Field';
 import { TimePicker } from '@/components/TimePicker';
-import type { DayDate, Instant } from '@/domain/model';
+import type { Instant } from '@/domain/model';
 import { formatDay } from '@/domain/review/dateWords';
 import { instantOn, localDateAt } from '@/domain/time/reset';
 import { formatTime } from '@/domain/time/words';
