@@ -16,6 +16,9 @@ import { saveDiagnostics, shareDiagnostics } from '@/services/diagnostics';
 import { useDiagnostics } from '@/store/queries/diagnostics';
 import { useCommand } from '@/store/useCommand';
 
+/** A package id can be wider than the screen. */
+const wrappingAtDots = (line: string) => line.replace(/\.(?=[a-z])/gi, '.\u200B');
+
 function PassOn({ report }: { report: ReportSection[] }) {
   const share = useCommand(shareDiagnostics, { ifFailed: 'It could not be shared.' });
   const save = useCommand(saveDiagnostics);
@@ -82,7 +85,7 @@ export function DiagnosticsScreen({ navigation }: StackProps<'Diagnostics'>) {
                 <SectionLabel label={title} />
                 {lines.map((line, position) => (
                   <Text key={position} variant="caption">
-                    {line}
+                    {wrappingAtDots(line)}
                   </Text>
                 ))}
               </Stack>
