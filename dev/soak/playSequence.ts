@@ -43,7 +43,7 @@ export async function playSequence({ start: { zone, at }, onboarding, moves }) {
   let trueTime = at;
   try {
     await take(onboarding);
-    for (const move of moves) {
+    for (const move of moves.flatMap(({ next = [], ...first }) => [first].concat(next))) {
       const before = model.phone.clock;
       for (const step of stepsOf(move, model, trueTime)) await take(step);
       if (move.do !== 'setClock') trueTime += model.phone.clock - before;

@@ -6,6 +6,7 @@ const someOf = (fields) => fc.record(fields, { requiredKeys: [] });
 const oneOf = (fields) =>
   fc.oneof(...Object.entries(fields).map(([name, value]) => fc.record({ [name]: value })));
 
+/** A move's `next` field is a move that follows it at once. */
 const move = (weight: number, name: string, fields = {}) => ({
   weight,
   arbitrary: fc.record({ do: fc.constant(name), ...fields }),
@@ -19,18 +20,25 @@ const launch = move(12, 'launch', {
 });
 const timeOff = move(2, 'timeOff', { daysOn: fc.constantFrom(1, 2, 2, 3, 14, 0, 15) });
 const openAndTrade = move(10, 'openAndTrade', some.outcome);
+const look = fc.oneof(move(12, 'home'), launch);
 const protect = move(2, 'protect', { apps: fc.subarray(some.APPS) });
 
 const clockMoves = [
   move(9, 'home'),
   launch,
   move(10, 'wait', { time: some.later }),
-  move(12, 'setClock', { time: some.anyTime }),
+  move(10, 'setClock', { time: some.anyTime }),
+  move(4, 'setClock', { time: some.beforeToday, next: look }),
   move(2, 'setZone', { zone: some.zone }),
   move(3, 'service'),
-  move(1, 'stall'),
+  move(2, 'stall', {
+    next: fc.record({ do: fc.constantFrom('wait', 'reboot'), time: some.later }),
+  }),
   move(1, 'kill'),
-  move(1, 'install', { app: fc.constant(some.NEW_BROKER) }),
+  move(2, 'install', {
+    app: fc.constant(some.NEW_BROKER),
+    next: fc.constant({ do: 'launch', app: some.NEW_BROKER }),
+  }),
   move(3, 'reboot', { time: fc.option(some.later, { freq: 3 }) }),
   move(2, 'settings', { change: oneOf(some.reset) }),
   protect,

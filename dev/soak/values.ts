@@ -89,6 +89,7 @@ export const later = fc.oneof(
   fromNow(fc.constantFrom(DAY - SECOND, DAY, 30 * HOUR, 8 * DAY)),
 );
 export const correction = fromNow(fc.constantFrom(-2 * SECOND, -2 * MINUTE, 3 * MINUTE));
+export const beforeToday = fc.record({ base: fc.constant('from'), offset: halfHours(-50, -0.5) });
 export const anyTime = fc.oneof(
   fromNow(halfHours(-12, 12)),
   fromNow(halfHours(-50, 50)),
