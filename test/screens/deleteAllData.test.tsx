@@ -20,7 +20,7 @@ const LOSS: Step = { do: 'trade', result: 'loss' };
 /** How much of the trader's is in each place that the app writes to. */
 function traces({ database, pictures, notifications, flags, service }: Phone) {
   const tables = database.query(
-    "SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'blocker_log'",
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'sync'",
   );
   return {
     rows: tables.flatMap(({ name }) => database.query(`SELECT * FROM ${name}`)).length,

@@ -41,11 +41,11 @@ export const failures: Tour = {
       await t.press('Save');
     }),
     scene('log-trade-not-saved', 'This trade is not saved yet', async (t) => {
-      await t.restart();
-      await t.press('Log trade');
-      await t.press('Loss', 'radio');
+      await t.type('Instrument', 'ES');
+      await t.type(/^P&L/, '120');
+      await t.press('Win', 'radio');
       await t.suffer({ kind: 'write', effect: 'fail' });
-      await t.press('Save and lock');
+      await t.press('Save');
     }),
     scene('journal-loading', 'Loading', async (t) => {
       await spoilReads(t, 'hang');
