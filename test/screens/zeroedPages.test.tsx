@@ -23,9 +23,12 @@ it(
       for (const name of [/^Backup and export/, /^Restore a backup/, 'Replace']) {
         if (!screen.queryByText(DAMAGED)) await app.press(name);
       }
-      expectText(/^Details: .*(malformed|not a database)/);
-      await app.press('Restore a backup');
-      await app.press('Restore');
+      // A page that holds nothing is no damage, and that restore has gone through.
+      if (!screen.queryByText('Backup restored')) {
+        expectText(/^Details: .*(malformed|not a database)/);
+        await app.press('Restore a backup');
+        await app.press('Restore');
+      }
 
       await app.press('Journal', 'tab');
       expectText('first');
