@@ -54,7 +54,9 @@ export const storage: Tour = {
     scene('storage-set-aside', 'Save the damaged files', async (t) => {
       await t.press('Start');
       await t.openSetting('Backup and export');
-      await t.page.getByText(/^Files go only/).scrollIntoViewIfNeeded();
+      await t.page
+        .getByText('Delete the damaged files')
+        .evaluate((row) => row.scrollIntoView({ block: 'center' }));
     }),
     scene('storage-delete-aside', 'Delete the damaged files?', (t) =>
       t.press(/^Delete the damaged files/),

@@ -20,7 +20,7 @@ function IfWorthIt({ otherwise, onOpen, onDismiss }: Props & { onDismiss: () => 
     <Suggestion
       icon="archive-outline"
       title="Back up your journal"
-      subtitle={`${TRADES_WORTH_A_BACKUP} or more trades are only on this phone`}
+      subtitle={`${TRADES_WORTH_A_BACKUP}+ trades are in no backup`}
       onPress={onOpen}
       dismiss={{ label: 'Not this month', onPress: onDismiss }}
     />

@@ -15,7 +15,7 @@ interface Save {
 const NOT_SAVED_YET = {
   kind: 'info',
   title: 'This trade is not saved yet',
-  message: 'It is kept, and it counts. Dawnlatch will save it as soon as it can.',
+  message: 'It counts, and Dawnlatch will save it as soon as it can.',
 } as const;
 
 /** Null when the save started a lock, which Home announces. */
