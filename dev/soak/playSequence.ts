@@ -1,11 +1,23 @@
 import { createPhone } from '../../test/phone/phone';
 import { writeCases } from '../replay/caseFile';
 import { createPlayer } from '../replay/player';
-import { accessOf, timeLocked } from './oracle/access';
+import { accessOf, timeLocked, timeOffEnd } from './oracle/access';
+import { SECOND } from './oracle/calendar';
 import { createReferee } from './referee';
 import { stepsOf } from './stepsOf';
 
 const MOST_WAITS = 200;
+
+/** Time off is looked at in its last second, which few sequences would reach by chance. */
+async function waitOutLock({ model, take }) {
+  const wait = (until: number) => take({ do: 'wait', until: new Date(until).toISOString() });
+  const end = model.phone.clock + timeLocked(model);
+  if (model.real < timeOffEnd(model)) {
+    await wait(end - SECOND);
+    await take({ do: 'home' });
+  }
+  await wait(end);
+}
 
 /** However a sequence ends, waiting out each countdown and doing the checklist must unlock. */
 async function waitForAccess({ model, take }) {
@@ -15,7 +27,7 @@ async function waitForAccess({ model, take }) {
   for (let waits = 0; accessOf(model) !== 'usable'; waits++) {
     if (waits === MOST_WAITS) throw new Error('The lock does not end.');
     if (accessOf(model) === 'checklist') await take({ do: 'checklist' });
-    else await take({ do: 'wait', until: new Date(phone.clock + timeLocked(model)).toISOString() });
+    else await waitOutLock({ model, take });
     await take({ do: 'home' });
   }
   const [app] = model.user.apps.keys();

@@ -55,11 +55,15 @@ export function settle(model) {
       startNextDateEarly(model);
     enter(model, dayByClock(model));
   }
-  if (wasApart) dropDaysToCome(model);
+
   if (wasApart || model.phone.service !== 'running') user.today.isStored = true;
-  keepApps(model);
   user.today.wasOff ||= accessOf(model) === 'dayOff';
   if (isStrict(model) || user.today.wasOff) fixToday(model);
+  keepApps(model);
+  if (!wasApart) return;
+  dropDaysToCome(model);
+  // Without those days, today may end at another time.
+  if (model.now === seen.clock) settle(model);
 }
 
 /** How long it is until something next happens by itself. */

@@ -45,6 +45,10 @@ function dropDaysToCome<T extends Calendar>(calendar: T): T {
   return { ...calendar, days };
 }
 
+/** Placed twice, because a day that is dropped no longer holds the end of the one before it. */
+const arriveAt = <T extends Calendar>(calendar: T, now: Instant, zone: string): T =>
+  rollDay(dropDaysToCome(rollDay(calendar, now, zone)), now, zone);
+
 /** A day that ignored the clock has run its time, or the clock has come back to it. */
 function rejoinClock<T extends Calendar>(calendar: T, zone: string): T {
   const day = dayInForce(calendar);
@@ -54,7 +58,7 @@ function rejoinClock<T extends Calendar>(calendar: T, zone: string): T {
     rejoined = withToday(rejoined, { endsAt: wall });
     rejoined = withDay(rejoined, addDays(day.date, 1), { startsAt: wall });
   }
-  return dropDaysToCome(rollDay(rejoined, wall, zone));
+  return arriveAt(rejoined, wall, zone);
 }
 
 function runFor<T extends Calendar>(calendar: T, length: number): T {
@@ -125,7 +129,7 @@ function takeMove<T extends Calendar>(calendar: T, wall: Instant, by: number, zo
   const clockOffset = Math.abs(apart) < READING_SLACK_MS ? 0 : apart;
   const lead = { by: leadOf(checkpoint) + by, at: checkpoint.steady };
   const moved = withCheckpoint(noted, { clockOffset, movedToday, ...(!isSmall && { lead }) });
-  return dropDaysToCome(rollDay(moved, wall - clockOffset, zone));
+  return arriveAt(moved, wall - clockOffset, zone);
 }
 
 /** Brings the calendar to a new reading: first the real time that passed, then any move. */
