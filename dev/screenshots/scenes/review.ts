@@ -4,7 +4,7 @@ export const review: Tour = {
   name: 'looking back',
   address: { locale: 'en-GB' },
   scenes: [
-    scene('journal', /^(Long|Short) · /, async (t) => {
+    scene('journal', /^(Long|Short)\s· /, async (t) => {
       await t.loadSample();
       await t.press('Journal', 'tab');
     }),
