@@ -146,6 +146,8 @@ describe('a money limit switched on after two losses with no amount', () => {
   test.each([false, true])('warns if they meet it (strict mode: %s)', async (strict) => {
     const app = await untilAsked({ strict });
     await app.enter('2. NQ loss at 09:00', '380');
+    await app.pressInDialog('Continue');
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/Your apps lock until 00:00 tomorrow/);
     expect(await app.tryApp(METATRADER)).toBeNull();
     await app.pressInDialog('Save and lock');
     expect((await app.tryApp(METATRADER)).reason).toMatch(/daily loss limit/);
@@ -169,8 +171,8 @@ test('limits proposed by Insights are listed unsaved, and the looser one waits',
   await app.enter('Max trades per day', '6');
   await setAmount(app, 'Daily loss limit', '300');
   await app.press('Make these my rules');
-  expectText('3 becomes 6, from tomorrow');
-  expectText('Off becomes 300.00, at once');
+  expectText('From 3 to 6, starting tomorrow');
+  expectText('From off to 300.00, starting now');
   expectText('A prompt after 30 minutes');
   await app.back();
   expectText('Discard your changes?');

@@ -48,11 +48,12 @@ export const ruleGroups: Tour = {
       await t.press(/^Daily loss limit/, 'switch');
       await t.type('Daily loss limit amount', '500');
     }),
-    scene('rules-amounts', 'Save and lock', async (t) => {
+    scene('rules-amounts', 'Add today’s amounts', async (t) => {
       await t.press('Save');
       await t.type(/^1\. NQ/, '240');
       await t.type(/^2\. NQ/, '310');
     }),
+    scene('rules-amounts-lock', 'Save and lock?', (t) => t.press('Continue')),
     scene('rules-first-loss', /first loss still ends the day/, async (t) => {
       await t.play({ do: 'endDay' }, { do: 'settings', firstLoss: true, lossLimit: '500' });
       await t.openSetting('Rules');

@@ -26,14 +26,37 @@ interface Props {
 export function AmountsDialog({ missing, lock, busy, error, onSave, onDismiss }: Props) {
   const region = useRegion();
   const [wasRefused, setRefused] = useState(false);
-  const save = () => (missing.some((field) => field.error) ? setRefused(true) : onSave());
+  const [isWarning, setWarning] = useState(false);
+  const failure = !!error && <Notice kind="error" message={error} />;
+
+  function save() {
+    if (missing.some((field) => field.error)) setRefused(true);
+    else if (lock && !lock.weekNet) setWarning(true);
+    else onSave();
+  }
+
+  // Beneath the fields, the keyboard would hide it. The weekly limit asks its own question.
+  if (lock && isWarning) {
+    return (
+      <Dialog
+        visible
+        title="Save and lock?"
+        action={{ label: saveLabel(lock), busy, onPress: onSave }}
+        dismissLabel="Check the amounts"
+        onDismiss={() => setWarning(false)}
+      >
+        <RulesLockWarning lock={lock} />
+        {failure}
+      </Dialog>
+    );
+  }
 
   return (
     <Dialog
       visible
       hasFields
       title="Add today’s amounts"
-      action={{ label: saveLabel(lock), busy, onPress: save }}
+      action={{ label: lock ? 'Continue' : 'Save', busy, onPress: save }}
       onDismiss={onDismiss}
     >
       <Text color="inkSoft">Your limits need the P&L of each win or loss today.</Text>
@@ -48,8 +71,7 @@ export function AmountsDialog({ missing, lock, busy, error, onSave, onDismiss }:
           onChangeText={field.onChange}
         />
       ))}
-      {!!error && <Notice kind="error" message={error} />}
-      {lock && <RulesLockWarning lock={lock} />}
+      {failure}
     </Dialog>
   );
 }

@@ -2,7 +2,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import { capitalised, RULE_KEYS, ruleTitle, ruleValue } from '@/domain/forms/ruleGroups';
+import { RULE_KEYS, ruleTitle, ruleValue } from '@/domain/forms/ruleGroups';
 import { savedLimits } from '@/domain/lock/ledger';
 import { useRegion, useSession } from '@/store/useOverview';
 
@@ -31,7 +31,7 @@ export function ProposedChanges({ fields }: { fields: LimitFields }) {
             icon={waits ? 'calendar-arrow-right' : 'arrow-right'}
             iconTone={waits ? 'caution' : 'brand'}
             title={ruleTitle(key)}
-            subtitle={`${capitalised(from)} becomes ${to}, ${waits ? `from ${fields.meanwhile?.until}` : 'at once'}`}
+            subtitle={`From ${from} to ${to}, starting ${waits ? fields.meanwhile?.until : 'now'}`}
           />
         ))}
       </RowGroup>

@@ -1,6 +1,7 @@
 import {
   createNativeStackNavigator,
   type NativeStackNavigationProp,
+  type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect, useRef } from 'react';
 
@@ -15,6 +16,7 @@ import { PausesPage } from './PausesPage';
 import { StrictPage } from './StrictPage';
 
 type Routes = { FirstPage: undefined; RuleGroup: { group: GroupName } };
+type At<Route extends keyof Routes> = NativeStackScreenProps<Routes, Route>;
 
 /** Shows a group's page, or with null the first page. */
 export type TurnTo = (group: GroupName | null) => void;
@@ -29,7 +31,7 @@ const PAGES: Record<GroupName, ComponentType<PageProps>> = {
 };
 
 const turnWith =
-  (navigation: NativeStackNavigationProp<Routes>): TurnTo =>
+  (navigation: Pick<NativeStackNavigationProp<Routes>, 'navigate' | 'popTo'>): TurnTo =>
   (group) =>
     group ? navigation.navigate('RuleGroup', { group }) : navigation.popTo('FirstPage');
 
@@ -71,9 +73,13 @@ export function RulePages({ fields, firstPage, frameOf }: Props) {
   return (
     <>
       <Navigator screenOptions={{ headerShown: false }}>
-        <Screen name="FirstPage">{({ navigation }) => firstPage(turnWith(navigation))}</Screen>
+        <Screen name="FirstPage">
+          {({ navigation }: At<'FirstPage'>) => firstPage(turnWith(navigation))}
+        </Screen>
         <Screen name="RuleGroup">
-          {({ navigation, route }) => groupPage(route.params.group, turnWith(navigation))}
+          {({ navigation, route }: At<'RuleGroup'>) =>
+            groupPage(route.params.group, turnWith(navigation))
+          }
         </Screen>
       </Navigator>
       {alertsDialog}

@@ -61,7 +61,7 @@ export function useRulesForm(proposed: Partial<ClosingLimits> | undefined) {
     setTraderType: (type: TraderType) => void setFieldValue('traderType', type),
     /** Gives the change to save, or shows the errors and gives null. */
     async submit(): Promise<RulesChange | null> {
-      const change: RulesChange | undefined = await form.submitForm();
+      const change = (await form.submitForm()) as RulesChange | undefined;
       return change ? { ...change, amounts } : null;
     },
     startAgainFrom: (stored: Ledger) => form.resetForm({ values: rulesFormValues(stored, region) }),

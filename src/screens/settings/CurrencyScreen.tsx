@@ -35,7 +35,7 @@ export function CurrencyScreen({ navigation }: StackProps<'Currency'>) {
     <>
       {!short && (
         <Text variant="caption" color="inkSoft">
-          The one that your account is kept in. Nothing is converted.
+          Your account’s currency. Nothing is converted.
         </Text>
       )}
       <SearchField label="Search by name or code" value={typed} onChangeText={setTyped} />
