@@ -14,7 +14,7 @@ export async function previewFile(
   monitor = UNWATCHED,
 ) {
   phone.documents.alwaysChoose(bytes);
-  const remembered = (await chooseFile(runner, monitor))!;
+  const remembered = await chooseFile(runner, monitor);
   const chosen = { ...remembered, answers: { ...remembered.answers, ...answers } };
   const reading = await readChosen(runner, chosen, monitor);
   if ('question' in reading) throw new Refusal(`The file needs its ${reading.question.about}.`);

@@ -10,6 +10,7 @@ import { formatAmount } from '@/domain/money/amount';
 import { formatDay } from '@/domain/review/dateWords';
 import { formatTime } from '@/domain/time/words';
 import { DIRECTION_LOOKS } from '@/features/shared/tradeLooks';
+import { marksOf } from '@/features/shared/tradeMarks';
 import { useRegion, useSession } from '@/store/useOverview';
 
 import { ListStep } from './ListStep';
@@ -54,11 +55,6 @@ const WORDS: Record<Outcome, { title: string; explanation: string }> = {
 
 const UPDATED: LineMark = { label: 'Updated', tone: 'brand' };
 
-function markOf({ afterClose, notLogged }: Trade): LineMark | null {
-  if (afterClose) return { label: 'After close', tone: 'caution' };
-  return notLogged ? { label: 'Not logged', tone: 'neutral' } : null;
-}
-
 const newestFirst = <Item,>(items: Item[]) => [...items].reverse();
 
 interface Props {
@@ -84,7 +80,7 @@ export function OutcomeList({ outcome, file: { preview, reading }, onBack }: Pro
         <ListStep
           {...step}
           items={newestFirst(preview.added)}
-          renderRow={(trade) => <TradeLine trade={trade} mark={markOf(trade)} />}
+          renderRow={(trade) => <TradeLine trade={trade} mark={marksOf(trade, today)[0]} />}
         />
       );
     case 'pairs':

@@ -38,7 +38,7 @@ export function TradeLine({ trade, mark }: Props) {
       trailing={
         <Stack gap="xxs" align={cramped ? 'flex-start' : 'flex-end'}>
           <AmountText amount={trade.pnl} />
-          {mark && <Badge small {...mark} />}
+          {mark && <Badge small label={mark.label} tone={mark.tone} />}
         </Stack>
       }
     />

@@ -60,24 +60,28 @@ export async function readForImport(
 ): Promise<JournalPart> {
   const read = <Found>(ids: string[], query: (ids: string[]) => Promise<Found[]>, at: number) =>
     readInPieces(ids, IDS_A_READ, query, partOf(report, at, at + 0.15));
+  const each = <Item>(items: Item[], at: number, visit: (item: Item) => void) =>
+    paced(eachOf(items, visit), partOf(report, at, at));
+
   const keys: string[] = [];
   const dayNumbers = new Set<number>();
-  const listing = eachOf(fileTrades, ({ rows }) => {
+  await each(fileTrades, 0, ({ rows }) => {
     for (const { key, closedAt } of rows) {
       keys.push(key);
       dayNumbers.add(dayNumberAt(closedAt));
     }
   });
-  await paced(listing, partOf(report, 0, 0));
 
-  const holders = new Set(await read(keys, repository.readHoldersOf, 0));
+  const holders = new Set<string>();
+  await each(await read(keys, repository.readHoldersOf, 0), 0.15, (id) => holders.add(id));
   const knownRows = await read([...holders], repository.readImportedRows, 0.15);
-  knownRows.forEach(({ closedAt }) => dayNumbers.add(dayNumberAt(closedAt)));
+  await each(knownRows, 0.3, ({ closedAt }) => dayNumbers.add(dayNumberAt(closedAt)));
   const dates = await read([...holders], repository.readDatesOf, 0.3);
   dates.forEach((date) => dayNumbers.add(dayNumberOf(date)));
 
   const { days, trades } = await readAround(repository, dayNumbers, partOf(report, 0.45, 0.85));
-  const others = trades.filter(({ id }) => !holders.has(id)).map(({ id }) => id);
+  const others: string[] = [];
+  await each(trades, 0.85, ({ id }) => holders.has(id) || others.push(id));
   const otherRows = await read(others, repository.readImportedRows, 0.85);
   return { days, trades, rows: knownRows.concat(otherRows) };
 }
