@@ -23,12 +23,9 @@ it(
       for (const name of [/^Backup and export/, /^Restore a backup/, 'Replace']) {
         if (!screen.queryByText(DAMAGED)) await app.press(name);
       }
-      // A page that holds nothing is no damage, and that restore has gone through.
-      if (!screen.queryByText('Backup restored')) {
-        expectText(/^Details: .*(malformed|not a database)/);
-        await app.press('Restore a backup');
-        await app.press('Restore');
-      }
+      expectText(/^Details: .*(malformed|not a database)/);
+      await app.press('Restore a backup');
+      await app.press('Restore');
 
       await app.press('Journal', 'tab');
       expectText('first');
