@@ -195,7 +195,8 @@ it('changes nothing if the backup is declined or refused', async () => {
 
 it('sweeps no screenshot for an emptied file, at this start or the next', async () => {
   const { phone, play, openApp } = await traderWithJournal();
-  for (const name of Object.keys(phone.service.files)) delete phone.service.files[name];
+  for (const name of Object.keys(phone.service.files))
+    Reflect.deleteProperty(phone.service.files, name);
   phone.database.load(new Uint8Array());
   for (const start of [1, 2]) {
     await sweepScreenshots(openApp());
