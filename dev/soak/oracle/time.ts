@@ -56,7 +56,7 @@ export function settle(model) {
     enter(model, dayByClock(model));
   }
 
-  if (wasApart || model.phone.service !== 'running') user.today.isStored = true;
+  if (wasApart) user.today.isStored = true;
   user.today.wasOff ||= accessOf(model) === 'dayOff';
   if (isStrict(model) || user.today.wasOff) fixToday(model);
   keepApps(model);

@@ -10,6 +10,7 @@ export function judgeBlocker(model, length: number, silentFor = 0) {
   const { user, phone } = model;
   if (phone.service === 'running') return;
   const access = accessOf(model);
+  if (silentFor < JUDGED_FOR || isStrict(model)) user.today.isStored = true;
   const marks = silentFor < JUDGED_FOR ? user.today.marks : user.today.possibleMarks;
   if (phone.service === 'off' && isStrict(model) && access !== 'usable') {
     marks.add('switchedOff');
