@@ -83,6 +83,12 @@ export async function fillEveryTable() {
     enabled: true,
     notificationIds: ['open-1', 'open-5'],
   });
+  const { ruleId, label } = (await repository.readChecklist('2027-01-11')).at(-1);
+  await repository.saveWrapUp({
+    sessionDate: '2027-01-11',
+    answers: [{ ruleId, label, wasKept: false }],
+    forTomorrow: 'Stop first, then the entry.',
+  });
   return { phone, repository };
 }
 

@@ -3,7 +3,7 @@ import type { ChecklistItem, DayDate } from '@/domain/model';
 import { NO_FILTER } from '@/domain/review/journalFilter';
 
 import type { ArchiveStore } from '../repository';
-import type { Connection, Statement } from './connection';
+import type { Connection } from './connection';
 import { historyReader } from './historyReader';
 import { journalReader } from './journalReader';
 import { DELETE_EVERY_RECORD, updateSync } from './ledgerStore';
