@@ -17,7 +17,8 @@ export default defineConfig({
   outputDir: `test-results/${port}`,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  fullyParallel: true,
+  workers: '50%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {

@@ -9,7 +9,7 @@ const TALLEST = 1800;
 type View = Display & { unrolled?: boolean };
 
 /** The text size is fixed when the phone starts, so each has a walk of its own. */
-export const PASSES: { textScale: number; views: Record<string, View> }[] = [
+const PASSES: { textScale: number; views: Record<string, View> }[] = [
   {
     textScale: 1,
     views: {
@@ -28,6 +28,15 @@ export const PASSES: { textScale: number; views: Record<string, View> }[] = [
     },
   },
 ];
+
+/** The passes that have one of these views; with no names, every view. */
+export const passesFor = (names?: string[]) =>
+  PASSES.map(({ textScale, views }) => ({
+    textScale,
+    views: Object.fromEntries(
+      Object.entries(views).filter(([name]) => names?.includes(name) ?? true),
+    ),
+  })).filter(({ views }) => Object.keys(views).length > 0);
 
 function heightOutOfView() {
   const scrollers = [...document.querySelectorAll('div')].filter(

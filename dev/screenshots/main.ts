@@ -5,15 +5,19 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 
 import browserTests from '../../playwright.config';
-import { capture, FOLDER, PASSES } from './capture';
-import { STRIP, writeStrip } from './strip';
+import { capture, FOLDER, passesFor } from './capture';
+import { STRIP_FOLDER, writeStrips } from './strip';
 import { USUAL } from './tour';
 import { toursTo } from './tours';
 
-// npm run screenshots -- [part of a scene's name]... [--strip] [--port of a running preview]
+// npm run screenshots -- [part of a scene's name]... [--view NAME]... [--strip] [--port PORT]
 const { values, positionals: names } = parseArgs({
   allowPositionals: true,
-  options: { strip: { type: 'boolean' }, port: { type: 'string' } },
+  options: {
+    strip: { type: 'boolean' },
+    port: { type: 'string' },
+    view: { type: 'string', multiple: true },
+  },
 });
 const isWanted = (scene: string) =>
   names.length === 0 || names.some((name) => scene.includes(name));
@@ -33,7 +37,9 @@ async function startPreview() {
 
 async function writeScreenshots(newPage) {
   if (names.length === 0) rmSync(FOLDER, { recursive: true, force: true });
-  const walks = toursTo(isWanted).flatMap((tour) => PASSES.map((pass) => ({ tour, pass })));
+  const walks = toursTo(isWanted).flatMap((tour) =>
+    passesFor(values.view).map((pass) => ({ tour, pass })),
+  );
   const queue = walks.values();
 
   async function work() {
@@ -56,8 +62,8 @@ async function main() {
   const newPage = () => browser.newPage({ baseURL, viewport: USUAL });
   try {
     await writeScreenshots(newPage);
-    if (values.strip) await writeStrip(newPage);
-    console.log(`See ${FOLDER}/${values.strip ? ` and ${STRIP}` : ''}`);
+    if (values.strip) await writeStrips(newPage);
+    console.log(`See ${FOLDER}/${values.strip ? ` and ${STRIP_FOLDER}` : ''}`);
   } finally {
     await browser.close();
     await server?.close();

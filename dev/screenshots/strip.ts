@@ -5,13 +5,19 @@ import { lightTheme } from '@/theme/themes';
 import { showOn, USUAL, walk } from './tour';
 import { toursTo } from './tours';
 
-export const STRIP = 'docs/images/screens.png';
-const SCENES = ['checklist', 'home-open', 'home-closed', 'overlay', 'history'];
+export const STRIP_FOLDER = 'docs/images';
+
+const STRIPS = {
+  screens: ['checklist', 'home-open', 'home-closed', 'overlay', 'insights'],
+  day: ['checklist', 'home-open', 'home-paused', 'overlay-prompt'],
+  review: ['journal-tagged', 'import-preview', 'insights', 'try-rule'],
+};
+const SCENES = Object.values(STRIPS).flat();
 const DISPLAY = { ...USUAL, height: 880, scheme: 'light' } as const;
 const WITHOUT_SIMULATOR = '[aria-label="Simulator controls"] { visibility: hidden }';
 
-/** Lays the README's pictures side by side on a page, and takes a picture of that. */
-export async function writeStrip(newPage: () => Promise<Page>) {
+/** Lays the manual's pictures side by side on a page, and takes a picture of that. */
+export async function writeStrips(newPage: () => Promise<Page>) {
   const pictures = new Map<string, Buffer>();
   for (const tour of toursTo((scene) => SCENES.includes(scene))) {
     const page = await newPage();
@@ -24,13 +30,17 @@ export async function writeStrip(newPage: () => Promise<Page>) {
   }
 
   const page = await newPage();
-  await page.setContent(`
-    <!doctype html>
-    <style>
-      body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 4px }
-      img { width: ${DISPLAY.width}px; border-radius: 32px; outline: 1px solid ${lightTheme.colors.outline} }
-    </style>
-    ${SCENES.map((scene) => `<img src="data:image/png;base64,${pictures.get(scene).toString('base64')}">`).join('')}
-  `);
-  await page.locator('body').screenshot({ path: STRIP, omitBackground: true });
+  for (const [name, scenes] of Object.entries(STRIPS)) {
+    await page.setContent(`
+      <!doctype html>
+      <style>
+        body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 4px }
+        img { width: ${DISPLAY.width}px; border-radius: 32px; outline: 1px solid ${lightTheme.colors.outline} }
+      </style>
+      ${scenes.map((scene) => `<img src="data:image/png;base64,${pictures.get(scene).toString('base64')}">`).join('')}
+    `);
+    await page
+      .locator('body')
+      .screenshot({ path: `${STRIP_FOLDER}/${name}.png`, omitBackground: true });
+  }
 }
