@@ -38,7 +38,7 @@ export const extremes: Tour = {
         { do: 'launch', app: APP.packageId },
       ),
     ),
-    scene('longest-journal', /^Long\s· /, (t) => t.press('Journal', 'tab')),
+    scene('longest-journal', /^Long\s·\s/, (t) => t.press('Journal', 'tab')),
     scene('longest-trade', 'Waited for the retest', (t) => t.press(/, Long, /)),
     scene('longest-trade-edit', '1000 / 1000', (t) => t.press('Edit trade')),
     scene('longest-history', 'Win rate', async (t) => {

@@ -1,6 +1,6 @@
 import { scene, type Tour } from '../tour';
 import type { Trader } from '../trader';
-import { at } from './steps';
+import { at, openMetaTrader } from './steps';
 
 async function fillInTrade(t: Trader, [instrument, direction, result, pnl, chart]: string[]) {
   await t.type('Instrument', instrument);
@@ -10,11 +10,6 @@ async function fillInTrade(t: Trader, [instrument, direction, result, pnl, chart
   await t.press('Add screenshots');
   await t.press(new RegExp(`^${chart},`), 'checkbox');
   await t.press('Add');
-}
-
-async function openMetaTrader(t: Trader) {
-  await t.press('Launcher');
-  await t.press('MetaTrader 5');
 }
 
 async function tick(t: Trader, ...items: RegExp[]) {

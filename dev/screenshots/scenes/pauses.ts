@@ -1,6 +1,6 @@
 import { TRADINGVIEW } from '../../../test/phone/apps';
 import { scene, type Tour } from '../tour';
-import { at, CHECKLIST, LOSS, onboard, OPEN_METATRADER, WIN } from './steps';
+import { at, CHECKLIST, LOSS, onboard, OPEN_METATRADER, openMetaTrader, WIN } from './steps';
 
 const SCALPER = {
   maxTrades: 12,
@@ -23,10 +23,11 @@ export const pauses: Tour = {
       await t.press('Complete checklist to unlock');
     }),
     scene('home-before-hours', 'Not time yet', (t) => t.play(CHECKLIST)),
-    scene('home-back-to-broker', 'Back to MetaTrader 5', async (t) => {
+    scene('overlay-prompt', 'Nothing new', async (t) => {
       await t.play(at('09:35'), OPEN_METATRADER, { do: 'home' }, at('10:04'));
-      await t.press('Launcher');
-      await t.press('MetaTrader 5');
+      await openMetaTrader(t);
+    }),
+    scene('home-back-to-broker', 'Back to MetaTrader 5', async (t) => {
       await t.press('Log a trade');
       await t.type('Instrument', 'NQ');
       await t.press('Win', 'radio');
@@ -39,6 +40,7 @@ export const pauses: Tour = {
     }),
     scene('break-sheet-time-off', 'Back on', (t) => t.press(/^Time off/, 'radio')),
     scene('home-paused', '00:10:21', (t) => t.play(LOSS, LOSS, at('10:46:39'))),
+    scene('overlay-paused', 'MetaTrader 5 is paused', openMetaTrader),
     scene('home-time-off-follows', 'Time off follows.', (t) =>
       t.play({ do: 'timeOff', until: '2027-01-11' }, at('19:12:40')),
     ),
@@ -46,6 +48,10 @@ export const pauses: Tour = {
       t.play({ do: 'wait', until: '2027-01-09T10:18:30-05:00' }),
     ),
     scene('break-sheet-longer', 'Take time off', (t) => t.press('Time off')),
+    scene('overlay-day-off', 'MetaTrader 5 is locked', async (t) => {
+      await t.restart();
+      await openMetaTrader(t);
+    }),
   ],
 };
 

@@ -1,5 +1,6 @@
 import { METATRADER, TRADINGVIEW } from '../../../test/phone/apps';
 import type { Step } from '../../replay/caseFile';
+import type { Trader } from '../trader';
 
 export const onboard = (settings = {}): Step => ({
   do: 'onboard',
@@ -15,3 +16,8 @@ export const CHECKLIST: Step = { do: 'checklist' };
 export const WIN: Step = { do: 'trade', result: 'win', pnl: '240' };
 export const LOSS: Step = { do: 'trade', result: 'loss', pnl: '85.50' };
 export const OPEN_METATRADER: Step = { do: 'launch', app: METATRADER };
+
+export async function openMetaTrader(t: Trader) {
+  await t.press('Launcher');
+  await t.press('MetaTrader 5');
+}
