@@ -22,6 +22,8 @@ const timeOff = move(2, 'timeOff', { daysOn: fc.constantFrom(1, 2, 2, 3, 14, 0, 
 const openAndTrade = move(10, 'openAndTrade', some.outcome);
 const look = fc.oneof(move(12, 'home'), launch);
 const protect = move(2, 'protect', { apps: fc.subarray(some.APPS) });
+const whileAhead = fc.oneof(launch, move(4, 'home'), move(2, 'checklist'), move(2, 'openAndEnd'));
+const putClockRight = fc.record({ do: fc.constant('setClock'), time: some.trueTime });
 
 const clockMoves = [
   move(9, 'home'),
@@ -29,6 +31,10 @@ const clockMoves = [
   move(10, 'wait', { time: some.later }),
   move(10, 'setClock', { time: some.anyTime }),
   move(4, 'setClock', { time: some.beforeToday, next: look }),
+  move(3, 'setClock', {
+    time: some.daysAhead,
+    next: fc.tuple(whileAhead, whileAhead, putClockRight),
+  }),
   move(2, 'setZone', { zone: some.zone }),
   move(3, 'service'),
   move(2, 'stall', {

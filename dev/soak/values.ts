@@ -90,11 +90,13 @@ export const later = fc.oneof(
 );
 export const correction = fromNow(fc.constantFrom(-2 * SECOND, -2 * MINUTE, 3 * MINUTE));
 export const beforeToday = fc.record({ base: fc.constant('from'), offset: halfHours(-50, -0.5) });
+export const trueTime = fc.constant({ base: 'trueTime', offset: 0 });
+export const daysAhead = fromNow(fc.constantFrom(DAY, DAY, 3 * DAY, 400 * DAY));
 export const anyTime = fc.oneof(
   fromNow(halfHours(-12, 12)),
   fromNow(halfHours(-50, 50)),
   near('from', 'until'),
-  fc.constant({ base: 'trueTime', offset: 0 }),
+  trueTime,
   correction,
   fromNow(fc.constantFrom(DAY, -DAY, DAY, -DAY, 400 * DAY, -400 * DAY)),
 );
