@@ -1,10 +1,8 @@
-import { Damage } from '@/domain/damage';
 import { isDiskFull } from '@/domain/failure';
 
 import type { Repository } from '../repository';
 import { archiveStore } from './archiveStore';
 import { connect, type Connection } from './connection';
-import { asDamage, watchFailures } from './damage';
 import { historyReader } from './historyReader';
 import { importStore } from './importStore';
 import { journalReader } from './journalReader';
@@ -19,8 +17,6 @@ import { totalsReader } from './totalsReader';
 interface Hooks {
   /** Runs a write, and may make room for it. */
   withRoom<T>(write: () => Promise<T>): Promise<T>;
-  /** Hears of damage wherever it is met, just before that call rejects with it. */
-  onDamage(damage: Damage): void;
   /** Can refuse a database that was never saved to, by rejecting. */
   onBlank?(): Promise<void>;
 }
@@ -61,22 +57,16 @@ async function bringUpToDate(file: Connection, { withRoom }: Hooks): Promise<Con
 }
 
 export async function openRepository(name: string, hooks: Hooks): Promise<OpenRepository> {
-  function rethrow(failure: unknown): never {
-    const error = asDamage(failure);
-    if (error instanceof Damage) hooks.onDamage(error);
-    throw error;
-  }
-
-  const file = await hooks.withRoom(() => connect(name)).catch(rethrow);
+  const file = await hooks.withRoom(() => connect(name));
   try {
     const isNew = (await readFormat(file)) === 0;
     if (isNew) await hooks.onBlank?.();
     const connection = await bringUpToDate(file, hooks);
     if (!isNew && (await connection.query(IF_BLANK)).length > 0) await hooks.onBlank?.();
-    const repository = watchFailures(repositoryOn(connection), rethrow);
+    const repository = repositoryOn(connection);
     return { repository, isReadOnly: connection !== file, close: file.close };
   } catch (error) {
     await file.close();
-    return rethrow(error);
+    throw error;
   }
 }

@@ -1,4 +1,5 @@
 import type { Repository } from '@/db/repository';
+import { asDamage, watchFailures } from '@/db/sqlite/damage';
 import { type OpenRepository, openRepository } from '@/db/sqlite/openRepository';
 import type { Device } from '@/device/device';
 import { Damage } from '@/domain/damage';
@@ -14,6 +15,10 @@ async function refuseIfUsedBefore({ blocker, screenshots }: Device): Promise<voi
   if (wasUsed) throw new Damage('The database file is missing or empty.');
 }
 
+// By device: the screens and a background event each have a runner, but SQLite's library gives them
+// one connection, which must be migrated once and not closed under the other.
+const openings = new WeakMap<Device, Promise<OpenRepository>>();
+
 /** The runner's hold on the database. Once damage is met, nothing reaches it until that is settled. */
 export function createDatabase(
   name: string,
@@ -22,29 +27,38 @@ export function createDatabase(
   onDamage: () => void,
 ) {
   const { storage } = device;
-  let opening: Promise<OpenRepository> | null = null;
   let damage: Damage | null = null;
   /** The most free room that a migration has been tried with. */
   let roomTried: number | null = null;
 
-  function noteDamage(found: Damage) {
-    if (damage) return;
-    damage = found;
-    onDamage();
+  function noteAndRethrow(failure: unknown): never {
+    const error = asDamage(failure);
+    if (error instanceof Damage && !damage) {
+      damage = error;
+      onDamage();
+    }
+    throw error;
   }
 
-  function open() {
-    if (damage) return Promise.reject(damage);
-    const hooks = { withRoom, onDamage: noteDamage, onBlank: () => refuseIfUsedBefore(device) };
-    return (opening ??= openRepository(name, hooks).catch((error: unknown) => {
-      opening = null;
-      throw error;
-    }));
+  const watched = (opening: Promise<OpenRepository>) =>
+    opening.then(
+      (opened) => ({ ...opened, repository: watchFailures(opened.repository, noteAndRethrow) }),
+      noteAndRethrow,
+    );
+
+  function startOpening() {
+    const opening = openRepository(name, { withRoom, onBlank: () => refuseIfUsedBefore(device) });
+    openings.set(device, opening);
+    opening.catch(() => openings.delete(device));
+    return opening;
   }
+
+  const open = () =>
+    damage ? Promise.reject(damage) : watched(openings.get(device) ?? startOpening());
 
   async function close() {
-    await (await opening?.catch(() => null))?.close();
-    opening = null;
+    await (await openings.get(device)?.catch(() => null))?.close();
+    openings.delete(device);
   }
 
   return {
@@ -71,7 +85,7 @@ export function createDatabase(
       await close();
       await withRoom(() => storage.setDatabaseAside(name, folder));
       await withRoom(() => storage.setScreenshotsAside(folder));
-      const blank = await openRepository(name, { withRoom, onDamage: noteDamage });
+      const blank = await watched(openRepository(name, { withRoom }));
       await fill(blank.repository).finally(blank.close);
       damage = null;
     },
