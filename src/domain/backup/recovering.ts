@@ -12,7 +12,7 @@ import {
 import { addApps } from '../lock/protectedApps';
 import type { AppChoice, DayDate, DaySession, Screenshot } from '../model';
 import { tallyOf } from '../money/tally';
-import { byDate } from '../time/dates';
+import { addDays, byDate } from '../time/dates';
 import { DAY, MINUTE } from '../time/units';
 import type { BackupDay } from './records';
 
@@ -26,23 +26,28 @@ export function closeAsPrecaution<T extends Calendar>(calendar: T, phoneZone: st
   });
 }
 
-/** Days from another reset or zone can overlap the day in force, and then give way to it. */
-function withoutOverlaps(calendar: Calendar): Calendar {
+const meets = (day: DaySession, next: DaySession) => addDays(day.date, 1) === next.date;
+
+/**
+ * Days from another reset or zone give way to the day in force. No time is left between two dates
+ * in a row, since a trade made then would have no day.
+ */
+function fittedTogether(calendar: Calendar): Calendar {
   const today = dayInForce(calendar);
   const sorted = [...calendar.days].sort(byDate);
   const earlier = sorted.filter((day) => day.date < today.date).reverse();
   const days = [today];
-  let { startsAt: first, endsAt: last } = today;
+  let [first, last] = [today, today];
   for (const day of earlier) {
-    const endsAt = Math.min(day.endsAt, first);
-    first = Math.min(day.startsAt, endsAt - MINUTE);
-    days.push({ ...day, startsAt: first, endsAt });
+    const endsAt = meets(day, first) ? first.startsAt : Math.min(day.endsAt, first.startsAt);
+    first = { ...day, startsAt: Math.min(day.startsAt, endsAt - MINUTE), endsAt };
+    days.push(first);
   }
   days.reverse();
   for (const day of sorted.slice(days.length)) {
-    const startsAt = Math.max(day.startsAt, last);
-    last = Math.max(day.endsAt, startsAt + MINUTE);
-    days.push({ ...day, startsAt, endsAt: last });
+    const startsAt = meets(last, day) ? last.endsAt : Math.max(day.startsAt, last.endsAt);
+    last = { ...day, startsAt, endsAt: Math.max(day.endsAt, startsAt + MINUTE) };
+    days.push(last);
   }
   return { ...calendar, days };
 }
@@ -51,7 +56,7 @@ function withoutOverlaps(calendar: Calendar): Calendar {
 export function closeForADay(calendar: Calendar, apps: AppChoice[], phoneZone: string): Calendar {
   const closed = closeAsPrecaution(addApps(calendar, apps), phoneZone);
   const endsAt = Math.max(dayInForce(closed).endsAt, closed.checkpoint.now + DAY);
-  return withoutOverlaps(withToday(closed, { endsAt }));
+  return fittedTogether(withToday(closed, { endsAt }));
 }
 
 /** What can stand without the database. `wholeDates` are the days whose trades are all there. */
@@ -111,7 +116,7 @@ export function createOverlay(survivor: Ledger) {
     /** After the last part: the survivor's own records, and the calendar of them all. */
     finish() {
       const records = listed(survivor.days.map(ownRecord));
-      return { records, calendar: withoutOverlaps({ ...survivor, days }) };
+      return { records, calendar: fittedTogether({ ...survivor, days }) };
     },
   };
 }

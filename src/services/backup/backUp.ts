@@ -21,7 +21,7 @@ import { CATCH_UP } from '../command';
 import type { Runner } from '../runner';
 import { closing, eachChunk } from './files';
 import type { Monitor } from './monitor';
-import { readEveryDay } from './journalSize';
+import { recordsInForce } from './recordsInForce';
 import { saveDocument } from './saveDocument';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
@@ -43,7 +43,8 @@ const addRecords = (runner: Runner, addJson: AddJson, monitor: Monitor) =>
     const { session } = await run(CATCH_UP);
     if (!session) throw new Refusal('There is nothing to back up yet.');
     const repository = await runner.repository();
-    const parts = planParts(await readEveryDay(runner));
+    const journal = await recordsInForce(runner, session.today.day);
+    const parts = planParts(journal.days);
     const steps = parts.length + (await repository.countScreenshots());
     refusePastLimits({ entries: steps });
 
@@ -54,7 +55,7 @@ const addRecords = (runner: Runner, addJson: AddJson, monitor: Monitor) =>
     for (const [index, range] of parts.entries()) {
       monitor.advance(index, steps);
       const path = journalPath(index + 1);
-      const records = checked(journalPartSchema, await repository.readBackupDays(range), path);
+      const records = checked(journalPartSchema, await journal.read(range), path);
       records.forEach(audit.add);
       await addJson(path, records);
     }
