@@ -31,14 +31,16 @@ function storedTrade(ledger: Ledger, id: string): Trade {
 }
 
 /** How a trade joins a day: today's is logged, and an earlier one's is a journal entry. */
-function joining(ledger: Ledger, date: DayDate, at: Instant) {
+function joining(ledger: Ledger, date: DayDate, at: Instant, old: Trade | undefined) {
+  const day = dayOn(ledger, date);
   const isToday = date === ledger.checkpoint.date;
   if (isToday) refuseUnlessAllowed(ledger, 'logTrade');
   return {
     sessionDate: date,
     position: nextPosition(ledger, date),
     addedLater: !isToday,
-    afterClose: isToday ? !termsOf(ledger).inSession : wasAfterClose(dayOn(ledger, date), at),
+    notLogged: !!old?.notLogged && day.checklistCompletedAt !== null,
+    afterClose: isToday ? !termsOf(ledger).inSession : wasAfterClose(day, at),
   };
 }
 
@@ -58,12 +60,15 @@ export function withEntry(
     : { days: stored.days, date: old?.sessionDate ?? stored.checkpoint.date };
   const ledger = { ...stored, days };
   const loggedAt = at ?? old?.loggedAt ?? now;
-  const fresh = { openedAt: null, notLogged: false, screenshots: [] };
+  // The broker's opening time says nothing of a trade that the trader has put elsewhere.
+  const openedAt = old && !isTimed ? old.openedAt : null;
   const placed =
-    old?.sessionDate === date ? old : { ...fresh, ...old, ...joining(ledger, date, loggedAt) };
+    old?.sessionDate === date
+      ? old
+      : { screenshots: [], ...old, ...joining(ledger, date, loggedAt, old) };
   return changeTrades(
     ledger,
-    { saved: [{ ...placed, ...entry, loggedAt, updatedAt: now }] },
+    { saved: [{ ...placed, ...entry, loggedAt, openedAt, updatedAt: now }] },
     region.zone,
   );
 }

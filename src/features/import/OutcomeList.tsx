@@ -24,7 +24,7 @@ const WORDS: Record<Outcome, { title: string; explanation: string }> = {
   pairs: {
     title: 'Trades you logged',
     explanation:
-      'Each takes the file’s amount and times. Untick a pair that is two different trades, and both are kept.',
+      'Each takes the file’s amount and times, unless it has a broker’s. Untick a pair that is two different trades, and both are kept.',
   },
   known: {
     title: 'Already there',

@@ -10,10 +10,12 @@ import { Refusal } from '@/domain/refusal';
 import { commitStaged } from '../backup/commitStaged';
 import type { Monitor } from '../backup/monitor';
 import { withScratch } from '../backup/scratch';
+import { noAnswer } from '../backup/swapIn';
 import { CATCH_UP } from '../command';
 import type { Overview } from '../overview';
 import type { Runner } from '../runner';
 import { createPublisher } from '../runner/publish';
+import { spareOf } from '../runner/spare';
 import { partOf, type Report, reportTo } from './pace';
 
 interface Moment {
@@ -105,16 +107,20 @@ export const revise = <Plan>(
       ) {
         throw new Refusal('Your day has changed since the preview. Look it over and try again.');
       }
+      const hasBridge = overview.health !== 'unreachable';
+      if (lock && !hasBridge) throw noAnswer();
       await stage(repository, revision.bulk, partOf(report, 0.3, 1));
       monitor.finish();
 
       const sync = await repository.readSync();
       const before = { ...sync, ledger };
       const after = { ...sync, ledger: revised, revision: sync.revision + 1 };
-      const hasBridge = overview.health !== 'unreachable';
-      const publisher = createPublisher(runner.device.blocker, before, overview.region, hasBridge);
+      const { blocker } = runner.device;
+      const publisher = createPublisher(blocker, before, overview.region, hasBridge);
       await commitStaged(repository, run, async () => {
         await publisher.beforeSaving(after);
+        // Its revision is not ahead, so this spare counts only if the write damages the database.
+        if (lock) await blocker.writeSpare(JSON.stringify(spareOf(before, { ...after, ...sync })));
         await repository.saveWithStaged(before, after, revision.lastImport);
       });
       return plan;

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { wasAfterClose } from '../../lock/tradeChanges';
 import type { DaySession, Trade } from '../../model';
 import type { FileTrade, TradeFigures } from '../fileTrade';
@@ -47,6 +49,18 @@ export const pairedTrade = (draft: Draft, logged: Trade, imported: FileTrade): T
   afterClose: logged.afterClose || openedAfterClose(draft.days.on(logged.sessionDate), imported),
   updatedAt: draft.now,
 });
+
+/** Our own export pairs the other way round: the broker's figures stay, and gain the trader's words. */
+export function describedTrade(draft: Draft, brokers: Trade, exported: FileTrade): Trade {
+  const trade = {
+    ...brokers,
+    result: exported.result === 'breakeven' ? exported.result : brokers.result,
+    note: brokers.note ?? exported.note,
+    tags: brokers.tags.length > 0 ? brokers.tags : exported.tags,
+    notLogged: brokers.notLogged && exported.notLogged,
+  };
+  return isEqual(trade, brokers) ? brokers : { ...trade, updatedAt: draft.now };
+}
 
 function retimed(draft: Draft, trade: Trade, figures: TradeFigures): Trade {
   const day = draft.days.at(figures.closedAt);

@@ -16,7 +16,7 @@ const comparable = <T extends { instrument: string; pnl: Amount | null }>(trade:
 
 type Comparable<T extends Trade | FileTrade> = ReturnType<typeof comparable<T>>;
 
-function candidate(own: Comparable<Trade>, theirs: Comparable<FileTrade>) {
+function candidate(own: Comparable<Trade>, theirs: Comparable<FileTrade>, isBrokers: boolean) {
   const [logged, imported] = [own.trade, theirs.trade];
   if (logged.direction !== imported.direction) return null;
 
@@ -27,24 +27,31 @@ function candidate(own: Comparable<Trade>, theirs: Comparable<FileTrade>) {
     own.name !== '' &&
     theirs.name !== '' &&
     (own.name.startsWith(theirs.name) || theirs.name.startsWith(own.name));
+  const isCalledBreakeven =
+    logged.result === 'breakeven' || (isBrokers && imported.result === 'breakeven');
   const fits =
     logged.result === imported.result
       ? isSameInstrument || isNearInAmount
-      : isSameInstrument && logged.result === 'breakeven';
+      : isSameInstrument && isCalledBreakeven;
   const timeGap = Math.abs(logged.loggedAt - imported.closedAt);
   return fits ? { logged, imported, amountGap, timeGap } : null;
 }
 
 /** Pairs one day's trades: the closest amounts first, then the closest times. */
-export function* pairUp(logged: Trade[], imported: FileTrade[]): Work<Map<FileTrade, Trade>> {
+export function* pairUp(
+  logged: Trade[],
+  imported: FileTrade[],
+  isBrokers: (trade: Trade) => boolean,
+): Work<Map<FileTrade, Trade>> {
   const pairs = new Map<FileTrade, Trade>();
   if (logged.length === 0) return pairs;
 
   const theirs = imported.map(comparable);
   const candidates: NonNullable<ReturnType<typeof candidate>>[] = [];
   for (const own of logged.map(comparable)) {
+    const hasBrokersFigures = isBrokers(own.trade);
     for (const other of theirs) {
-      const found = candidate(own, other);
+      const found = candidate(own, other, hasBrokersFigures);
       if (found) candidates.push(found);
     }
     yield 0;

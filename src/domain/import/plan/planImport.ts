@@ -3,7 +3,7 @@ import type { DayDate, LocalTime, Trade } from '../../model';
 import type { FileTrade } from '../fileTrade';
 import { between, eachOf, type Work } from '../work';
 import { addTo, type Draft, draftOf } from './draft';
-import { newTrade, pairedTrade } from './journalTrade';
+import { describedTrade, newTrade, pairedTrade } from './journalTrade';
 import { holdersOf, updateKnown } from './knownTrades';
 import { findOriginals, isOwn, isOwnRow } from './ownExport';
 import { pairUp } from './pairing';
@@ -42,9 +42,11 @@ export interface ImportPlan {
   revision: Revision;
 }
 
+const isOwnExport = ({ trades }: ImportRequest) => trades.slice(0, 1).some(isOwn);
+
 /** Sets aside what is left out or already there. The rest is `unknown`, by day. */
 function* sortOut(draft: Draft, recorder: Recorder, request: ImportRequest, journal: Trade[]) {
-  const exported = request.trades.slice(0, 1).some(isOwn) ? request.trades : [];
+  const exported = isOwnExport(request) ? request.trades : [];
   const originals = yield* between(0, 0, findOriginals(exported, journal));
   const lists: Pick<ImportPlan, 'known' | 'deleted' | 'waiting' | 'future'> = {
     known: [],
@@ -86,22 +88,23 @@ export function* planImport(
   const updated = yield* between(0.4, 0.5, updateKnown(draft, recorder, lists.known));
 
   const { tradesOn, rowsOf } = draft.stored;
-  const canPair = (trade: Trade) =>
-    !spokenFor.has(trade) && (rowsOf.get(trade.id) ?? []).every(isOwnRow);
+  const isBrokers = ({ id }: Trade) => !(rowsOf.get(id) ?? []).every(isOwnRow);
+  const isOurs = isOwnExport(request);
+  const canPair = (trade: Trade) => !spokenFor.has(trade) && (isOurs || !isBrokers(trade));
   const parted = new Set(request.parted);
   const added: Trade[] = [];
   const pairs: Pair[] = [];
   let daysDone = 0;
   for (const [date, trades] of unknown) {
     const share = 0.5 + (0.3 * daysDone++) / unknown.size;
-    const pairing = pairUp(tradesOn.get(date)?.filter(canPair) ?? [], trades);
+    const pairing = pairUp(tradesOn.get(date)?.filter(canPair) ?? [], trades, isBrokers);
     const loggedAs = yield* between(share, share, pairing);
     const taking = eachOf(trades, (imported) => {
       const logged = loggedAs.get(imported);
       if (logged) pairs.push({ logged, imported, isParted: parted.has(logged.id) });
       const isPaired = logged && !parted.has(logged.id);
       const trade = isPaired
-        ? pairedTrade(draft, logged, imported)
+        ? (isBrokers(logged) ? describedTrade : pairedTrade)(draft, logged, imported)
         : newTrade(draft, newId, imported);
       if (!isPaired) added.push(trade);
       recorder.take(trade, imported.rows);

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { Ledger } from '../../lock/ledger';
 import type { DaySession, LocalTime, Trade } from '../../model';
 import { between, eachOf, type Work } from '../work';
@@ -22,17 +24,18 @@ function backOnItsDay(draft: Draft, was: Trade) {
   return { sessionDate: date, position: draft.takePosition(date, was.position) };
 }
 
-/** The amount and the time each go back, unless the trader has changed them since. */
+/** The amount, the time and the words each go back, unless the trader has changed them since. */
 function reverted(draft: Draft, trade: Trade, was: Trade, became: Trade): Trade {
-  const { pnl, result, loggedAt, openedAt, afterClose, notLogged } = was;
+  const { pnl, result, loggedAt, openedAt, afterClose, notLogged, note, tags } = was;
   const hasItsAmount = trade.pnl === became.pnl && trade.result === became.result;
   const hasItsTime = trade.loggedAt === became.loggedAt;
   return {
     ...trade,
     ...(hasItsAmount && { pnl, result }),
-    ...(hasItsTime && { loggedAt, afterClose, notLogged }),
+    ...(hasItsTime && { loggedAt, openedAt, afterClose, notLogged }),
     ...(hasItsTime && trade.sessionDate !== was.sessionDate && backOnItsDay(draft, was)),
-    openedAt,
+    ...(trade.note === became.note && { note }),
+    ...(isEqual(trade.tags, became.tags) && { tags }),
     updatedAt: trade.updatedAt === became.updatedAt ? was.updatedAt : trade.updatedAt,
   };
 }
