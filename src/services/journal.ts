@@ -77,6 +77,10 @@ export async function readJournalTotals(
 export const readTrade = async (runner: Runner, id: string): Promise<Trade | null> =>
   (await runner.repository()).readTrade(id);
 
+/** As `readTrade`, but it also finds one that waits to be saved. */
+export const readTradeInForce = async (runner: Runner, id: string): Promise<Trade | null> =>
+  runner.unsaved()?.ledger.trades.find((trade) => trade.id === id) ?? readTrade(runner, id);
+
 export const readTradesOn = async (runner: Runner, date: DayDate): Promise<Trade[]> =>
   (await runner.repository()).readTradesOn(date);
 

@@ -62,3 +62,15 @@ test('an edit outlives the process too', async () => {
   expect(app.stored()).toMatchObject([{ note: 'Held it' }]);
   expect(offer()).toBeNull();
 });
+
+test('a trade that waits to be saved opens from Home, and is not said to be gone', async () => {
+  const app = await renderJournal({ steps: openDay() });
+  app.phone.disk.fillUp();
+  await app.press('Log trade');
+  await app.enter('Instrument', 'NQ');
+  await app.choose('Win');
+  await app.press('Save');
+  await app.press(/^NQ/);
+  expect(screen.queryByText('Trade not found')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Edit trade' })).toBeOnTheScreen();
+});

@@ -28,7 +28,10 @@ export type TradeDraft = z.infer<typeof tradeDraftSchema>;
 export const draftKey = ({ values, editOf }: TradeDraft): string => `${values.id} ${editOf}`;
 
 /** `trade` is what the journal now holds under the draft's id. */
-export function fateOf({ editOf }: TradeDraft, trade: Trade | null) {
-  if (trade) return trade.updatedAt === editOf ? 'unfinished' : 'saved';
-  return editOf === null ? 'unfinished' : 'deleted';
+export function fateOf({ editOf, values }: TradeDraft, trade: Trade | null) {
+  if (editOf === null) return trade ? 'saved' : 'unfinished';
+  if (!trade) return 'deleted';
+  // An import or a restore changes a trade too, and must not cost the trader what they wrote.
+  const hasItsNote = (trade.note ?? '') === values.note.trim();
+  return trade.updatedAt !== editOf && hasItsNote ? 'saved' : 'unfinished';
 }

@@ -52,7 +52,7 @@ export function useTradeForm({ initialValues, resumed, stored, onSaved }: Option
   const { ledger, today } = command.busy || command.isDone ? beforeSave : live;
   const { date: todaysDate, startsAt } = today.day;
 
-  const [editOf] = useState(stored?.updatedAt ?? null);
+  const [editOf] = useState(resumed?.editOf ?? stored?.updatedAt ?? null);
   const beginningNow = Math.max(now, startsAt);
   const [openedAt] = useState(resumed?.begunAt ?? beginningNow);
   const [begunAt, setBegunAt] = useState(openedAt);

@@ -9,7 +9,7 @@ import {
   readHabits,
   readJournalPage,
   readJournalTotals,
-  readTrade,
+  readTradeInForce,
   readTradesOn,
 } from '@/services/journal';
 import { readTags } from '@/services/tags';
@@ -39,7 +39,7 @@ export const useTags = () => useRead(keys.tags, readTags);
 
 /** Its `data` is null once the trade has been deleted. */
 export const useTrade = (tradeId: string) =>
-  useRead(keys.trade(tradeId), (runner) => readTrade(runner, tradeId));
+  useRead(keys.trade(tradeId), (runner) => readTradeInForce(runner, tradeId));
 
 const NO_TRADES: Trade[] = [];
 
