@@ -1,7 +1,7 @@
 import type { CoverWords } from '../blocker';
-import type { Region } from '../model';
+import type { Instant, Region } from '../model';
 import { calendarDate } from '../time/dates';
-import { calendarDateAt, formatTime } from '../time/words';
+import { calendarDateAt, formatLongDate, formatTime } from '../time/words';
 import type { Access } from './access';
 import type { AccessKind } from './accessTable';
 import { closeWords } from './limitTable';
@@ -80,3 +80,7 @@ export function lockWordsOf(access: Access, region: Region): CoverWords | null {
       };
   }
 }
+
+/** The cover counts down to the reset, so it must say when that will unlock nothing. */
+export const timeOffNote = (until: Instant, region: Region): string =>
+  `Time off follows, until ${formatTime(until, region)} on ${formatLongDate(calendarDateAt(until, region))}.`;

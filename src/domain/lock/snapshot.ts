@@ -2,12 +2,13 @@ import isEqual from 'fast-deep-equal';
 
 import type { CoverWords, Snapshot } from '../blocker';
 import type { Region } from '../model';
-import { termsOf } from './access';
-import { lockWordsOf } from './accessWords';
+import { type Access, termsOf } from './access';
+import { lockWordsOf, timeOffNote } from './accessWords';
 import { isClockMoved, runsOnRealTime, SMALL_MOVES_MS } from './clock';
 import { dayInForce, type Ledger, limitsInForce } from './ledger';
 import { limitUsageOf } from './limitUsage';
 import { newcomersOf } from './newApps';
+import { daysOffFollow, reopeningOf } from './reopening';
 import { timeOf, timeOfReading } from './steadyTime';
 import { type Period, clockCountsFrom, timelineOf } from './timeline';
 
@@ -49,6 +50,14 @@ function leaseOf(ledger: Ledger): Snapshot['lease'] {
   return { from: startsAt, until: endsAt, slack };
 }
 
+function coverWordsOf(ledger: Ledger, access: Access, region: Region): CoverWords | null {
+  const words = lockWordsOf(access, region);
+  const day = dayInForce(ledger);
+  if (!words || access.until !== day.endsAt) return words;
+  const reopensAt = reopeningOf(ledger, access, region.zone);
+  return daysOffFollow(day, reopensAt) ? { ...words, note: timeOffNote(reopensAt, region) } : words;
+}
+
 /** With no profile there are no packages, so nothing is locked. */
 export function snapshotOf(
   ledger: Ledger | null,
@@ -76,8 +85,8 @@ export function snapshotOf(
     return index < 0 ? words.push(wanted) - 1 : index;
   }
 
-  function flatten({ wall, real, access, isReal, isAfterMove, alsoCovers = [] }: Period) {
-    const said = lockWordsOf(access, region);
+  const flatten = ({ wall, real, access, isReal, isAfterMove, alsoCovers = [] }: Period) => {
+    const said = coverWordsOf(ledger, access, region);
     const namesMove = isReal && (isAfterMove ?? isClockMoved(checkpoint));
     return {
       wallFrom: wall?.startsAt ?? null,
@@ -91,7 +100,7 @@ export function snapshotOf(
       ringUntil: access.until,
       ringIsReal: isReal,
     };
-  }
+  };
 
   const { lockTest } = checkpoint;
   return {

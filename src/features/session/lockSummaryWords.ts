@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/Icon';
 import { counted } from '@/domain/counted';
 import type { Access } from '@/domain/lock/access';
+import { daysOffFollow } from '@/domain/lock/reopening';
 import type { Today } from '@/domain/lock/today';
-import { HOUR } from '@/domain/time/units';
 
 interface Remark {
   icon: IconName;
@@ -11,20 +11,25 @@ interface Remark {
 
 const reassurance = (text: string): Remark => ({ icon: 'check-circle-outline', text });
 
-/** Time off runs on real time, so a corrected clock can leave its end a little past a reset. */
-const daysOffFollow = ({ reopensAt, day }: Today) => reopensAt - day.endsAt > HOUR;
-
-export function headlineOf({ kind, cause, endsToday }: Access): string {
-  if (kind === 'day_off') return 'No trading today';
-  if (kind !== 'paused') return 'Done for today';
-  if (cause !== 'hours') return 'Step away for a bit';
-  return endsToday ? 'Not time yet' : 'That’s it for today';
+export function headlineOf({ kind, cause, endsToday }: Access): string | null {
+  switch (kind) {
+    case 'checklist':
+    case 'open':
+      return null;
+    case 'paused':
+      if (cause !== 'hours') return 'Step away for a bit';
+      return endsToday ? 'Not time yet' : 'That’s it for today';
+    case 'day_off':
+      return 'No trading today';
+    case 'closed':
+      return 'Done for today';
+  }
 }
 
 /** What the countdown runs to. */
-export function awaitedEvent(today: Today): string {
-  if (today.access.endsToday) return 'Apps open';
-  return today.access.kind === 'day_off' || daysOffFollow(today) ? 'Trading resumes' : 'New day';
+export function awaitedEvent({ access, day, reopensAt }: Today): string {
+  if (access.endsToday) return 'Apps open';
+  return access.kind === 'day_off' || daysOffFollow(day, reopensAt) ? 'Trading resumes' : 'New day';
 }
 
 function whyNotClean({ verdict, blockedAttempts }: Today): string | null {
@@ -62,6 +67,7 @@ export function remarksOn(today: Today, missedLog: boolean): Remark[] {
   // No praise while the blocker's log is unread: it may show that a locked app was opened.
   if (remarks.length === 0 && !missedLog && cause !== 'precaution')
     remarks.push(reassurance('Still a clean day. Your rules worked.'));
-  if (daysOffFollow(today)) remarks.push({ icon: 'beach', text: 'Time off follows.' });
+  if (daysOffFollow(today.day, today.reopensAt))
+    remarks.push({ icon: 'beach', text: 'Time off follows.' });
   return remarks;
 }
