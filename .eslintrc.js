@@ -1,3 +1,25 @@
+const restrict = (message, selectors) => selectors.map((selector) => ({ selector, message }));
+
+// Neither Jest nor a production web build objects to these.
+const bareText = restrict(
+  'React Native draws text only inside <Text>.',
+  ['JSXText[value=/\\S/]', 'JSXExpressionContainer > :matches(Literal, TemplateLiteral)'].map(
+    (text) => `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > ${text}`,
+  ),
+);
+
+const stateAt = (path) =>
+  `:matches([${path}.name='state'], [${path}.property.name='state'], [${path}.expression.property.name='state'])`;
+const STORED = 'Literal[value=/^(pre_checklist|open|closed)$/]';
+
+const storedState = restrict('A day’s stored state hides pauses and days off. Read its access.', [
+  `BinaryExpression:matches(${stateAt('left')}, ${stateAt('right')}) > ${STORED}`,
+  `BinaryExpression${stateAt('left')}${stateAt('right')}`,
+  `SwitchStatement${stateAt('discriminant')} > SwitchCase > ${STORED}`,
+  `CallExpression[callee.property.name=/^(includes|has)$/]${stateAt('arguments.0')}`,
+  `MemberExpression[computed=true]${stateAt('property')}`,
+]);
+
 module.exports = {
   root: true,
   env: { es2022: true, node: true },
@@ -29,18 +51,12 @@ module.exports = {
         '@typescript-eslint/no-unsafe-assignment': 'error',
         '@typescript-eslint/no-unsafe-member-access': 'error',
         '@typescript-eslint/no-unsafe-return': 'error',
-        // Neither Jest nor a production web build objects to these.
-        'no-restricted-syntax': [
-          'error',
-          ...[
-            'JSXText[value=/\\S/]',
-            'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
-          ].map((text) => ({
-            selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > ${text}`,
-            message: 'React Native draws text only inside <Text>.',
-          })),
-        ],
+        'no-restricted-syntax': ['error', ...bareText, ...storedState],
       },
+    },
+    {
+      files: ['src/domain/lock/**', 'src/domain/backup/records.ts'],
+      rules: { 'no-restricted-syntax': ['error', ...bareText] },
     },
     {
       files: ['*.js', 'test/**'],
