@@ -130,3 +130,13 @@ test('a day that a clock set forward reached is in no row and no figure until it
   await trader.play(at('12:00', '2027-01-09'));
   expect(await netsBy('week')).toEqual(['510.00']);
 });
+
+test('a day of visits and no log says so in its row, and keeps the count from the app’s name', async () => {
+  const visits = [open(), at('10:00'), open(), at('11:00'), open()];
+  const friday = '2027-01-08';
+  const trader = await traderAfter([onboard(), checklist, ...visits, at('08:00', friday), home]);
+  const [row] = (await readDayPage(trader.openApp(), null)).rows;
+
+  expect(remarksOn(row, friday)).toEqual(['Broker opened 3 times']);
+  expect((await tell(trader)).happenings).toContain('Opened MetaTrader 5 (3\u00a0times)');
+});

@@ -66,3 +66,10 @@ test('a time on the evening before the day’s date names its weekday', async ()
     expect.arrayContaining(['Clean so far', 'Sun 18:30']),
   );
 });
+
+test('a long checklist starts folded, so that the rest of the day is in view', async () => {
+  const app = await renderHistory([day('2027-01-04', loss())], { rules: ['A', 'B', 'C'] });
+  const story = await storyOf(app, /^Today\. Clean/);
+  expect(story).toContain('5 items ticked');
+  expect(story).not.toContain('A');
+});

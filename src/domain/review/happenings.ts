@@ -1,3 +1,4 @@
+import { unbroken } from '../lineBreaks';
 import { closeWords } from '../lock/limitTable';
 import type { DayEvent, DaySession, Instant } from '../model';
 import { formatDuration } from '../time/duration';
@@ -38,6 +39,10 @@ const EVENT_WORDS: Record<DayEvent['kind'], (event: DayEvent) => string | null> 
 export const howOften = (count: number): string =>
   count > 2 ? ` ${count} times` : count === 2 ? ' twice' : '';
 
+/** In brackets, since an app's name can end in a figure: "MetaTrader 5 (4 times)". */
+const repeats = (count: number) =>
+  count > 2 ? ` (${unbroken(`${count} times`)})` : howOften(count);
+
 const isRoutine = (kind: Happening['kind']) =>
   kind === 'visit' || kind === 'covered' || kind === 'answered';
 
@@ -55,7 +60,7 @@ function withRepeatsJoined(happenings: Counted[]): Happening[] {
     if (isRoutine(happening.kind)) routine.set(happening.words, happening);
     else routine.clear();
   }
-  return joined.map(({ at, kind, words, count }) => ({ at, kind, words: words + howOften(count) }));
+  return joined.map(({ at, kind, words, count }) => ({ at, kind, words: words + repeats(count) }));
 }
 
 /** The check that found the blocker off adds nothing once the outage has been measured. */

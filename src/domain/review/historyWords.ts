@@ -7,10 +7,11 @@ import type { Amount, DayDate, DaySession, Tally } from '../model';
 import { formatAmount, type NumberMarks, signOf } from '../money/amount';
 import { mondayOf } from '../time/dates';
 import { formatDay, formatShortDate } from './dateWords';
+import { howOften } from './happenings';
 import { rangeLabel } from './journalWords';
 import { isWeek, type Period, rangeOf, type Week } from './periods';
 import type { Results } from './results';
-import { blockedAttempts, isDayOff, verdictOf } from './verdict';
+import { blockedAttempts, countEvents, isDayOff, verdictOf } from './verdict';
 
 const dateName = (date: DayDate, today: DayDate, format = formatDay) =>
   date === today ? 'Today' : format(date, today);
@@ -42,7 +43,10 @@ function endingOf(day: DaySession, today: DayDate): string {
   if (isDayOff(day)) return 'Day off';
   const isToday = day.date === today;
   if (day.checklistCompletedAt === null) return isToday ? 'Checklist to do' : 'No checklist';
-  return isToday ? 'Session open' : 'No limit reached';
+  if (isToday) return 'Session open';
+  // With visits and no trades, nothing shows that the limits were kept.
+  const visits = day.tally.trades === 0 ? countEvents(day, 'visit') : 0;
+  return visits > 0 ? `Broker opened${howOften(visits) || ' once'}` : 'No limit reached';
 }
 
 const cleanShare = ({ cleanDays, judgedDays }: Week) =>

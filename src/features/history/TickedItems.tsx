@@ -11,9 +11,11 @@ import type { ChecklistItem } from '@/domain/model';
 import { radius, size, space } from '@/theme/tokens';
 import { useNarrow } from '@/theme/useCramped';
 
+const MOST_UNFOLDED = 4;
+
 /** A day's checklist. It starts folded where it would hide the rest of the day. */
 export function TickedItems({ items }: { items: ChecklistItem[] }) {
-  const folds = useNarrow();
+  const folds = useNarrow() || items.length > MOST_UNFOLDED;
   const [isOpen, setOpen] = useState(false);
 
   return (
