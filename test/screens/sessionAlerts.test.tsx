@@ -56,6 +56,12 @@ describe('alerts, with the session notification off', () => {
     expect(await heardWithin(app, DAY)).toEqual([[30, 'Your break is over']]);
   });
 
+  test('tell of the next window when a break outlasts its own', async () => {
+    const late: Step = { do: 'wait', until: '2027-01-07T11:10-05:00' };
+    const app = await begin([...openDay({ hours: HOURS }), late, BREAK]);
+    expect(await heardWithin(app, 3 * HOUR)).toEqual([[170, 'Your trading hours have begun']]);
+  });
+
   test('are dropped when the day is ended in the pause', async () => {
     const app = await begin([...openDay({ hours: HOURS }), BREAK]);
     await app.press('End my day');

@@ -23,9 +23,10 @@ const warningOf = (endsAt: Instant, { title, body }: Message, region: Region): A
 
 function endOfPause({ access }: Stretch, open: Stretch, region: Region): Alert {
   const pause = access.cause === 'break' ? 'break' : 'pause';
+  const startsWindow = open.access.since === access.until;
   return {
     kind: 'unlock',
-    title: access.cause === 'hours' ? 'Your trading hours have begun' : `Your ${pause} is over`,
+    title: startsWindow ? 'Your trading hours have begun' : `Your ${pause} is over`,
     body: `Your apps are unlocked until ${formatTime(open.endsAt, region)}.`,
     at: open.startsAt,
     endsAt: Math.min(open.startsAt + HOUR, open.endsAt),
