@@ -31,7 +31,7 @@ test.each([
       '2 losses end the day, not the first loss',
       'Pause 15 minutes after each loss',
       'Weekdays only',
-      'I add my daily loss limit and market',
+      'Ask for my daily loss limit and market',
       'Ask me what to log after 20 minutes',
     ],
     [
@@ -184,4 +184,15 @@ test.each([
   await app.restart();
   expectText('Complete checklist to unlock');
   expectNoText('Add a morning reminder');
+});
+
+test('the offer of a reminder waits while a session is under way', async () => {
+  const app = await begin('Other');
+  await finish(app);
+  await app.press('Complete checklist to unlock');
+  for (const item of ['I know my max trades: 3', FIRST_LOSS]) await app.press(item, 'checkbox');
+  await app.press(/^Submit/);
+  expectNoText('Add a morning reminder');
+  for (const name of ['End my day', /^End and /, 'Skip the wrap-up']) await app.press(name);
+  expectText('Add a morning reminder');
 });

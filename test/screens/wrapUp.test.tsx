@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { METATRADER } from '../phone/apps';
-import { DAY } from '../support/testPhone';
+import { DAY, HOUR } from '../support/testPhone';
 import { at, group, loss, win } from './historySteps';
-import { renderSession } from './sessionSteps';
+import { openDay } from './journalSteps';
+import { expectNoText, expectText, HOURS, renderSession } from './sessionSteps';
 
 const STOP = 'I set my stop first';
 const LINE = 'One thing for tomorrow (optional)';
@@ -51,6 +52,28 @@ test('the next morning still offers it, and a skip is remembered', async () => {
   await app.press('Skip the wrap-up');
   await app.restart();
   expect(offer()).toBeNull();
+});
+
+test('it takes the place of today’s rules once the last trading window has ended', async () => {
+  const app = await renderSession({ steps: openDay({ hours: HOURS }) });
+  await app.wait(3 * HOUR);
+  expect(offer()).toBeNull();
+  await app.wait(3 * HOUR);
+  expect(offer()).toHaveTextContent(/Wrap up the day/);
+  expectNoText('Today’s rules');
+
+  await app.press('History', 'tab');
+  await app.press(/^Today\. Clean/);
+  expectText('Wrap up this day');
+});
+
+test('an ignored test of the lock does not hide it', async () => {
+  const app = await renderSession({
+    steps: [...openDay(), loss('10')],
+    prepare: (phone) => phone.flags.values.delete('preferences'),
+  });
+  await app.press('Skip the wrap-up');
+  expectText('Test the lock');
 });
 
 test.each([

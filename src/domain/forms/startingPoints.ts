@@ -61,7 +61,7 @@ export function startingPointLines(type: TraderType, current: LimitsFormValues, 
     point.pauseAfter && `Pause ${valueOf('pauseAfter')}`,
     point.days && `${valueOf('days')} only`,
     `Ask me what to log after ${valueOf('promptAfter')}`,
-    type === 'prop' ? 'I add my daily loss limit and market' : null,
+    type === 'prop' ? 'Ask for my daily loss limit and market' : null,
     ...dropped.map((key) => `“${ruleTitle(key)}” goes off`),
   ].filter((line) => line !== null);
 }

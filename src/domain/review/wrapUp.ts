@@ -1,4 +1,3 @@
-import { isClosed } from '../lock/ledger';
 import type { DayDate, DaySession } from '../model';
 import { addDays } from '../time/dates';
 
@@ -36,10 +35,14 @@ export const saysAnything = (wrapUp: WrapUp | null): wrapUp is WrapUp =>
   !!wrapUp && (wrapUp.answers.length > 0 || wrapUp.forTomorrow !== null);
 
 /** From then on the day can be wrapped up. */
-export const isSessionOver = (day: DaySession, today: DayDate): boolean =>
-  day.checklistCompletedAt !== null && (day.date < today || isClosed(day));
+export const isSessionOver = (day: DaySession, today: DayDate, isTodayDone: boolean): boolean =>
+  day.checklistCompletedAt !== null && (day.date === today ? isTodayDone : day.date < today);
 
-export function isWrapUpDue({ date, wrapUp }: LastSession, today: DaySession): boolean {
+export function isWrapUpDue(
+  { date, wrapUp }: LastSession,
+  today: DayDate,
+  isTodayDone: boolean,
+): boolean {
   if (wrapUp) return false;
-  return date === today.date ? isClosed(today) : date >= addDays(today.date, -DAYS_ON_OFFER);
+  return date === today ? isTodayDone : date >= addDays(today, -DAYS_ON_OFFER);
 }

@@ -5,6 +5,7 @@ import { ReadFailure } from '@/components/ReadFailure';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { isDoneForToday } from '@/domain/lock/reopening';
 import type { DayDate } from '@/domain/model';
 import { type Remark, tradingRemarks } from '@/domain/review/remarks';
 import { storyOf } from '@/domain/review/story';
@@ -36,6 +37,7 @@ export function StoryContent({ date, onWrapUp }: Props) {
   const styles = useStyles();
   const region = useRegion();
   const today = useSession((session) => session.today.day.date);
+  const isTodayDone = useSession((session) => isDoneForToday(session.today.access));
   const read = useDayDetails(date);
   if (read.isError) return <ReadFailure subject="This day" read={read} />;
   if (!read.data || read.isPlaceholderData)
@@ -47,7 +49,7 @@ export function StoryContent({ date, onWrapUp }: Props) {
 
   const { day, checklist, marked, wrapUp } = read.data;
   const { verdict, title, reason, happenings } = storyOf(day, date === today);
-  const isOver = !!day && isSessionOver(day, today);
+  const isOver = !!day && isSessionOver(day, today, isTodayDone);
   const remarks = day ? tradingRemarks(day, marked, isOver, region) : [];
   const { icon, tone } = VERDICT_LOOKS[verdict];
   return (

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { type SuggesterProps, Suggestion } from '@/features/shared/Suggestion';
 import { useReminders } from '@/store/queries/reminders';
+import { useSession } from '@/store/useOverview';
 import { usePreference } from '@/store/usePreference';
 
 interface Props extends SuggesterProps {
@@ -29,9 +30,10 @@ function UntilThereIsOne({ otherwise, onAdd, onSettled }: Props & { onSettled: (
   );
 }
 
-/** Stands from set-up until it is turned down or a reminder is added. */
+/** Stands from set-up until it is turned down or a reminder is added, but not during a session. */
 export function ReminderOffer(props: Props) {
   const [isOffered, setOffered] = usePreference('offersReminder');
-  if (!isOffered) return props.otherwise;
+  const inSession = useSession(({ today }) => today.access.inSession);
+  if (!isOffered || inSession) return props.otherwise;
   return <UntilThereIsOne {...props} onSettled={() => setOffered(false)} />;
 }

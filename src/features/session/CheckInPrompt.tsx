@@ -19,7 +19,8 @@ function promptFor(
   const task = `${things} to confirm, then your ${guarding && opensApps ? 'apps open' : 'session starts'}.`;
   if (blockedAttempts > 0)
     return `${task} A locked app was opened today, so your next clean day starts a new streak.`;
-  return `${task} ${guarding ? 'Opening one first ends your streak.' : 'It only takes a moment.'}`;
+  if (!guarding) return `${task} It only takes a moment.`;
+  return `${task} Opening ${opensApps ? 'one' : 'a locked app'} first ends your streak.`;
 }
 
 export function CheckInPrompt() {

@@ -1,3 +1,4 @@
+import { isDoneForToday } from '@/domain/lock/reopening';
 import type { DayDate } from '@/domain/model';
 import { weekdayOfDate } from '@/domain/review/dateWords';
 import { isWrapUpDue, skippedWrapUp } from '@/domain/review/wrapUp';
@@ -12,16 +13,17 @@ interface Props extends SuggesterProps {
 }
 
 export function WrapUpOffer({ otherwise, onWrapUp }: Props) {
-  const today = useSession((session) => session.today.day);
-  const { data: last, isPending } = useLastSession(today.date);
+  const today = useSession((session) => session.today.day.date);
+  const isTodayDone = useSession((session) => isDoneForToday(session.today.access));
+  const { data: last, isPending } = useLastSession(today);
   const skip = useCommand(saveWrapUp);
   if (isPending) return null;
-  if (!last || !isWrapUpDue(last, today)) return otherwise;
+  if (!last || !isWrapUpDue(last, today, isTodayDone)) return otherwise;
 
   return (
     <Suggestion
       icon="notebook-edit-outline"
-      title={`Wrap up ${last.date === today.date ? 'the day' : weekdayOfDate(last.date)}`}
+      title={`Wrap up ${last.date === today ? 'the day' : weekdayOfDate(last.date)}`}
       subtitle="Look back, and leave a line for your next checklist"
       onPress={() => onWrapUp(last.date)}
       dismiss={{

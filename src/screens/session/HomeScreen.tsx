@@ -2,6 +2,7 @@ import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { ACCESS_TABLE, type AccessKind } from '@/domain/lock/accessTable';
+import { isDoneForToday } from '@/domain/lock/reopening';
 import { formatDay } from '@/domain/review/dateWords';
 import { formatLongDate } from '@/domain/time/words';
 import { BlockerWarning } from '@/features/blocker/BlockerWarning';
@@ -48,12 +49,13 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const date = useSession(({ today }) => today.day.date);
   const isClockMoved = useSession(({ today }) => today.isClockMoved);
   const opensToday = useSession(({ today: { access } }) => access.covered && access.endsToday);
+  const isOver = useSession(({ today }) => isDoneForToday(today.access));
   const { hasApps, isGuarding } = useGuard();
   const cramped = useCramped();
   const narrow = useNarrow();
   const openDates = useOpenDates(() => navigation.navigate('Journal'));
   const scroller = useTopOnNews(hasApps);
-  const { covered, inSession, holding } = ACCESS_TABLE[kind];
+  const { covered, inSession } = ACCESS_TABLE[kind];
   useAnnounceLock(isGuarding);
   useBackToLauncher(covered);
 
@@ -63,7 +65,6 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const openTrade = (tradeId: string) => navigation.navigate('TradeDetail', { tradeId });
   const openJournal = () => openDates({ from: date, to: date });
 
-  const isOver = !!holding && !inSession;
   const week = <WeekStrip onPress={openStreak} />;
 
   return (
@@ -95,7 +96,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       <StrictSign />
       {opensToday && <PauseAlertOffer />}
       <Suggestions navigation={navigation} />
-      {inSession && (
+      {inSession && !isOver && (
         <>
           <LimitsLeft />
           <TodaysRules />
