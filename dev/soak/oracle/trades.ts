@@ -58,8 +58,9 @@ function save(model, trade, step) {
   if (isLogged && accessOf(model) === 'checklist') return REFUSED;
 
   const { result, pnl } = step;
-  const place =
-    old?.date === date ? old : { date, order: ++saves, counts: isBeforeClose(model, date, at) };
+  const stays = old?.date === date;
+  const counts = stays && (isTodays || at === old.at) ? old.counts : isBeforeClose(model, date, at);
+  const place = { date, order: stays ? old.order : ++saves, counts };
   replace(model, trade, { ...place, at, result, pnl: pnl && result === 'loss' ? -pnl : pnl });
   if (isLogged) user.promptTimerFrom = null;
   if (isLogged || old?.result !== 'loss') pauseAfterLoss(model, trade.current);

@@ -31,16 +31,15 @@ function storedTrade(ledger: Ledger, id: string): Trade {
 }
 
 /** How a trade joins a day: today's is logged, and an earlier one's is a journal entry. */
-function joining(ledger: Ledger, date: DayDate, at: Instant, old: Trade | undefined) {
-  const day = dayOn(ledger, date);
+function joining(ledger: Ledger, date: DayDate, old: Trade | undefined) {
   const isToday = date === ledger.checkpoint.date;
   if (isToday) refuseUnlessAllowed(ledger, 'logTrade');
   return {
     sessionDate: date,
     position: nextPosition(ledger, date),
     addedLater: !isToday,
-    notLogged: !!old?.notLogged && day.checklistCompletedAt !== null,
-    afterClose: isToday ? !termsOf(ledger).inSession : wasAfterClose(day, at),
+    notLogged: !!old?.notLogged && dayOn(ledger, date).checklistCompletedAt !== null,
+    afterClose: !termsOf(ledger).inSession,
   };
 }
 
@@ -63,12 +62,13 @@ export function withEntry(
   // The broker's opening time says nothing of a trade that the trader has put elsewhere.
   const openedAt = old && !isTimed ? old.openedAt : null;
   const placed =
-    old?.sessionDate === date
-      ? old
-      : { screenshots: [], ...old, ...joining(ledger, date, loggedAt, old) };
+    old?.sessionDate === date ? old : { screenshots: [], ...old, ...joining(ledger, date, old) };
+  // On an earlier day only its time can say, so correcting that corrects the mark.
+  const goesByTime = isTimed && date !== ledger.checkpoint.date;
+  const afterClose = goesByTime ? wasAfterClose(dayOn(ledger, date), at) : placed.afterClose;
   return changeTrades(
     ledger,
-    { saved: [{ ...placed, ...entry, loggedAt, openedAt, updatedAt: now }] },
+    { saved: [{ ...placed, ...entry, loggedAt, openedAt, afterClose, updatedAt: now }] },
     region.zone,
   );
 }
