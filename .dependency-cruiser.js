@@ -32,7 +32,7 @@ module.exports = {
       {
         path: '^node_modules/',
         pathNot:
-          '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one|@exodus/bytes|htmlparser2|fflate|papaparse)',
+          '^node_modules/(@types/)?(moment|zod|big\\.js|memoize-one|fast-deep-equal|@exodus/bytes|htmlparser2|fflate|papaparse)',
       },
     ),
     forbid(

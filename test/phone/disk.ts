@@ -1,8 +1,3 @@
-import type { Storage } from '@/device/storage/storageDevice';
-
-import type { PhoneDatabase } from './database';
-import { sourceOf } from './documentsFiles';
-import type { AppProcess } from './process';
 import type { Keep } from './storage';
 
 export const sizeOf = (files: Iterable<{ length: number }>) =>
@@ -24,6 +19,7 @@ export function createDisk(keep: Keep) {
   }
 
   return {
+    state,
     aside,
     free,
     hasRoomFor,
@@ -35,38 +31,6 @@ export function createDisk(keep: Keep) {
     leaveFree: (bytes: number) => void (state.size = used() + bytes),
     /** Other apps take all the room, and whatever is deleted too. */
     fillUp: () => void (state.size = 0),
-
-    connect: (
-      process: AppProcess,
-      database: PhoneDatabase,
-      screenshots: Map<string, Uint8Array>,
-    ): Storage =>
-      process.module('storage', {
-        freeBytes: free,
-        reserveBytes: () => state.reserve,
-        writeReserve(bytes: number) {
-          needRoomFor(bytes - state.reserve);
-          state.reserve = bytes;
-        },
-        deleteReserve() {
-          const wasHeld = state.reserve > 0;
-          state.reserve = 0;
-          return wasHeld;
-        },
-        setDatabaseAside(_name: string, folder: string) {
-          needRoomFor(0);
-          aside.set(`${folder}/dawnlatch.db`, database.export().slice());
-          database.load();
-        },
-        setScreenshotsAside(folder: string) {
-          for (const [name, bytes] of screenshots)
-            aside.set(`${folder}/screenshots/${name}`, bytes);
-          screenshots.clear();
-        },
-        listAside: () => [...aside].map(([path, { length }]) => ({ path, size: length })),
-        openAside: (path: string) => sourceOf(aside.get(path), process),
-        deleteAside: () => aside.clear(),
-      }),
   };
 }
 

@@ -7,6 +7,7 @@ import { type AppToInstall, createApps, DAWNLATCH, EXEMPT, LAUNCHER, SETTINGS } 
 import { type ClockOptions, createClock } from './clock';
 import { createDatabase } from './database';
 import { createDisk } from './disk';
+import { connectStorage } from './diskModule';
 import { createDocuments } from './documents';
 import { createFaults } from './faults';
 import { createFlags } from './flags';
@@ -82,7 +83,7 @@ export async function createPhone(options: PhoneOptions) {
     flags: parts.flags.connect(process),
     haptics: parts.haptics.connect(process),
     system: parts.system.connect(process),
-    storage: disk.connect(process, database, parts.pictures.files),
+    storage: connectStorage(disk, process, database, parts.pictures.files),
     ...parts.pictures.connect(process),
     ...parts.notifications.connect(process),
   });

@@ -43,6 +43,8 @@ async function costWithoutScreens(phone: Phone): Promise<Cost> {
 }
 
 async function costFromHome(t: Trader): Promise<Cost> {
+  // The sweep for stray files follows each start, and is no tap's work.
+  await t.idle(10_000);
   await openChecklist(t);
   const ticks: number[] = [];
   for (const item of t.namesOf('checkbox')) {

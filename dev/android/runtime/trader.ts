@@ -56,6 +56,8 @@ export function createTrader(bundle: Script, system: System, report: (problem: u
       app = startApp(bundle, system, report);
       return act(({ showActivity }) => showActivity());
     },
+    /** Leaves the app in front, untouched. */
+    idle: (milliseconds: number) => app?.advance(milliseconds),
     see(name: Name) {
       if (!shows(name)) throw new Error(`${quoted(name)} is not on screen.`);
     },
