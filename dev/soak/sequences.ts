@@ -63,6 +63,10 @@ const tradingMoves = [
 const timedMoves = [
   launch,
   move(8, 'wait', { time: some.soon }),
+  move(3, 'launch', {
+    app: fc.constantFrom(...some.APPS),
+    next: fc.tuple(fc.record({ do: fc.constant('wait'), time: some.aWhile }), launch.arbitrary),
+  }),
   move(2, 'setClock', { time: some.correction }),
   move(3, 'openAndTrade', some.outcome),
   move(2, 'openAndBreak', { minutes: fc.constantFrom(15, 30, 60) }),
@@ -83,7 +87,7 @@ const upTo = (maxLength: number, ...moves) =>
 const after = (first: string, moves) => moves.map((rest) => [{ do: first }, ...rest]);
 
 const { maxTrades, firstLoss, ...optionalLimits } = some.limits;
-const { weeklyLoss, giveBack } = optionalLimits;
+const { weeklyLoss, giveBack, ...dailyLimits } = optionalLimits;
 const { hours, days, pauseAfter, promptAfter } = some.timeRules;
 
 const usualLimits = fc.record({ maxTrades, firstLoss });
@@ -108,6 +112,7 @@ export const sequences = fc.oneof(
   sequencesOf(upTo(16, clockMoves, timeOff, timeOff, move(4, 'checklist')), oneOf({ days })),
   sequencesOf(upTo(8, tradingMoves), usualLimits, oneOn({ ...optionalLimits, pauseAfter })),
   sequencesOf(upTo(10, tradingMoves, openAndTrade), oneOn({ weeklyLoss, giveBack })),
+  sequencesOf(upTo(8, tradingMoves, openAndTrade, openAndTrade), oneOn(dailyLimits)),
   sequencesOf(
     after('checklist', upTo(20, timedMoves, timedMoves, timedMoves, clockMoves)),
     oneOn({ hours, pauseAfter, promptAfter }),

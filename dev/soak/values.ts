@@ -78,10 +78,10 @@ const fromNow = (offset) => fc.record({ base: fc.constant('now'), offset });
 export const near = (...bases: string[]) =>
   fc.record({ base: fc.constantFrom(...bases), offset: fc.constantFrom(0, -SECOND, SECOND) });
 
-export const soon = fc.oneof(
-  near('nextEdge'),
-  fromNow(fc.constantFrom(3 * MINUTE, 5 * MINUTE, 15 * MINUTE, 30 * MINUTE, 2 * HOUR)),
+export const aWhile = fromNow(
+  fc.constantFrom(3 * MINUTE, 5 * MINUTE, 15 * MINUTE, 30 * MINUTE, 2 * HOUR),
 );
+export const soon = fc.oneof(near('nextEdge'), aWhile);
 export const later = fc.oneof(
   soon,
   fromNow(halfHours(0, 12)),
