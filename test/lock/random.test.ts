@@ -11,9 +11,9 @@ const REASONS = [
   'manual',
 ];
 
-// `npm run soak -- COUNT` plays many more.
+// The seed is one whose sequences reach every rule. `npm run soak -- COUNT` plays many more.
 it('the lock holds, and ends, through random commands, clock moves and restarts', async () => {
-  const counts = await soak(150, 1);
+  const counts = await soak(150, 3);
   const reached = [
     ...[...REASONS, 'paused', 'dayOff'].map((shown) => `home: ${shown}`),
     ...['launch: covered', 'launch: asked', 'stall', 'install'],
