@@ -18,6 +18,8 @@ export function wakeOnAlarms(phone: Phone): () => boolean {
   phone.events.on('change', () => {
     if (phone.showing(DAWNLATCH)) unopened = undefined;
   });
+  // Screens that start after the process miss the event, and ask the activity for its link.
+  phone.events.on('link', (link) => void (phone.startApp().link = link));
 
   return () => phone.app() !== unopened;
 }

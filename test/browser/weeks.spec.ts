@@ -83,7 +83,9 @@ test('a futures scalper’s week, with hours, pauses and a weekly limit', async 
     await trader.isTold('Your apps lock at 11:30');
     await trader.waitUntil('Mon', '11:30');
     await trader.isKeptOut('Your trading hours are over for today.');
-    await trader.pressAll('Back to the app', 'Nothing to log', /^Wrap up the day/);
+    await trader.press('Position still open?');
+    await trader.sees('Reach it another way');
+    await trader.pressAll('Back', 'Nothing to log', /^Wrap up the day/);
     await trader.control('textbox', /^One thing/).fill('Wait for the retest.');
     await trader.press('Done');
   });
