@@ -23,7 +23,7 @@ export const useCramped = (figure = '') =>
   useRoom() < Math.max(NARROWEST_FOR_ROWS, ROW_WITHOUT_FIGURE + figure.length * DIGIT);
 
 /** True when few lines fit: large text on a small phone, or the largest on any. */
-export function useShort() {
+export function useShort(neededHeight = FEW_LINES) {
   const { height, fontScale } = useWindow();
-  return height / fontScale < FEW_LINES;
+  return height / fontScale < neededHeight;
 }

@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
 import { SETTINGS } from '../phone/apps';
 import { onSmallPhone } from '../support/smallPhone';
 import { day, loss, renderHistory } from './historySteps';
@@ -43,4 +46,13 @@ test('a save that would lock still says why', async () => {
   await app.openSetting('Rules');
   await app.press('Decrease Max trades per day');
   expectText(/^Today’s trades already meet “Max trades per day”\. Locks until 00:00 tomorrow/);
+});
+
+test('set-up shows the limits that Continue would save before the starting point', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), height: 640 } });
+  const app = await renderSession({ steps: [] });
+  await app.press('Set my rules');
+  const [first, second] = screen.getAllByText(/^(Max trades per day|5 trades a day)$/);
+  expect(first).toHaveTextContent('Max trades per day');
+  expect(second).toHaveTextContent('5 trades a day');
 });

@@ -15,6 +15,7 @@ import { FirstLossNotice } from '@/features/rules/FirstLossNotice';
 import { GroupRows } from '@/features/rules/GroupRows';
 import { LimitControl } from '@/features/rules/LimitControl';
 import { useLocalTime } from '@/store/useClock';
+import { useShort } from '@/theme/useCramped';
 
 import { StartingPointCard } from './StartingPointCard';
 import type { RuleStepProps } from './step';
@@ -24,6 +25,8 @@ const TYPE_CHOICES = TRADER_TYPES.map((value) => ({
   value,
   label: TRADER_TYPE_WORDS[value].label,
 }));
+
+const HEIGHT_OF_CARD_AND_CONTROLS = 760;
 
 export function LimitsStep({
   draft,
@@ -37,6 +40,8 @@ export function LimitsStep({
   const { reset } = draft;
   const localTime = useLocalTime();
   const [isEditingReset, setEditingReset] = useState(false);
+  // Seen alone above Continue, the starting point would pass for the limits that will be saved.
+  const controlsFirst = useShort(HEIGHT_OF_CARD_AND_CONTROLS);
 
   if (isEditingReset) {
     const close = () => setEditingReset(false);
@@ -51,6 +56,7 @@ export function LimitsStep({
     );
   }
 
+  const startingPoint = <StartingPointCard draft={draft} fields={fields} onChange={onChange} />;
   return (
     <StepScreen
       step="limits"
@@ -65,7 +71,7 @@ export function LimitsStep({
         value={draft.traderType}
         onChange={(traderType) => onChange({ traderType })}
       />
-      <StartingPointCard draft={draft} fields={fields} onChange={onChange} />
+      {!controlsFirst && startingPoint}
       <RowGroup>
         <LimitControl limit={limitOf('maxTradesPerDay')} fields={fields} />
         <LimitControl limit={limitOf('firstLossEndsDay')} fields={fields} />
@@ -76,6 +82,7 @@ export function LimitsStep({
         />
       </RowGroup>
       <FirstLossNotice fields={fields} />
+      {controlsFirst && startingPoint}
       <GroupRows fields={fields} onOpen={turnTo} />
     </StepScreen>
   );

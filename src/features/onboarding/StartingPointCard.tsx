@@ -15,7 +15,7 @@ import type { RuleStepProps } from './step';
 
 type Props = Pick<RuleStepProps, 'draft' | 'fields' | 'onChange'>;
 
-/** Once taken, its list gives way to the controls beneath, which show the same values. */
+/** Once taken, its list gives way to the controls, which show the same values. */
 export function StartingPointCard({ draft, fields, onChange }: Props) {
   const styles = useStyles();
   const region = useRegion();
@@ -32,7 +32,7 @@ export function StartingPointCard({ draft, fields, onChange }: Props) {
         <Notice
           kind="info"
           icon="check"
-          message={`The starting point for ${audience} is filled in. Change any of it below.`}
+          message={`The starting point for ${audience} is filled in. You can change any of it.`}
           action={{ label: 'Reset all limits', onPress: startAgain }}
         />
         {traderType === 'prop' && (
