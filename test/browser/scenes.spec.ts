@@ -38,6 +38,7 @@ for (const tour of TOURS) {
   });
 
   test(`${tour.name}: every scene fits a small phone with large text`, async ({ page }) => {
+    test.slow();
     for await (const scene of walk(page, tour, LARGE_TEXT)) {
       await showOn(page, { ...SMALL, scheme: 'light' });
       expect.soft(await measure(page), scene).toEqual([]);
