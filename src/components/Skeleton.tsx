@@ -5,7 +5,6 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { radius, size, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { Card } from './Card';
 import { Stack } from './Stack';
 
 const PULSE = {
@@ -61,17 +60,6 @@ export const SkeletonRows = ({ count, picture = 36 }: { count: number; picture?:
       </Stack>
     </Stack>
   ));
-
-/** The same shapes in each of `count` cards. */
-export const SkeletonCards = ({ count, children }: PropsWithChildren<{ count: number }>) => (
-  <Stack gap="sm">
-    {Array.from({ length: count }, (_, index) => (
-      <Card key={index} padding="tight">
-        {children}
-      </Card>
-    ))}
-  </Stack>
-);
 
 /** A form's labels and boxes. */
 export const SkeletonFields = ({ count }: { count: number }) =>

@@ -11,7 +11,7 @@ import { atOnce } from '@/domain/import/work';
 
 import { regionOf } from '../phone/region';
 
-export const NEW_YORK = 'America/New_York';
+const NEW_YORK = 'America/New_York';
 export const local = {
   now: Date.parse('2027-01-12T13:00:00Z'),
   region: regionOf('en-US', NEW_YORK),

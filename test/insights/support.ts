@@ -5,7 +5,7 @@ import { createTrialCounter } from '@/domain/insights/trial';
 
 export const ZONE = 'America/New_York';
 
-export const NO_LIMITS = {
+const NO_LIMITS = {
   maxTradesPerDay: 50,
   firstLossEndsDay: false,
   lossLimit: null,

@@ -1,6 +1,6 @@
 import { createCanvas } from './picturesPng';
 
-export const TRENDS = ['rising', 'falling', 'sideways'] as const;
+const TRENDS = ['rising', 'falling', 'sideways'] as const;
 export type Trend = (typeof TRENDS)[number];
 
 const [WIDTH, HEIGHT] = [900, 600];

@@ -18,5 +18,3 @@ export const renderApp = ({ steps = [], prepare, ...options }: Options = {}) =>
       await prepare?.(phone);
     },
   });
-
-export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

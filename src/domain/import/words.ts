@@ -11,7 +11,7 @@ import type { UndoPlan } from './plan/planUndo';
 import type { FileSummary } from './summary';
 
 /** "1 trade was" or "2 trades were", given those verbs. */
-export const tradesThat = (count: number, one: string, many: string, region: Region): string =>
+const tradesThat = (count: number, one: string, many: string, region: Region): string =>
   `${countedInFull(count, 'trade', region)} ${count === 1 ? one : many}`;
 
 /** "2 Nov 2026 to 6 Jan, after $196.40 of costs" */

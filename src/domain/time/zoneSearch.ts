@@ -30,7 +30,7 @@ const searchKey = (name: string) =>
   foldForSearch(name).replace('&', 'and').replace(/[ .]/g, '').replace('gmt+', 'utc+');
 
 /** Slow the first time only. */
-export const listZoneNames = memoizeOne(() => {
+const listZoneNames = memoizeOne(() => {
   const offsets = moment.tz.names().filter((zone) => FIXED_OFFSET.test(zone));
   const own = [...Object.values(countryZones).flat(), 'UTC', ...offsets]
     .map((zone) => ({ zone, foundAs: null, key: searchKey(zoneCity(zone)) }))
