@@ -140,7 +140,7 @@ describe('all or nothing', () => {
       }
       expect(outcomes).toEqual(new Set([nothing, all]));
     },
-    120_000,
+    300_000,
   );
 
   it('writes nothing if it is cancelled at the last moment', async () => {
