@@ -9,6 +9,9 @@ const checklist = { do: 'checklist' };
 const morningOf = (day: number) => ({ do: 'wait', until: `2027-01-${day}T09:00:00-05:00` });
 const trade = (result: string, pnl: string, more = {}) => ({ do: 'trade', result, pnl, ...more });
 
+const MONDAYS_LOSS = `Trading day,Time,Instrument,Direction,Result,P&L,After close,Note
+2027-01-11,2027-01-11T09:01:00-05:00,EURUSD,short,loss,-80.1234,no,`;
+
 const WEEK = [
   {
     do: 'onboard',
@@ -19,16 +22,17 @@ const WEEK = [
   },
   // Monday closes on its first loss, and has a trade after the close.
   checklist,
-  trade('win', '120.50', { note: `It's "A+";\nheld to target` }),
+  trade('win', '120.50', { note: `It's "A+";\nheld to target`, tags: ['Breakout', 'Größe'] }),
+  { do: 'break', minutes: 15 },
   trade('loss', '80.1234', { instrument: 'EUR/USD', direction: 'short' }),
   trade('breakeven', ''),
   // Tuesday has an attempt and is left open.
   morningOf(12),
   { do: 'launch', app: METATRADER },
   checklist,
-  // Wednesday is only looked at.
+  // Wednesday has no checklist, only an import that pairs with Monday's loss.
   morningOf(13),
-  { do: 'home' },
+  { do: 'import', bytes: new TextEncoder().encode(MONDAYS_LOSS) },
   // Thursday is ended by hand with the service off.
   morningOf(14),
   checklist,
@@ -44,6 +48,11 @@ const WEEK = [
     lossLimit: '500',
     maxLosses: 3,
     profitTarget: '1000',
+    weeklyLoss: '5000',
+    giveBack: '400',
+    hours: { windows: [['08:00', '20:00']] },
+    pauseAfter: { losses: 2, minutes: 15 },
+    promptAfter: 30,
   },
   checklist,
   { do: 'protect', apps: [METATRADER, TRADINGVIEW] },
