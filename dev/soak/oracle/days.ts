@@ -81,8 +81,10 @@ export function dayByClock(model) {
 
 /** A strict day has run its time while a clock that was set back is still inside it. */
 export function startNextDateEarly(model) {
-  const { today } = model.user;
+  const { today, setUpAt } = model.user;
   const next = dayDated(model, plusDays(today.date, 1));
+  // The next date does not become the day of set-up.
+  if (contains(today, setUpAt)) model.user.setUpAt = Math.min(setUpAt, model.now - 1);
   today.until = model.now;
   if (next) next.from = model.now;
 }

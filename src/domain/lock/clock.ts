@@ -49,16 +49,21 @@ function dropDaysToCome<T extends Calendar>(calendar: T): T {
 const arriveAt = <T extends Calendar>(calendar: T, now: Instant, zone: string): T =>
   rollDay(dropDaysToCome(rollDay(calendar, now, zone)), now, zone);
 
+/** The moment of set-up stays in its own day, or a day off after it would become a trading day. */
+function startNextDateAt<T extends Calendar>(calendar: T, at: Instant): T {
+  const day = dayInForce(calendar);
+  const { profile } = calendar;
+  const passesSetUp = isWithin({ startsAt: at, endsAt: day.endsAt }, profile.createdAt);
+  const kept = passesSetUp ? { ...calendar, profile: { ...profile, createdAt: at - 1 } } : calendar;
+  return withDay(withToday(kept, { endsAt: at }), addDays(day.date, 1), { startsAt: at });
+}
+
 /** A day that ignored the clock has run its time, or the clock has come back to it. */
 function rejoinClock<T extends Calendar>(calendar: T, zone: string): T {
-  const day = dayInForce(calendar);
   const wall = calendar.checkpoint.now + calendar.checkpoint.clockOffset;
-  let rejoined = withCheckpoint(calendar, { clockOffset: 0 });
-  if (runsOnRealTime(calendar) && isWithin(day, wall)) {
-    rejoined = withToday(rejoined, { endsAt: wall });
-    rejoined = withDay(rejoined, addDays(day.date, 1), { startsAt: wall });
-  }
-  return arriveAt(rejoined, wall, zone);
+  const rejoined = withCheckpoint(calendar, { clockOffset: 0 });
+  const endsEarly = runsOnRealTime(calendar) && isWithin(dayInForce(calendar), wall);
+  return arriveAt(endsEarly ? startNextDateAt(rejoined, wall) : rejoined, wall, zone);
 }
 
 function runFor<T extends Calendar>(calendar: T, length: number): T {
