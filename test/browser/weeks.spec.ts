@@ -85,7 +85,7 @@ test('a futures scalper’s week, with hours, pauses and a weekly limit', async 
     await trader.isKeptOut('Your trading hours are over for today.');
     await trader.press('Position still open?');
     await trader.sees('Reach it another way');
-    await trader.pressAll('Back', 'Nothing to log', /^Wrap up the day/);
+    await trader.pressAll('Back', 'Nothing to log', 'Test it later', /^Wrap up the day/);
     await trader.control('textbox', /^One thing/).fill('Wait for the retest.');
     await trader.press('Done');
   });

@@ -8,12 +8,8 @@ import { expectNoText, expectText, renderSession } from './sessionSteps';
 const OFFER = 'Test the lock';
 const closedDay = [...openDay({ apps: [METATRADER, TRADINGVIEW] }), trade('NQ', 'loss')];
 
-async function untested(steps = closedDay) {
-  const prepare = (phone) => phone.flags.values.delete('preferences');
-  const app = await renderSession({ steps, prepare });
-  if (steps.length === closedDay.length) await app.press('Skip the wrap-up');
-  return app;
-}
+const untested = (steps = closedDay) =>
+  renderSession({ steps, prepare: (phone) => phone.flags.values.delete('preferences') });
 const attempts = ({ phone }) => phone.service.readLog().filter(({ kind }) => kind === 'attempt');
 
 test.each([

@@ -67,13 +67,13 @@ test('it takes the place of today’s rules once the last trading window has end
   expectText('Wrap up this day');
 });
 
-test('an ignored test of the lock does not hide it', async () => {
+test('it shows once the test of the lock is put off', async () => {
   const app = await renderSession({
     steps: [...openDay(), loss('10')],
     prepare: (phone) => phone.flags.values.delete('preferences'),
   });
-  await app.press('Skip the wrap-up');
-  expectText('Test the lock');
+  await app.press('Test it later');
+  expect(offer()).toHaveTextContent(/Wrap up the day/);
 });
 
 test.each([

@@ -1,14 +1,13 @@
 import { Notice } from '@/components/Notice';
 import { formatDay } from '@/domain/review/dateWords';
 import { addDays } from '@/domain/time/dates';
-import { useLastSession } from '@/store/queries/history';
+import { useSessionBeforeChecklist } from '@/store/queries/history';
 import { useSession } from '@/store/useOverview';
 
 /** What the trader left for this checklist, in their last wrap-up. */
 export function LineFromLastSession() {
   const today = useSession((session) => session.today.day.date);
-  // Home's offer makes the same read, so the line is usually there as the checklist opens.
-  const last = useLastSession(today).data;
+  const last = useSessionBeforeChecklist(today).data;
   const line = last?.wrapUp?.forTomorrow;
   if (!line) return null;
 

@@ -12,7 +12,15 @@ interface Props extends SuggesterProps {
   onWrapUp: (date: DayDate) => void;
 }
 
-export function WrapUpOffer({ otherwise, onWrapUp }: Props) {
+/** Nothing is due, and so nothing is read, while a session is under way. */
+export function WrapUpOffer(props: Props) {
+  const isUnderWay = useSession(
+    ({ today: { access } }) => access.inSession && !isDoneForToday(access),
+  );
+  return isUnderWay ? props.otherwise : <IfDue {...props} />;
+}
+
+function IfDue({ otherwise, onWrapUp }: Props) {
   const today = useSession((session) => session.today.day.date);
   const isTodayDone = useSession((session) => isDoneForToday(session.today.access));
   const { data: last, isPending } = useLastSession(today);

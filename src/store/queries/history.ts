@@ -32,5 +32,13 @@ export const useMonth = (month: DayDate) =>
 export const useAverageDays = (range: DateRange) =>
   useRead(keys.averageDays(range), (runner) => readAverageDays(runner, range));
 
+/** No tick changes it. */
+export const useSessionBeforeChecklist = (today: DayDate) =>
+  useRead(
+    keys.sessionBeforeChecklist(today),
+    (runner) => readLastSession(runner, today),
+    READ_ONCE,
+  );
+
 export const useLastSession = (upTo: DayDate) =>
   useRead(keys.lastSession(upTo), (runner) => readLastSession(runner, upTo));

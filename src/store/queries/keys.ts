@@ -23,6 +23,7 @@ export const keys = {
   month: (month: DayDate) => ['month', month],
   averageDays: (range: DateRange) => ['averageDays', range],
   dayToWrapUp: (date: DayDate) => ['dayToWrapUp', date],
+  sessionBeforeChecklist: (today: DayDate) => ['sessionBeforeChecklist', today],
   lastSession: (upTo: DayDate) => ['lastSession', upTo],
 
   insights: (range: DateRange, zone: string) => ['insights', range, zone],
