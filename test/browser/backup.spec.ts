@@ -27,6 +27,8 @@ test('a downloaded backup brings a deleted journal back', async ({ page, openPre
   await chooser.setFiles(zip);
   await expect(page.getByRole('heading', { name: 'Restore this backup?' })).toBeVisible();
   await press('Restore');
+  // The backup has reminders.
+  await press('Allow');
 
   await openBackup();
   expect(readFileSync(await download(/^All trades/), 'utf8')).toBe(csv);

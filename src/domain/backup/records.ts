@@ -112,9 +112,9 @@ const day = z
     closedApps: distinct(app, ({ packageId }) => packageId).default([]),
     events: z.array(
       z.object({
-        kind: z.enum(DAY_EVENT_KINDS),
         at: instant,
         appLabel: z.string().nullable(),
+        kind: z.enum(DAY_EVENT_KINDS),
         length: z.number().exactOptional(),
         count: z.int().positive().exactOptional(),
       }),

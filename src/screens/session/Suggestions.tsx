@@ -21,10 +21,10 @@ export function Suggestions({ navigation: { navigate } }: Pick<TabProps<'Home'>,
     ),
     (otherwise) => <LogNudge otherwise={otherwise} onLog={() => navigate('LogTrade')} />,
     (otherwise) => <NewAppQuestion otherwise={otherwise} />,
+    (otherwise) => <LockTestOffer otherwise={otherwise} />,
     (otherwise) => (
       <WrapUpOffer otherwise={otherwise} onWrapUp={(date) => navigate('WrapUp', { date })} />
     ),
-    (otherwise) => <LockTestOffer otherwise={otherwise} />,
     (otherwise) => <ReminderOffer otherwise={otherwise} onAdd={() => navigate('EditReminder')} />,
     (otherwise) => <BackupSuggestion otherwise={otherwise} onOpen={() => navigate('Backup')} />,
   ];
