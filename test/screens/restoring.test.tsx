@@ -53,6 +53,13 @@ it('makes no such offer once that day has ended', async () => {
   expect(screen.queryByText(OFFER)).toBeNull();
 });
 
+it('makes it on any day in strict mode, where the streak would end', async () => {
+  const zip = await backupOf(await traderAfter([onboard({ strict: true }), checklist]));
+  await askedToRestore(zip, { serviceOn: false, start: NEXT_MORNING });
+  expect(screen.getByText(OFFER)).toBeOnTheScreen();
+  expect(screen.getByText(/breaks today/)).toBeOnTheScreen();
+});
+
 it('asks to notify after restoring a reminder, which then arrives', async () => {
   const zip = await backupOf(await traderWithJournal());
   const app = await askedToRestore(zip, { start: NEXT_MORNING });

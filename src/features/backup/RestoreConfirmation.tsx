@@ -46,7 +46,7 @@ export function RestoreConfirmation({ summary, overDamage, onAnswer }: Props) {
         <Text color="inkSoft">{`It replaces everything in Dawnlatch on this phone${included}. This cannot be undone.`}</Text>
       )}
       {!!overDamage && <Text color="inkSoft">{overDamage}</Text>}
-      {isStillClosed(settings, now) && <BlockerFirst />}
+      {(profile.strict || isStillClosed(settings, now)) && <BlockerFirst strict={profile.strict} />}
       {profile.strict && !overDamage && (
         <Notice
           icon="lock-outline"
