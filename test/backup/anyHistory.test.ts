@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { catchUp } from '@/services/session';
+
 import { playSequence } from '../../dev/soak/playSequence';
 import { sequences } from '../../dev/soak/sequences';
 import { home, traderAfter } from '../lock/trader';
@@ -17,6 +19,9 @@ it('backs up after any run of trades, settings and clock changes, and restores n
       const old = await traderAfter(steps.slice(0, 1 + (cut % steps.length)), { zone, start: at });
       fc.pre(contentsOf(old).rows.profile.length > 0);
       const zip = await backupOf(old);
+      // Only a closed day takes an ignored move of the clock to another phone.
+      const { ledger, today } = (await catchUp(old.openApp())).session;
+      fc.pre(ledger.checkpoint.clockOffset === 0 || today.access.kind === 'closed');
       const fresh = await traderAfter([], { zone: old.phone.zone(), start: old.phone.now() });
       await restoreOn(fresh, zip);
 
@@ -29,5 +34,5 @@ it('backs up after any run of trades, settings and clock changes, and restores n
       expected.rows.day_sessions.find((day) => day.date === date).state = relocked;
       expect(contentsOf(fresh)).toEqual(expected);
     }),
-    { numRuns: RUNS, seed: 1, unbiased: true },
+    { numRuns: RUNS, seed: 1, unbiased: true, endOnFailure: true },
   ));
