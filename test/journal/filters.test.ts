@@ -85,6 +85,22 @@ test('a renamed tag is found only by its new name, on every day, and a failure r
   expect(await find(runner, { search: 'fomo' })).toEqual(['CL']);
 });
 
+test('renaming a tag writes nothing for the days without it', async () => {
+  async function rowsWritten(...between) {
+    const { phone, runner } = await openJournal([
+      win('ES', { tags: ['fomo'], at: '2026-11-02T10:00:00-05:00' }),
+      ...between,
+      win('NQ', { tags: ['fomo'] }),
+    ]);
+    const written = () => Number(phone.database.query('SELECT total_changes() AS n')[0].n);
+    const before = written();
+    await retag(runner, 'fomo', 'chased');
+    return written() - before;
+  }
+  const untouched = win('CL', { tags: ['news'], at: '2026-12-01T10:00:00-05:00' });
+  expect(await rowsWritten(untouched)).toBe(await rowsWritten());
+});
+
 test('trades stored by 1.0.2 are found as search now folds, though the update is interrupted', async () => {
   const phone = await testPhone();
   const { database } = phone;

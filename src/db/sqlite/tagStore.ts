@@ -13,8 +13,12 @@ const USED_TAGS = `
   CROSS JOIN trades USING (sessionDate, position) ORDER BY uses DESC, tagKey`;
 
 const SETS_WITH_TAG = `
-  SELECT tags, min(sessionDate) AS first, max(sessionDate) AS last
-  FROM trade_tags CROSS JOIN trades USING (sessionDate, position) WHERE tagKey = ? GROUP BY tags`;
+  SELECT DISTINCT tags FROM trade_tags CROSS JOIN trades USING (sessionDate, position)
+  WHERE tagKey = ?`;
+
+// As SQL, since there can be more dates than a statement can bind.
+const DATES_WITH_TAG = `
+  SELECT group_concat(DISTINCT quote(sessionDate)) AS list FROM trade_tags WHERE tagKey = ?`;
 
 // The last condition lets SQLite use the index of tagged trades.
 const REPLACE_SET = `UPDATE trades SET tags = ?, tagKeys = ?, tagText = ? WHERE tags = ? AND tags <> '[]'`;
@@ -30,18 +34,17 @@ export const tagStore = ({ query, batch }: Connection): TagStore => ({
 
   async retag(tag, name) {
     // Thousands of trades share a few sets of tags, and each set takes one statement.
-    const sets = await query<{ tags: string; first: string; last: string }>(SETS_WITH_TAG, [
-      tagKey(tag),
+    const [sets, [dates]] = await Promise.all([
+      query<{ tags: string }>(SETS_WITH_TAG, [tagKey(tag)]),
+      query<{ list: string | null }>(DATES_WITH_TAG, [tagKey(tag)]),
     ]);
-    const dates = sets.flatMap(({ first, last }) => [first, last]).sort();
-    const [from, to] = [dates[0], dates.at(-1)];
-    if (!from || !to) return;
+    if (!dates?.list) return;
     await batch([
       ...sets.map((set): Statement => {
         const { tags, tagKeys, tagText } = tagColumns(retagged(toTags(set.tags), tag, name));
         return [REPLACE_SET, [tags, tagKeys, tagText, set.tags]];
       }),
-      ...renewLookups('SELECT date FROM day_sessions WHERE date BETWEEN ? AND ?', [from, to]),
+      ...renewLookups(dates.list),
     ]);
   },
 });
