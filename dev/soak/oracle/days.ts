@@ -64,9 +64,12 @@ export const dayHolding = (model, at: number) =>
 function bend(model, day) {
   const { user, now, trades } = model;
   const date = dateByClock(now, ...resetOf(model));
-  const isUnused = !user.days.some((other) => other.date >= date && other.date < day.date);
+  const between = user.days.filter((other) => other.date >= date && other.date < day.date);
+  // A date that went by with nothing in it is still unused.
+  const isUnused = !between.some(({ isStored }) => isStored);
   const hasTrade = trades.some(({ current }) => current?.date === day.date);
   if (date < day.date && isUnused && !hasTrade) {
+    user.days = user.days.filter((other) => !between.includes(other));
     Object.assign(day, { date, from: startFor(model, date) });
   }
   const end = endFor(model, day.date);
