@@ -63,19 +63,6 @@ const NOTES = {
   ],
 };
 
-const TAGS_BY_NOTE = {
-  pullback: /retest|pullback/i,
-  reversal: /swept|failed breakout|faded/i,
-  news: /news|Fed/,
-  chased: /chased|before the candle/i,
-};
-
-/** ES is traded in a second account. */
-const tagsOf = ({ instrument, note }: Pick<TradeEntry, 'instrument' | 'note'>) => [
-  ...Object.entries(TAGS_BY_NOTE).flatMap(([tag, words]) => (words.test(note ?? '') ? tag : [])),
-  ...(instrument === 'ES' ? ['challenge'] : []),
-];
-
 const drawResult = (dice: Dice): TradeResult =>
   dice.chance(0.08) ? 'breakeven' : dice.chance(0.54) ? 'win' : 'loss';
 
@@ -83,7 +70,7 @@ export function drawTrade(dice: Dice, id: string, amountNeeded: boolean): TradeE
   const result = drawResult(dice);
   const [least, most] = CENTS[result];
   const cents = dice.between(least / 25, most / 25) * 25;
-  const trade = {
+  return {
     id,
     result,
     instrument: dice.pick(INSTRUMENTS),
@@ -91,6 +78,6 @@ export function drawTrade(dice: Dice, id: string, amountNeeded: boolean): TradeE
     pnl: amountNeeded || dice.chance(0.93) ? toAmount(Big(cents).div(100)) : null,
     note: dice.chance(0.7) ? dice.pick(NOTES[result]) : null,
     at: null,
-  } as const;
-  return { ...trade, tags: tagsOf(trade) };
+    tags: [],
+  };
 }
