@@ -91,7 +91,7 @@ test('a save has the screen in front read once', async () => {
   const app = await oneTrade();
   await app.openTrade('ES');
   await app.press('Edit trade');
-  const reads = jest.spyOn(journal, 'readTrade');
+  const reads = jest.spyOn(journal, 'readTradeInForce');
   await app.press('Save');
   expect(reads).toHaveBeenCalledTimes(1);
   reads.mockRestore();
