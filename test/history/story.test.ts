@@ -140,3 +140,13 @@ test('a day of visits and no log says so in its row, and keeps the count from th
   expect(remarksOn(row, friday)).toEqual(['Broker opened 3 times']);
   expect((await tell(trader)).happenings).toContain('Opened MetaTrader 5 (3\u00a0times)');
 });
+
+test('a clean day does not claim that apps opened in a pause were left alone', async () => {
+  const steps = [onboard(), checklist, { do: 'break', minutes: 15 }, open(), home];
+  const { day } = await readDayDetails((await traderAfter(steps)).openApp(), THURSDAY);
+
+  expect(storyOf(day, false)).toMatchObject({
+    verdict: 'clean',
+    reason: 'You did your checklist, and nothing that was covered counts against you.',
+  });
+});

@@ -1,4 +1,4 @@
-import { MOST_ALERTS, planAlerts } from '@/domain/reminders/alerts';
+import { hasEnded, MOST_ALERTS, planAlerts } from '@/domain/reminders/alerts';
 import { sessionAlertsOf } from '@/domain/reminders/sessionAlerts';
 import { setAlerts } from '@/services/alerts';
 import { catchUp } from '@/services/session';
@@ -69,6 +69,7 @@ test('of too many, the soonest are set', () => {
 });
 
 test('the warning that 1.0.2 left waiting is cancelled', () => {
+  expect(hasEnded('reset-warning', NOW)).toBe(true);
   expect(planAlerts([], ['reset-warning', 'session'], NOW).strayIds).toEqual(['reset-warning']);
 });
 
@@ -90,3 +91,16 @@ test.each([
     expect(titlesInShade(phone)).toEqual(titles);
   },
 );
+
+test('an end that is not on the day that it shows names its weekday', async () => {
+  const evening = { do: 'wait', until: '2027-01-07T18:30:00-05:00' };
+  const steps = [onboard({ resetTime: '18:00' }), evening, checklist, { do: 'break', minutes: 15 }];
+  const { session, region } = await catchUp((await traderAfter(steps)).openApp());
+
+  expect(sessionAlertsOf(session, region, true).map(({ title, body }) => [title, body])).toEqual([
+    [expect.stringMatching(/^Paused until 6:45\sPM ·/), expect.any(String)],
+    ['0 / 3 trades', expect.stringMatching(/open until 6:00\sPM on Friday\./)],
+    ['Your break is over', expect.stringMatching(/unlocked until 6:00\sPM on Friday\./)],
+    [expect.stringMatching(/^Your apps lock at 6:00\sPM$/), expect.any(String)],
+  ]);
+});

@@ -1,7 +1,6 @@
 import type { CoverWords } from '../blocker';
 import type { Instant, Region } from '../model';
-import { calendarDate } from '../time/dates';
-import { calendarDateAt, formatLongDate, formatTime } from '../time/words';
+import { calendarDateAt, formatLongDate, formatTime, formatTimeThroughout } from '../time/words';
 import type { Access } from './access';
 import type { AccessKind } from './accessTable';
 import { closeWords } from './limitTable';
@@ -20,12 +19,8 @@ const DAY_OFF_REASONS = {
   weekly_loss: 'You reached your weekly loss limit.',
 };
 
-/** The cover keeps its words for the whole lock, so one that runs past midnight names the day. */
-function formatSince({ since, until }: Access, region: Region): string {
-  const [time, date] = [formatTime(since, region), calendarDateAt(since, region)];
-  const isOneDay = date === calendarDateAt(until - 1, region);
-  return isOneDay ? time : `${time} on ${calendarDate(date).format('dddd')}`;
-}
+const formatSince = ({ since, until }: Access, region: Region) =>
+  formatTimeThroughout(since, { startsAt: since, endsAt: until }, region);
 
 function pauseReason(access: Access & { kind: 'paused' }, region: Region): string {
   const since = formatSince(access, region);

@@ -33,7 +33,8 @@ export const isNotice = (id: string): boolean => id.startsWith(`${ID_PREFIX}${NO
 
 export const endOfAlert = (id: string): Instant => Number(id.split(':').at(-1));
 
-export const hasEnded = (id: string, now: Instant): boolean => now >= endOfAlert(id);
+export const hasEnded = (id: string, now: Instant): boolean =>
+  id === EARLIER_ID || now >= endOfAlert(id);
 
 /** What to cancel and schedule so that the phone's alerts, waiting or shown, are `alerts`. */
 export function planAlerts(alerts: Alert[], idsOnPhone: string[], now: Instant) {

@@ -5,7 +5,7 @@ import { isTradingDate } from '../lock/timeOff';
 import type { Today } from '../lock/today';
 import type { Instant, Region } from '../model';
 import { HOUR, MINUTE } from '../time/units';
-import { formatTime } from '../time/words';
+import { formatTime, formatTimeThroughout } from '../time/words';
 import type { Alert, Message } from './alerts';
 import { noticeFor, type Stretch, stretchesOf } from './sessionNotice';
 
@@ -27,7 +27,7 @@ function endOfPause({ access }: Stretch, open: Stretch, region: Region): Alert {
   return {
     kind: 'unlock',
     title: startsWindow ? 'Your trading hours have begun' : `Your ${pause} is over`,
-    body: `Your apps are unlocked until ${formatTime(open.endsAt, region)}.`,
+    body: `Your apps are unlocked until ${formatTimeThroughout(open.endsAt, open, region)}.`,
     at: open.startsAt,
     endsAt: Math.min(open.startsAt + HOUR, open.endsAt),
   };

@@ -2,7 +2,7 @@ import { type Access, byTheHours } from '../lock/access';
 import { lockWordsOf } from '../lock/accessWords';
 import type { Today } from '../lock/today';
 import type { Instant, Region } from '../model';
-import { formatTime } from '../time/words';
+import { formatTimeThroughout } from '../time/words';
 import { type Alert, type Message, NOTICE_KIND } from './alerts';
 
 /** What the notification shade says about a session, with a countdown to `endsAt`. */
@@ -33,7 +33,7 @@ export function stretchesOf({ access: current, day }: Today, clockOffset: number
 export function noticeFor(stretch: Stretch, { used, limits }: Today, region: Region): Alert {
   const { access, startsAt: at, endsAt } = stretch;
   const trades = `${used} / ${limits.maxTradesPerDay} trades`;
-  const until = `until ${formatTime(endsAt, region)}`;
+  const until = `until ${formatTimeThroughout(endsAt, stretch, region)}`;
   const pause = lockWordsOf(access, region);
   return {
     kind: NOTICE_KIND,

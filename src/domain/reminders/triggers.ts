@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 
 import type { Instant, LocalTime, Reminder, TimeOfDay } from '../model';
 import { addDays, DATE_FORMAT } from '../time/dates';
+import { HOUR } from '../time/units';
 
 /** An alarm for one weekday of a reminder, and when it next goes off. */
 export interface Trigger {
@@ -28,7 +29,7 @@ export type Timing = Pick<Reminder, 'time' | 'weekdays'>;
 export const MOST_REMINDERS_ON = 40;
 
 /** How long Android may hold back an alarm that is not exact. */
-const LONGEST_DELAY_MS = 60 * 60 * 1000;
+const LONGEST_DELAY_MS = HOUR;
 const ID_PREFIX = 'reminder:';
 
 export const triggerId = (reminderId: string, weekday: number) =>

@@ -28,10 +28,12 @@ function judge(day: DaySession | null, verdict: Verdict, isToday: boolean): [str
       'The blocker was off for a time after the close. The streak stays as it was.',
     ];
   }
-  if (verdict === 'clean') {
+  if (day && verdict === 'clean') {
     return [
       isToday ? 'Clean so far' : 'Clean day',
-      'You did your checklist and left your locked apps alone.',
+      countEvents(day, 'covered')
+        ? 'You did your checklist, and nothing that was covered counts against you.'
+        : 'You did your checklist and left your locked apps alone.',
     ];
   }
   if (day && isDayOff(day)) return ['Day off', 'It leaves the streak as it was.'];

@@ -1,8 +1,10 @@
 import moment from 'moment-timezone';
 
+import { capitalised } from '../capitalised';
 import { unbroken } from '../lineBreaks';
-import type { DayDate, Instant, LocalTime, Region, TimeOfDay } from '../model';
-import { calendarDate, DATE_FORMAT } from './dates';
+import type { DayDate, Instant, LocalTime, Region, Span, TimeOfDay } from '../model';
+import { calendarDate } from './dates';
+import { localDateAt } from './reset';
 
 const TWELVE_HOUR = unbroken('h:mm A');
 const TONIGHT = 'midnight tonight';
@@ -20,8 +22,15 @@ export const formatTimeOfDay = (time: TimeOfDay, region: Region): string =>
 export const formatLongDate = (date: DayDate): string => calendarDate(date).format('dddd D MMMM');
 
 /** The date on the phone's calendar, which need not be the trading day's. */
-export const calendarDateAt = (at: Instant, region: Region): DayDate =>
-  moment.tz(at, region.zone).format(DATE_FORMAT);
+export const calendarDateAt = (at: Instant, { zone }: Region): DayDate => localDateAt(at, zone);
+
+/** For words that are shown unchanged for a span. If that runs past midnight, it names the weekday. */
+export function formatTimeThroughout(at: Instant, shown: Span, region: Region): string {
+  const { zone } = region;
+  const time = formatTime(at, region);
+  const isOneDay = localDateAt(shown.startsAt, zone) === localDateAt(shown.endsAt - 1, zone);
+  return isOneDay ? time : `${time} on ${moment.tz(at, zone).format('dddd')}`;
+}
 
 /** Names the day on the calendar, never the trading day, and its year when that is not this one. */
 function formatNear(at: Instant, { now, region }: LocalTime, word: (day: string) => string) {
@@ -40,7 +49,7 @@ function formatNear(at: Instant, { now, region }: LocalTime, word: (day: string)
 /** For a caption: "Tomorrow, 00:00". */
 export function formatWhen(at: Instant, localTime: LocalTime): string {
   const words = formatNear(at, localTime, (day) => `${day}, ${timeFormat(localTime.region)}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalised(words);
 }
 
 /** "12:00 AM tomorrow" is easily misread, so twelve o'clock goes by its name. */

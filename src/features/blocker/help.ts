@@ -50,7 +50,7 @@ export const LIMITS_OF_THE_LOCK: HelpPoint[] = [
   {
     icon: 'notebook-outline',
     title: 'Trades that you do not log',
-    text: 'Dawnlatch has no link to your broker. Only the trades that you log count towards your limits.',
+    text: 'Dawnlatch has no link to your broker. Only the trades that you log or import count towards your limits.',
   },
   {
     icon: 'monitor',

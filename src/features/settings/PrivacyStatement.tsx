@@ -15,8 +15,8 @@ const POINTS: HelpPoint[] = [
   },
   {
     icon: 'eye-off-outline',
-    title: 'The blocker reads no text',
-    text: 'It sees which apps are on screen so that it can cover a locked one. It never reads passwords, balances or orders, and never taps or types for you.',
+    title: 'The blocker reads nothing inside an app',
+    text: 'It sees which apps are on screen, and their windows’ titles, so that it can cover a locked one. It never reads passwords, balances or orders, and never taps or types for you.',
   },
   {
     icon: 'folder-lock-outline',

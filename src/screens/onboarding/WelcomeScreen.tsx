@@ -52,7 +52,7 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>) {
           <QuietLine
             icon="information-outline"
             color="inkSoft"
-            text="Dawnlatch sees only the trades that you log, and locks only this phone. Opening a locked app ends your streak of clean days."
+            text="Dawnlatch sees only the trades that you log or import, and locks only this phone. Opening a locked app ends your streak of clean days."
           />
           <QuietLine
             icon="shield-check-outline"
