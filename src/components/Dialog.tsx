@@ -1,15 +1,15 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, use } from 'react';
-import { Modal, ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { themedStyles } from '@/theme/themedStyles';
 import { radius, space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
 import { Button } from './Button';
+import { ModalWindow } from './ModalWindow';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useTap } from './useTap';
@@ -49,7 +49,6 @@ function ScreenDialog(props: Props) {
   return useIsFocused() ? <OpenDialog {...props} /> : null;
 }
 
-// A native modal, unlike Paper's portal, holds TalkBack's focus and keeps the form's context.
 function OpenDialog({
   title,
   trailing,
@@ -62,20 +61,11 @@ function OpenDialog({
   onShow,
 }: Props) {
   const styles = useStyles();
-  const animation = useReducedMotion() ? 'none' : 'fade';
   const onTapOutside = useTap(onDismiss);
   const Scrim = hasFields ? AboveKeyboard : View;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={animation}
-      onRequestClose={onDismiss}
-      onShow={onShow}
-    >
+    <ModalWindow aria-label={title} onRequestClose={onDismiss} onShow={onShow}>
       <Scrim style={styles.scrim}>
         <PaperDialog
           visible
@@ -108,7 +98,7 @@ function OpenDialog({
           </Stack>
         </PaperDialog>
       </Scrim>
-    </Modal>
+    </ModalWindow>
   );
 }
 

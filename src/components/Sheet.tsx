@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/theme/themedStyles';
@@ -9,6 +8,7 @@ import { radius, size, space } from '@/theme/tokens';
 import { largestScale } from '@/theme/typography';
 
 import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useTap } from './useTap';
@@ -38,20 +38,12 @@ function useFollowGrowth() {
 export function Sheet({ title, children, footer, onDismiss }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const animation = useReducedMotion() ? 'none' : 'fade';
   const onTapOutside = useTap(onDismiss);
   const following = useFollowGrowth();
   if (!useIsFocused()) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={animation}
-      onRequestClose={onDismiss}
-    >
+    <ModalWindow aria-label={title} onRequestClose={onDismiss}>
       <View style={[styles.scrim, { paddingTop: insets.top + space.sm }]}>
         <Pressable
           aria-hidden
@@ -74,7 +66,7 @@ export function Sheet({ title, children, footer, onDismiss }: Props) {
           <View style={styles.footer}>{footer}</View>
         </View>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 

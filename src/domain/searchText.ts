@@ -1,7 +1,7 @@
 import { withPlainDigits } from './digits';
 
 /** From `start` until just before `end`, as `slice` counts. */
-export interface Stretch {
+export interface TextPart {
   start: number;
   end: number;
 }
@@ -60,10 +60,10 @@ export const searchWords = (query: string): string[] => [
   ...new Set(foldForSearch(query).split(' ').filter(Boolean)),
 ];
 
-/** The folded text, and for each of its characters the stretch that it came from. */
-function foldWithSources(text: string): { folded: string; sources: Stretch[] } {
+/** The folded text, and for each of its characters the part that it came from. */
+function foldWithSources(text: string): { folded: string; sources: TextPart[] } {
   let letters = '';
-  const sources: (Stretch | null)[] = [];
+  const sources: (TextPart | null)[] = [];
   for (const { 0: character, index: start } of text.matchAll(/[^]\p{M}*/gu)) {
     letters += plainLetters(character);
     while (sources.length < letters.length) sources.push({ start, end: start + character.length });
@@ -78,20 +78,20 @@ function foldWithSources(text: string): { folded: string; sources: Stretch[] } {
 }
 
 /** Where the query's words stand in the text as it was written: in order, and never touching. */
-export function matchingStretches(text: string, query: string): Stretch[] {
+export function matchingParts(text: string, query: string): TextPart[] {
   const words = searchWords(query);
   if (words.length === 0) return [];
 
   const { folded, sources } = foldWithSources(text);
-  const found = new Set<Stretch>();
+  const found = new Set<TextPart>();
   for (const word of words) {
     for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + 1)) {
       sources.slice(at, at + word.length).forEach((source) => found.add(source));
     }
   }
 
-  const stretches: Stretch[] = [];
-  let open: Stretch | null = null;
+  const parts: TextPart[] = [];
+  let open: TextPart | null = null;
   for (const source of sources) {
     if (!found.has(source)) {
       open = null;
@@ -99,8 +99,8 @@ export function matchingStretches(text: string, query: string): Stretch[] {
       open.end = source.end;
     } else {
       open = { ...source };
-      stretches.push(open);
+      parts.push(open);
     }
   }
-  return stretches;
+  return parts;
 }

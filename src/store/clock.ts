@@ -1,11 +1,11 @@
 import { createStore } from 'zustand';
 
 import type { Clock } from '@/device/device';
+import { MINUTE, SECOND } from '@/domain/time/units';
 
 import type { OverviewStore } from './overview';
 
-const SECOND = 1000;
-const minuteOf = (at: number) => Math.floor(at / (60 * SECOND));
+const minuteOf = (at: number) => Math.floor(at / MINUTE);
 
 /** The app's time, twice: as of the latest second, and as of the latest minute or command. */
 export function createClockStore(clock: Clock, overviewStore: OverviewStore) {

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { caselessKey, foldForSearch, matchingStretches, searchWords } from '@/domain/searchText';
+import { caselessKey, foldForSearch, matchingParts, searchWords } from '@/domain/searchText';
 
 const finds = (query: string, text: string) => foldForSearch(text).includes(foldForSearch(query));
 const marked = (text: string, query: string) =>
-  matchingStretches(text, query).map(({ start, end }) => text.slice(start, end));
+  matchingParts(text, query).map(({ start, end }) => text.slice(start, end));
 
 it.each([
   ['altın', 'ALTIN'],

@@ -3,10 +3,10 @@ import { BEFORE_EVERY_DATE } from '@/domain/review/journalFilter';
 
 import type { JournalReader } from '../repository';
 import type { Connection } from './connection';
-import { toTags, toTrade, type TradeRow } from './tables/trades';
+import { toTags, toTrade, type StoredTradeRow } from './tables/trades';
 import { ALL_TRADES, type Condition, type Matches, matchesOf, whereOf } from './tradeMatches';
 
-type JoinedRow = TradeRow & { shotId: string | null; fileUri: string; createdAt: number };
+type JoinedRow = StoredTradeRow & { shotId: string | null; fileUri: string; createdAt: number };
 
 const NO_LIMIT = -1;
 
@@ -56,7 +56,7 @@ export const journalReader = (connection: Connection): JournalReader => ({
   },
 
   async readLatestTrades(upTo, limit) {
-    const rows = await connection.query<Pick<TradeRow, 'instrument' | 'direction' | 'tags'>>(
+    const rows = await connection.query<Pick<StoredTradeRow, 'instrument' | 'direction' | 'tags'>>(
       `SELECT instrument, direction, tags FROM trades WHERE sessionDate <= ?
        ORDER BY sessionDate DESC, position DESC LIMIT ?`,
       [upTo, limit],

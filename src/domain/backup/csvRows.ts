@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 
 import type { Instant, Region, Trade } from '../model';
 import { typedAmount } from '../money/amount';
+import { MINUTE } from '../time/units';
 
 export const CSV_HEADINGS = [
   'Trading day',
@@ -42,11 +43,9 @@ const asText = (text: string) => (needsGuard(text) ? `'${text}` : text);
 export const unguardedText = (cell: string): string =>
   cell.startsWith("'") && needsGuard(cell) ? cell.slice(1) : cell;
 
-const MINUTE_MS = 60_000;
-
 /** "2027-01-07T09:30:00-05:00", without making a moment for each row. */
 function timeWithOffset(at: Instant, zone: string): string {
-  const ahead = -(moment.tz.zone(zone)?.utcOffset(at) ?? 0) * MINUTE_MS;
+  const ahead = -(moment.tz.zone(zone)?.utcOffset(at) ?? 0) * MINUTE;
   const local = new Date(at + ahead).toISOString().slice(0, 19);
   const offset = new Date(Math.abs(ahead)).toISOString().slice(11, 16);
   return `${local}${ahead < 0 ? '-' : '+'}${offset}`;

@@ -20,6 +20,7 @@ import {
 } from '../model';
 import { isCurrencyCode } from '../money/currencies';
 import type { WrapUp } from '../review/wrapUp';
+import { DAY } from '../time/units';
 import { notValid } from './problems';
 
 /** A day with all that belongs to it. Its tally and verdict are worked out again on restoring. */
@@ -32,7 +33,7 @@ export interface BackupDay extends Omit<DaySession, 'tally'> {
 }
 
 /** Far more than changes of zone and reset can stretch a day to. No file can lock for longer. */
-const LONGEST_DAY_MS = 7 * 24 * 60 * 60 * 1000;
+const LONGEST_DAY_MS = 7 * DAY;
 const LAST_INSTANT = Date.UTC(9999, 0);
 
 // A field with a default is one that format 1 lacks.

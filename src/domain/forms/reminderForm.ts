@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { WEEK } from '../reminders/words';
 import { timeOfDaySchema } from './timeRulesForm';
+import { oneLine } from './oneLine';
 
 export const MAX_LABEL_LENGTH = 60;
 
@@ -11,10 +12,7 @@ export const reminderSchema = z.object({
     .array(z.literal(WEEK, 'Choose days from Monday to Sunday.'))
     .min(1, 'Choose at least one day.')
     .overwrite((days) => [...new Set(days)].sort()),
-  label: z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-    .max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters.`),
+  label: oneLine.max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters.`),
 });
 
 export type ReminderFormValues = z.infer<typeof reminderSchema>;

@@ -1,3 +1,4 @@
+import { capitalised } from '../capitalised';
 import { counted } from '../counted';
 import { formatLimit } from '../lock/limits';
 import { limitOf, LISTED_LIMITS } from '../lock/limitTable';
@@ -23,9 +24,6 @@ export const ruleValue = (key: RuleKey, limits: Limits, region: Region): string 
   isTimeRule(key)
     ? (describeTimeRule(key, limits, region) ?? WHILE_OFF[key])
     : formatLimit(limitOf(key), limits, region);
-
-export const capitalised = (words: string): string =>
-  words.charAt(0).toUpperCase() + words.slice(1);
 
 export const GROUP_NAMES = ['limits', 'pauses', 'hours', 'strict'] as const;
 

@@ -9,6 +9,7 @@ import type { NumberMarks } from '../money/amount';
 import { caselessKey } from '../searchText';
 import { type LimitsFormValues, limitsFormValues, limitsSchema } from './limitsForm';
 import { timeOfDaySchema, zoneSchema } from './timeRulesForm';
+import { oneLine } from './oneLine';
 
 export const MAX_RULE_LENGTH = 120;
 
@@ -18,9 +19,7 @@ export interface SettingsFormValues extends Omit<Settings, 'limits'> {
 
 const showsSomething = (text: string) => caselessKey(text) !== '';
 
-export const ruleTextSchema = z
-  .string()
-  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+export const ruleTextSchema = oneLine
   .refine(showsSomething, 'Write the rule first.')
   .max(MAX_RULE_LENGTH, `Use at most ${MAX_RULE_LENGTH} characters.`);
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ChecklistItem, DayDate } from '../model';
 import type { RuleAnswer, WrapUp } from '../review/wrapUp';
 import { caselessKey } from '../searchText';
+import { oneLine } from './oneLine';
 
 export const MAX_LINE_LENGTH = 140;
 
@@ -34,9 +35,7 @@ export const wrapUpSchema: z.ZodType<WrapUp> = z.object({
     .transform((answers) =>
       answers.flatMap(({ wasKept, ...rule }) => (wasKept === null ? [] : { ...rule, wasKept })),
     ),
-  forTomorrow: z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  forTomorrow: oneLine
     .max(MAX_LINE_LENGTH, `Use at most ${MAX_LINE_LENGTH} characters.`)
     .transform((text) => (caselessKey(text) ? text : null)),
 });

@@ -1,4 +1,4 @@
-import { foldForSearch, matchingStretches, searchWords } from '../searchText';
+import { foldForSearch, matchingParts, searchWords } from '../searchText';
 
 export interface NotePart {
   text: string;
@@ -22,10 +22,10 @@ export function noteExcerpt(note: string, search: string): NotePart[] {
   const line = lines.find((text) => words.some((word) => foldForSearch(text).includes(word)));
   if (!line) return [{ text: lines[0] ?? '', isMatch: false }];
 
-  const stretches = matchingStretches(line, search);
-  let at = startBefore(line, stretches[0]?.start ?? 0);
+  const matches = matchingParts(line, search);
+  let at = startBefore(line, matches[0]?.start ?? 0);
   const parts = [{ text: at > 0 ? '…' : '', isMatch: false }];
-  for (const { start, end } of stretches) {
+  for (const { start, end } of matches) {
     parts.push({ text: line.slice(at, start), isMatch: false });
     parts.push({ text: line.slice(start, end), isMatch: true });
     at = end;

@@ -1,8 +1,9 @@
 import type { FormikHelpers } from 'formik';
 import { useMemo } from 'react';
 
+import { capitalised } from '@/domain/capitalised';
 import { type LimitsFormValues, limitsSchema } from '@/domain/forms/limitsForm';
-import { capitalised, RULE_KEYS, type RuleKey, ruleValue } from '@/domain/forms/ruleGroups';
+import { RULE_KEYS, type RuleKey, ruleValue } from '@/domain/forms/ruleGroups';
 import type { Limits, Region } from '@/domain/model';
 import type { NumberMarks } from '@/domain/money/amount';
 

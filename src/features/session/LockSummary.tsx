@@ -8,7 +8,7 @@ import { useRegion, useSession } from '@/store/useOverview';
 import { useCramped } from '@/theme/useCramped';
 
 import { Countdown } from './Countdown';
-import { awaitedEvent, headlineOf, remarksOn } from './lockSummaryWords';
+import { awaitedEvent, headlineOf, remarksOnLock } from './lockSummaryWords';
 
 /** Why the apps are locked and for how long: in a pause, on a day off, or once closed. */
 export function LockSummary() {
@@ -27,7 +27,7 @@ export function LockSummary() {
       </Stack>
       <Countdown event={awaitedEvent(today)} since={today.access.since} until={today.reopensAt} />
       <Stack gap="sm" style={!cramped && styles.remarks}>
-        {remarksOn(today, missedLog).map((remark) => (
+        {remarksOnLock(today, missedLog).map((remark) => (
           <QuietLine key={remark.icon} {...remark} color="onNightSoft" />
         ))}
       </Stack>

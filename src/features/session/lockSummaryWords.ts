@@ -53,7 +53,7 @@ function blemishesOf(today: Today): Remark[] {
   return remarks;
 }
 
-export function remarksOn(today: Today, missedLog: boolean): Remark[] {
+export function remarksOnLock(today: Today, missedLog: boolean): Remark[] {
   const { kind, cause, endsToday } = today.access;
   if (kind === 'paused') {
     const isBrief = endsToday && cause !== 'hours';

@@ -12,7 +12,7 @@ import type { Trade } from '@/domain/model';
 import { formatAmount } from '@/domain/money/amount';
 import { formatTimeIn } from '@/domain/review/dateWords';
 import { noteExcerpt } from '@/domain/review/journalNote';
-import { matchingStretches } from '@/domain/searchText';
+import { matchingParts } from '@/domain/searchText';
 import { useDevice } from '@/store/appStore';
 import { useRegion, useSession } from '@/store/useOverview';
 import { radius, size, space } from '@/theme/tokens';
@@ -100,7 +100,7 @@ export const TradeRow = memo(function TradeRow({ trade, search = '', onOpen }: P
               key={index}
               label={tag}
               icon="tag-outline"
-              tone={matchingStretches(tag, search).length > 0 ? 'brand' : 'neutral'}
+              tone={matchingParts(tag, search).length > 0 ? 'brand' : 'neutral'}
             />
           ))}
         </Stack>

@@ -7,7 +7,7 @@ import type { RowOf, Table } from '../table';
 /** SQLite folds only ASCII, so what is searched and filtered by is folded before it is stored. */
 type FoldedColumns = Record<'searchText' | 'instrumentKey' | 'tagKeys' | 'tagText', string>;
 
-export type TradeRow = RowOf<Omit<Trade, 'screenshots'>, 'tags'> & FoldedColumns;
+export type StoredTradeRow = RowOf<Omit<Trade, 'screenshots'>, 'tags'> & FoldedColumns;
 
 export const tagColumns = (tags: string[]) => ({
   tags: JSON.stringify(tags),
@@ -37,7 +37,7 @@ export const screenshotTable: Table<Trade> = {
 };
 
 export const toTrade = (
-  { searchText, instrumentKey, tagKeys, tagText, ...row }: TradeRow,
+  { searchText, instrumentKey, tagKeys, tagText, ...row }: StoredTradeRow,
   screenshots: Screenshot[],
 ): Trade => ({
   ...row,
