@@ -91,8 +91,8 @@ export interface HistoryReader {
   readListedDays(before: DayDate | null, limit: number): Promise<DaySession[]>;
   /** Every day that is not neutral. */
   readVerdicts(): Promise<DayVerdict[]>;
-  /** The net of each day with this verdict that has one. */
-  readNets(verdict: Verdict, range: DateRange): Promise<Amount[]>;
+  /** How many days have this verdict, and the net of each that has one. */
+  readNets(verdict: Verdict, range: DateRange): Promise<{ days: number; nets: Amount[] }>;
 }
 
 export interface ReviewStore {

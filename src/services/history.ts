@@ -84,16 +84,22 @@ export async function readMonth(runner: Runner, month: DayDate): Promise<MonthRe
 export interface AverageDay {
   verdict: Verdict;
   net: Amount | null;
-  /** The days behind the average: those that have an amount. */
   days: number;
+  /** The days behind the average: those that have an amount. */
+  pricedDays: number;
 }
 
 /** The average clean day, then the average broken one. */
 export async function readAverageDays(runner: Runner, range: DateRange): Promise<AverageDay[]> {
   const repository = await runner.repository();
   async function averageFor(verdict: Verdict): Promise<AverageDay> {
-    const nets = await repository.readNets(verdict, range);
-    return { verdict, net: averageOf(sumAmounts(nets), nets.length), days: nets.length };
+    const { days, nets } = await repository.readNets(verdict, range);
+    return {
+      verdict,
+      net: averageOf(sumAmounts(nets), nets.length),
+      days,
+      pricedDays: nets.length,
+    };
   }
   return Promise.all([averageFor('clean'), averageFor('broken')]);
 }

@@ -19,7 +19,7 @@ const needsRetry = ({ health, saveFailure }: Overview) => health === 'unreachabl
  * when a day or a pause ends on screen, and when a look at the phone finds a change.
  */
 export function useKeepCurrent(): void {
-  const { catchUpOrShowFault, overviewStore, clockStore, runner } = useAppStore();
+  const { catchUpOrShowFault, overviewStore, clockStore, queryClient, runner } = useAppStore();
 
   useEffect(() => {
     let lookedAt = 0;
@@ -37,6 +37,8 @@ export function useKeepCurrent(): void {
       if (running > 0 || !overview || fault) return;
       if (now >= changesAt(overview)) return catchUp();
       if (now >= lookedAt && now < lookedAt + LOOK_EVERY_MS) return;
+      // A command starts every read again, so under retries a long one would never end.
+      if (needsRetry(overview) && queryClient.isFetching()) return;
       lookedAt = now;
       if (needsRetry(overview) || (await hasPhoneChanged(runner.device, overview))) await catchUp();
     }
@@ -56,5 +58,5 @@ export function useKeepCurrent(): void {
       changes.remove();
       clockStore.stop();
     };
-  }, [catchUpOrShowFault, overviewStore, clockStore, runner]);
+  }, [catchUpOrShowFault, overviewStore, clockStore, queryClient, runner]);
 }

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import * as insights from '@/services/insights';
+
 import { loadSample } from '../../dev/sample/loadSample';
 import { at, day, group, loss, renderHistory, win } from './historySteps';
 import { renderSession } from './sessionSteps';
@@ -63,10 +65,31 @@ test('with no amounts it goes by win rate, and charts no money', async () => {
     'Fourth on: No trades',
   ]);
 
+  expect(screen.getByLabelText('Averages')).toHaveTextContent(/Clean days.*1 day, with no P&L/);
+
   await app.press('Try a rule on these trades');
   await app.press(/^First loss ends the day/, 'switch');
+  expect(screen.getByText(/Amounts leave out 3 trades with no P&L\.$/)).toBeOnTheScreen();
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
   expect(screen.getByText('Add the P&L to your trades to compare the two.')).toBeOnTheScreen();
+});
+
+test('with no amounts a money limit is not said to leave out nothing', async () => {
+  const steps = [day('2027-01-05', loss(), loss()), { do: 'settings', lossLimit: '1' }];
+  const app = await renderInsights([...steps, at('2027-01-10')]);
+  await app.press('Try a rule on these trades');
+  expect(screen.getByText('Add the P&L to your trades to compare the two.')).toBeOnTheScreen();
+});
+
+test('a slow count is not started again by each retry of a blocker that does not answer', async () => {
+  const app = await renderHistory(TWO_DAYS, ROOMY);
+  void app.phone.faults.inject({ kind: 'bridge', effect: 'fail', times: Infinity });
+  await app.wait(4000);
+  const count = jest.spyOn(insights, 'readInsights').mockReturnValue(new Promise(() => undefined));
+  await app.press(/^Insights/);
+  for (let retry = 0; retry < 3; retry++) await app.wait(4000);
+  expect(count).toHaveBeenCalledTimes(1);
+  count.mockRestore();
 });
 
 test('a period with no trades leads to the whole journal', async () => {

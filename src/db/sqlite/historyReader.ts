@@ -34,8 +34,8 @@ export const historyReader = ({ query }: Connection): HistoryReader => ({
   async readNets(verdict, { from, to }) {
     // Joined, not summed: SQLite would add the amounts as floating point.
     const sql =
-      'SELECT group_concat(net) AS nets FROM day_sessions WHERE verdict = ? AND date BETWEEN ? AND ?';
-    const [row] = await query<{ nets: string | null }>(sql, [verdict, from, to]);
-    return row?.nets?.split(',') ?? [];
+      'SELECT count(*) AS days, group_concat(net) AS nets FROM day_sessions WHERE verdict = ? AND date BETWEEN ? AND ?';
+    const [row] = await query<{ days: number; nets: string | null }>(sql, [verdict, from, to]);
+    return { days: row?.days ?? 0, nets: row?.nets?.split(',') ?? [] };
   },
 });

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { DEFAULT_LIMITS, firstLimitMet } from '../lock/limits';
+import { DEFAULT_LIMITS, firstLimitMet, needsAmounts } from '../lock/limits';
 import { LISTED_LIMITS } from '../lock/limitTable';
 import { countTrade, NO_USAGE } from '../lock/limitUsage';
 import type { Amount, ClosingLimits, DayDate, Instant, Limits } from '../model';
@@ -21,6 +21,7 @@ export interface Trial {
   trades: number;
   /** The trades that have no amount. */
   unpriced: number;
+  hasMoneyLimit: boolean;
   realNet: Amount | null;
   realCurve: Curve;
   kept: Slice;
@@ -74,6 +75,7 @@ export function createTrialCounter(daily: DailyLimits): Counter<ReviewedTrade, T
     return {
       trades: kept.trades + leftOut.trades,
       unpriced,
+      hasMoneyLimit: needsAmounts(limits),
       realNet: sumAmounts([kept.net, leftOut.net]),
       realCurve: realCurve.figures(),
       kept,

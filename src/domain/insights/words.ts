@@ -35,25 +35,25 @@ export function trialSummary({ kept, realNet }: Trial, region: Region): string {
   return `Chart of the running net. It ends at ${tried} with these rules, and at ${real} as you traded.`;
 }
 
-export function trialVerdict({ trades, kept, realNet, difference }: Trial, region: Region): string {
-  if (kept.trades === trades) return 'These rules leave out no trade.';
-  if (realNet === null) return 'Add the P&L to your trades to compare the two.';
+export function trialVerdict(trial: Trial, region: Region): string {
+  const { trades, kept, realNet, difference, hasMoneyLimit } = trial;
+  const keepsAll = kept.trades === trades;
+  if (realNet === null && (hasMoneyLimit || !keepsAll))
+    return 'Add the P&L to your trades to compare the two.';
+  if (keepsAll) return 'These rules leave out no trade.';
   const sign = signOf(difference);
   if (sign === 0) return 'You would have ended with the same net.';
   return `You would have been ${formatSize(difference, region)} ${sign > 0 ? 'better' : 'worse'} off.`;
 }
 
 /** What a trial cannot show, and what it leaves aside. */
-export function trialCaveats(
-  { days, alreadyOpen, realNet, unpriced }: Trial,
-  region: Region,
-): string {
+export function trialCaveats({ days, alreadyOpen, unpriced }: Trial, region: Region): string {
   return [
     `This is hindsight on ${countedInFull(days, 'day', region)}.`,
     'It can only leave out trades that you took, and does not say what a rule will earn.',
     alreadyOpen > 0 &&
       `It keeps ${countedInFull(alreadyOpen, 'trade', region)} that you had open when a limit was met.`,
-    realNet !== null && unpricedNote(unpriced, region),
+    unpricedNote(unpriced, region),
   ]
     .filter(Boolean)
     .join(' ');

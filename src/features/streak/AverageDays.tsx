@@ -43,7 +43,13 @@ export function AverageDays({ range, hidesIfEmpty }: Props) {
   );
 }
 
-function Average({ verdict, net, days }: AverageDay) {
+function countOf({ days, pricedDays }: AverageDay): string {
+  if (pricedDays) return `${counted(pricedDays, 'day')} with a P&L`;
+  return days ? `${counted(days, 'day')}, with no P&L` : 'None with a P&L';
+}
+
+function Average(average: AverageDay) {
+  const { verdict, net } = average;
   const { name, icon, tone } = VERDICT_LOOKS[verdict];
 
   return (
@@ -54,7 +60,7 @@ function Average({ verdict, net, days }: AverageDay) {
       </Stack>
       <AmountText variant="title" amount={net} />
       <Text variant="caption" color="inkSoft">
-        {days ? `${counted(days, 'day')} with a P&L` : 'None with a P&L'}
+        {countOf(average)}
       </Text>
     </Stack>
   );
