@@ -1,14 +1,23 @@
-import { contains, DAY, instantOf, isoDate, plusDays, weekdayOf } from './calendar';
+import { contains, DAY, instantOf, isoDate, MINUTE, plusDays, weekdayOf } from './calendar';
 import { limitsToday } from './model';
 
 export const timeOffEnd = ({ user: { timeOffUntil, weekOff } }) =>
   Math.max(timeOffUntil, weekOff?.until ?? -Infinity);
 
-function isDayOff(model) {
+function isOffByWeekday(model) {
   const { today, setUpAt } = model.user;
-  if (model.real < timeOffEnd(model)) return true;
   if (today.checklist || contains(today, setUpAt)) return false;
   return limitsToday(model).days?.includes(weekdayOf(today.date)) === false;
+}
+
+const isDayOff = (model) => model.real < timeOffEnd(model) || isOffByWeekday(model);
+
+/** Time off that runs under five minutes into a trading day does not make a day off of it. */
+export function countsAsDayOff(model) {
+  if (accessOf(model) !== 'dayOff') return false;
+  const { from, until } = model.user.today;
+  const endsAt = model.now + timeOffEnd(model) - model.real;
+  return isOffByWeekday(model) || endsAt >= Math.min(from + 5 * MINUTE, until);
 }
 
 /** The trading hours in and around a fixed day. */

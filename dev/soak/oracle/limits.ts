@@ -24,7 +24,13 @@ const reaches = (value: number, limit: number | null) => limit !== null && value
 export function isWeekLost(model, limit: number | null) {
   const monday = mondayOf(model.user.today.date);
   const trades = limit ? versionsWhere(model, ({ date }) => mondayOf(date) === monday) : [];
-  return reaches(-netOf(trades, Math.min), limit);
+  const netsToCome = new Map<string, number>();
+  for (const trade of trades.map((versions) => versions.at(-1))) {
+    if (trade?.date > model.user.today.date)
+      netsToCome.set(trade.date, (netsToCome.get(trade.date) ?? 0) + (trade.pnl ?? 0));
+  }
+  const gainsToCome = [...netsToCome.values()].reduce((sum, net) => sum + Math.max(0, net), 0);
+  return reaches(gainsToCome - netOf(trades, Math.min), limit);
 }
 
 /** The most that has been lost since any moment at which the day was up. */

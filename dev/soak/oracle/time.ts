@@ -1,4 +1,4 @@
-import { accessOf, timeOffEnd, windowsOf } from './access';
+import { countsAsDayOff, timeOffEnd, windowsOf } from './access';
 import { keepApps } from './apps';
 import { contains, DAY, MINUTE } from './calendar';
 import { dayByClock, fixToday, startNextDateEarly } from './days';
@@ -57,7 +57,7 @@ export function settle(model) {
   }
 
   if (wasApart) user.today.isStored = true;
-  user.today.wasOff ||= accessOf(model) === 'dayOff';
+  user.today.wasOff ||= countsAsDayOff(model);
   if (isStrict(model) || user.today.wasOff) fixToday(model);
   keepApps(model);
   if (!wasApart) return;

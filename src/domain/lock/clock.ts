@@ -3,20 +3,18 @@ import { byTheHours } from './access';
 import { placeEarlierDay } from './placeDay';
 import type { ClockReading, Instant } from '../model';
 import { addDays, isWithin } from '../time/dates';
-import { DAY, MINUTE, SECOND } from '../time/units';
+import { DAY, SECOND } from '../time/units';
 import type { Checkpoint } from './checkpoint';
 import { DAYS_AHEAD } from './comingDays';
 import { noteEvent } from './events';
 import { type Calendar, dayInForce, isClosed, withCheckpoint, withDay, withToday } from './ledger';
 import { noteDowntime } from './outages';
 import { rollDay } from './rollDay';
-import { realTimeBetween, timeOfReading } from './steadyTime';
+import { realTimeBetween, SMALL_MOVES_MS, timeOfReading } from './steadyTime';
 import { endStrictIfDue } from './strictMode';
 
 /** The clocks are read a moment apart, so a smaller difference between them is no move. */
 const READING_SLACK_MS = SECOND;
-/** Phones correct their own clocks. Moves that total less than this in a day are not mentioned. */
-export const SMALL_MOVES_MS = 5 * MINUTE;
 /** A clock that is left alone for this long is taken to be right. */
 const SETTLES_AFTER_MS = 30 * DAY;
 

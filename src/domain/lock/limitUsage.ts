@@ -27,9 +27,9 @@ export const NO_USAGE: LimitUsage = {
   weekNet: ZERO,
 };
 
-type Outcome = Omit<TradeOutcome, 'id'> | undefined;
+type TradeVersion = Omit<TradeOutcome, 'id'> | undefined;
 
-const pnlOf = (trade: Outcome) => (trade?.pnl ? Big(trade.pnl) : ZERO);
+const pnlOf = (trade: TradeVersion) => (trade?.pnl ? Big(trade.pnl) : ZERO);
 
 /**
  * Counts the day's next trade. In strict mode it has two versions, and each limit takes the one
@@ -37,7 +37,7 @@ const pnlOf = (trade: Outcome) => (trade?.pnl ? Big(trade.pnl) : ZERO);
  */
 export function countTrade(
   usage: LimitUsage,
-  asItStands: Outcome,
+  asItStands: TradeVersion,
   asFirstLogged = asItStands,
 ): LimitUsage {
   const [a, b] = [pnlOf(asItStands), pnlOf(asFirstLogged)];
@@ -67,6 +67,11 @@ export function inWeekOf(today: DayDate): (date: DayDate) => boolean {
 function weekNetOf({ days, trades, profile, checkpoint }: Ledger): Big {
   const isInWeek = inWeekOf(checkpoint.date);
   const week = days.filter((day) => isInWeek(day.date));
+  // A day to come is no part of the week's figures, so it can bring the limit only nearer.
+  const nets = week.map(({ date, tally }) => {
+    const net = Big(tally.net ?? 0);
+    return date > checkpoint.date && net.gt(ZERO) ? ZERO : net;
+  });
   const shortfalls = new Map<string, Big>();
   for (const original of profile.strict ? week.flatMap((day) => day.firstLogged) : []) {
     const current = trades.find(
@@ -75,10 +80,7 @@ function weekNetOf({ days, trades, profile, checkpoint }: Ledger): Big {
     const shortfall = pnlOf(original).minus(pnlOf(current));
     if (shortfall.lt(shortfalls.get(original.id) ?? ZERO)) shortfalls.set(original.id, shortfall);
   }
-  return [...week.map((day) => day.tally.net ?? ZERO), ...shortfalls.values()].reduce<Big>(
-    (sum, amount) => sum.plus(amount),
-    ZERO,
-  );
+  return [...nets, ...shortfalls.values()].reduce((sum, amount) => sum.plus(amount), ZERO);
 }
 
 export function limitUsageOf(ledger: Ledger): LimitUsage {

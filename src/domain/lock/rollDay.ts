@@ -6,7 +6,9 @@ import { fixDay } from './fixDay';
 import { type Calendar, dayInForce, limitsInForce, withCheckpoint, withToday } from './ledger';
 import { placeDay } from './placeDay';
 import { keepClosedApps } from './protectedApps';
+import { SMALL_MOVES_MS } from './steadyTime';
 import { hasLeft } from './strictMode';
+import { resumesTodayAt } from './timeOff';
 
 /** A day that was left open needs its checklist again. */
 export const withoutSession = <T extends Calendar>(calendar: T): T =>
@@ -42,9 +44,13 @@ function applyPending<T extends Calendar>(calendar: T): T {
   return { ...calendar, profile: { ...profile, limits: pending.limits }, pending: null };
 }
 
+/** Time off runs on real time, so a corrected clock can leave a moment of it in the day of return. */
+const isDayOfReturn = (calendar: Calendar) =>
+  (resumesTodayAt(calendar) ?? Infinity) < dayInForce(calendar).startsAt + SMALL_MOVES_MS;
+
 /** A strict day and a day off do not wait for a checklist to fix them. */
 function fixEarly<T extends Calendar>(calendar: T, zone: string): T {
-  const isOff = accessKindOf(calendar) === 'day_off';
+  const isOff = accessKindOf(calendar) === 'day_off' && !isDayOfReturn(calendar);
   if (!isOff && !calendar.profile.strict) return calendar;
   const fixed = fixDay(calendar, limitsInForce(calendar), zone);
   return isOff ? noteOnce(fixed, { kind: 'day_off' }) : fixed;

@@ -2,15 +2,16 @@ import isEqual from 'fast-deep-equal';
 
 import type { CoverWords, Snapshot } from '../blocker';
 import type { Region } from '../model';
+import { MINUTE } from '../time/units';
 import { type Access, termsOf } from './access';
 import { lockWordsOf, timeOffNote } from './accessWords';
-import { isClockMoved, runsOnRealTime, SMALL_MOVES_MS } from './clock';
+import { isClockMoved, runsOnRealTime } from './clock';
 import { dayInForce, type Ledger, limitsInForce } from './ledger';
 import { limitUsageOf } from './limitUsage';
 import { newcomersOf } from './newApps';
 import { daysOffFollow, reopeningOf } from './reopening';
-import { timeOf, timeOfReading } from './steadyTime';
-import { type Period, clockCountsFrom, timelineOf } from './timeline';
+import { SMALL_MOVES_MS, timeOf, timeOfReading } from './steadyTime';
+import { type TimelinePeriod, clockCountsFrom, timelineOf } from './timeline';
 
 const CLOCK_NOTE = 'The phone’s clock was moved, which does not shorten this.';
 
@@ -33,7 +34,7 @@ function promptOf(ledger: Ledger): Snapshot['prompt'] {
   if (promptAfter === null || !termsOf(ledger).inSession) return null;
   const visit = ledger.checkpoint.unloggedVisit;
   return {
-    after: promptAfter * 60_000,
+    after: promptAfter * MINUTE,
     startedAt: visit && timeOf(ledger.checkpoint, visit.steady),
     startedIn: visit?.packageId ?? '',
     title: 'Anything to log?',
@@ -85,7 +86,14 @@ export function snapshotOf(
     return index < 0 ? words.push(wanted) - 1 : index;
   }
 
-  const flatten = ({ wall, real, access, isReal, isAfterMove, alsoCovers = [] }: Period) => {
+  const flatten = ({
+    wall,
+    real,
+    access,
+    isReal,
+    isAfterMove,
+    alsoCovers = [],
+  }: TimelinePeriod) => {
     const said = coverWordsOf(ledger, access, region);
     const namesMove = isReal && (isAfterMove ?? isClockMoved(checkpoint));
     return {

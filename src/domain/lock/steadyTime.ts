@@ -1,5 +1,9 @@
 import type { ClockReading, Instant, SteadyTime } from '../model';
+import { MINUTE } from '../time/units';
 import type { Checkpoint } from './checkpoint';
+
+/** Phones correct their own clocks. Moves that total less than this in a day are not mentioned. */
+export const SMALL_MOVES_MS = 5 * MINUTE;
 
 /**
  * The real time between two readings. While the phone stays on, elapsed time counts. Across a

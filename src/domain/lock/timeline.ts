@@ -17,7 +17,7 @@ import { timeOf } from './steadyTime';
 import { isTradingDate, runningTimeOff, timeOffEnd } from './timeOff';
 
 /** Applies while the phone's clock is within `wall` and real time within `real`. */
-export interface Period {
+export interface TimelinePeriod {
   wall?: Partial<Span>;
   real?: Partial<Span>;
   access: Access;
@@ -38,10 +38,10 @@ export function clockCountsFrom(calendar: Calendar): Instant | null {
 
 const span = (startsAt: Instant, endsAt: Instant): Span => ({ startsAt, endsAt });
 
-function today(calendar: Calendar, zone: string): Period[] {
+function today(calendar: Calendar, zone: string): TimelinePeriod[] {
   const day = dayInForce(calendar);
   const isReal = runsOnRealTime(calendar);
-  const during = (when: Span, access: Access): Period =>
+  const during = (when: Span, access: Access): TimelinePeriod =>
     isReal ? { real: when, access, isReal } : { wall: when, access, isReal };
   const access = accessOf(calendar, zone);
   const allDay = during(span(day.startsAt, day.endsAt), access);
@@ -51,7 +51,7 @@ function today(calendar: Calendar, zone: string): Period[] {
   }
   if (!access.inSession) return [allDay];
 
-  const periods: Period[] = [];
+  const periods: TimelinePeriod[] = [];
   const pause = runningPause(calendar);
   if (pause) {
     const end = timeOf(calendar.checkpoint, pause.endsAt);
@@ -76,7 +76,7 @@ function today(calendar: Calendar, zone: string): Period[] {
 }
 
 /** A clock set back to before a closed day leaves it in force for the real time that it had left. */
-function hold(calendar: Calendar): Period[] {
+function hold(calendar: Calendar): TimelinePeriod[] {
   const day = dayInForce(calendar);
   if (!isClosed(day) || runsOnRealTime(calendar)) return [];
   const held = { wall: { endsAt: day.startsAt }, real: { endsAt: day.endsAt }, isReal: true };
@@ -85,7 +85,7 @@ function hold(calendar: Calendar): Period[] {
 }
 
 /** A date that was closed ahead of time, or an earlier one that keeps an app since removed. */
-const otherClosedDays = (calendar: Calendar): Period[] =>
+const otherClosedDays = (calendar: Calendar): TimelinePeriod[] =>
   calendar.days.flatMap((day) => {
     if (!isClosed(day) || day.date === calendar.checkpoint.date) return [];
     const alsoCovers = day.closedApps
@@ -101,7 +101,7 @@ const otherClosedDays = (calendar: Calendar): Period[] =>
     return alsoCovers.length > 0 ? { ...period, isAfterMove: true as const } : [];
   });
 
-function timeOff(calendar: Calendar, zone: string): Period[] {
+function timeOff(calendar: Calendar, zone: string): TimelinePeriod[] {
   const running = runningTimeOff(calendar);
   const endsAt = timeOffEnd(calendar);
   if (!running || endsAt <= calendar.checkpoint.now) return [];
@@ -114,7 +114,7 @@ function timeOff(calendar: Calendar, zone: string): Period[] {
   return [{ real: { endsAt }, access, isReal: true }];
 }
 
-function daysToCome(calendar: Calendar, zone: string): Period[] {
+function daysToCome(calendar: Calendar, zone: string): TimelinePeriod[] {
   const { clockOffset } = calendar.checkpoint;
   const days = comingDays(calendar, zone);
   return days.map(({ date, startsAt, endsAt }, index) => {
@@ -133,7 +133,7 @@ function daysToCome(calendar: Calendar, zone: string): Period[] {
 }
 
 /** What access will be from now on if the app never runs again. The first period that applies decides. */
-export const timelineOf = (calendar: Calendar, zone: string): Period[] => [
+export const timelineOf = (calendar: Calendar, zone: string): TimelinePeriod[] => [
   ...today(calendar, zone),
   ...hold(calendar),
   ...otherClosedDays(calendar),
