@@ -81,8 +81,8 @@ export const readTrade = async (runner: Runner, id: string): Promise<Trade | nul
 export const readTradeInForce = async (runner: Runner, id: string): Promise<Trade | null> =>
   runner.unsaved()?.ledger.trades.find((trade) => trade.id === id) ?? readTrade(runner, id);
 
-export const readTradesOn = async (runner: Runner, date: DayDate): Promise<Trade[]> =>
-  (await runner.repository()).readTradesOn(date);
+export const readTradesOn = async (runner: Runner, dates: DayDate[]): Promise<Trade[]> =>
+  (await Promise.all(dates.map((await runner.repository()).readTradesOn))).flat();
 
 /** What a new trade's form starts from. The latest come first. */
 export interface Habits {

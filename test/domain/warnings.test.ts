@@ -1,4 +1,4 @@
-import { lockAhead } from '@/domain/lock/outlook';
+import { lookAhead } from '@/domain/lock/outlook';
 import { resetOutlook } from '@/domain/lock/resetOutlook';
 import { applySettings } from '@/domain/lock/settings';
 import { removeTrade, withEntry } from '@/domain/lock/trades';
@@ -13,7 +13,7 @@ async function viewAfter(steps) {
   const { session, region } = await catchUp((await traderAfter(steps)).openApp());
   const localTime = { now: session.ledger.checkpoint.now + HOUR, region };
   const limitMetBy = (command, argument) =>
-    lockAhead(session.ledger, localTime, (ledger, at) => command(ledger, argument, at))?.limit
+    lookAhead(session.ledger, localTime, (ledger, at) => command(ledger, argument, at)).lock?.limit
       .reason;
   return { ...session, localTime, limitMetBy };
 }

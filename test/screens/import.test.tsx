@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { fixture } from '../import/files';
@@ -78,6 +78,18 @@ NQ,buy,2027-01-05T12:00Z,Live,lots`),
   await app.press('Import');
   await see('1 trade imported');
   expect(app.amounts()).toEqual(['12.5']);
+});
+
+it('asks before earlier days lose the week, though nothing locks yet', async () => {
+  const app = await openImport(onboard({ strict: true, weeklyLoss: '500' }));
+  await app.choose(topstep(row(1, '05 10:00', '05 10:10', -810)));
+  await app.press('Import');
+  await app.press('Check the amounts');
+  expect(app.amounts()).toEqual([]);
+
+  await app.press('Import');
+  await app.press('Lock the week');
+  await waitFor(() => expect(app.amounts()).toEqual(['-810']));
 });
 
 it('parts a pair, and then asks before it locks the week', async () => {

@@ -130,6 +130,60 @@ describe('a loss that moves within the week is counted once by the weekly limit'
   });
 });
 
+describe('a save that loses the week asks first, though it starts no lock itself', () => {
+  const strictDay = openDay({ strict: true, weeklyLoss: '1000' });
+  const QUESTION = /comes to −8,0\d0.00.*Once it is next checked, your apps lock until .*Mon/;
+
+  async function expectQuestion(app, label) {
+    const before = app.stored();
+    await app.enter(/^P&L/, '8000');
+    await app.press(label);
+    expect(screen.getByText(QUESTION)).toBeVisible();
+    await app.press('Check the amounts');
+    expect(app.stored()).toEqual(before);
+
+    await app.press(label);
+    await app.press('Lock the week');
+    expect(app.stored().map(({ pnl }) => pnl)).toContain('-8000');
+  }
+
+  test('after the close', async () => {
+    const app = await addFromJournal([...strictDay, trade('ES', 'loss', { pnl: '80' })]);
+    await setDate(app, '2027-01-07');
+    await expectQuestion(app, 'Save');
+  });
+
+  test('on an earlier day', async () => {
+    const app = await addFromJournal(strictDay);
+    await setDate(app, '2027-01-05');
+    await expectQuestion(app, 'Save on Tue 5 Jan');
+  });
+
+  test('by an edit', async () => {
+    const earlier = trade('NQ', 'loss', { pnl: '80', at: '2027-01-05T08:00:00-05:00' });
+    await expectQuestion(await edit('NQ', [...strictDay, earlier]), 'Save');
+  });
+
+  test('but not when no day of the week is left to lock', async () => {
+    const thursdays = openDay({ weeklyLoss: '1000', days: [4] });
+    const app = await edit('NQ', [...thursdays, trade('NQ', 'loss', { pnl: '80' })]);
+    await app.enter(/^P&L/, '8000');
+    await app.press('Save');
+    expect(app.stored()).toMatchObject([{ pnl: '-8000' }]);
+  });
+});
+
+test('a loss that brings back a week that was corrected asks again', async () => {
+  const app = await edit('NQ', [
+    ...openDay({ weeklyLoss: '1000' }),
+    trade('NQ', 'loss', { pnl: '8000' }),
+    { do: 'editTrade', n: 1, pnl: '80' },
+  ]);
+  await app.enter(/^P&L/, '5000');
+  await app.press('Save and lock');
+  expect(button('Lock the week')).toBeVisible();
+});
+
 test('moving an old loss onto today warns that it ends the day', async () => {
   const app = await edit('NQ', [
     ...openDay(),

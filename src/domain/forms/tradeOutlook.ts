@@ -1,6 +1,5 @@
 import type { Ledger } from '../lock/ledger';
-import type { NewLock } from '../lock/newLock';
-import { lockAhead } from '../lock/outlook';
+import { lookAhead, NO_OUTLOOK, type Outlook } from '../lock/outlook';
 import { placeEarlierDay } from '../lock/placeDay';
 import type { Today } from '../lock/today';
 import { TIME_TO_COME, withEntry } from '../lock/trades';
@@ -29,28 +28,27 @@ export function whyNotAt(at: Instant, { day, access }: Today, now: Instant): str
   return at < day.startsAt ? null : access.refuses.logTrade;
 }
 
-/**
- * A trade that moves onto or off today changes another day too, which the weekly limit may count.
- * A screen's ledger lacks that day's trades.
- */
-function withOtherDay(ledger: Ledger, trades: readonly Trade[]): Ledger {
-  const date = trades[0]?.sessionDate;
-  if (!ledger.days.some((day) => day.date === date)) return ledger;
-  const others = ledger.trades.filter((trade) => trade.sessionDate !== date);
-  return { ...ledger, trades: [...others, ...trades] };
+/** The weekly limit counts the week's other days too, whose trades a screen's ledger lacks. */
+function withOtherDays(ledger: Ledger, trades: readonly Trade[]): Ledger {
+  const known = trades.filter((trade) =>
+    ledger.days.some(({ date }) => date === trade.sessionDate),
+  );
+  const dates = new Set(known.map((trade) => trade.sessionDate));
+  const others = ledger.trades.filter((trade) => !dates.has(trade.sessionDate));
+  return { ...ledger, trades: [...others, ...known] };
 }
 
 /** Warns as soon as the result is chosen, whatever else is still to be typed. */
-export function lockBySaving(
+export function outlookOfSaving(
   ledger: Ledger,
   otherDaysTrades: readonly Trade[],
   { result, ...values }: TradeFormValues,
   localTime: LocalTime,
-): NewLock | null {
-  if (!result) return null;
+): Outlook {
+  if (!result) return NO_OUTLOOK;
   const read = readPnl(values.pnl, result, localTime.region);
   const entry = { ...values, result, pnl: 'amount' in read ? read.amount : null };
-  return lockAhead(withOtherDay(ledger, otherDaysTrades), localTime, (stored, at) =>
+  return lookAhead(withOtherDays(ledger, otherDaysTrades), localTime, (stored, at) =>
     withEntry(stored, entry, at),
   );
 }

@@ -1,4 +1,4 @@
-import type { CloseReason, DayDate, LocalTime } from '../model';
+import type { Amount, CloseReason, DayDate, LocalTime } from '../model';
 import { Refusal } from '../refusal';
 import { addDays, mondayOf } from '../time/dates';
 import { refuseUnlessAllowed, termsOf } from './access';
@@ -9,9 +9,16 @@ import { limitUsageOf } from './limitUsage';
 import { keepClosedApps } from './protectedApps';
 import { MOST_DAYS_OFF, resumesAt, startTimeOff, timeOffEnd } from './timeOff';
 
-const WEEKLY_LIMIT = limitOf('weeklyLoss');
+export const WEEKLY_LIMIT = limitOf('weeklyLoss');
 
 export const nextMonday = (date: DayDate): DayDate => addDays(mondayOf(date), 7);
+
+export const takeWeekOff = (ledger: Ledger, limit: Amount | null, phoneZone: string): Ledger =>
+  startTimeOff(
+    ledger,
+    { cause: 'weekly_loss', until: nextMonday(ledger.checkpoint.date), limit },
+    phoneZone,
+  );
 
 /** Changes nothing unless the session is open or paused. */
 export const closeSession = <T extends Calendar>(calendar: T, closeReason: CloseReason): T =>
@@ -28,9 +35,9 @@ export function closeIfLimitMet(ledger: Ledger, phoneZone: string): Ledger {
   if (!limit) return ledger;
 
   const closed = closeSession(ledger, limit.reason);
-  if (!isMet(WEEKLY_LIMIT, limits, usage)) return closed;
-  const until = nextMonday(ledger.checkpoint.date);
-  return startTimeOff(closed, { cause: 'weekly_loss', until, limit: limits.weeklyLoss }, phoneZone);
+  return isMet(WEEKLY_LIMIT, limits, usage)
+    ? takeWeekOff(closed, limits.weeklyLoss, phoneZone)
+    : closed;
 }
 
 /** Outside strict mode, a corrected week that no longer meets its limit ends its time off. */

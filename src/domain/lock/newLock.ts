@@ -1,9 +1,8 @@
 import type { Amount, Instant, Region } from '../model';
-import { formatAmount, toAmount } from '../money/amount';
 import { type Access, accessOf, nextTradingStart } from './access';
 import type { Ledger } from './ledger';
 import { type Limit, LIMIT_TABLE } from './limitTable';
-import { limitUsageOf } from './limitUsage';
+import { weeklyWarningOf } from './lostWeek';
 import { reopeningOf } from './reopening';
 import { runningTimeOff } from './timeOff';
 
@@ -25,7 +24,7 @@ const endOf = (ledger: Ledger, { until }: Access, zone: string) =>
   runningTimeOff(ledger) ? nextTradingStart(ledger, zone) : until;
 
 const weeklyEndOf = ({ checkpoint }: Ledger) =>
-  checkpoint.timeOff.find(({ cause }) => cause === 'weekly_loss')?.endsAt;
+  checkpoint.timeOff.find(({ cause, isLifted }) => cause === 'weekly_loss' && !isLifted)?.endsAt;
 
 const WARNINGS: Partial<Record<NonNullable<Access['cause']>, string>> = {
   losses: 'This loss starts a pause.',
@@ -43,11 +42,9 @@ export function newLockOf(before: Ledger, after: Ledger, region: Region): NewLoc
   const until = reopeningOf(after, access, region.zone);
   const closes = access.kind === 'closed' && was.kind !== 'closed';
   const limit = LIMIT_TABLE.find(({ reason }) => closes && reason === access.cause) ?? null;
-  if (weeklyEndOf(after) === weeklyEndOf(before)) {
+  if ([undefined, weeklyEndOf(before)].includes(weeklyEndOf(after))) {
     const warning = limit?.warning ?? (access.cause && WARNINGS[access.cause]) ?? '';
     return { access, until, limit, weekNet: null, warning };
   }
-  const weekNet = toAmount(limitUsageOf(after).weekNet);
-  const warning = `Your week comes to ${formatAmount(weekNet, region)}, which meets your weekly loss limit.`;
-  return { access, until, limit, weekNet, warning };
+  return { access, until, limit, ...weeklyWarningOf(after, region) };
 }

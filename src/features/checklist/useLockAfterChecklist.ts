@@ -1,7 +1,7 @@
 import { lockWordsOf } from '@/domain/lock/accessWords';
 import { afterChecklist } from '@/domain/lock/checklist';
 import type { NewLock } from '@/domain/lock/newLock';
-import { lockAhead } from '@/domain/lock/outlook';
+import { lookAhead } from '@/domain/lock/outlook';
 import type { LocalTime } from '@/domain/model';
 import { formatTimeAndDay } from '@/domain/time/words';
 import type { Session } from '@/services/overview';
@@ -10,7 +10,7 @@ import { useSession } from '@/store/useOverview';
 
 /** What would keep the apps locked if a checklist that is due were submitted now. */
 export const lockAfterChecklist = ({ ledger, today }: Session, localTime: LocalTime) =>
-  today.access.refuses.checklist ? null : lockAhead(ledger, localTime, afterChecklist);
+  today.access.refuses.checklist ? null : lookAhead(ledger, localTime, afterChecklist).lock;
 
 /** That lock with its words, or null if submitting opens the apps. */
 export function useLockAfterChecklist(): { lock: NewLock; why: string; until: string } | null {

@@ -43,11 +43,11 @@ export function ImportButton({
   const region = useRegion();
   const job = useJob(IMPORTING);
   const weekly = useWeeklyQuestion();
-  const { lock } = preview;
+  const { lock, lostWeek } = preview;
   const label = countTaken(preview) > 0 ? 'Import' : 'Done';
 
   async function start() {
-    if (isReplanning() || !(await weekly.confirm(lock))) return;
+    if (isReplanning() || !(await weekly.confirm(lock, lostWeek))) return;
     const plan = await job.run((monitor) =>
       importTrades(runner, chosen, preview, monitor).catch((error: unknown) => {
         if (error instanceof Refusal) onOutdated();

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { nextTradingStart } from '@/domain/lock/access';
-import { lockAhead } from '@/domain/lock/outlook';
+import { lookAhead } from '@/domain/lock/outlook';
 import { BREAK_MINUTES } from '@/domain/lock/pauses';
 import type { DayDate } from '@/domain/model';
 import { weekdayOfDate } from '@/domain/review/dateWords';
@@ -47,7 +47,7 @@ export function BreakSheet({ first, onDismiss }: { first: Rest; onDismiss: () =>
   const usual = usualReturn(dates, today.day.date);
   const until = dates.find((date) => date === picked) ?? usual;
   const plan = planRest(rest, until, today.day.date);
-  const lock = plan && lockAhead(ledger, localTime, plan.decide);
+  const lock = plan && lookAhead(ledger, localTime, plan.decide).lock;
 
   async function start(chosen: RestPlan) {
     if (await run(chosen)) onDismiss();

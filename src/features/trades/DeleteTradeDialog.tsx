@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showToast } from '@/components/Toast';
-import { lockAhead } from '@/domain/lock/outlook';
+import { lookAhead } from '@/domain/lock/outlook';
 import { removeTrade } from '@/domain/lock/trades';
 import type { Trade } from '@/domain/model';
 import { changeCaveat } from '@/features/shared/lockWords';
@@ -28,7 +28,7 @@ export function DeleteTradeDialog({ trade, onDeleted, onDismiss }: Props) {
   const localTime = useLocalTime();
   const command = useCommand(deleteTrade);
   const consequenceOf = useLockConsequence();
-  const lock = lockAhead(ledger, localTime, (stored, at) => removeTrade(stored, trade.id, at));
+  const { lock } = lookAhead(ledger, localTime, (stored, at) => removeTrade(stored, trade.id, at));
   const effect = lock
     ? `${lock.warning} ${consequenceOf(lock.until).full}`
     : changeCaveat(trade, today, ledger.profile.strict);

@@ -5,8 +5,10 @@ import { useForm } from '@/components/useForm';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import type { TradeDraft } from '@/domain/forms/tradeDraft';
 import { type TradeFormValues, tradeSchema } from '@/domain/forms/tradeForm';
-import { lockBySaving, tradingDateAt, whyNotAt } from '@/domain/forms/tradeOutlook';
+import { outlookOfSaving, tradingDateAt, whyNotAt } from '@/domain/forms/tradeOutlook';
 import { needsAmounts } from '@/domain/lock/limits';
+import { inWeekOf } from '@/domain/lock/limitUsage';
+import { NO_OUTLOOK } from '@/domain/lock/outlook';
 import type { TradeEntry } from '@/domain/lock/trades';
 import type { Instant, Trade } from '@/domain/model';
 import { useWeeklyQuestion } from '@/features/shared/useWeeklyQuestion';
@@ -80,13 +82,18 @@ export function useTradeForm({ initialValues, resumed, stored, onSaved }: Option
   const at = values.at ?? unsetTime;
   const date = dateAt(at);
   const dates = stored ? [fromDate, date] : [date];
-  const touchesToday = dates.includes(todaysDate);
-  const otherDay = useTradesOn(dates.find((one) => touchesToday && one !== todaysDate) ?? null);
-  const lock = touchesToday ? lockBySaving(ledger, otherDay, values, localTime) : null;
+  const datesInWeek = [...new Set(dates)].filter(inWeekOf(todaysDate));
+  const otherDays = useTradesOn(datesInWeek.filter((one) => one !== todaysDate));
+  const time = at ?? stored?.loggedAt ?? null;
+  const { lock, lostWeek } =
+    datesInWeek.length > 0
+      ? outlookOfSaving(ledger, otherDays, { ...values, at: time }, localTime)
+      : NO_OUTLOOK;
   const weekly = useWeeklyQuestion();
 
   async function save(entry: TradeEntry): Promise<void> {
-    const overview = (await weekly.confirm(lock)) && (await command.run({ ...entry, at }));
+    const overview =
+      (await weekly.confirm(lock, lostWeek)) && (await command.run({ ...entry, at }));
     if (!overview) return;
     void draft.finish(!overview.saveFailure?.unsavedTrades);
     const locks = lock !== null;
@@ -115,7 +122,7 @@ export function useTradeForm({ initialValues, resumed, stored, onSaved }: Option
     inputs,
     amountNeeded: termsAt(values.at).amountNeeded,
     /** Null is now. */
-    time: at ?? stored?.loggedAt ?? null,
+    time,
     /** The trading day that the trade goes on. */
     date,
     isMovedBack: date < todaysDate && date !== stored?.sessionDate,

@@ -3,7 +3,8 @@ import type { BulkChanges, Revision } from '@/domain/import/plan/records';
 import { throughLock } from '@/domain/import/plan/throughLock';
 import type { Ledger } from '@/domain/lock/ledger';
 import { inWeekOf } from '@/domain/lock/limitUsage';
-import { type NewLock, newLockOf } from '@/domain/lock/newLock';
+import type { NewLock } from '@/domain/lock/newLock';
+import { type Outlook, outlookOf } from '@/domain/lock/outlook';
 import type { LocalTime } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 
@@ -31,7 +32,7 @@ export type Planner<Plan> = (
 ) => Promise<Plan & { revision: Revision }>;
 
 /** A plan, with the lock that it would start. */
-export type Previewed<Plan> = Plan & { lock: NewLock | null };
+export type Previewed<Plan> = Plan & Outlook;
 
 const RECORDS_A_WRITE = 150;
 
@@ -53,7 +54,7 @@ async function workOut<Plan>(
   const localTime = { now: ledger.checkpoint.now, region };
   const plan = await planner({ repository, ledger, localTime }, report);
   const revised = throughLock(ledger, plan.revision.week, region.zone);
-  return { ledger, revised, plan: { ...plan, lock: newLockOf(ledger, revised, region) } };
+  return { ledger, revised, plan: { ...plan, ...outlookOf(ledger, revised, region) } };
 }
 
 export async function preview<Plan>(

@@ -43,11 +43,11 @@ export const useTrade = (tradeId: string) =>
 
 const NO_TRADES: Trade[] = [];
 
-/** Empty until they are read, and with no date. */
-export function useTradesOn(date: DayDate | null): Trade[] {
+/** Empty until they are read. */
+export function useTradesOn(dates: DayDate[]): Trade[] {
   const { runner } = useAppStore();
-  const queryFn = date === null ? skipToken : () => readTradesOn(runner, date);
-  return useQuery({ queryKey: keys.tradesOn(date), queryFn }).data ?? NO_TRADES;
+  const queryFn = dates.length === 0 ? skipToken : () => readTradesOn(runner, dates);
+  return useQuery({ queryKey: keys.tradesOn(dates), queryFn }).data ?? NO_TRADES;
 }
 
 /** Undefined until they are read. They only save typing, so a failed read gives none. */

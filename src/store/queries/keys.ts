@@ -7,7 +7,7 @@ export const keys = {
   journal: (filter: JournalFilter) => ['journal', filter],
   journalTotals: (filter: JournalFilter, today: DayDate) => ['journalTotals', filter, today],
   tags: ['tags'],
-  tradesOn: (date: DayDate | null) => ['tradesOn', date],
+  tradesOn: (dates: DayDate[]) => ['tradesOn', dates],
   unfinishedTrades: ['unfinishedTrades'],
   draftToResume: (tradeId: string | null) => ['draftToResume', tradeId],
   trade: (tradeId: string) => ['trade', tradeId],
