@@ -16,13 +16,15 @@ const orNull = <T>(read: Promise<T>) => read.catch(() => null);
 
 export async function readDiagnostics(runner: Runner, apps: ProtectedApp[]) {
   const { blocker, system } = runner.device;
-  const [health, snapshot, covers, installed, errors] = await Promise.all([
+  const [health, snapshot, covers, installed, serviceErrors, appErrors] = await Promise.all([
     orNull(blocker.health()),
     orNull(blocker.readSnapshotState()),
     orNull(blocker.readCoverTimings()),
     orNull(blocker.findApps(apps.map((app) => app.packageId))),
+    orNull(blocker.readServiceErrors()),
     readErrors(runner),
   ]);
+  const errors = [...appErrors, ...(serviceErrors ?? [])].sort((a, b) => b.at - a.at);
   const installedIds = installed && installed.map((app) => app.packageId);
   return reportOf(
     { version, ...system.readBuild(), health, snapshot, apps, installedIds, covers, errors },

@@ -21,12 +21,18 @@ export type LoggedError = z.infer<typeof logSchema>[number];
 /** A full disk cannot take the error that it caused, so errors wait here until a write works. */
 const logOf = perRun(() => ({ mutex: new Mutex(), unsaved: [] as LoggedError[] }));
 
+/** A failure that is retried every few seconds would soon push out all the others. */
+const newestOfEachCause = (errors: LoggedError[]) =>
+  errors
+    .filter((error) => error === errors.find(({ cause }) => cause === error.cause))
+    .slice(0, ERRORS_KEPT);
+
 async function latestErrors(runner: Runner): Promise<LoggedError[]> {
   const saved = await runner.device.flags
     .getItem(KEY)
     .then((text) => logSchema.parse(JSON.parse(text ?? '[]')))
     .catch(() => []);
-  return [...logOf(runner).unsaved, ...saved].slice(0, ERRORS_KEPT);
+  return newestOfEachCause([...logOf(runner).unsaved, ...saved]);
 }
 
 /** Newest first. Never rejects. */
@@ -42,7 +48,7 @@ export function recordError(runner: Runner, error: unknown): void {
 
   log.mutex
     .runExclusive(async () => {
-      log.unsaved = [entry, ...log.unsaved].slice(0, ERRORS_KEPT);
+      log.unsaved = newestOfEachCause([entry, ...log.unsaved]);
       await flags.setItem(KEY, JSON.stringify(await latestErrors(runner)));
       log.unsaved = [];
     })

@@ -13,6 +13,7 @@ import { type Command, execute, type Memory } from './runner/execute';
 import { dropSnapshot } from './runner/publish';
 import { createReserve } from './runner/reserve';
 import type { Spare } from './runner/spare';
+import { watchFailures } from './runner/watchFailures';
 
 export type { Command };
 
@@ -44,7 +45,13 @@ const NO_MEMORY: Memory = { unsaved: null, logCursor: 0 };
 export function createRunner(
   { device, databaseName }: Host,
   onOverview?: (overview: Overview) => void,
+  /** Told of each failure that a command goes on without. */
+  onFailure?: (error: unknown) => void,
 ): Runner {
+  const blocker = watchFailures(device.blocker, (error) => {
+    onFailure?.(error);
+    throw error;
+  });
   const mutex = new Mutex();
   const reserve = createReserve(device.storage);
   const onDamage = () => void mutex.runExclusive(showDamage);
@@ -67,9 +74,11 @@ export function createRunner(
   async function runAndShow(command: Command) {
     const repository = await database.forWriting();
     storedVerdicts ??= await repository.readVerdicts();
-    const outcome = await execute({ device, repository, reserve }, command, memory);
+    const stores = { device: { ...device, blocker }, repository, reserve };
+    const outcome = await execute(stores, command, memory);
     const { before, inForce, region, failure, unsaved } = outcome;
     const { ledger } = inForce;
+    if (failure) onFailure?.(failure.cause);
     memory = { unsaved, logCursor: (failure ? before : inForce).logCursor };
 
     const verdicts = ledger
@@ -80,7 +89,7 @@ export function createRunner(
       region,
       health: outcome.health,
       damage: null,
-      saveFailure: failure && { ...failure, unsavedTrades: outcome.unsavedTrades },
+      saveFailure: failure && { cause: failure.cause, unsavedTrades: outcome.unsavedTrades },
       isLowOnRoom: reserve.isSpent(),
       session: ledger && { ledger, today: todayOf(ledger, verdicts, region) },
     };

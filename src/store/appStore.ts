@@ -18,8 +18,9 @@ import { createQueryClient, invalidateReads } from './queryClient';
 
 /** All the state of one run of the app. */
 export function createAppStore(host: Host) {
-  const runner = createRunner(host, showOverview);
-  const queryClient = createQueryClient((error) => recordError(runner, error));
+  const onError = (error: unknown): void => recordError(runner, error);
+  const runner = createRunner(host, showOverview, onError);
+  const queryClient = createQueryClient(onError);
   const overviewStore = createOverviewStore();
   const clockStore = createClockStore(host.device.clock, overviewStore);
   const preferencesStore = createPreferencesStore(host.device.flags);

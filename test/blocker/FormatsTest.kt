@@ -43,7 +43,7 @@ class FormatsTest {
     fun `the log and its counter`() {
         val entry = LogEntry(13, LogKind.ATTEMPT, "a.b", Clocks(5000, 60, 7), "Asia/Kolkata")
         files.replace("counter", tabbed("counter|2|12|82e36187"))
-        LogWriter(files).append { entry.copy(number = it) }
+        LogWriter(files).append(entry)
         assertEquals(tabbed("\nentry|2|13|attempt|a.b|5000|60|7|Asia/Kolkata|5e16262e"), files.read("log"))
         assertEquals(listOf(entry), files.logEntries().toList())
     }
@@ -54,6 +54,13 @@ class FormatsTest {
         val mailbox = Mailbox(files)
         assertEquals(Clocks(5000, 60, 7).toPlain(), mailbox.readLastSignOfLife())
         assertEquals(listOf(plain("packageId" to "a.b", "wall" to 5000, "delay" to 18)), mailbox.readCoverTimings())
+    }
+
+    fun `the errors, with each cause once`() {
+        listOf(5000L, 6000L).forEach { files.addServiceError(it, "Oops at Guard.kt:7") }
+        assertEquals(tabbed("error|2|5000|Oops at Guard.kt:7|b279f145"), files.read("errors"))
+        val expected = listOf(plain("at" to 5000, "cause" to "Oops at Guard.kt:7"))
+        assertEquals(expected, Mailbox(files).readServiceErrors())
     }
 
     fun `empty lists and instants before 1970 come back as they were`() {

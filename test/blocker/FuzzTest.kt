@@ -86,7 +86,7 @@ class FuzzTest {
             val lines = text.split("\n")
             files.replace(LOG_FILE, text)
             files.replace(COUNTER_FILE, encodeLine("counter", listOf("8")))
-            LogWriter(files).append { entries[0].copy(number = it) }
+            LogWriter(files).append(entries[0])
             val whole = entries.filter { encodeEntry(it).drop(1) in lines } + entries[0].copy(number = 9)
             assertEquals(whole, files.logEntries().toList())
             val cursor = random.nextLong(11)

@@ -25,6 +25,7 @@ class MailboxTest {
 
     fun `the spare text is kept whole, and can be cleared on a full disk`() = with(phone.mailbox) {
         writeSpare("a\tloss\n🌙")
+        assertEquals("", disk.read("spare-seal"))
         disk.full = true
         assertFails { writeSpare("another") }
         assertEquals("a\tloss\n🌙", disk.read("spare"))

@@ -47,6 +47,7 @@ class MemoryFiles : Files {
 /** A phone at 10:00, on its launcher, with the service connected. Its events are modelled, not recorded. */
 internal class TestPhone(published: Plain? = day("closed"), val files: Files = MemoryFiles()) : Phone {
     val mailbox = Mailbox(files)
+    val labels = LABELS.toMutableMap()
     var wall = TEN
     var elapsed = HOUR
     var boot = 7
@@ -75,7 +76,7 @@ internal class TestPhone(published: Plain? = day("closed"), val files: Files = M
 
     override fun isHome(packageId: String) = packageId == LAUNCHER || packageId == DAWNLATCH
 
-    override fun labelOf(packageId: String) = LABELS[packageId]
+    override fun labelOf(packageId: String) = labels[packageId]
 
     override fun clocks() = Clocks(wall, elapsed, boot)
 

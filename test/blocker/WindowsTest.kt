@@ -216,6 +216,13 @@ class WindowsTest {
         expect(attempts = 0)
     }
 
+    fun `a nameless newcomer is known by its title from the moment that it is installed`() = with(phone) {
+        publish(day("closed") + ("newcomers" to listOf("com.example.broker")))
+        labels["com.example.broker"] = "New Broker"
+        display(window(null, title = "New Broker"))
+        expect("com.example.broker", attempts = 0)
+    }
+
     fun `a window known by its title counts once an event names it`() = with(phone) {
         display(window(null, title = "MetaTrader 5"))
         guard.windowsChanged(BROKER, windows[0].id)

@@ -69,3 +69,13 @@ it('a visit while open waits to be logged until a trade, a dismissal or the rese
     expect(await visit()).toBeNull();
   }
 });
+
+it('a new trading app that is not on our list is asked about, even in strict mode', async () => {
+  const { phone, openApp } = await traderAfter([onboard({ strict: true }), home]);
+  const futures = { packageId: 'com.example.ninjatrader', label: 'NinjaTrader' };
+  phone.install(futures);
+  phone.install({ packageId: 'com.example.traditions', label: 'Family Recipes' });
+
+  const { apps, checkpoint } = (await catchUp(openApp())).session.ledger;
+  expect([apps.length, checkpoint.newApps]).toEqual([1, [futures]]);
+});

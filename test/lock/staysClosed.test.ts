@@ -61,9 +61,13 @@ function spoil({ disk, faults }, { free, full, fails, mended }) {
   }
 }
 
-async function staysClosed(strict: boolean, troubles, closing, mishaps) {
+async function staysClosed(strict: boolean, beforeBreak, troubles, closing, mishaps) {
   const { phone, play, act } = await traderAfter([onboard({ strict }), checklist]);
   const { date, countdown } = await act(home);
+  if (beforeBreak) {
+    beforeBreak.forEach((each) => spoil(phone, each));
+    await act({ do: 'break', minutes: 15 });
+  }
   troubles.forEach((each) => spoil(phone, each));
   expect(await act(closing)).toEqual({ refused: false });
 
@@ -97,6 +101,7 @@ it(
     fc.assert(
       fc.asyncProperty(
         fc.boolean(),
+        fc.option(fc.array(trouble, { maxLength: 2 }), { freq: 2 }),
         fc.array(trouble, { maxLength: 3 }),
         fc.constantFrom(loss, { do: 'endDay' }),
         fc.array(mishap, { maxLength: 16, size: 'max' }),

@@ -84,6 +84,7 @@ export function createAccessibility(
     /** The service, while the system sends it events. */
     bound,
     health,
+    noteError: (cause: string) => service.noteError(cause),
     readLog: (after?: number, limit?: number) => service.readLog(after, limit),
     lastPublished: () => state.published,
     switchTo(next: boolean) {
@@ -113,18 +114,21 @@ export function createAccessibility(
         makeSeal: () => service.makeSeal(),
         readSnapshotState: () => service.readSnapshotState(),
         readCoverTimings: () => service.readCoverTimings(),
+        readServiceErrors: () => service.readServiceErrors(),
         listApps: apps.list,
-        findApps: (packageIds: string[]) =>
+        findApps: (idParts: string[]) =>
           apps
             .list()
-            .filter((app) => packageIds.includes(app.packageId))
+            .filter((app) =>
+              idParts.some((part) => app.packageId.toLowerCase().includes(part.toLowerCase())),
+            )
             .map((app) => ({ ...app, iconUri: null })),
         eraseRecords: () => service.eraseRecords(),
         readClocks: clock.read,
         health,
       });
       const deleteFile = (name: string) =>
-        process.call('file', name === 'seal' ? 'deleteSeal' : 'deleteSnapshot', () =>
+        process.call('file', name === 'snapshot' ? 'deleteSnapshot' : 'deleteSeal', () =>
           service.deleteFile(name),
         );
       const read = (name: string) =>

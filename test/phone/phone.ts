@@ -246,6 +246,7 @@ export async function createPhone(options: PhoneOptions) {
     stallService: action(accessibility.stall),
     reviveService: action(accessibility.revive),
     service: {
+      noteError: accessibility.noteError,
       health: accessibility.health,
       files: accessibility.files,
       readLog: accessibility.readLog,

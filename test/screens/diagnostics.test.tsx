@@ -65,3 +65,18 @@ test('it can be read with the blocker not answering, and says if sharing fails',
   await app.press('Share');
   expectText(/^It could not be shared/);
 });
+
+test('it has what failed behind the screens, each cause once, and the service’s errors', async () => {
+  const app = await atBlocker();
+  app.phone.service.noteError('BadTokenException at Overlays.kt:52');
+  for (const calls of [{ name: 'publish' }, { kind: 'write' }])
+    void app.phone.faults.inject({ ...calls, effect: 'fail', times: Infinity });
+  await app.away(() => undefined);
+  await app.away(() => undefined);
+  app.phone.faults.clear();
+  await app.press('Diagnostics');
+
+  expectText(/: Simulated failure of publish$/);
+  expectText(/: .*Simulated failure of (?!publish)/);
+  expectText(/^7 Jan 09:00:00: BadTokenException at Overlays/);
+});

@@ -96,6 +96,8 @@ export type NativeApp = { packageId: string; label: string; iconUri: string | nu
 /** `delay` is the milliseconds from Android's event to the cover. */
 export type NativeCoverTiming = { packageId: string; wall: number; delay: number };
 
+export type NativeServiceError = { at: number; cause: string };
+
 export interface Spec extends TurboModule {
   publish(snapshot: NativeSnapshot): Promise<void>;
   /** The first `limit` entries whose numbers are above `after`. */
@@ -104,7 +106,7 @@ export interface Spec extends TurboModule {
   readLastSignOfLife(): Promise<NativeClocks | null>;
   /** The packages last published, even if the snapshot is gone. */
   readPackages(): Promise<string[]>;
-  /** Writes the file `spare`, whole or not at all. An empty text deletes it. */
+  /** Writes the file `spare`, whole or not at all, then `spare-seal`. An empty text deletes `spare`. */
   writeSpare(text: string): Promise<void>;
   /** Makes the empty file `seal`. Deleting it records a lock where nothing can be written. */
   makeSeal(): Promise<void>;
@@ -112,11 +114,13 @@ export interface Spec extends TurboModule {
   readSnapshotState(): Promise<string>;
   /** The latest ten, newest first. */
   readCoverTimings(): Promise<NativeCoverTiming[]>;
-  /** Deletes the log, the timings and the cached icons. Numbering goes on. */
+  /** The latest ten that differ, newest first. */
+  readServiceErrors(): Promise<NativeServiceError[]>;
+  /** Deletes the log, the timings, the errors and the cached icons. Numbering goes on. */
   eraseRecords(): Promise<void>;
   listApps(): Promise<NativeApp[]>;
-  /** Those of these packages that are installed, without icons. */
-  findApps(packageIds: string[]): Promise<NativeApp[]>;
+  /** The installed apps whose package id contains any of these, without icons. */
+  findApps(idParts: string[]): Promise<NativeApp[]>;
   openApp(packageId: string): Promise<void>;
   /** off, stalled (enabled but not running) or running. */
   health(): Promise<string>;

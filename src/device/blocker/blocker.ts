@@ -17,8 +17,8 @@ export interface Blocker extends Omit<Spec, 'publish' | 'readLog' | 'health' | '
   /** Locks without the bridge or free space: the service covers the apps if it has no snapshot. */
   dropSnapshot(): Promise<void>;
   /** This and the next four need neither the bridge nor free space. */
-  breakSeal(): Promise<void>;
-  isSealIntact(): Promise<boolean>;
+  breakSeal(name: SealName): Promise<void>;
+  isSealIntact(name: SealName): Promise<boolean>;
   readSpare(): Promise<string | null>;
   hasSnapshot(): Promise<boolean>;
   /** At any time, by this release or an earlier one. */
@@ -29,7 +29,9 @@ export interface Blocker extends Omit<Spec, 'publish' | 'readLog' | 'health' | '
   health(): Promise<BlockerHealth>;
 }
 
-type FileName = 'snapshot' | 'packages' | 'spare' | 'seal';
+/** Deleting one records a lock that was saved nowhere, or one that the spare lacks. */
+type SealName = 'seal' | 'spare-seal';
+type FileName = 'snapshot' | 'packages' | 'spare' | SealName;
 
 /** The blocker's folder, reached without its bridge. */
 interface Folder {
@@ -69,15 +71,16 @@ export function createBlocker(native: Spec, folder: Folder): Blocker {
     writeSpare: (text) => within(() => native.writeSpare(text)),
     readSpare: () => within(() => folder.read('spare')),
     makeSeal: () => within(() => native.makeSeal()),
-    breakSeal: () => within(() => folder.delete('seal')),
-    isSealIntact: () => has('seal'),
+    breakSeal: (name) => within(() => folder.delete(name)),
+    isSealIntact: has,
     hasSnapshot: () => has('snapshot'),
     hasPublished: () => has('packages'),
     readSnapshotState: () => within(() => native.readSnapshotState()),
     readCoverTimings: () => within(() => native.readCoverTimings()),
+    readServiceErrors: () => within(() => native.readServiceErrors()),
     eraseRecords: () => within(() => native.eraseRecords()),
     listApps: () => within(() => native.listApps(), LISTING_TIMEOUT_MS),
-    findApps: (packageIds) => within(() => native.findApps(packageIds)),
+    findApps: (idParts) => within(() => native.findApps(idParts)),
     openApp: (packageId) => within(() => native.openApp(packageId)),
     health: async () => serviceHealth.parse(await within(() => native.health())),
     readClocks: () => within(() => native.readClocks()),

@@ -78,9 +78,17 @@ export const TRADING_PACKAGES = [
   'com.zerodha.kite3', // Zerodha Kite
 ];
 
-// For brokers and prop firms whose packages are not listed. A wrong guess only changes the order.
+// For brokers and prop firms whose packages are not listed. A wrong guess only changes the order,
+// or asks a question.
 const TELLING_LABEL =
   /trad(e(?!mark|smen| me)|ing)|tradovate|topstep|ftmo|fundednext|rithmic|oanda|pepperstone|forex|broker|futures|crypto\b|\b(markets|stocks|invest|investing|investor|fx|cfd|mt[45])\b/i;
 
 export const isTradingApp = ({ packageId, label }: AppChoice): boolean =>
   TRADING_PACKAGES.includes(packageId) || TELLING_LABEL.test(label);
+
+/** Reading every app's label is slow, so new apps are first narrowed down by these parts of an id. */
+export const TELLING_IDS = [
+  ...TRADING_PACKAGES,
+  ...'trad topstep ftmo funded rithmic oanda pepperstone forex broker futures'.split(' '),
+  ...'crypto market stock invest fx cfd mt4 mt5'.split(' '),
+];

@@ -23,7 +23,7 @@ export interface BlockerReport {
   health: BlockerHealth;
   /** Null when the bridge did not answer. */
   news: BlockerNews | null;
-  /** The listed trading apps that are installed, if they were looked for. */
+  /** The trading apps that are installed, if they were looked for. */
   tradingApps: AppChoice[] | null;
 }
 

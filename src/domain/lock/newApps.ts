@@ -3,13 +3,14 @@ import type { AppChoice } from '../model';
 import { type Calendar, withCheckpoint } from './ledger';
 import { addApps, isProtected } from './protectedApps';
 
-/** A trading app installed since the last look joins the list in strict mode. Otherwise Home asks. */
+/** In strict mode a listed app that is new since the last look is protected. Home asks of the rest. */
 export function noteInstalledApps<T extends Calendar>(stored: T, installed: AppChoice[]): T {
   const { installedTradingApps: known, newApps } = stored.checkpoint;
   const isNew = ({ packageId }: AppChoice) => known !== null && !known.includes(packageId);
   const isWaiting = (app: AppChoice) =>
     newApps.some(({ packageId }) => packageId === app.packageId);
-  const calendar = stored.profile.strict ? addApps(stored, installed.filter(isNew)) : stored;
+  const joining = installed.filter((app) => isNew(app) && TRADING_PACKAGES.includes(app.packageId));
+  const calendar = stored.profile.strict ? addApps(stored, joining) : stored;
   return withCheckpoint(calendar, {
     installedTradingApps: installed.map((app) => app.packageId).sort(),
     newApps: installed

@@ -41,7 +41,7 @@ export async function readRemains(runner: Runner): Promise<Remains> {
 
   const last = standingAlone(spare.ledger, spare.tradeDates);
   const ledger = { ...last, ...catchUpCalendar(last, news, localTime) };
-  const hasEveryLock = runner.unsaved() !== null || (await blocker.isSealIntact());
+  const hasEveryLock = runner.unsaved() !== null || (await blocker.isSealIntact('spare-seal'));
   const survivor = hasEveryLock ? ledger : closeAsPrecaution(ledger, localTime.region.zone);
   return { ...known, survivor, apps: [] };
 }

@@ -1,5 +1,5 @@
 import type { Blocker } from '@/device/blocker/blocker';
-import { TRADING_PACKAGES } from '@/domain/apps/tradingApps';
+import { isTradingApp, TELLING_IDS } from '@/domain/apps/tradingApps';
 import type { BlockerReport } from '@/domain/lock/catchUp';
 
 /** The bridge answers in order, so the clocks are read after the log's last entry. */
@@ -9,14 +9,15 @@ export async function askBlocker(
   findsApps: boolean,
 ): Promise<BlockerReport> {
   try {
-    const [entries, lastSign, reading, health, tradingApps] = await Promise.all([
+    const [entries, lastSign, reading, health, found] = await Promise.all([
       blocker.readLog(logCursor),
       blocker.readLastSignOfLife(),
       blocker.readClocks(),
       blocker.health(),
-      findsApps ? blocker.findApps(TRADING_PACKAGES).catch(() => null) : null,
+      findsApps ? blocker.findApps(TELLING_IDS).catch(() => null) : null,
     ]);
     const stoppedAt = health === 'running' ? null : lastSign;
+    const tradingApps = found?.filter(isTradingApp) ?? null;
     return { health, news: { entries, stoppedAt, reading }, tradingApps };
   } catch {
     return { health: 'unreachable', news: null, tradingApps: null };

@@ -18,19 +18,21 @@ interface Change {
   after: Stored;
   /** What stays in force if a change that is not kept cannot be saved. */
   otherwise: () => Stored;
-  /** A lock or a trade stays in force even if it cannot be saved. */
-  keeps: 'lock' | 'trade' | null;
+  /** It starts a lock, which stays in force if either the spare or the database takes it. */
+  locks: boolean;
+  /** A trade, or a lock that ends or pauses a session, stays in force even if neither does. */
+  mustHold: boolean;
   unsaved: Unsaved;
   region: Region;
   hasBridge: boolean;
 }
 
-interface Outcome {
+interface Committed {
   inForce: Stored;
   unsaved: Unsaved;
   isPublished: boolean;
   /** Set if the database refused. */
-  failure: { cause: unknown } | null;
+  failure: { cause: unknown; isKept: boolean } | null;
 }
 
 const succeeds = (work: Promise<unknown>) =>
@@ -58,9 +60,9 @@ async function makeSeal(stores: Stores, saved: Stored): Promise<Unsaved['seal']>
 }
 
 /** Saves a command's change and tells the blocker. A failed write withdraws no lock and no trade. */
-export async function commit(stores: Stores, change: Change): Promise<Outcome> {
+export async function commit(stores: Stores, change: Change): Promise<Committed> {
   const { device, reserve } = stores;
-  const { before, keeps, unsaved, region, hasBridge } = change;
+  const { before, locks, mustHold, unsaved, region, hasBridge } = change;
   const publisher = createPublisher(device.blocker, before, region, hasBridge, reserve.withRoom);
   const spare = spareOf(before, change.after);
   const text = spare ? JSON.stringify(spare) : '';
@@ -68,25 +70,31 @@ export async function commit(stores: Stores, change: Change): Promise<Outcome> {
     hasBridge && succeeds(reserve.withRoom(() => device.blocker.writeSpare(text)));
 
   await publisher.beforeSaving(change.after);
-  const isSpared = keeps !== null && (await writeSpare());
-  const breaksSeal = keeps === 'lock' && !isSpared;
-  if (breaksSeal) await succeeds(device.blocker.breakSeal());
-  const seal = breaksSeal ? 'missing' : unsaved.seal;
-  const after = { ...change.after, isSealed: seal === 'intact' };
-  const failure = await trySaving(stores, before, after);
+  const isSpared = (locks || mustHold) && (await writeSpare());
+  const needsDatabase = locks && !isSpared;
+  if (needsDatabase) await succeeds(device.blocker.breakSeal('spare-seal'));
+  const after = { ...change.after, isSealed: unsaved.seal === 'intact' };
+  const refused = await trySaving(stores, before, after);
 
-  if (failure) {
-    const inForce = keeps ? after : change.otherwise();
-    const isPublished = await publisher.notSaved(inForce);
-    return { inForce, unsaved: keeps ? { spare, seal } : unsaved, isPublished, failure };
+  if (refused) {
+    const isKept = isSpared || mustHold;
+    const breaksSeal = needsDatabase && isKept;
+    if (breaksSeal) await succeeds(device.blocker.breakSeal('seal'));
+    const inForce = isKept ? after : change.otherwise();
+    return {
+      inForce,
+      unsaved: isKept ? { spare, seal: breaksSeal ? 'missing' : unsaved.seal } : unsaved,
+      isPublished: await publisher.notSaved(inForce),
+      failure: { ...refused, isKept },
+    };
   }
 
-  const [isPublished, hasSpare] = await Promise.all([
+  const [isPublished] = await Promise.all([
     publisher.saved(after),
     isSpared || writeSpare(),
     reserve.takeIfRoom(),
   ]);
-  const renewSeal = async () => (hasSpare ? makeSeal(stores, after) : 'missing');
+  const renewSeal = async () => (hasBridge ? makeSeal(stores, after) : 'missing');
   const left: Unsaved = { spare: null, seal: after.isSealed ? 'intact' : await renewSeal() };
-  return { inForce: after, unsaved: left, isPublished, failure };
+  return { inForce: after, unsaved: left, isPublished, failure: null };
 }

@@ -1,10 +1,11 @@
 import type { Repository } from '@/db/repository';
-import { asDamage, watchFailures } from '@/db/sqlite/damage';
+import { asDamage } from '@/db/sqlite/damage';
 import { type OpenRepository, openRepository } from '@/db/sqlite/openRepository';
 import type { Device } from '@/device/device';
 import { Damage } from '@/domain/damage';
 
 import type { Reserve } from './reserve';
+import { watchFailures } from './watchFailures';
 
 /** A database that was never saved to is a new install's, unless something else says otherwise. */
 async function refuseIfUsedBefore({ blocker, screenshots }: Device): Promise<void> {

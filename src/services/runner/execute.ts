@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Stored } from '@/db/repository';
+import { termsOf } from '@/domain/lock/access';
 import { settle } from '@/domain/lock/catchUp';
 import type { Ledger } from '@/domain/lock/ledger';
 import { newLockOf } from '@/domain/lock/newLock';
@@ -84,19 +85,20 @@ export async function execute(stores: Stores, command: Command, memory: Memory) 
     logCursor: news?.entries.at(-1)?.number ?? seen.logCursor,
     revision: sync.revision + 1,
   });
-  const locks = current && decided && decided !== current && newLockOf(current, decided, region);
-  const keeps = locks ? 'lock' : command.logsTrade && !refusal ? 'trade' : null;
+  const isChanged = current && decided && decided !== current;
+  const locks = !!isChanged && newLockOf(current, decided, region) !== null;
   const outcome = await commit(stores, {
     before,
     after: settled(decided),
     otherwise: () => settled(current),
-    keeps,
+    locks,
+    mustHold: (locks && termsOf(current).inSession) || (!!command.logsTrade && !refusal),
     unsaved,
     region,
     hasBridge: news !== null,
   });
   const { failure, isPublished, inForce } = outcome;
-  const isLost = failure && decided !== current && !keeps;
+  const isLost = failure && decided !== current && !failure.isKept;
   return {
     ...outcome,
     before,

@@ -8,7 +8,7 @@ export interface Unsaved {
   /** Changes that are in force, and wait to be saved. */
   spare: Spare | null;
   /**
-   * The seal is a file that is deleted when a lock cannot be written to the spare. `found_broken`
+   * The seal is a file that is deleted when a lock can be written nowhere. `found_broken`
    * means that an earlier run did so and saved nothing after, so it took the lock with it.
    */
   seal: 'intact' | 'missing' | 'found_broken';
@@ -24,7 +24,7 @@ export async function readUnsaved(
   sync: Sync,
   profileId?: string,
 ): Promise<Unsaved> {
-  const [left, isIntact] = await Promise.all([readSpare(blocker), blocker.isSealIntact()]);
+  const [left, isIntact] = await Promise.all([readSpare(blocker), blocker.isSealIntact('seal')]);
   const isAhead = left && left.revision > sync.revision && left.ledger.profile.id === profileId;
   const spare = isAhead ? left : null;
   if (isIntact) return { spare, seal: 'intact' };

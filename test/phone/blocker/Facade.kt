@@ -11,6 +11,7 @@ import app.dawnlatch.blocker.core.ListedWindow
 import app.dawnlatch.blocker.core.Look
 import app.dawnlatch.blocker.core.Mailbox
 import app.dawnlatch.blocker.core.Phone
+import app.dawnlatch.blocker.core.addServiceError
 import kotlin.js.Json
 import kotlin.js.json
 
@@ -150,7 +151,8 @@ class CoreGuard(system: dynamic, files: dynamic, output: dynamic) {
 
 @JsExport
 class CoreMailbox(private val system: dynamic, files: dynamic) {
-    private val mailbox = Mailbox(RecordFiles(files, system))
+    private val folder = RecordFiles(files, system)
+    private val mailbox = Mailbox(folder)
 
     fun publish(snapshot: Json) = mailbox.publish(BridgedMap(snapshot))
 
@@ -167,6 +169,10 @@ class CoreMailbox(private val system: dynamic, files: dynamic) {
     fun readSnapshotState() = mailbox.readSnapshotState(clocksOf(system.clocks()))
 
     fun readCoverTimings() = mailbox.readCoverTimings().toJson()
+
+    fun readServiceErrors() = mailbox.readServiceErrors().toJson()
+
+    fun noteError(cause: String) = folder.addServiceError(clocksOf(system.clocks()).wall, cause)
 
     fun eraseRecords() = mailbox.eraseRecords()
 }

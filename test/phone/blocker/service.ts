@@ -4,6 +4,7 @@ import type {
   NativeClocks,
   NativeCoverTiming,
   NativeLogEntry,
+  NativeServiceError,
   NativeSnapshot,
 } from '@/device/blocker/NativeBlocker';
 
@@ -105,6 +106,9 @@ export function createBlockerService(system: BlockerSystem, files: BlockerFiles 
     makeSeal: (): void => void mailbox.makeSeal(),
     readSnapshotState: (): string => mailbox.readSnapshotState(),
     readCoverTimings: (): NativeCoverTiming[] => mailbox.readCoverTimings(),
+    readServiceErrors: (): NativeServiceError[] => mailbox.readServiceErrors(),
+    /** As the shell does when a callback throws. */
+    noteError: (cause: string): void => void mailbox.noteError(cause),
     eraseRecords: (): void => mailbox.eraseRecords(),
     /** As on a phone, the service is not told: it finds out at its next look. */
     deleteFile(name: string) {
