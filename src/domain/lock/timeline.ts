@@ -1,4 +1,4 @@
-import type { Instant, Span } from '../model';
+import type { DaySession, Instant, Span } from '../model';
 import {
   type Access,
   accessFor,
@@ -84,13 +84,18 @@ function hold(calendar: Calendar): TimelinePeriod[] {
   return [{ ...held, access: whileClosed(day), ...(isUnseen && { isAfterMove: true }) }];
 }
 
+/** A clock that is set back to this day may have been in a later closed one, which is then held. */
+function removedAppsFrom(calendar: Calendar, day: DaySession): string[] {
+  const mayBeHeld = ({ date }: DaySession) => date > day.date && date < calendar.checkpoint.date;
+  const apps = [day, ...calendar.days.filter(mayBeHeld)].flatMap(({ closedApps }) => closedApps);
+  return [...new Set(apps.map((app) => app.packageId))].filter((id) => !isProtected(calendar, id));
+}
+
 /** A date that was closed ahead of time, or an earlier one that keeps an app since removed. */
 const otherClosedDays = (calendar: Calendar): TimelinePeriod[] =>
   calendar.days.flatMap((day) => {
     if (!isClosed(day) || day.date === calendar.checkpoint.date) return [];
-    const alsoCovers = day.closedApps
-      .map((app) => app.packageId)
-      .filter((packageId) => !isProtected(calendar, packageId));
+    const alsoCovers = removedAppsFrom(calendar, day);
     const period = {
       wall: span(day.startsAt, day.endsAt),
       access: whileClosed(day),
