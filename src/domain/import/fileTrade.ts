@@ -6,7 +6,7 @@ import { AMOUNT_CEILING } from '../money/parseAmount';
 import { Refusal } from '../refusal';
 
 /** What must be kept of a row, since a later file may change it or add another to its trade. */
-export interface TradeRow {
+export interface KeyedRow {
   /** The same in every file that holds the row, and in no two rows of one file. */
   key: string;
   /** Not rounded. Null only where the file states a result with no amount. */
@@ -17,8 +17,8 @@ export interface TradeRow {
   closedAt: Instant;
 }
 
-export interface TradeFigures extends Pick<TradeRow, 'costs' | 'openedAt' | 'closedAt'> {
-  rows: TradeRow[];
+export interface TradeFigures extends Pick<KeyedRow, 'costs' | 'openedAt' | 'closedAt'> {
+  rows: KeyedRow[];
   pnl: Amount | null;
   result: TradeResult;
 }
@@ -51,7 +51,7 @@ function roundedSum(amounts: (Amount | null)[]): Amount | null {
 const RESULT_BY_SIGN = { [-1]: 'loss', 0: 'breakeven', 1: 'win' } as const;
 
 /** Makes a trade of one row or more, which may have come from several files. */
-export function tradeOf(rows: TradeRow[], statedResult: TradeResult | null = null): TradeFigures {
+export function tradeOf(rows: KeyedRow[], statedResult: TradeResult | null = null): TradeFigures {
   const pnl = roundedSum(rows.map(({ net }) => net));
   if (Math.abs(Number(pnl)) >= AMOUNT_CEILING) {
     throw new Refusal('A trade in this file comes to ten billion or more. Check its amounts.');

@@ -1,11 +1,11 @@
-import { type FileTrade, tradeOf, type TradeRow } from './fileTrade';
+import { type FileTrade, tradeOf, type KeyedRow } from './fileTrade';
 import type { Format } from './formats/format';
 import type { ReadRow } from './row/readRow';
 import { between, eachOf, sortedBy, type Work } from './work';
 
 interface Group {
   first: ReadRow;
-  rows: TradeRow[];
+  rows: KeyedRow[];
   closedAt: number;
 }
 

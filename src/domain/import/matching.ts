@@ -1,16 +1,16 @@
 import { readTime } from './cells/timeCell';
 import { readDirection, readResult, withoutCurrency } from './cells/wordCell';
-import { type Columns, type Field, plainHeading } from './formats/format';
+import { type FieldColumns, type FileField, plainHeading } from './formats/format';
 import type { TableRow } from './table/table';
 
 export interface MatchableField {
-  field: Field;
+  field: FileField;
   label: string;
   /** The plain headings that suggest it, the surest first. */
   suggestedBy: RegExp[];
 }
 
-const matchable = (field: Field, label: string, ...patterns: string[]): MatchableField => ({
+const matchable = (field: FileField, label: string, ...patterns: string[]): MatchableField => ({
   field,
   label,
   suggestedBy: patterns.map((pattern) => new RegExp(`^(${pattern})$`)),
@@ -74,7 +74,7 @@ const isLikeADate = (cell: string) => readTime(cell, true) ?? readTime(cell, fal
 const isLikeATime = (cell: string) => /^\d{1,2}:\d\d/.test(cell);
 
 /** "Type", "Result" and "Close" can each head several things, so their cells have a say. */
-const FITS: Partial<Record<Field, (cell: string) => unknown>> = {
+const FITS: Partial<Record<FileField, (cell: string) => unknown>> = {
   direction: readDirection,
   result: readResult,
   net: (cell) => /\d/.test(cell),
@@ -84,9 +84,9 @@ const FITS: Partial<Record<Field, (cell: string) => unknown>> = {
   closedTime: isLikeATime,
 };
 
-export function guessColumns(headings: string[], firstRows: TableRow[]): Columns {
+export function guessColumns(headings: string[], firstRows: TableRow[]): FieldColumns {
   const plain = headings.map((heading) => plainHeading(withoutCurrency(heading)));
-  const guess: Columns = {};
+  const guess: FieldColumns = {};
   for (const { field, suggestedBy } of MATCHABLE_FIELDS) {
     const fits = FITS[field] ?? (() => true);
     const column = suggestedBy
@@ -103,7 +103,7 @@ export function guessColumns(headings: string[], firstRows: TableRow[]): Columns
 }
 
 /** What keeps a match from being used, or null. */
-export function matchProblem(columns: Columns): string | null {
+export function matchProblem(columns: FieldColumns): string | null {
   if (columns.instrument === undefined) return 'Choose the column with the instrument.';
   if (columns.direction === undefined) return 'Choose the column that says long or short.';
   if (columns.closed === undefined) return 'Choose the column with the closing date.';
@@ -115,7 +115,11 @@ export function matchProblem(columns: Columns): string | null {
 }
 
 /** Gives a field a column, which any other field then loses. Null leaves it with none. */
-export function withColumn(columns: Columns, field: Field, column: number | null): Columns {
+export function withColumn(
+  columns: FieldColumns,
+  field: FileField,
+  column: number | null,
+): FieldColumns {
   const others = Object.entries(columns).filter(([other, at]) => other !== field && at !== column);
   return Object.fromEntries(column === null ? others : [...others, [field, column] as const]);
 }

@@ -1,20 +1,20 @@
 import { Refusal } from '../refusal';
 import { fillsRefusal, refuseIfFills } from './formats/fills';
-import { type Columns, type Format, plainHeading, type ReportDetails } from './formats/format';
+import { type FieldColumns, type Format, plainHeading, type ReportDetails } from './formats/format';
 import { OTHER_TABLE } from './formats/known';
 import { guessColumns } from './matching';
 import { isLikeHeadings, OPENING_ROWS, recognise, type Recognised } from './recognise';
 import { notATable, readTable } from './table/readTable';
-import { filledCells, type Table, type TableRow } from './table/table';
+import { filledCells, type FileTable, type TableRow } from './table/table';
 import { between, findIn, type Work } from './work';
 
-export interface BrokerFile extends ReportDetails, Omit<Table, 'sheets'> {
+export interface BrokerFile extends ReportDetails, Omit<FileTable, 'sheets'> {
   format: Format;
   /** Answers are remembered under this: the format, or an unknown table's headings. */
   answersKey: string;
   headings: string[];
   /** For an unknown table, only a guess. */
-  columns: Columns;
+  columns: FieldColumns;
   /** Those under the headings. */
   rows: TableRow[];
   sheetCount: number;
@@ -35,7 +35,7 @@ function likeliestHeadings(sheet: TableRow[]) {
   return candidates.sort((a, b) => b.score - a.score)[0];
 }
 
-function* findTrades({ sheets, kind }: Table): Work<Recognised & { sheet: TableRow[] }> {
+function* findTrades({ sheets, kind }: FileTable): Work<Recognised & { sheet: TableRow[] }> {
   for (const sheet of sheets) {
     const known = recognise(sheet, kind);
     if (known) return { ...known, sheet };

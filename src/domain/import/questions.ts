@@ -1,10 +1,10 @@
 import type { LocalTime } from '../model';
 import { Refusal } from '../refusal';
+import { DAY } from '../time/units';
 import { clockIn } from './cells/fileZone';
 import type { DecimalMark } from './cells/numberCell';
-import { DAY_MS } from './cells/timeCell';
 import { type FileTrade, tradeOf } from './fileTrade';
-import type { Columns } from './formats/format';
+import type { FieldColumns } from './formats/format';
 import { matchProblem } from './matching';
 import type { BrokerFile } from './openFile';
 import { OPENING_ROWS } from './recognise';
@@ -15,7 +15,7 @@ import type { TableRow } from './table/table';
 import { atOnce } from './work';
 
 interface Choices {
-  columns: Columns;
+  columns: FieldColumns;
   dayFirst: boolean;
   decimalMark: DecimalMark;
   /** A zone's name, or `SERVER_ZONE`. */
@@ -58,9 +58,7 @@ function sampleOf(row: TableRow, file: BrokerFile, assumed: Assumptions): FileTr
 function isLikelyDayFirst(file: BrokerFile, assumed: Assumptions, { now, region }: LocalTime) {
   const ends = [...file.rows.slice(0, 5), ...file.rows.slice(-5)];
   const reachesFuture = (dayFirst: boolean) =>
-    ends.some(
-      (row) => (sampleOf(row, file, { ...assumed, dayFirst })?.closedAt ?? 0) > now + DAY_MS,
-    );
+    ends.some((row) => (sampleOf(row, file, { ...assumed, dayFirst })?.closedAt ?? 0) > now + DAY);
   if (reachesFuture(true) !== reachesFuture(false)) return reachesFuture(false);
   const date = ends[0]?.cells[file.columns.closed ?? -1] ?? '';
   if (/^\d+\./.test(date) || assumed.decimalMark === ',') return true;

@@ -1,5 +1,5 @@
 import type { LocalTime } from '../model';
-import type { FileTrade, TradeRow } from './fileTrade';
+import type { FileTrade, KeyedRow } from './fileTrade';
 import { OTHER_TABLE } from './formats/known';
 import { joinRows } from './joinRows';
 import { matchProblem } from './matching';
@@ -36,7 +36,7 @@ const SHORTENED_NOTE =
 function createKeyCounter() {
   const counts = new Map<string, number>();
   const numbers = new Map<string, number>();
-  return ({ row, hasId }: ReadRow, number: number): TradeRow => {
+  return ({ row, hasId }: ReadRow, number: number): KeyedRow => {
     if (hasId) {
       const whole = `${row.key}|${row.net}|${row.closedAt}`;
       const earlier = numbers.get(whole);

@@ -1,14 +1,14 @@
 import { readDirection } from './cells/wordCell';
-import { type Columns, type Field, type Format, plainHeading } from './formats/format';
+import { type FieldColumns, type FileField, type Format, plainHeading } from './formats/format';
 import { KNOWN_FORMATS } from './formats/known';
-import { filledCells, type Table, type TableRow } from './table/table';
+import { filledCells, type FileTable, type TableRow } from './table/table';
 
 /** Headings are looked for this far down, under any titles and account details. */
 export const OPENING_ROWS = 50;
 
 export interface Recognised {
   format: Format;
-  columns: Columns;
+  columns: FieldColumns;
   headingRow: TableRow;
 }
 
@@ -21,10 +21,10 @@ export function isLikeHeadings({ cells }: TableRow): boolean {
   return filled.length >= 3 && figures.length < filled.length / 8;
 }
 
-function columnsUnder(plainHeadings: string[], format: Format): Columns {
-  const columns: Columns = {};
+function columnsUnder(plainHeadings: string[], format: Format): FieldColumns {
+  const columns: FieldColumns = {};
   const free: (string | null)[] = [...plainHeadings];
-  for (const [field, heading] of Object.entries(format.headings) as [Field, string][]) {
+  for (const [field, heading] of Object.entries(format.headings) as [FileField, string][]) {
     const column = free.indexOf(plainHeading(heading));
     if (column < 0) continue;
     columns[field] = column;
@@ -50,7 +50,7 @@ function byHeadings(headingRow: TableRow): Recognised[] {
 }
 
 /** In any language the headings are as many, the two prices have one name, and "buy" is "buy". */
-function byShape(headingRow: TableRow, rows: TableRow[], kind: Table['kind']): Recognised[] {
+function byShape(headingRow: TableRow, rows: TableRow[], kind: FileTable['kind']): Recognised[] {
   const cellOf = ({ cells }: TableRow, column = -1) => cells[column] ?? '';
   const margin = headingRow.cells.slice(0, headingRow.cells.findIndex(Boolean));
   return KNOWN_FORMATS.flatMap((format) => {
@@ -65,7 +65,7 @@ function byShape(headingRow: TableRow, rows: TableRow[], kind: Table['kind']): R
   });
 }
 
-export function recognise(sheet: TableRow[], kind: Table['kind']): Recognised | null {
+export function recognise(sheet: TableRow[], kind: FileTable['kind']): Recognised | null {
   const opening = sheet.slice(0, OPENING_ROWS);
   for (const row of opening.filter(isLikeHeadings)) {
     const found = byHeadings(row)[0] ?? byShape(row, opening, kind)[0];

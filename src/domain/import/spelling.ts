@@ -1,6 +1,6 @@
 import { type DecimalMark, decimalMarkOf } from './cells/numberCell';
 import { type DateOrder, dateOrderOf } from './cells/timeCell';
-import type { Field } from './formats/format';
+import type { FileField } from './formats/format';
 import type { BrokerFile } from './openFile';
 import type { TableRow } from './table/table';
 import { between, eachOf, type Work } from './work';
@@ -16,16 +16,16 @@ export interface Spelling {
   dayFirst: Habit<boolean>;
   decimalMark: Habit<DecimalMark>;
   /** The columns in which a cost has a minus sign. */
-  negativeCosts: Field[];
+  negativeCosts: FileField[];
 }
 
-const DATES: Field[] = ['opened', 'closed', 'tradingDay'];
-const CHARGES: Field[] = ['commission', 'fees'];
-export const COSTS: Field[] = [...CHARGES, 'swap'];
-const AMOUNTS: Field[] = ['net', 'gross', ...COSTS];
-const OTHER_NUMBERS: Field[] = ['size', 'entryPrice', 'exitPrice'];
+const DATES: FileField[] = ['opened', 'closed', 'tradingDay'];
+const CHARGES: FileField[] = ['commission', 'fees'];
+export const COSTS: FileField[] = [...CHARGES, 'swap'];
+const AMOUNTS: FileField[] = ['net', 'gross', ...COSTS];
+const OTHER_NUMBERS: FileField[] = ['size', 'entryPrice', 'exitPrice'];
 
-const cellsIn = ({ columns }: BrokerFile, fields: Field[]) => {
+const cellsIn = ({ columns }: BrokerFile, fields: FileField[]) => {
   const found = fields.flatMap((field) => columns[field] ?? []);
   return ({ cells }: TableRow) => found.map((column) => cells[column] ?? '');
 };
@@ -63,7 +63,7 @@ function* decimalMark(file: BrokerFile): Work<Habit<DecimalMark>> {
 }
 
 /** Most charges are costs, so the rarer sign in a column marks a rebate. */
-function* negativeCosts(file: BrokerFile): Work<Field[]> {
+function* negativeCosts(file: BrokerFile): Work<FileField[]> {
   if (file.format.costsAre) return file.format.costsAre === 'negative' ? COSTS : [];
   const charges = CHARGES.map((field) => ({ field, column: file.columns[field] ?? -1, lean: 0 }));
   yield* eachOf(file.rows, ({ cells }) => {

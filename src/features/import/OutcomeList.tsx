@@ -14,12 +14,12 @@ import { marksOf } from '@/features/shared/tradeMarks';
 import { useRegion, useSession } from '@/store/useOverview';
 
 import { ListStep } from './ListStep';
-import type { Outcome } from './OutcomeRows';
+import type { ImportOutcome } from './OutcomeRows';
 import { type LineMark, TradeLine } from './TradeLine';
 import type { Choices, PreviewedFile } from './useImport';
 import { withMember } from './withMember';
 
-const WORDS: Record<Outcome, { title: string; explanation: string }> = {
+const WORDS: Record<ImportOutcome, { title: string; explanation: string }> = {
   added: { title: 'New trades', explanation: 'Each goes on the trading day in which it closed.' },
   pairs: {
     title: 'Trades you logged',
@@ -58,7 +58,7 @@ const UPDATED: LineMark = { label: 'Updated', tone: 'brand' };
 const newestFirst = <Item,>(items: Item[]) => [...items].reverse();
 
 interface Props {
-  outcome: Outcome;
+  outcome: ImportOutcome;
   file: PreviewedFile;
   /** With the trader's choices, if they changed any. */
   onBack: (choices: Choices | null) => void;

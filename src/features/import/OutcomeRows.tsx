@@ -7,7 +7,8 @@ import { useRegion } from '@/store/useOverview';
 
 import type { PreviewedFile } from './useImport';
 
-export type Outcome = 'added' | 'pairs' | 'known' | 'deleted' | 'waiting' | 'future' | 'unread';
+export type ImportOutcome =
+  'added' | 'pairs' | 'known' | 'deleted' | 'waiting' | 'future' | 'unread';
 
 /** What becomes of the file's trades. Each row opens its list. */
 export function OutcomeRows({
@@ -15,17 +16,17 @@ export function OutcomeRows({
   onOpen,
 }: {
   file: PreviewedFile;
-  onOpen: (outcome: Outcome) => void;
+  onOpen: (outcome: ImportOutcome) => void;
 }) {
   const region = useRegion();
   const { preview, reading } = file;
   const lists = { ...preview, unread: reading.unread };
-  const count = (outcome: Outcome) => formatCount(lists[outcome].length, region);
+  const count = (outcome: ImportOutcome) => formatCount(lists[outcome].length, region);
   const paired = countPaired(preview);
   const parted = preview.pairs.length - paired;
   const updated = preview.updated.size;
 
-  const rows: ({ outcome: Outcome } & RowContentProps)[] = [
+  const rows: ({ outcome: ImportOutcome } & RowContentProps)[] = [
     { outcome: 'added', icon: 'plus', title: `${count('added')} new` },
     {
       outcome: 'pairs',

@@ -10,7 +10,7 @@ import { AnswerRows } from './AnswerRows';
 import { FileCard } from './FileCard';
 import { ImportButton } from './ImportButton';
 import { OutcomeList } from './OutcomeList';
-import { type Outcome, OutcomeRows } from './OutcomeRows';
+import { type ImportOutcome, OutcomeRows } from './OutcomeRows';
 import type { ImportFlow, PreviewedFile } from './useImport';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 
 export function PreviewStep({ file, flow, onImported }: Props) {
   const region = useRegion();
-  const [listed, setListed] = useState<Outcome | null>(null);
+  const [listed, setListed] = useState<ImportOutcome | null>(null);
   useSystemBack(listed ? null : flow.back);
   const { preview, reading } = file;
 

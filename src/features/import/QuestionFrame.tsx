@@ -9,7 +9,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useSystemBack } from '@/components/useSystemBack';
 import type { FileTrade } from '@/domain/import/fileTrade';
-import type { Field } from '@/domain/import/formats/format';
+import type { FileField } from '@/domain/import/formats/format';
 import type { Answers, Question } from '@/domain/import/questions';
 import type { ChosenFile } from '@/services/import/importFile';
 
@@ -25,7 +25,7 @@ export interface QuestionProps<About extends Question['about'] = Question['about
 /** What the file has under these fields, in the row that the question shows. */
 export function writtenIn(
   { chosen, question }: Pick<QuestionProps, 'chosen' | 'question'>,
-  fields: Field[],
+  fields: FileField[],
 ): string {
   const columns = chosen.answers.columns ?? chosen.file.columns;
   return fields.flatMap((field) => question.written.cells[columns[field] ?? -1] || []).join(' ');

@@ -1,6 +1,4 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY, HOUR, MINUTE } from '../../time/units';
 
 /** A time as a file gives it. */
 export interface WrittenTime {
@@ -40,7 +38,7 @@ const LONGEST_TIME = 80;
 /** Spreadsheets keep a time as days since 1900, and a time of day as a share of one. */
 export function serialAsText(days: number): string | null {
   if (!(days >= 0 && days < SERIAL_OF_2100)) return null;
-  const seconds = Math.round(((days - SERIAL_OF_1970) * DAY_MS) / 1000);
+  const seconds = Math.round(((days - SERIAL_OF_1970) * DAY) / 1000);
   const text = new Date(seconds * 1000).toISOString().replace('T', ' ');
   return text.slice(days < 1 ? 11 : 0, days >= 1 && Number.isInteger(days) ? 10 : 19);
 }
@@ -74,7 +72,7 @@ function sinceMidnight(time: RegExpExecArray): number | null {
   const half = time[5]?.toLowerCase();
   if (hour > (half ? 12 : 23) || minute > 59 || seconds >= 60) return null;
   const hours = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
-  return hours * HOUR_MS + minute * MINUTE_MS + Math.round(seconds * 1000);
+  return hours * HOUR + minute * MINUTE + Math.round(seconds * 1000);
 }
 
 function minutesAheadIn(zone: string): number | null {
@@ -108,7 +106,7 @@ export function readTime(text: string, dayFirst: boolean): WrittenTime | null {
   );
   const { date, time, zone } = takeApart(spelled);
   const midnight = readDate(date, dayFirst);
-  const elapsed = time ? sinceMidnight(time) : DAY_MS / 2;
+  const elapsed = time ? sinceMidnight(time) : DAY / 2;
   const minutesAhead = minutesAheadIn(zone);
   const hasStrayText = minutesAhead === null && !/^([A-Z]{1,4}T)?$/.test(zone);
   if (midnight === null || elapsed === null || hasStrayText) return null;

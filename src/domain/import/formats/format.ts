@@ -1,7 +1,7 @@
-import type { Table, TableRow } from '../table/table';
+import type { FileTable, TableRow } from '../table/table';
 
 /** What a column can hold. A date and its time of day may be in one column or in two. */
-export type Field =
+export type FileField =
   | 'id'
   | 'account'
   | 'instrument'
@@ -30,7 +30,7 @@ export type Field =
   | 'sellId';
 
 /** Each field's column, counted from 0. */
-export type Columns = Partial<Record<Field, number>>;
+export type FieldColumns = Partial<Record<FileField, number>>;
 
 export interface ReportDetails {
   account: string | null;
@@ -43,11 +43,11 @@ export interface Format {
   name: string;
   /** Which report to export. It gives a menu path only where the vendor's own help does. */
   help: string;
-  headings: Partial<Record<Field, string>>;
+  headings: Partial<Record<FileField, string>>;
   /** A table with all of these columns is in this format. */
-  recognisedBy: Field[];
+  recognisedBy: FileField[];
   /** For translated headings: the English ones in their fixed order, and the files that keep it. */
-  fixedOrder?: { headings: string[]; kinds: Table['kind'][] };
+  fixedOrder?: { headings: string[]; kinds: FileTable['kind'][] };
   /** How a cost is signed. Unset, a commission goes by its column, and a swap is negative. */
   costsAre?: 'positive' | 'negative';
   /** Which rows make one trade. Unset, each row is a trade. */
@@ -58,7 +58,7 @@ export interface Format {
   likelyZone?: string;
   /** Other tables follow that of the trades. */
   hasSections?: boolean;
-  isLeftOut?(cell: (field: Field) => string): boolean;
+  isLeftOut?(cell: (field: FileField) => string): boolean;
   detailsIn?(rowsAbove: TableRow[]): ReportDetails;
   currencyOf?(instrument: string): string | null;
   /** Undoes what the file's writer did to the trader's own words. */

@@ -1,10 +1,10 @@
 import { SERVER_ZONE } from '../cells/fileZone';
-import { capturedIn, type Field, type Format } from './format';
+import { capturedIn, type FileField, type Format } from './format';
 
 const CLOSED_TRANSACTIONS =
   'Ticket,Open Time,Type,Size,Item,Price,S/L,T/P,Close Time,Price,Commission,Taxes,Swap,Profit';
 const NO_TRADE = /^(balance|credit|(buy|sell) (limit|stop))$/i;
-const FIGURES: Field[] = ['size', 'gross', 'commission', 'fees', 'swap'];
+const FIGURES: FileField[] = ['size', 'gross', 'commission', 'fees', 'swap'];
 
 export const metaTrader4: Format = {
   id: 'mt4',

@@ -1,12 +1,12 @@
 import type { Trade } from '../../model';
-import { type FileTrade, tradeOf, type TradeRow } from '../fileTrade';
+import { type FileTrade, tradeOf, type KeyedRow } from '../fileTrade';
 import { between, eachOf, type Work } from '../work';
 import type { Draft } from './draft';
 import { updatedTrade } from './journalTrade';
 import { isOwnRow } from './ownExport';
 import type { Recorder } from './recorder';
 
-const holderOf = ({ stored }: Draft, { key }: TradeRow) =>
+const holderOf = ({ stored }: Draft, { key }: KeyedRow) =>
   stored.trades.get(stored.rows.get(key)?.tradeId ?? '');
 
 /** The journal's trades that were made from any of this one's rows. */
@@ -14,12 +14,12 @@ export const holdersOf = (draft: Draft, { rows }: FileTrade): Trade[] => [
   ...new Set(rows.flatMap((row) => holderOf(draft, row) ?? [])),
 ];
 
-const brokerRowsOf = ({ stored }: Draft, { id }: Trade): TradeRow[] =>
+const brokerRowsOf = ({ stored }: Draft, { id }: Trade): KeyedRow[] =>
   (stored.rowsOf.get(id) ?? [])
     .filter((row) => !isOwnRow(row))
     .map((row) => ({ ...row, costs: null }));
 
-function isNews(draft: Draft, row: TradeRow): boolean {
+function isNews(draft: Draft, row: KeyedRow): boolean {
   const known = holderOf(draft, row) && draft.stored.rows.get(row.key);
   return (
     known?.net !== row.net || known.closedAt !== row.closedAt || known.openedAt !== row.openedAt
@@ -30,7 +30,7 @@ const isBare = ({ note, tags, screenshots }: Trade) =>
   note === null && tags.length + screenshots.length === 0;
 
 interface Update {
-  rows: TradeRow[];
+  rows: KeyedRow[];
   absorbs: Trade[];
   from: FileTrade[];
 }

@@ -1,5 +1,5 @@
 import type { Trade } from '../../model';
-import type { TradeRow } from '../fileTrade';
+import type { KeyedRow } from '../fileTrade';
 import type { Draft } from './draft';
 import type { ImportedRow, UndoStep } from './records';
 
@@ -11,7 +11,7 @@ export function createRecorder(draft: Draft) {
   const counts = { added: 0, revised: 0 };
 
   /** Remembers the rows as this trade's, and saves it unless it is the stored one. */
-  function take(became: Trade, itsRows: TradeRow[]): void {
+  function take(became: Trade, itsRows: KeyedRow[]): void {
     const { id, sessionDate, note, tags } = became;
     const rowsWere = [...(stored.rowsOf.get(id) ?? [])];
     for (const { key, net, openedAt, closedAt } of itsRows) {

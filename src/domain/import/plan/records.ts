@@ -1,8 +1,8 @@
 import type { DayDate, DaySession, Instant, Trade } from '../../model';
-import type { TradeRow } from '../fileTrade';
+import type { KeyedRow } from '../fileTrade';
 
 /** A file's row, as it is remembered. It outlives its trade, so that a deleted one stays deleted. */
-export interface ImportedRow extends Omit<TradeRow, 'costs'> {
+export interface ImportedRow extends Omit<KeyedRow, 'costs'> {
   tradeId: string;
   /** The day that it is backed up with. */
   sessionDate: DayDate;

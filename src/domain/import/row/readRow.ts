@@ -1,11 +1,12 @@
 import { MAX_INSTRUMENT_LENGTH, MAX_NOTE_LENGTH } from '../../forms/tradeForm';
 import type { TradeResult } from '../../model';
 import { distinctTags, MAX_TAG_LENGTH, MAX_TAGS, splitTags } from '../../tags';
+import { MINUTE } from '../../time/units';
 import { readNumber } from '../cells/numberCell';
-import { MINUTE_MS, type WrittenTime } from '../cells/timeCell';
+import type { WrittenTime } from '../cells/timeCell';
 import { currencyIn, readYes } from '../cells/wordCell';
-import type { TradeDetails, TradeRow } from '../fileTrade';
-import type { Field } from '../formats/format';
+import type { TradeDetails, KeyedRow } from '../fileTrade';
+import type { FileField } from '../formats/format';
 import type { BrokerFile } from '../openFile';
 import type { TableRow } from '../table/table';
 import { type Dialect, type RowCells, rowCells, Unreadable } from './rowCells';
@@ -14,7 +15,7 @@ import { rowSpan, rowTradingDay } from './rowSpan';
 
 export interface ReadRow {
   /** Its key does not yet tell it from rows that are just like it. */
-  row: TradeRow;
+  row: KeyedRow;
   details: TradeDetails;
   statedResult: TradeResult | null;
   /** Only rows that share this can be one trade. */
@@ -42,7 +43,7 @@ function checkWidth({ cells }: TableRow, { kind, headings, columns }: BrokerFile
   }
 }
 
-function idIn(row: RowCells, field: Field): string {
+function idIn(row: RowCells, field: FileField): string {
   // Spreadsheets keep an id as text with ="1" or '1, or make a figure of it: 1,234 or 1234.0.
   const id = row.text(field).replace(/^="|"$|^'|[.,]0{1,2}$/g, '');
   if (/^\d([.,]\d+)?e\+\d+$/i.test(id)) {
@@ -53,7 +54,7 @@ function idIn(row: RowCells, field: Field): string {
 
 /** The zone that the trader chose is left out, so that choosing another doubles nothing. */
 const timeKey = (time: WrittenTime | null) =>
-  time ? Math.floor((time.clock - (time.minutesAhead ?? 0) * MINUTE_MS) / 1000) : '';
+  time ? Math.floor((time.clock - (time.minutesAhead ?? 0) * MINUTE) / 1000) : '';
 
 const nameKey = (name: string) => name.replace(/\s+/g, ' ').toUpperCase();
 
@@ -70,8 +71,8 @@ export function readRow(tableRow: TableRow, file: BrokerFile, dialect: Dialect):
   checkWidth(tableRow, file);
   const { format } = file;
   const cells = rowCells(tableRow, file);
-  const words = (field: Field) => format.restoreText?.(cells.text(field)) ?? cells.text(field);
-  const numberKey = (field: Field) => {
+  const words = (field: FileField) => format.restoreText?.(cells.text(field)) ?? cells.text(field);
+  const numberKey = (field: FileField) => {
     const text = cells.text(field);
     return text && (readNumber(text, dialect.decimalMark)?.toString() ?? text);
   };

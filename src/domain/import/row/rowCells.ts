@@ -1,7 +1,7 @@
 import type { ZoneClock } from '../cells/fileZone';
 import type { DecimalMark } from '../cells/numberCell';
 import { readDirection } from '../cells/wordCell';
-import type { Field } from '../formats/format';
+import type { FileField } from '../formats/format';
 import type { BrokerFile } from '../openFile';
 import { filledCells, type TableRow } from '../table/table';
 
@@ -9,7 +9,7 @@ import { filledCells, type TableRow } from '../table/table';
 export interface Dialect {
   dayFirst: boolean;
   decimalMark: DecimalMark;
-  negativeCosts: Field[];
+  negativeCosts: FileField[];
   instantOf: ZoneClock;
 }
 
@@ -17,11 +17,11 @@ export interface Dialect {
 export class Unreadable extends Error {}
 
 export interface RowCells {
-  has(field: Field): boolean;
-  heading(field: Field): string;
-  text(field: Field): string;
+  has(field: FileField): boolean;
+  heading(field: FileField): string;
+  text(field: FileField): string;
   /** The error for a cell that does not hold what it should, such as "an amount". */
-  isNot(field: Field, expected: string, written?: string): Unreadable;
+  isNot(field: FileField, expected: string, written?: string): Unreadable;
 }
 
 const QUOTED_LENGTH = 40;
@@ -31,7 +31,7 @@ const WORDS = /^[^,;\t]*\s/;
 
 /** False for titles, totals, deposits and the like, which are passed over without a word. */
 export function isMeantAsTrade({ cells }: TableRow, { columns, format }: BrokerFile): boolean {
-  const cell = (field: Field) => cells[columns[field] ?? -1] ?? '';
+  const cell = (field: FileField) => cells[columns[field] ?? -1] ?? '';
   if (format.isLeftOut?.(cell)) return false;
   if (readDirection(cell('direction')) || /^\d+$/.test(cell('id'))) return true;
   const filled = filledCells(cells);
@@ -43,8 +43,8 @@ export function isMeantAsTrade({ cells }: TableRow, { columns, format }: BrokerF
 
 export function rowCells({ cells }: TableRow, file: BrokerFile): RowCells {
   const { columns, headings } = file;
-  const heading = (field: Field) => headings[columns[field] ?? -1] || 'A cell';
-  const text = (field: Field) => {
+  const heading = (field: FileField) => headings[columns[field] ?? -1] || 'A cell';
+  const text = (field: FileField) => {
     const column = columns[field];
     const cell = column === undefined ? '' : (cells[column] ?? '');
     if (!file.statesEncoding && cell.includes(UNDECODED)) {

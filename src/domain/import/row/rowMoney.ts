@@ -5,7 +5,7 @@ import { toAmount } from '../../money/amount';
 import { AMOUNT_CEILING } from '../../money/parseAmount';
 import { readNumber } from '../cells/numberCell';
 import { readResult } from '../cells/wordCell';
-import type { Field } from '../formats/format';
+import type { FileField } from '../formats/format';
 import { COSTS } from '../spelling';
 import { type Dialect, type RowCells, Unreadable } from './rowCells';
 
@@ -18,7 +18,7 @@ interface RowMoney {
 const CEILING_EXPONENT = Big(AMOUNT_CEILING).e;
 const BLANK = /^[-–—]?$/;
 
-function amountIn(row: RowCells, field: Field, { decimalMark }: Dialect): Big | null {
+function amountIn(row: RowCells, field: FileField, { decimalMark }: Dialect): Big | null {
   const text = row.text(field);
   if (BLANK.test(text)) return null;
   const amount = readNumber(text, decimalMark);

@@ -1,7 +1,8 @@
 import type { DayDate, Direction, Instant } from '../../model';
-import { HOUR_MS, MINUTE_MS, readTime, type WrittenTime } from '../cells/timeCell';
+import { HOUR, MINUTE } from '../../time/units';
+import { readTime, type WrittenTime } from '../cells/timeCell';
 import { readDirection } from '../cells/wordCell';
-import type { Field } from '../formats/format';
+import type { FileField } from '../formats/format';
 import { type Dialect, type RowCells, Unreadable } from './rowCells';
 
 /** Which way a row traded, and from when to when. */
@@ -13,7 +14,7 @@ interface RowSpan {
   closedAt: Instant;
 }
 
-function timeIn(row: RowCells, field: Field, timeOfDay: string, { dayFirst }: Dialect) {
+function timeIn(row: RowCells, field: FileField, timeOfDay: string, { dayFirst }: Dialect) {
   const date = row.text(field);
   if (date === '') return null;
   // A spreadsheet may add midnight to a date whose time is in another column.
@@ -54,14 +55,14 @@ export function rowSpan(row: RowCells, dialect: Dialect): RowSpan {
   if (!direction) throw row.isNot('direction', 'long, short, buy or sell');
 
   const instantOf = ({ clock, minutesAhead }: WrittenTime) =>
-    minutesAhead === null ? dialect.instantOf(clock) : clock - minutesAhead * MINUTE_MS;
+    minutesAhead === null ? dialect.instantOf(clock) : clock - minutesAhead * MINUTE;
   let openedAt = opened && instantOf(opened);
   let closedAt = instantOf(closed);
   if (openedAt !== null && closedAt < openedAt) {
-    if (!closed.hasTimeOfDay && openedAt - closedAt < 12 * HOUR_MS) closedAt = openedAt;
-    else if (!opened?.hasTimeOfDay && openedAt - closedAt <= 12 * HOUR_MS) openedAt = closedAt;
+    if (!closed.hasTimeOfDay && openedAt - closedAt < 12 * HOUR) closedAt = openedAt;
+    else if (!opened?.hasTimeOfDay && openedAt - closedAt <= 12 * HOUR) openedAt = closedAt;
     // When the clocks go back an hour comes twice, and the close may be in the second.
-    else closedAt = instantOf({ ...closed, clock: closed.clock + HOUR_MS }) - HOUR_MS;
+    else closedAt = instantOf({ ...closed, clock: closed.clock + HOUR }) - HOUR;
     if (closedAt < openedAt) throw new Unreadable('It closes before it opens.');
   }
   return { direction, opened, closed, openedAt, closedAt };

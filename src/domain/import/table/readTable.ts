@@ -3,7 +3,7 @@ import { refuseIfTooLarge } from '../limits';
 import type { Work } from '../work';
 import { readCsv } from './csv';
 import { readHtml } from './html';
-import type { Table } from './table';
+import type { FileTable } from './table';
 import { hasByteOrderMark, openingText } from './text';
 import { readXlsx } from './xlsx';
 
@@ -16,7 +16,7 @@ export const notATable = (): Refusal =>
   );
 
 /** Goes by the content, since a file's name may say anything. */
-export function* readTable(bytes: Uint8Array): Work<Table> {
+export function* readTable(bytes: Uint8Array): Work<FileTable> {
   refuseIfTooLarge(bytes.length);
   const startsWith = (mark: number[]) => mark.every((byte, index) => bytes[index] === byte);
   if (startsWith(ZIP_MARK)) {

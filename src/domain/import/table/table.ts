@@ -7,7 +7,7 @@ export interface TableRow {
 }
 
 /** A file's cells as trimmed text, without its empty rows. Only a workbook has several sheets. */
-export interface Table {
+export interface FileTable {
   kind: 'csv' | 'html' | 'xlsx';
   statesEncoding: boolean;
   sheets: TableRow[][];
