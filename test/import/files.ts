@@ -35,6 +35,13 @@ export const fixtureText = (name: string) => Buffer.from(fixture(name)).toString
 export const fixtureRows = (name: string) =>
   Papa.parse<string[]>(fixtureText(name), { skipEmptyLines: true }).data;
 
+/** A fixture with a column hidden. */
+export function without(name: string, heading: string) {
+  const rows = fixtureRows(name);
+  const hidden = rows[0]?.indexOf(heading);
+  return Papa.unparse(rows.map((row) => row.filter((_, at) => at !== hidden)));
+}
+
 export const open = (contents: Contents) =>
   atOnce(openFile(typeof contents === 'string' ? strToU8(contents) : contents));
 
@@ -51,7 +58,7 @@ export function read(contents: Contents, given: Answers = {}) {
     const reading = atOnce(readTrades(file, answers, local));
     if (!('question' in reading)) {
       const answered = reading.answered.map(({ about }) => about);
-      return { ...reading, answered, asked, format: file.format.id };
+      return { ...reading, answered, asked, format: file.format.id, columns: answers.columns };
     }
     const { about, likely } = reading.question;
     if (asked.includes(about)) throw new Error(`The likely ${about} would not do.`);

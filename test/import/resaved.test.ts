@@ -41,7 +41,8 @@ const SAVES: Record<string, (rows: Rows) => string | Uint8Array> = {
     csv([...TITLE, ...withCommas(rows)], { delimiter: ';' }),
   'a title and a total': (rows) => csv([...TITLE, ...rows, ['Total', '', '12.00']]),
   'empty rows': (rows) => csv(rows.flatMap((row) => [[], row, row.map(() => '')])),
-  'repeated headings': (rows) => csv([...rows.slice(0, 2), ...rows.slice(0, 1), ...rows.slice(2)]),
+  'repeated headings': (rows) =>
+    csv([...rows.slice(0, -1), ...rows.slice(0, 1), ...rows.slice(-1)]),
   'reversed columns': (rows) => csv(rows.map((row) => [...row].reverse())),
   'headings in capitals': ([headings = [], ...rows]) =>
     csv([headings.map((heading) => heading.toUpperCase()), ...rows]),

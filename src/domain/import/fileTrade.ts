@@ -25,10 +25,12 @@ export interface TradeFigures extends Pick<KeyedRow, 'costs' | 'openedAt' | 'clo
 
 export interface TradeDetails {
   account: string | null;
-  /** A code, or "$" or "¥" where the file has only that sign. */
+  /** A code, or a sign such as "$" or "zł" where the file has only that. */
   currency: string | null;
   instrument: string;
   direction: Direction;
+  /** False if the file gives only the date of the close, whose hour is then a guess. */
+  hasTimeOfDay: boolean;
   note: string | null;
   tags: string[];
   /** Only Dawnlatch's own export states the day and the three marks. */

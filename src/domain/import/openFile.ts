@@ -1,23 +1,21 @@
 import { Refusal } from '../refusal';
 import { fillsRefusal, refuseIfFills } from './formats/fills';
-import { type FieldColumns, type Format, plainHeading, type ReportDetails } from './formats/format';
+import { type FieldColumns, type Format, plainHeading } from './formats/format';
 import { OTHER_TABLE } from './formats/known';
 import { guessColumns } from './matching';
+import { type Gathered, gatherRows } from './parts';
 import { isLikeHeadings, OPENING_ROWS, recognise, type Recognised } from './recognise';
 import { notATable, readTable } from './table/readTable';
 import { filledCells, type FileTable, type TableRow } from './table/table';
-import { between, findIn, type Work } from './work';
+import { between, type Work } from './work';
 
-export interface BrokerFile extends ReportDetails, Omit<FileTable, 'sheets'> {
+export interface BrokerFile extends Gathered, Omit<FileTable, 'sheets'> {
   format: Format;
   /** Answers are remembered under this: the format, or an unknown table's headings. */
   answersKey: string;
   headings: string[];
   /** For an unknown table, only a guess. */
   columns: FieldColumns;
-  /** Those under the headings. */
-  rows: TableRow[];
-  sheetCount: number;
 }
 
 export const noTrades = (): Refusal =>
@@ -30,15 +28,15 @@ function likeliestHeadings(sheet: TableRow[]) {
     refuseIfFills(headingRow.cells.map(plainHeading));
     const columns = guessColumns(headingRow.cells, sheet.slice(index + 1, index + OPENING_ROWS));
     const score = Object.keys(columns).length * 1000 + filledCells(headingRow.cells).length;
-    return [{ format: OTHER_TABLE, columns, headingRow, sheet, score }];
+    return [{ format: OTHER_TABLE, columns, headingRow, score }];
   });
   return candidates.sort((a, b) => b.score - a.score)[0];
 }
 
-function* findTrades({ sheets, kind }: FileTable): Work<Recognised & { sheet: TableRow[] }> {
+function* findTrades({ sheets, kind }: FileTable): Work<Recognised> {
   for (const sheet of sheets) {
     const known = recognise(sheet, kind);
-    if (known) return { ...known, sheet };
+    if (known) return known;
     yield 0;
   }
   let best: ReturnType<typeof likeliestHeadings>;
@@ -59,28 +57,11 @@ function* findTrades({ sheets, kind }: FileTable): Work<Recognised & { sheet: Ta
 /** Finds a file's table of trades and its format, or throws a `Refusal` that says why not. */
 export function* openFile(bytes: Uint8Array): Work<BrokerFile> {
   const table = yield* between(0, 0.9, readTable(bytes));
-  const { format, columns, headingRow, sheet } = yield* between(0.9, 0.9, findTrades(table));
+  const { format, columns, headingRow } = yield* between(0.9, 0.9, findTrades(table));
   const headings = headingRow.cells;
-  const isHeadingRow = ({ cells }: TableRow) =>
-    headings.every((one, at) => one === (cells[at] ?? ''));
-  const under = (rows: TableRow[]) => {
-    const at = rows.slice(0, OPENING_ROWS).findIndex(isHeadingRow);
-    return at < 0 ? [] : rows.slice(at + 1);
-  };
+  const gathered = yield* between(0.9, 1, gatherRows(table.sheets, headings, format));
+  if (gathered.rows.length === 0) throw noTrades();
 
-  // A workbook may have a sheet for each month, and joined files repeat their headings.
-  const rows: TableRow[] = [];
-  const sheets = table.sheets.map(under).filter(({ length }) => length > 0);
-  const gathering = findIn(rows.concat(...sheets), (row) => {
-    if (isHeadingRow(row)) return null;
-    if (format.hasSections && isLikeHeadings(row)) return row;
-    rows.push(row);
-    return null;
-  });
-  yield* between(0.9, 1, gathering);
-  if (rows.length === 0) throw noTrades();
-
-  const details = format.detailsIn?.(sheet.slice(0, sheet.indexOf(headingRow)));
   return {
     kind: table.kind,
     statesEncoding: table.statesEncoding,
@@ -88,9 +69,6 @@ export function* openFile(bytes: Uint8Array): Work<BrokerFile> {
     answersKey: format === OTHER_TABLE ? headings.map(plainHeading).join() : format.id,
     headings,
     columns,
-    rows,
-    sheetCount: sheets.length,
-    account: details?.account ?? null,
-    currency: details?.currency ?? null,
+    ...gathered,
   };
 }

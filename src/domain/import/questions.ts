@@ -1,4 +1,4 @@
-import type { LocalTime } from '../model';
+import type { Instant, LocalTime } from '../model';
 import { Refusal } from '../refusal';
 import { DAY } from '../time/units';
 import { clockIn } from './cells/fileZone';
@@ -7,16 +7,17 @@ import { type FileTrade, tradeOf } from './fileTrade';
 import type { FieldColumns } from './formats/format';
 import { matchProblem } from './matching';
 import type { BrokerFile } from './openFile';
+import type { FileRow } from './parts';
 import { OPENING_ROWS } from './recognise';
 import { readRow } from './row/readRow';
 import { type Dialect, Unreadable } from './row/rowCells';
 import { type Spelling, spellingOf } from './spelling';
-import type { TableRow } from './table/table';
 import { atOnce } from './work';
 
 interface Choices {
   columns: FieldColumns;
   dayFirst: boolean;
+  yearFirst: boolean;
   decimalMark: DecimalMark;
   /** A zone's name, or `SERVER_ZONE`. */
   zone: string;
@@ -29,7 +30,7 @@ interface Asking<About extends keyof Choices> {
   about: About;
   likely: Choices[About];
   /** A row that the answer bears on, as the file has it. */
-  written: TableRow;
+  written: FileRow;
   /** That row as an answer would read it, or null if it then cannot be read. */
   sample(answer: Choices[About]): FileTrade | null;
 }
@@ -37,14 +38,14 @@ interface Asking<About extends keyof Choices> {
 export type Question = { [About in keyof Choices]: Asking<About> }[keyof Choices];
 
 /** How a file is to be read: as it shows, else as was answered, else as is likely. */
-export interface Assumptions extends Omit<Choices, 'columns'>, Pick<Spelling, 'negativeCosts'> {}
+export interface Assumptions extends Omit<Choices, 'columns'>, Omit<Spelling, keyof Choices> {}
 
 export const dialectOf = ({ zone, ...others }: Assumptions): Dialect => ({
   ...others,
   instantOf: clockIn(zone),
 });
 
-function sampleOf(row: TableRow, file: BrokerFile, assumed: Assumptions): FileTrade | null {
+function sampleOf(row: FileRow, file: BrokerFile, assumed: Assumptions): FileTrade | null {
   try {
     const read = readRow(row, file, dialectOf(assumed));
     return { ...read.details, ...tradeOf([read.row], read.statedResult) };
@@ -65,29 +66,42 @@ function isLikelyDayFirst(file: BrokerFile, assumed: Assumptions, { now, region 
   return !/[AP]M/.test(date) && !region.zone.startsWith('America/');
 }
 
+/** The likely year is the one nearer to now. */
+function isLikelyYearFirst(row: FileRow, file: BrokerFile, assumed: Assumptions, now: Instant) {
+  const distance = (yearFirst: boolean) =>
+    Math.abs(now - (sampleOf(row, file, { ...assumed, yearFirst })?.closedAt ?? 0));
+  return distance(true) < distance(false);
+}
+
 export function assume(
   file: BrokerFile,
   spelling: Spelling,
   answers: Answers,
   local: LocalTime,
 ): Assumptions {
-  const { dayFirst: order, decimalMark: mark, negativeCosts } = spelling;
+  const { dayFirst: order, yearFirst: year, decimalMark: mark, ...shown } = spelling;
   const dayFirst = (order.unsettled.length > 0 ? answers.dayFirst : null) ?? order.shown;
   const decimalMark = (mark.unsettled.length > 0 ? answers.decimalMark : null) ?? mark.shown;
   const assumed = {
+    ...shown,
     dayFirst: dayFirst ?? false,
+    yearFirst: false,
     // Keys are made of prices, so the phone has a say only where the trader will be asked.
     decimalMark: decimalMark ?? (mark.unsettled.length > 0 ? local.region.decimalMark : '.'),
     zone: answers.zone ?? file.format.likelyZone ?? local.region.zone,
-    negativeCosts,
   };
+  const [withShortYear] = year.unsettled;
+  if (withShortYear) {
+    assumed.yearFirst =
+      answers.yearFirst ?? isLikelyYearFirst(withShortYear, file, assumed, local.now);
+  }
   return { ...assumed, dayFirst: dayFirst ?? isLikelyDayFirst(file, assumed, local) };
 }
 
 /** Shows the first of these rows that can be read. Null if there are none. */
 export function ask<About extends keyof Choices & keyof Assumptions>(
   about: About,
-  rows: TableRow[],
+  rows: FileRow[],
   file: BrokerFile,
   assumed: Assumptions,
 ): Asking<About> | null {
@@ -105,7 +119,7 @@ export function ask<About extends keyof Choices & keyof Assumptions>(
 
 export function askForColumns(file: BrokerFile, answers: Answers, local: LocalTime): Question {
   const rows = file.rows.slice(0, OPENING_ROWS);
-  const filled = ({ cells }: TableRow) => cells.filter(Boolean).length;
+  const filled = ({ cells }: FileRow) => cells.filter(Boolean).length;
   const written = rows.reduce((fullest, row) => (filled(row) > filled(fullest) ? row : fullest));
   return {
     about: 'columns',

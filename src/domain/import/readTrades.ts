@@ -1,14 +1,18 @@
 import type { LocalTime } from '../model';
-import type { FileTrade, KeyedRow } from './fileTrade';
+import { refuseIfSwapped } from './dateSpelling';
+import type { FileTrade } from './fileTrade';
 import { OTHER_TABLE } from './formats/known';
 import { joinRows } from './joinRows';
 import { matchProblem } from './matching';
 import { type BrokerFile, noTrades } from './openFile';
+import type { FileRow } from './parts';
 import { type Answers, ask, askForColumns, assume, dialectOf, type Question } from './questions';
+import { NO_TIME_NOTE, SHORTENED_NOTE, warningsOf } from './remarks';
+import { createKeyCounter } from './row/keyCounter';
 import { type ReadRow, readRow } from './row/readRow';
 import { isMeantAsTrade, Unreadable } from './row/rowCells';
 import { spellingOf } from './spelling';
-import type { TableRow } from './table/table';
+import { isUnsplit } from './table/table';
 import { between, eachOf, findIn, type Work } from './work';
 
 export interface UnreadRow {
@@ -24,64 +28,41 @@ export interface FileTrades {
   unread: UnreadRow[];
   /** Sentences for the preview. */
   notes: string[];
+  warnings: string[];
   /** The questions that `answers` settled, so that the trader can go back to them. */
   answered: Question[];
 }
 
-const NO_TIME_NOTE = 'Trades that have a date but no time are placed at midday.';
-const SHORTENED_NOTE =
-  'Some instruments, notes or tags are too long for the journal, and are shortened.';
-
-/** Rows that are alike may be separate fills, and are numbered. With an id, they are one row. */
-function createKeyCounter() {
-  const counts = new Map<string, number>();
-  const numbers = new Map<string, number>();
-  return ({ row, hasId }: ReadRow, number: number): KeyedRow => {
-    if (hasId) {
-      const whole = `${row.key}|${row.net}|${row.closedAt}`;
-      const earlier = numbers.get(whole);
-      if (earlier !== undefined) throw new Unreadable(`It repeats row ${earlier}.`);
-      numbers.set(whole, number);
-    }
-    const count = (counts.get(row.key) ?? 0) + 1;
-    counts.set(row.key, count);
-    return { ...row, key: `${row.key}|${count}` };
-  };
-}
+const UNSPLIT = 'It is not split into columns as the other rows are.';
 
 function* summarise(
   rows: ReadRow[],
-  unread: UnreadRow[],
   { format, sheetCount }: BrokerFile,
-): Work<Omit<FileTrades, 'answered'>> {
-  const trades = yield* between(0, 0.9, joinRows(rows, format.joins));
+): Work<Pick<FileTrades, 'accounts' | 'currencies' | 'notes'>> {
   const accounts = new Set<string>();
   const currencies = new Set<string>();
   const notes = new Set<string>();
-  const noting = eachOf(rows, ({ details, hasTimeOfDay, isShortened }) => {
+  yield* eachOf(rows, ({ details, isShortened }) => {
     if (details.account) accounts.add(details.account);
     if (details.currency) currencies.add(details.currency);
-    if (!hasTimeOfDay) notes.add(NO_TIME_NOTE);
+    if (!details.hasTimeOfDay) notes.add(NO_TIME_NOTE);
     if (isShortened) notes.add(SHORTENED_NOTE);
   });
-  yield* between(0.9, 1, noting);
   if (sheetCount > 1) notes.add(`These trades come from ${sheetCount} sheets of the workbook.`);
   const formatNote = format.noteFor?.([...currencies]);
   if (formatNote) notes.add(formatNote);
-  return {
-    trades,
-    accounts: [...accounts],
-    currencies: [...currencies],
-    unread,
-    notes: [...notes],
-  };
+  return { accounts: [...accounts], currencies: [...currencies], notes: [...notes] };
 }
 
-/** Gives a file's trades, or the next question. Add its answer to the others and call again. */
+/**
+ * Gives a file's trades, or the next question. Add its answer to the others and call again.
+ * `remembered` are the answers of the format's last import.
+ */
 export function* readTrades(
   opened: BrokerFile,
   answers: Answers,
   local: LocalTime,
+  remembered: Answers = {},
 ): Work<FileTrades | { question: Question }> {
   const isUnknown = opened.format === OTHER_TABLE;
   const columns = isUnknown ? answers.columns : opened.columns;
@@ -94,9 +75,11 @@ export function* readTrades(
   if (file.rows.length === 0) throw noTrades();
 
   const spelling = yield* between(0.05, 0.25, spellingOf(file));
+  yield* between(0.25, 0.25, refuseIfSwapped(file, spelling.dayFirst));
   const assumed = assume(file, spelling, answers, local);
   const aboutSpelling = [
     ask('dayFirst', spelling.dayFirst.unsettled, file, assumed),
+    ask('yearFirst', spelling.yearFirst.unsettled, file, assumed),
     ask('decimalMark', spelling.decimalMark.unsettled, file, assumed),
   ].filter((question) => question !== null);
   const unanswered = aboutSpelling.find(({ about }) => answers[about] === undefined);
@@ -106,8 +89,8 @@ export function* readTrades(
   const withCountedKey = createKeyCounter();
   const rows: ReadRow[] = [];
   const unread: UnreadRow[] = [];
-  let lastWithoutZone = { rows: [] as TableRow[], closedAt: -Infinity };
-  const takeOrAsk = (row: TableRow) => {
+  let lastWithoutZone = { rows: [] as FileRow[], closedAt: -Infinity };
+  const takeOrAsk = (row: FileRow) => {
     try {
       const read = readRow(row, file, dialect);
       if (read.needsZone && answers.zone === undefined) return ask('zone', [row], file, assumed);
@@ -115,10 +98,10 @@ export function* readTrades(
       if (read.needsZone && closedAt > lastWithoutZone.closedAt) {
         lastWithoutZone = { rows: [row], closedAt };
       }
-      rows.push({ ...read, row: withCountedKey(read, row.number) });
+      rows.push({ ...read, row: withCountedKey(read, row) });
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
-      unread.push({ number: row.number, cause: error.message });
+      unread.push({ number: row.number, cause: isUnsplit(row) ? UNSPLIT : error.message });
     }
     return null;
   };
@@ -129,5 +112,13 @@ export function* readTrades(
     ...aboutSpelling,
     ask('zone', lastWithoutZone.rows, file, assumed),
   ].filter((question) => question !== null);
-  return { ...(yield* between(0.75, 1, summarise(rows, unread, file))), answered };
+  const { trades, needsSeconds } = yield* between(0.75, 0.97, joinRows(rows, file.format.joins));
+  const warnings = warningsOf({ file, spelling, assumed, remembered, needsSeconds });
+  return {
+    ...(yield* between(0.97, 1, summarise(rows, file))),
+    trades,
+    unread,
+    warnings,
+    answered,
+  };
 }

@@ -16,9 +16,11 @@ const STARTS_AS_A_FIGURE = /^[-+($€£\s]*\d/;
 
 /** Three cells or more, of which hardly any is a figure or a date. */
 export function isLikeHeadings({ cells }: TableRow): boolean {
-  const filled = filledCells(cells);
-  const figures = filled.filter((cell) => STARTS_AS_A_FIGURE.test(cell));
-  return filled.length >= 3 && figures.length < filled.length / 8;
+  const filled = filledCells(cells).length;
+  let figures = 0;
+  return (
+    filled >= 3 && !cells.some((cell) => STARTS_AS_A_FIGURE.test(cell) && ++figures >= filled / 8)
+  );
 }
 
 function columnsUnder(plainHeadings: string[], format: Format): FieldColumns {

@@ -1,58 +1,36 @@
+import { plainId } from './cells/idCell';
 import { type DecimalMark, decimalMarkOf } from './cells/numberCell';
-import { type DateOrder, dateOrderOf } from './cells/timeCell';
+import { datesAlone, dateOrder, type Habit, yearOrder } from './dateSpelling';
 import type { FileField } from './formats/format';
 import type { BrokerFile } from './openFile';
-import type { TableRow } from './table/table';
-import { between, eachOf, type Work } from './work';
-
-/** What a whole file shows of one way of writing. */
-interface Habit<Value> {
-  shown: Value | null;
-  /** The rows that would read differently the other way, if the file leaves that open. */
-  unsettled: TableRow[];
-}
+import type { FileRow } from './parts';
+import { cellsIn } from './row/rowCells';
+import { between, eachOf, findIn, type Work } from './work';
 
 export interface Spelling {
   dayFirst: Habit<boolean>;
+  yearFirst: Habit<boolean>;
   decimalMark: Habit<DecimalMark>;
+  datesAlone: FileField[];
+  /** A spreadsheet has kept only the first 15 digits of the longer ids. */
+  roundsIds: boolean;
   /** The columns in which a cost has a minus sign. */
   negativeCosts: FileField[];
 }
 
-const DATES: FileField[] = ['opened', 'closed', 'tradingDay'];
 const CHARGES: FileField[] = ['commission', 'fees'];
 export const COSTS: FileField[] = [...CHARGES, 'swap'];
 const AMOUNTS: FileField[] = ['net', 'gross', ...COSTS];
 const OTHER_NUMBERS: FileField[] = ['size', 'entryPrice', 'exitPrice'];
-
-const cellsIn = ({ columns }: BrokerFile, fields: FileField[]) => {
-  const found = fields.flatMap((field) => columns[field] ?? []);
-  return ({ cells }: TableRow) => found.map((column) => cells[column] ?? '');
-};
-
-function* dateOrder(file: BrokerFile): Work<Habit<boolean>> {
-  const datesOf = cellsIn(file, DATES);
-  const seen = new Set<DateOrder | null>();
-  const unsettled: TableRow[] = [];
-  yield* eachOf(file.rows, (row) => {
-    for (const date of datesOf(row)) {
-      const order = dateOrderOf(date);
-      seen.add(order);
-      if (order !== 'either') continue;
-      if (file.format.monthFirstWhen?.test(date)) seen.add('monthFirst');
-      if (unsettled.at(-1) !== row) unsettled.push(row);
-    }
-  });
-  const isSettled = seen.has('dayFirst') !== seen.has('monthFirst');
-  if (isSettled) return { shown: seen.has('dayFirst'), unsettled: [] };
-  return { shown: seen.has('dayFirst') || null, unsettled };
-}
+const KEPT_DIGITS = 15;
+/** Fewer than these may be chance. */
+const TELLING_ZEROS = 3;
 
 function* decimalMark(file: BrokerFile): Work<Habit<DecimalMark>> {
   const amountsOf = cellsIn(file, AMOUNTS);
   const othersOf = cellsIn(file, OTHER_NUMBERS);
   const seen = new Set<ReturnType<typeof decimalMarkOf>>();
-  const unsettled: TableRow[] = [];
+  const unsettled: FileRow[] = [];
   yield* eachOf(file.rows, (row) => {
     const marks = amountsOf(row).map(decimalMarkOf);
     if (marks.includes('either')) unsettled.push(row);
@@ -75,10 +53,25 @@ function* negativeCosts(file: BrokerFile): Work<FileField[]> {
   return [...charges.filter(({ lean }) => lean < 0).map(({ field }) => field), 'swap'];
 }
 
+function* roundsIds({ rows, columns }: BrokerFile): Work<boolean> {
+  let zeros = 0;
+  const whole = yield* findIn(rows, ({ cells }) => {
+    const id = cells[columns.id ?? -1] ?? '';
+    const rest = id.length > KEPT_DIGITS ? plainId(id).slice(KEPT_DIGITS) : '';
+    zeros += rest.length;
+    return rest && Number(rest) !== 0 ? id : null;
+  });
+  return whole === null && zeros >= TELLING_ZEROS;
+}
+
 export function* spellingOf(file: BrokerFile): Work<Spelling> {
+  const dayFirst = yield* between(0, 0.3, dateOrder(file));
   return {
-    dayFirst: yield* between(0, 0.5, dateOrder(file)),
-    decimalMark: yield* between(0.5, 0.9, decimalMark(file)),
-    negativeCosts: yield* between(0.9, 1, negativeCosts(file)),
+    dayFirst,
+    yearFirst: yield* between(0.3, 0.4, yearOrder(file, dayFirst)),
+    datesAlone: yield* between(0.4, 0.4, datesAlone(file)),
+    decimalMark: yield* between(0.4, 0.8, decimalMark(file)),
+    negativeCosts: yield* between(0.8, 0.9, negativeCosts(file)),
+    roundsIds: yield* between(0.9, 1, roundsIds(file)),
   };
 }

@@ -1,6 +1,7 @@
 import { countedInFull } from '../backup/words';
 import type { DayDate, Instant, Region } from '../model';
 import { formatAmount, formatCount, formatSize, signOf } from '../money/amount';
+import { isSignOf } from '../money/currencySigns';
 import { formatShortDate } from '../review/dateWords';
 import { HOUR } from '../time/units';
 import { calendarDateAt, formatTime } from '../time/words';
@@ -46,7 +47,7 @@ const WRITTEN_AS = new Map([
 ]);
 
 const canMean = (written: string, code: string) =>
-  written === code || !!WRITTEN_AS.get(written)?.test(code);
+  written === code || !!WRITTEN_AS.get(written)?.test(code) || isSignOf(written, code);
 
 /** Null if the amounts can be added to the journal's as they are. */
 export function currencyWarning(inFile: string[], journals: string | null): string | null {

@@ -21,6 +21,11 @@ function describeAnswer(question: Question, region: Region): RowContentProps {
         icon: 'calendar-outline',
         title: `Dates have the ${question.likely ? 'day' : 'month'} first`,
       };
+    case 'yearFirst':
+      return {
+        icon: 'calendar-outline',
+        title: `Dates have the ${question.likely ? 'year' : 'day'} first`,
+      };
     case 'decimalMark':
       return {
         icon: 'decimal',

@@ -13,6 +13,9 @@ import { OutcomeList } from './OutcomeList';
 import { type ImportOutcome, OutcomeRows } from './OutcomeRows';
 import type { ImportFlow, PreviewedFile } from './useImport';
 
+const OVERLAP =
+  'You imported other trades in the same instruments on some of these days. If this file corrects them, delete them or undo that import first, or they will count twice.';
+
 interface Props {
   file: PreviewedFile;
   flow: ImportFlow;
@@ -55,6 +58,10 @@ export function PreviewStep({ file, flow, onImported }: Props) {
     >
       <FileCard preview={preview} />
       {otherCurrency && <Notice message={otherCurrency} />}
+      {preview.overlaps && <Notice message={OVERLAP} />}
+      {reading.warnings.map((warning) => (
+        <Notice key={warning} message={warning} />
+      ))}
       <AnswerRows read={file} open={flow.open} />
       <OutcomeRows file={file} onOpen={setListed} />
       {marks && <Notice icon="eye-outline" {...marks} />}

@@ -8,6 +8,7 @@ export function QuestionStep({ question, ...props }: QuestionProps) {
     case 'columns':
       return <ColumnsQuestion {...props} question={question} />;
     case 'dayFirst':
+    case 'yearFirst':
       return <DateOrderQuestion {...props} question={question} />;
     case 'decimalMark':
       return <DecimalMarkQuestion {...props} question={question} />;

@@ -8,23 +8,35 @@ const DATE_ORDERS = [
   { answer: false, title: 'Month first', subtitle: '03/04 is 4 March' },
 ];
 
+const YEAR_ORDERS = [
+  { answer: true, title: 'Year first', subtitle: '25-03-24 is 24 March 2025' },
+  { answer: false, title: 'Day first', subtitle: '25-03-24 is 25 March 2024' },
+];
+
 const DECIMAL_MARKS = [
   { answer: '.', title: 'A point', subtitle: '1,250.50' },
   { answer: ',', title: 'A comma', subtitle: '1.250,50' },
 ] as const;
 
-export function DateOrderQuestion(props: QuestionProps<'dayFirst'>) {
-  const [dayFirst, setDayFirst] = useState(props.question.likely);
+const ORDERS = {
+  dayFirst: { title: 'Day or month first?', options: DATE_ORDERS },
+  yearFirst: { title: 'Year or day first?', options: YEAR_ORDERS },
+};
+
+export function DateOrderQuestion(props: QuestionProps<keyof typeof ORDERS>) {
+  const { about, likely, sample } = props.question;
+  const { title, options } = ORDERS[about];
+  const [isFirst, setIsFirst] = useState(likely);
   return (
     <QuestionFrame
-      title="Day or month first?"
+      title={title}
       explanation="The dates in this file could be read either way. Your answer is kept for the next one."
       written={writtenIn(props, ['closed', 'closedTime'])}
-      sample={props.question.sample(dayFirst)}
-      onContinue={() => props.onAnswer({ dayFirst })}
+      sample={sample(isFirst)}
+      onContinue={() => props.onAnswer({ [about]: isFirst })}
       onBack={props.onBack}
     >
-      <Options label="Date order" options={DATE_ORDERS} value={dayFirst} onChange={setDayFirst} />
+      <Options label="Date order" options={options} value={isFirst} onChange={setIsFirst} />
     </QuestionFrame>
   );
 }

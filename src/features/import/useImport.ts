@@ -82,8 +82,10 @@ export function useImport() {
         const chosen = await chooseFile(runner, monitor);
         return chosen && stepFor(chosen, null, monitor);
       }),
-    answer: ({ file, answers }: ChosenFile, accounts: string[] | null, given: Answers) =>
-      goOn((monitor) => stepFor({ file, answers: { ...answers, ...given } }, accounts, monitor)),
+    answer: (chosen: ChosenFile, accounts: string[] | null, given: Answers) =>
+      goOn((monitor) =>
+        stepFor({ ...chosen, answers: { ...chosen.answers, ...given } }, accounts, monitor),
+      ),
     preview: (read: ReadFile, choices = AS_PROPOSED) =>
       goOn((monitor) => previewOf(read, choices, monitor)),
   };

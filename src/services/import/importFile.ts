@@ -22,6 +22,8 @@ import { type Planner, preview, type Previewed, revise } from './revise';
 export interface ChosenFile {
   file: BrokerFile;
   answers: Answers;
+  /** Those of the format's last import. */
+  remembered: Answers;
 }
 
 export type ImportPreview = Previewed<ImportPlan> & {
@@ -34,6 +36,7 @@ const answersSchema: z.ZodType<Answers> = z.object({
     .partialRecord(z.enum(MATCHABLE_FIELDS.map(({ field }) => field)), z.int())
     .exactOptional(),
   dayFirst: z.boolean().exactOptional(),
+  yearFirst: z.boolean().exactOptional(),
   decimalMark: z.enum(['.', ',']).exactOptional(),
   zone: z
     .string()
@@ -54,12 +57,15 @@ export async function chooseFile(runner: Runner, monitor: Monitor): Promise<Chos
     .getItem(flagFor(file))
     .then((text) => answersSchema.parse(JSON.parse(text ?? '{}')))
     .catch(askAgain);
-  return { file, answers };
+  return { file, answers, remembered: answers };
 }
 
 /** Gives the file's trades, or the next question. */
-export const readChosen = ({ device }: Runner, { file, answers }: ChosenFile, monitor: Monitor) =>
-  paced(readTrades(file, answers, localTimeOn(device)), reportTo(monitor));
+export const readChosen = (
+  { device }: Runner,
+  { file, answers, remembered }: ChosenFile,
+  monitor: Monitor,
+) => paced(readTrades(file, answers, localTimeOn(device), remembered), reportTo(monitor));
 
 const plannerOf =
   (request: ImportRequest): Planner<ImportPlan> =>

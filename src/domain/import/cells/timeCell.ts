@@ -5,6 +5,7 @@ export interface WrittenTime {
   /** What the clock showed, counted as if it were in UTC. A date alone is taken at midday. */
   clock: number;
   hasTimeOfDay: boolean;
+  hasSeconds: boolean;
   /** Null unless the text settles it. */
   minutesAhead: number | null;
 }
@@ -36,11 +37,12 @@ const SERIAL_OF_2100 = 73_051;
 const LONGEST_TIME = 80;
 
 /** Spreadsheets keep a time as days since 1900, and a time of day as a share of one. */
-export function serialAsText(days: number): string | null {
+export function serialAsText(days: number, showsHours = false): string | null {
   if (!(days >= 0 && days < SERIAL_OF_2100)) return null;
   const seconds = Math.round(((days - SERIAL_OF_1970) * DAY) / 1000);
   const text = new Date(seconds * 1000).toISOString().replace('T', ' ');
-  return text.slice(days < 1 ? 11 : 0, days >= 1 && Number.isInteger(days) ? 10 : 19);
+  const isDateAlone = days >= 1 && Number.isInteger(days) && !showsHours;
+  return text.slice(days < 1 ? 11 : 0, isDateAlone ? 10 : 19);
 }
 
 function midnightOf(yearText = '', month: number, day: number): number | null {
@@ -98,7 +100,8 @@ function takeApart(text: string) {
 export function readTime(text: string, dayFirst: boolean): WrittenTime | null {
   if (text.length > LONGEST_TIME) return null;
   if (SINCE_1970.test(text)) {
-    return { clock: Number(text.padEnd(13, '0')), hasTimeOfDay: true, minutesAhead: 0 };
+    const clock = Number(text.padEnd(13, '0'));
+    return { clock, hasTimeOfDay: true, hasSeconds: true, minutesAhead: 0 };
   }
   const spelled = text.replace(
     SERIAL,
@@ -110,14 +113,32 @@ export function readTime(text: string, dayFirst: boolean): WrittenTime | null {
   const minutesAhead = minutesAheadIn(zone);
   const hasStrayText = minutesAhead === null && !/^([A-Z]{1,4}T)?$/.test(zone);
   if (midnight === null || elapsed === null || hasStrayText) return null;
-  return { clock: midnight + elapsed, hasTimeOfDay: time !== null, minutesAhead };
+  const hasSeconds = time?.[3] !== undefined;
+  return { clock: midnight + elapsed, hasTimeOfDay: time !== null, hasSeconds, minutesAhead };
+}
+
+export const withoutMidnight = (text: string): string =>
+  text.replace(/[\sT](0?0:00(:00)?|12:00(:00)?\s?AM)$/i, '');
+
+/** For a date that starts with a year of two digits. */
+export const withCentury = (text: string): string =>
+  text.replace(/(?<![\d:])\d\d[-/.]\s?\d\d?[-/.]\s?\d/, '20$&');
+
+/** Most files start with a whole year, and are spared being taken apart. */
+const numbersOf = (text: string) =>
+  /^\d{4}/.test(text) ? null : YEAR_LAST.exec(takeApart(text).date);
+
+/** Of a date in figures that does not start with a whole year. */
+export function outerNumbersOf(text: string): { first: number; last: number } | null {
+  const parts = numbersOf(text);
+  return parts && { first: Number(parts[1]), last: Number(parts[3]) };
 }
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'either';
 
 /** What one date shows of a file's order. Null if the order makes no difference to it. */
 export function dateOrderOf(text: string): DateOrder | null {
-  const parts = YEAR_LAST.exec(takeApart(text).date);
+  const parts = numbersOf(text);
   if (!parts) return null;
   const asDayFirst = midnightOf(parts[3], Number(parts[2]), Number(parts[1]));
   const asMonthFirst = midnightOf(parts[3], Number(parts[1]), Number(parts[2]));

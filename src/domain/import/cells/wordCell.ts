@@ -1,4 +1,5 @@
 import type { Direction, TradeResult } from '../../model';
+import { isCurrencyCode } from '../../money/currencies';
 
 export function readDirection(text: string): Direction | null {
   if (/^(long|buy|bought|b|l)$/i.test(text)) return 'long';
@@ -13,14 +14,24 @@ export function readResult(text: string): TradeResult | null {
 
 export const readYes = (text: string): boolean => /^(yes|y|true|1)$/i.test(text);
 
-const CURRENCY =
-  /\b(USD[TC]?|EUR|GBP|JPY|AUD|CAD|CHF|NZD|INR|SGD|HKD|ZAR|PLN|CZK|SEK|NOK|BRL|MXN)\b|[$€£¥₹]/;
+const CODE_OR_SYMBOL = /\b[A-Z]{3,4}\b|\p{Sc}/gu;
+const NO_SIGN = /\p{Nd}(.*\p{Nd})?|[\s()+:/.,\p{Dash}\p{Cf}]/gu;
 const CODES: Partial<Record<string, string>> = { '€': 'EUR', '£': 'GBP', '₹': 'INR' };
 
-/** From an amount or a heading: a code, or "$" or "¥", which several currencies share. */
+const writtenIn = (text: string) =>
+  text.match(CODE_OR_SYMBOL)?.find((found) => found.length < 3 || isCurrencyCode(found));
+
+/** A code, or a symbol such as "$", which several currencies may share. */
 export function currencyIn(text: string): string | null {
-  const written = CURRENCY.exec(text)?.[0];
+  const written = writtenIn(text);
   return written === undefined ? null : (CODES[written] ?? written);
 }
 
-export const withoutCurrency = (heading: string): string => heading.replace(CURRENCY, '');
+/** An amount is read only if all that stands around its figure is a currency, such as "zł". */
+export function currencyOfAmount(text: string): string | null {
+  const sign = text.replace(NO_SIGN, '');
+  return sign === '' ? null : (currencyIn(sign.toUpperCase()) ?? sign);
+}
+
+export const withoutCurrency = (heading: string): string =>
+  heading.replace(writtenIn(heading) ?? '', '');

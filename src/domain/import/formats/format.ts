@@ -59,6 +59,7 @@ export interface Format {
   /** Other tables follow that of the trades. */
   hasSections?: boolean;
   isLeftOut?(cell: (field: FileField) => string): boolean;
+  /** The nearest row comes first. */
   detailsIn?(rowsAbove: TableRow[]): ReportDetails;
   currencyOf?(instrument: string): string | null;
   /** Undoes what the file's writer did to the trader's own words. */

@@ -16,7 +16,7 @@ export const ninjaTrader: Format = {
     closed: 'Exit time',
     net: 'Profit',
   },
-  recognisedBy: ['instrument', 'direction', 'opened', 'closed', 'net'],
+  recognisedBy: ['instrument', 'direction', 'closed', 'net'],
   joins: 'overlapping',
   noteFor: (currencies) =>
     currencies.length > 0

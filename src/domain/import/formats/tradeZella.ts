@@ -16,6 +16,17 @@ export const tradeZella: Format = {
     net: 'Net P&L',
     gross: 'Gross P&L',
     tags: 'Mistakes',
+    note: 'Notes',
   },
-  recognisedBy: ['instrument', 'direction', 'closed', 'closedTime', 'net'],
+  // Traders' own sheets use such headings too, so a table that lacks any is matched by hand.
+  recognisedBy: [
+    'instrument',
+    'direction',
+    'opened',
+    'openedTime',
+    'closed',
+    'closedTime',
+    'net',
+    'tags',
+  ],
 };

@@ -8,8 +8,11 @@ import { isOwn } from './ownExport';
 
 const hadChecklist = (day: DaySession) => day.checklistCompletedAt !== null;
 
-const openedAfterClose = (day: DaySession, { openedAt, closedAt }: TradeFigures) =>
-  wasAfterClose(day, openedAt ?? closedAt);
+type Times = TradeFigures & Pick<FileTrade, 'hasTimeOfDay'>;
+
+/** An hour that is a guess shows nothing, so then only a day off counts. */
+const openedAfterClose = (day: DaySession, { openedAt, closedAt, hasTimeOfDay }: Times) =>
+  wasAfterClose(day, openedAt ?? (hasTimeOfDay ? closedAt : day.startsAt));
 
 /** Strict mode counts the week's undone trades by id, so one that is imported again has the same. */
 function steadyIdOf({ stored, isInWeek }: Draft, day: DaySession, { rows: [row] }: FileTrade) {
@@ -44,7 +47,9 @@ export function newTrade(draft: Draft, newId: () => string, imported: FileTrade)
 export const pairedTrade = (draft: Draft, logged: Trade, imported: FileTrade): Trade => ({
   ...logged,
   pnl: imported.pnl ?? logged.pnl,
-  loggedAt: imported.closedAt,
+  loggedAt: imported.hasTimeOfDay
+    ? imported.closedAt
+    : Math.max(logged.loggedAt, imported.openedAt ?? 0),
   openedAt: imported.openedAt ?? logged.openedAt,
   afterClose: logged.afterClose || openedAfterClose(draft.days.on(logged.sessionDate), imported),
   updatedAt: draft.now,
@@ -62,9 +67,10 @@ export function describedTrade(draft: Draft, brokers: Trade, exported: FileTrade
   return isEqual(trade, brokers) ? brokers : { ...trade, updatedAt: draft.now };
 }
 
-function retimed(draft: Draft, trade: Trade, figures: TradeFigures): Trade {
+function retimed(draft: Draft, trade: Trade, figures: Times): Trade {
   const day = draft.days.at(figures.closedAt);
   const stays = day.date === trade.sessionDate;
+  if (stays && !figures.hasTimeOfDay) return trade;
   const wasLogged =
     trade.addedLater || (!trade.notLogged && hadChecklist(draft.days.on(trade.sessionDate)));
   return {
@@ -80,12 +86,7 @@ function retimed(draft: Draft, trade: Trade, figures: TradeFigures): Trade {
 }
 
 /** Takes only what the broker has changed, so that the trader's other edits stay. */
-export function updatedTrade(
-  draft: Draft,
-  trade: Trade,
-  was: TradeFigures,
-  is: TradeFigures,
-): Trade {
+export function updatedTrade(draft: Draft, trade: Trade, was: TradeFigures, is: Times): Trade {
   const hasNewTimes = was.closedAt !== is.closedAt || was.openedAt !== is.openedAt;
   const timed = hasNewTimes ? retimed(draft, trade, is) : trade;
   if (was.pnl === is.pnl) return timed;

@@ -1,4 +1,5 @@
-import type { Trade } from '../../model';
+import type { Instant, Trade } from '../../model';
+import { MINUTE } from '../../time/units';
 import { type FileTrade, tradeOf, type KeyedRow } from '../fileTrade';
 import { between, eachOf, type Work } from '../work';
 import type { Draft } from './draft';
@@ -19,10 +20,16 @@ const brokerRowsOf = ({ stored }: Draft, { id }: Trade): KeyedRow[] =>
     .filter((row) => !isOwnRow(row))
     .map((row) => ({ ...row, costs: null }));
 
+/** A spreadsheet drops seconds, and may hide a column. */
+const isNewTime = (known: Instant | null, at: Instant | null) =>
+  at !== null && (known === null || (at !== known && at !== known - (known % MINUTE)));
+
 function isNews(draft: Draft, row: KeyedRow): boolean {
   const known = holderOf(draft, row) && draft.stored.rows.get(row.key);
   return (
-    known?.net !== row.net || known.closedAt !== row.closedAt || known.openedAt !== row.openedAt
+    known?.net !== row.net ||
+    isNewTime(known.closedAt, row.closedAt) ||
+    isNewTime(known.openedAt, row.openedAt)
   );
 }
 
@@ -77,7 +84,8 @@ export function* updateKnown(
     ]);
     const was = tradeOf(brokerRowsOf(draft, trade));
     absorbs.forEach(recorder.mergeAway);
-    recorder.take(updatedTrade(draft, trade, was, figures), figures.rows);
+    const is = { ...figures, hasTimeOfDay: from.every(({ hasTimeOfDay }) => hasTimeOfDay) };
+    recorder.take(updatedTrade(draft, trade, was, is), figures.rows);
     from.forEach((imported) => updated.add(imported));
   });
   yield* between(0.5, 1, updating);

@@ -1,10 +1,12 @@
 import type { Ledger } from '../../lock/ledger';
 import type { DayDate, LocalTime, Trade } from '../../model';
+import { DAY } from '../../time/units';
 import type { FileTrade } from '../fileTrade';
 import { between, eachOf, type Work } from '../work';
 import { addTo, type Draft, draftOf } from './draft';
 import { describedTrade, newTrade, pairedTrade } from './journalTrade';
 import { holdersOf, updateKnown } from './knownTrades';
+import { withStoredRows } from './likeRows';
 import { findOriginals, isOwn, isOwnRow } from './ownExport';
 import { pairUp } from './pairing';
 import { createRecorder, type Recorder } from './recorder';
@@ -39,15 +41,25 @@ export interface ImportPlan {
   waiting: FileTrade[];
   /** Dated after now, and left out. */
   future: FileTrade[];
+  /** Some of `added` may be corrections of trades that were imported before. */
+  overlaps: boolean;
   revision: Revision;
 }
 
 const isOwnExport = ({ trades }: ImportRequest) => trades.slice(0, 1).some(isOwn);
 
+/** A date alone stands for midday, which may be still to come on a date that has begun. */
+function notAfterNow(trade: FileTrade, { now }: Draft): FileTrade {
+  const isToCome = !trade.hasTimeOfDay && trade.closedAt > now;
+  const hasBegun = Math.max(trade.closedAt - DAY / 2, trade.openedAt ?? 0) <= now;
+  return isToCome && hasBegun ? { ...trade, closedAt: now } : trade;
+}
+
 /** Sets aside what is left out or already there. The rest is `unknown`, by day. */
 function* sortOut(draft: Draft, recorder: Recorder, request: ImportRequest, journal: Trade[]) {
   const exported = isOwnExport(request) ? request.trades : [];
-  const originals = yield* between(0, 0, findOriginals(exported, journal));
+  const isKeyed = ({ id }: Trade) => (draft.stored.rowsOf.get(id) ?? []).some(isOwnRow);
+  const originals = yield* between(0, 0, findOriginals(exported, journal, isKeyed));
   const lists: Pick<ImportPlan, 'known' | 'deleted' | 'waiting' | 'future'> = {
     known: [],
     deleted: [],
@@ -57,13 +69,14 @@ function* sortOut(draft: Draft, recorder: Recorder, request: ImportRequest, jour
   const unknown = new Map<DayDate, FileTrade[]>();
   const spokenFor = new Set<Trade>();
 
-  yield* eachOf(request.trades, (trade) => {
+  yield* eachOf(request.trades, (inFile) => {
+    const trade = notAfterNow(inFile, draft);
     if (trade.closedAt > draft.now) return lists.future.push(trade);
     const { date } = draft.days.of(trade);
     if (draft.mustWait(date)) return lists.waiting.push(trade);
 
     const wasImported = trade.rows.some(({ key }) => draft.stored.rows.has(key));
-    const original = originals.get(trade);
+    const original = originals.get(inFile);
     if (original && !wasImported) recorder.take(original, trade.rows);
     const holders = original ? [original] : wasImported ? holdersOf(draft, trade) : [];
     holders.forEach((holder) => spokenFor.add(holder));
@@ -83,8 +96,9 @@ export function* planImport(
 ): Work<ImportPlan> {
   const draft = yield* between(0, 0, draftOf(journal, ledger, localTime));
   const recorder = createRecorder(draft);
-  const sorting = sortOut(draft, recorder, request, journal.trades);
-  const { lists, unknown, spokenFor } = yield* between(0, 0.4, sorting);
+  const { overlaps, ...keyed } = yield* between(0, 0.1, withStoredRows(draft, request.trades));
+  const sorting = sortOut(draft, recorder, { ...request, ...keyed }, journal.trades);
+  const { lists, unknown, spokenFor } = yield* between(0.1, 0.4, sorting);
   const updated = yield* between(0.4, 0.5, updateKnown(draft, recorder, lists.known));
 
   const { tradesOn, rowsOf } = draft.stored;
@@ -123,7 +137,7 @@ export function* planImport(
       ? { at: draft.now, source: request.source, ...counts, newDates }
       : 'unchanged',
   };
-  return { ...lists, added, pairs, updated, revision };
+  return { ...lists, added, pairs, updated, overlaps, revision };
 }
 
 export const countPaired = ({ pairs }: ImportPlan): number =>

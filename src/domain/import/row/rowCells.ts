@@ -3,11 +3,14 @@ import type { DecimalMark } from '../cells/numberCell';
 import { readDirection } from '../cells/wordCell';
 import type { FileField } from '../formats/format';
 import type { BrokerFile } from '../openFile';
-import { filledCells, type TableRow } from '../table/table';
+import { filledCells, isUnsplit, type TableRow } from '../table/table';
 
 /** All that a file's cells do not say for themselves. */
 export interface Dialect {
   dayFirst: boolean;
+  yearFirst: boolean;
+  datesAlone: FileField[];
+  roundsIds: boolean;
   decimalMark: DecimalMark;
   negativeCosts: FileField[];
   instantOf: ZoneClock;
@@ -29,11 +32,17 @@ const UNDECODED = '\ufffd';
 const TOTAL = /^((sub|grand )?totals?|sum|summary|average)\b/i;
 const WORDS = /^[^,;\t]*\s/;
 
+export function cellsIn({ columns }: BrokerFile, fields: FileField[]) {
+  const found = fields.flatMap((field) => columns[field] ?? []);
+  return ({ cells }: TableRow): string[] => found.map((column) => cells[column] ?? '');
+}
+
 /** False for titles, totals, deposits and the like, which are passed over without a word. */
-export function isMeantAsTrade({ cells }: TableRow, { columns, format }: BrokerFile): boolean {
+export function isMeantAsTrade(row: TableRow, { columns, format }: BrokerFile): boolean {
+  const { cells } = row;
   const cell = (field: FileField) => cells[columns[field] ?? -1] ?? '';
   if (format.isLeftOut?.(cell)) return false;
-  if (readDirection(cell('direction')) || /^\d+$/.test(cell('id'))) return true;
+  if (readDirection(cell('direction')) || /^\d+$/.test(cell('id')) || isUnsplit(row)) return true;
   const filled = filledCells(cells);
   const first = filled[0] ?? '';
   const isTitle = filled.length === 1 && (format.hasSections || WORDS.test(first));

@@ -1,6 +1,6 @@
 import type { DayDate, Direction, Instant } from '../../model';
-import { HOUR, MINUTE } from '../../time/units';
-import { readTime, type WrittenTime } from '../cells/timeCell';
+import { DAY, HOUR, MINUTE } from '../../time/units';
+import { readTime, withCentury, withoutMidnight, type WrittenTime } from '../cells/timeCell';
 import { readDirection } from '../cells/wordCell';
 import type { FileField } from '../formats/format';
 import { type Dialect, type RowCells, Unreadable } from './rowCells';
@@ -14,12 +14,13 @@ interface RowSpan {
   closedAt: Instant;
 }
 
-function timeIn(row: RowCells, field: FileField, timeOfDay: string, { dayFirst }: Dialect) {
-  const date = row.text(field);
-  if (date === '') return null;
-  // A spreadsheet may add midnight to a date whose time is in another column.
-  const text = timeOfDay ? `${date.replace(/[ T]0?0:00(:00)?$/, '')} ${timeOfDay}` : date;
-  const time = readTime(text, dayFirst);
+function timeIn(row: RowCells, field: FileField, timeOfDay: string, dialect: Dialect) {
+  const cell = row.text(field);
+  if (cell === '') return null;
+  // A spreadsheet may add midnight to a date whose time is in another column, or in none.
+  const date = timeOfDay || dialect.datesAlone.includes(field) ? withoutMidnight(cell) : cell;
+  const text = timeOfDay ? `${date} ${timeOfDay}` : date;
+  const time = readTime(dialect.yearFirst ? withCentury(text) : text, dialect.dayFirst);
   if (!time) throw row.isNot(field, 'a date and time', text);
   return time;
 }
@@ -28,6 +29,8 @@ export function rowTradingDay(row: RowCells, dialect: Dialect): DayDate | null {
   const day = timeIn(row, 'tradingDay', '', dialect);
   return day && new Date(day.clock).toISOString().slice(0, 10);
 }
+
+const dateOf = ({ clock }: WrittenTime) => Math.floor(clock / DAY);
 
 /** Within one second, the lower fill id came first. Ids are too long to compare as numbers. */
 function wasSoldFirst(row: RowCells, bought: WrittenTime, sold: WrittenTime): boolean {
@@ -56,11 +59,12 @@ export function rowSpan(row: RowCells, dialect: Dialect): RowSpan {
 
   const instantOf = ({ clock, minutesAhead }: WrittenTime) =>
     minutesAhead === null ? dialect.instantOf(clock) : clock - minutesAhead * MINUTE;
-  let openedAt = opened && instantOf(opened);
+  // The date of the close, with no time, says nothing of when it opened.
+  const isUntold = opened?.hasTimeOfDay === false && dateOf(opened) === dateOf(closed);
+  const openedAt = opened && !isUntold ? instantOf(opened) : null;
   let closedAt = instantOf(closed);
   if (openedAt !== null && closedAt < openedAt) {
     if (!closed.hasTimeOfDay && openedAt - closedAt < 12 * HOUR) closedAt = openedAt;
-    else if (!opened?.hasTimeOfDay && openedAt - closedAt <= 12 * HOUR) openedAt = closedAt;
     // When the clocks go back an hour comes twice, and the close may be in the second.
     else closedAt = instantOf({ ...closed, clock: closed.clock + HOUR }) - HOUR;
     if (closedAt < openedAt) throw new Unreadable('It closes before it opens.');

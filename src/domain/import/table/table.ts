@@ -15,6 +15,12 @@ export interface FileTable {
 
 export const filledCells = (cells: string[]): string[] => cells.filter(Boolean);
 
+/** A whole row in its first cell: it was quoted as one, or has another separator than the rest. */
+export function isUnsplit({ cells }: TableRow): boolean {
+  const first = cells.find(Boolean) ?? '';
+  return first.split(/[,;\t|]/).length > 3 && /\d/.test(first);
+}
+
 export function addRow(rows: TableRow[], number: number, written: string[]): void {
   const cells = written.slice(0, MAX_COLUMNS).map((cell) => cell.replaceAll('\0', '').trim());
   if (cells.some(Boolean)) refuseIfTooLong(rows.push({ number, cells }));

@@ -11,6 +11,10 @@ interface Listener {
 
 const AS_XML = { xmlMode: true };
 const BUILT_IN_DATE_FORMAT = /^(1[4-9]|2[0-27-9]|3[0-6]|4[5-7]|5[0-8])$/;
+const BUILT_IN_DATE_AND_TIME = '22';
+
+/** How a style shows a number. Null if not as a date or a time. */
+export type DateStyle = { showsHours: boolean } | null;
 
 const withoutPrefix = (tag: string) => tag.slice(tag.indexOf(':') + 1);
 
@@ -54,17 +58,24 @@ export function* readStrings(part: Uint8Array): Work<string[]> {
   return strings;
 }
 
-export function* readDateStyles(part: Uint8Array): Work<boolean[]> {
-  const ownFormats = new Map<string, boolean>();
-  const styles: boolean[] = [];
+function dateStyleOf(id: string, ownFormat?: string): DateStyle {
+  const letters = ownFormat?.replace(/".*?"|\[.*?\]|\\./g, '');
+  if (letters !== undefined)
+    return /[dyh]/i.test(letters) ? { showsHours: /h/i.test(letters) } : null;
+  return BUILT_IN_DATE_FORMAT.test(id) ? { showsHours: id === BUILT_IN_DATE_AND_TIME } : null;
+}
+
+export function* readDateStyles(part: Uint8Array): Work<DateStyle[]> {
+  const ownFormats = new Map<string, string>();
+  const styles: DateStyle[] = [];
   let inCellStyles = false;
   yield* parsePart(part, {
     open(tag, { numFmtId = '', formatCode = '' }) {
       inCellStyles ||= tag === 'cellXfs';
       if (tag === 'numFmt') {
-        ownFormats.set(numFmtId, /[dyh]/i.test(formatCode.replace(/".*?"|\[.*?\]|\\./g, '')));
+        ownFormats.set(numFmtId, formatCode);
       } else if (tag === 'xf' && inCellStyles) {
-        styles.push(ownFormats.get(numFmtId) ?? BUILT_IN_DATE_FORMAT.test(numFmtId));
+        styles.push(dateStyleOf(numFmtId, ownFormats.get(numFmtId)));
       }
     },
   });

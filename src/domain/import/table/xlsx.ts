@@ -4,12 +4,12 @@ import { between, type Work } from '../work';
 import { addRow, placeCell, type TableRow } from './table';
 import { eachTextPiece, openingText } from './text';
 import { damaged, workbookParts } from './workbookParts';
-import { readDateStyles, readStrings, valueIn } from './workbookXml';
+import { type DateStyle, readDateStyles, readStrings, valueIn } from './workbookXml';
 
 interface Workbook {
   strings: string[];
-  /** By a style's number, whether it shows a date or a time. */
-  dateStyles: boolean[];
+  /** By a style's number. */
+  dateStyles: DateStyle[];
   /** Workbooks from old Macs count days from 1904. */
   extraDays: number;
 }
@@ -38,8 +38,10 @@ function cellText(xml: string, attributes: string, workbook: Workbook): string {
   if (type === 's') return workbook.strings[Number(value)] ?? '';
   if (type !== 'n') return value;
   const number = Number(value);
-  if (workbook.dateStyles[Number(styleIn(attributes))]) {
-    return serialAsText(number < 1 ? number : number + workbook.extraDays) ?? value;
+  const dateStyle = workbook.dateStyles[Number(styleIn(attributes))];
+  if (dateStyle) {
+    const days = number < 1 ? number : number + workbook.extraDays;
+    return serialAsText(days, dateStyle.showsHours) ?? value;
   }
   if (!value.includes('.') || Math.abs(number) >= 10 ** EXCEL_DIGITS) return value;
   // 0.1 may be stored as 0.10000000000000001. A fourth place keeps 1.234 from reading as 1,234.
