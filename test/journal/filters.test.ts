@@ -85,6 +85,17 @@ test('a renamed tag is found only by its new name, on every day, and a failure r
   expect(await find(runner, { search: 'fomo' })).toEqual(['CL']);
 });
 
+test.each([
+  ['News', [{ name: 'News', trades: 3 }]],
+  [null, [{ name: 'News', trades: 2 }]],
+])('a tag that becomes %s leaves each trade counted once', async (name, tags) => {
+  const tagged = [['fomo', 'News'], ['fomo'], ['News']].map((each) => win('ES', { tags: each }));
+  const { runner } = await openJournal(tagged);
+  await retag(runner, 'fomo', name);
+  expect(await readTags(runner)).toEqual(tags);
+  expect(await find(runner, { tag: 'fomo' })).toEqual([]);
+});
+
 test('renaming a tag writes nothing for the days without it', async () => {
   async function rowsWritten(...between) {
     const { phone, runner } = await openJournal([

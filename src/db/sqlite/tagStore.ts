@@ -2,7 +2,7 @@ import { retagged, tagKey } from '@/domain/tags';
 
 import type { TagStore } from '../repository';
 import type { Connection, Statement } from './connection';
-import { renewLookups } from './tables/lookups';
+import { retagLookups } from './tables/lookups';
 import { tagColumns, toTags } from './tables/trades';
 
 // Beside max(), SQLite takes the other columns from the row that has it: a trade of the last day.
@@ -44,7 +44,7 @@ export const tagStore = ({ query, batch }: Connection): TagStore => ({
         const { tags, tagKeys, tagText } = tagColumns(retagged(toTags(set.tags), tag, name));
         return [REPLACE_SET, [tags, tagKeys, tagText, set.tags]];
       }),
-      ...renewLookups(dates.list),
+      ...retagLookups(dates.list, tagKey(tag), tagKey(name ?? '')),
     ]);
   },
 });

@@ -6,15 +6,19 @@ import type { Statement } from '../connection';
 // trades as one text, so that a search opens only the days that hold its words. `trade_tags` has
 // a row for each tag of each trade.
 
-const clearing = (where: string) =>
-  ['day_search', 'trade_tags'].map((table) => `DELETE FROM ${table} WHERE ${where}`);
+const clearing = (table: string, where: string) => `DELETE FROM ${table} WHERE ${where}`;
 
-const renewing = (where: string) => [
-  ...clearing(where),
+const renewingSearch = (where: string) => [
+  clearing('day_search', where),
   // Format 1 could store a NUL, at which an older group_concat() ends. substr() stops before it.
   `INSERT INTO day_search
    SELECT sessionDate, group_concat(rtrim(substr(searchText, 1) || ' ' || tagText), ' ')
    FROM trades WHERE ${where} GROUP BY sessionDate`,
+];
+
+const renewing = (where: string) => [
+  ...renewingSearch(where),
+  clearing('trade_tags', where),
   `INSERT INTO trade_tags
    WITH RECURSIVE split(tagKey, rest, sessionDate, position) AS (
      SELECT '', tagKeys, sessionDate, position FROM trades WHERE ${where} AND tagKeys <> ''
@@ -30,9 +34,19 @@ const statements = (sqls: string[], params: DayDate[] = []) =>
 
 const EVERY_DAY = '1';
 
-export const CLEAR_LOOKUPS = statements(clearing(EVERY_DAY));
+export const CLEAR_LOOKUPS = statements(
+  ['day_search', 'trade_tags'].map((table) => clearing(table, EVERY_DAY)),
+);
 export const RENEW_ALL_LOOKUPS = statements(renewing(EVERY_DAY));
 
 /** Follows a change to some days' trades, in the same batch. `dates` is SQL that lists them. */
 export const renewLookups = (dates: string, params: DayDate[] = []): Statement[] =>
   statements(renewing(`sessionDate IN (${dates})`), params);
+
+/** Follows the renaming of a tag, or with an empty new key its removal, and leaves other tags' rows be. */
+export const retagLookups = (dates: string, key: string, newKey: string): Statement[] => [
+  ...statements(renewingSearch(`sessionDate IN (${dates})`)),
+  newKey === ''
+    ? [clearing('trade_tags', 'tagKey = ?'), [key]]
+    : ['UPDATE OR REPLACE trade_tags SET tagKey = ? WHERE tagKey = ?', [newKey, key]],
+];
