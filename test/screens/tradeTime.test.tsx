@@ -132,7 +132,8 @@ describe('a loss that moves within the week is counted once by the weekly limit'
 
 describe('a save that loses the week asks first, though it starts no lock itself', () => {
   const strictDay = openDay({ strict: true, weeklyLoss: '1000' });
-  const QUESTION = /comes to −8,0\d0.00.*Once it is next checked, your apps lock until .*Mon/;
+  const QUESTION =
+    /comes to −8,0\d0.00.*At your next checklist or trade, your apps lock until .*Mon/;
 
   async function expectQuestion(app, label) {
     const before = app.stored();

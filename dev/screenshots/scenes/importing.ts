@@ -67,5 +67,19 @@ export const importing: Tour = {
       await t.press('Continue');
     }),
     scene('import-locks', 'Import and lock', (t) => t.press('Continue')),
+    scene('import-year-order', 'Year or day first?', async (t) => {
+      await t.play({ do: 'deleteAll' }, onboard({ weeklyLoss: '400' }), at('11:00'));
+      await openImport(t);
+      await upload(
+        t,
+        'Date,Symbol,Side,P&L',
+        '27-01-05 10:15 -05:00,ES,Long,-450',
+        'Date,Symbol,Side,Points',
+        '27-01-06,ES,Long,5',
+      );
+      await t.press('Continue');
+    }),
+    scene('import-warning', /from a table with other columns/, (t) => t.press('Continue')),
+    scene('import-weekly-question', /At your next checklist or trade/, (t) => t.press('Import')),
   ],
 };

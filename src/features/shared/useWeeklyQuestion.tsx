@@ -25,7 +25,7 @@ export function useWeeklyQuestion() {
     if (lock?.weekNet) return ask(`${lock.warning} ${consequenceOf(lock.until).full}`);
     if (!lostWeek) return true;
     const end = formatTimeAndDay(lostWeek.until, localTime);
-    return ask(`${lostWeek.warning} Once it is next checked, your apps lock until ${end}.`);
+    return ask(`${lostWeek.warning} At your next checklist or trade, your apps lock until ${end}.`);
   }
 
   function answer(yes: boolean) {
